@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+export const staffSignInSchema = z.object({
+  username: z.string().trim().toLowerCase().min(1).max(100),
+  password: z.string().min(1).max(200),
+});
+export type StaffSignIn = z.infer<typeof staffSignInSchema>;
+
+export const staffSessionSchema = z.object({ token: z.string(), username: z.string() });
+export type StaffSession = z.infer<typeof staffSessionSchema>;

@@ -1,0 +1,153 @@
+CREATE TABLE "shop_facts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text NOT NULL,
+	"email" text NOT NULL,
+	"site_id" text,
+	"notify_offers" boolean DEFAULT false NOT NULL,
+	"notify_new_products" boolean DEFAULT false NOT NULL,
+	"notify_promos" boolean DEFAULT false NOT NULL,
+	"notify_order_updates" boolean DEFAULT true NOT NULL,
+	"personalize_suggestions" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_authSubject_unique" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" text PRIMARY KEY NOT NULL,
+	"site_id" text NOT NULL,
+	"slug" text NOT NULL,
+	"name" text NOT NULL,
+	"sort" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "personalization_fields" (
+	"product_id" text NOT NULL,
+	"id" text NOT NULL,
+	"position" integer NOT NULL,
+	"type" text NOT NULL,
+	"label" text NOT NULL,
+	"required" boolean NOT NULL,
+	"max_length" integer,
+	"options" text[],
+	"allow_emoji" boolean NOT NULL,
+	CONSTRAINT "personalization_fields_product_id_id_pk" PRIMARY KEY("product_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" text PRIMARY KEY NOT NULL,
+	"site_id" text NOT NULL,
+	"handle" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"shape" text NOT NULL,
+	"category_ids" text[] NOT NULL,
+	"occasion_tags" text[] NOT NULL,
+	"recipient_tags" text[] NOT NULL,
+	"tags" text[] NOT NULL,
+	"christmas_collection" text,
+	"family_set" boolean NOT NULL,
+	"trend_score" double precision NOT NULL,
+	"active" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "variants" (
+	"id" text PRIMARY KEY NOT NULL,
+	"product_id" text NOT NULL,
+	"position" integer NOT NULL,
+	"style_name" text NOT NULL,
+	"sku" text,
+	"image_urls" text[] NOT NULL,
+	"artwork" jsonb,
+	"price" integer NOT NULL,
+	"compare_at_price" integer,
+	"stock" integer,
+	"production_days" integer NOT NULL,
+	"active" boolean NOT NULL,
+	CONSTRAINT "stock_not_negative" CHECK ("variants"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "former_prices" (
+	"site_id" text NOT NULL,
+	"product_id" text NOT NULL,
+	"variant_id" text NOT NULL,
+	"price" integer NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "promotion_products" (
+	"product_id" text NOT NULL,
+	"promotion_id" uuid NOT NULL,
+	CONSTRAINT "promotion_products_product_id_promotion_id_pk" PRIMARY KEY("product_id","promotion_id")
+);
+--> statement-breakpoint
+CREATE TABLE "promotions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text NOT NULL,
+	"name" text NOT NULL,
+	"percent_off" integer NOT NULL,
+	"audience" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "percent_off_range" CHECK ("promotions"."percent_off" between 1 and 30)
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sort" integer DEFAULT 0 NOT NULL,
+	"region" text NOT NULL,
+	"currency" text NOT NULL,
+	"language" text NOT NULL,
+	"locale" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"payments_enabled" boolean NOT NULL,
+	"eu_price_rule" boolean NOT NULL,
+	"shipping_methods" jsonb NOT NULL,
+	"closed_dates" text[] NOT NULL,
+	"cut_off_hour" integer,
+	"extra_production_days" integer NOT NULL,
+	"christmas_deadline_day" integer NOT NULL,
+	"catalog_revision" integer DEFAULT 0 NOT NULL,
+	"price_revision" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"username" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "staff_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotions" ADD CONSTRAINT "promotions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "products_site_id_handle_index" ON "products" USING btree ("site_id","handle");--> statement-breakpoint
+CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "former_prices_product_id_index" ON "former_prices" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "promotion_products_promotion_id_index" ON "promotion_products" USING btree ("promotion_id");--> statement-breakpoint
+CREATE INDEX "promotions_site_id_ends_at_index" ON "promotions" USING btree ("site_id","ends_at");

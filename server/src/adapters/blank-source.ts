@@ -1,0 +1,8 @@
+/** The raster layers of a product picture, as encoded square images. The vector art goes between them. */
+export interface BlankLayers {
+  base: Buffer;
+  lighting: Buffer | null;
+}
+
+/** Blanks that are drawn rather than uploaded. Answers null for a key that it does not know. */
+export type BlankSource = (key: string, sizePx: number) => Promise<BlankLayers | null>;

@@ -1,0 +1,51 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import { apiPrefix, shopTimeHeader } from '@giftshop/contract/http/protocol';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { enforceAccess } from './http/access';
+import { answerError } from './http/errors';
+import { describeApi } from './http/openapi';
+import { serveWebPages } from './http/web-pages';
+import { notFound } from './shop/refusal';
+import type { Shop } from './shop/shop';
+
+async function mountApi(api: FastifyInstance, shop: Shop) {
+  // Expo's development server is another origin. Tokens travel in headers, so no cookie is exposed.
+  if (shop.mode === 'demo') {
+    await api.register(cors, {
+      origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+      methods: '*',
+      exposedHeaders: shopTimeHeader,
+    });
+  }
+  if (shop.settings.RATE_LIMIT > 0) await api.register(rateLimit, { max: shop.settings.RATE_LIMIT });
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header(shopTimeHeader, shop.clock.now().toISOString()).header('cache-control', 'no-store');
+    done();
+  });
+  enforceAccess(api, shop);
+  api.setNotFoundHandler(() => {
+    throw notFound('That route');
+  });
+  for (const { routes } of shop.modules) {
+    if (routes) await api.register(async (scope) => routes(scope.withTypeProvider(), shop));
+  }
+}
+
+export async function buildApp(shop: Shop): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: shop.log as FastifyBaseLogger,
+    // A request's URL and address are personal data.
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: answerError,
+    routerOptions: { maxParamLength: 1000 },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  await describeApi(app);
+  await app.register((api) => mountApi(api, shop), { prefix: apiPrefix });
+  await serveWebPages(app);
+  return app;
+}

@@ -1,0 +1,10 @@
+import { fileURLToPath } from 'node:url';
+
+// The bundle in server/dist/bundle lies as deep as this file, so the same path serves both.
+const fromRoot = (path: string) => fileURLToPath(new URL(`../../../${path}`, import.meta.url));
+
+export const paths = {
+  migrations: fromRoot('server/migrations'),
+  webApp: fromRoot('mobile/dist/web'),
+  console: fromRoot('admin/dist'),
+};

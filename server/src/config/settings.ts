@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { StartupError } from './startup-error';
+
+const wholeNumber = (max: number) => {
+  const expected = `must be a whole number from 0 to ${max}`;
+  return z.string().regex(/^\d+$/, expected).transform(Number).pipe(z.number().max(max, expected));
+};
+
+export const commonSettings = z.object({
+  PORT: wholeNumber(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  /** Where shoppers reach the shop. Without it, links use the address of the request. */
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
+  RATE_LIMIT: wholeNumber(10_000_000).default(3000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+});
+export type Settings = z.infer<typeof commonSettings>;
+
+export const demoSettings = commonSettings.extend({
+  SAMPLE_PRODUCTS: wholeNumber(1_000_000).optional(),
+  DEMO_NOW: z
+    .union(
+      [z.iso.datetime({ offset: true, local: true }), z.iso.date()],
+      'must be an ISO time, such as 2027-12-10T12:00:00Z',
+    )
+    .optional(),
+});
+export type DemoSettings = z.infer<typeof demoSettings>;
+
+/** Names every bad setting in one line. An empty value counts as unset. */
+export function readSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  env: NodeJS.ProcessEnv,
+): z.infer<Schema> {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  const result = schema.safeParse(given, {
+    error: ({ input }) => (input === undefined ? 'is missing' : undefined),
+  });
+  if (result.success) return result.data;
+  const causes = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+  throw new StartupError(`Bad settings: ${causes.join('; ')}.`);
+}

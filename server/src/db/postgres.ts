@@ -1,0 +1,38 @@
+import { pipeline } from 'node:stream/promises';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
+import type { Logger } from 'pino';
+import { paths } from '../config/paths';
+import { StartupError } from '../config/startup-error';
+import { driverOf, type Database } from './database';
+
+export async function openPostgres(url: string, log: Logger): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 10_000 });
+  // Without listeners a dropped connection, idle or lent out, ends the process.
+  pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
+  pool.on('connect', (client) =>
+    client.on('error', (err) => log.debug({ err }, 'Database connection failed')),
+  );
+  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`Cannot reach the database at DATABASE_URL: ${error.message || error.code}.`);
+  });
+  return {
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    executeSql: (text, values) => pool.query(text, values),
+    copy: (tx, target, text) =>
+      pipeline([text], driverOf<pg.PoolClient>(tx).query(copyFrom(`COPY ${target} FROM STDIN`))),
+    async migrate() {
+      const client = await pool.connect();
+      try {
+        // Several processes may start at once; closing the connection frees the lock.
+        await client.query(`select pg_advisory_lock(hashtext('giftshop migrations'))`);
+        await migrate(drizzle({ client }), { migrationsFolder: paths.migrations });
+      } finally {
+        client.release(true);
+      }
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { paths } from '../config/paths';
+import { notFound } from '../shop/refusal';
+
+const hashedName = /[.-][\w-]{8,}\.(js|css|ttf|png)$/;
+
+/** Serves the app's web build and the console. Each is one page that handles its own paths. */
+export async function serveWebPages(app: FastifyInstance) {
+  for (const [prefix, root] of [
+    ['/admin', paths.console],
+    ['', paths.webApp],
+  ] as const) {
+    if (!existsSync(root)) continue;
+    await app.register(
+      async (pages) => {
+        await pages.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
+        pages.addHook('onSend', async (request, reply) => {
+          const lasting = reply.statusCode < 400 && hashedName.test(request.url);
+          reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+        });
+        pages.setNotFoundHandler((request, reply) => {
+          if (request.method !== 'GET' || hashedName.test(request.url)) throw notFound('That file');
+          return reply.code(200).sendFile('index.html');
+        });
+      },
+      { prefix },
+    );
+  }
+}

@@ -1,0 +1,13 @@
+import type { Db } from '../db/database';
+
+/** Names a queue and the data of its jobs. Declared apart from its worker, so that senders import no handler. */
+export interface Queue<Data extends object> {
+  name: string;
+  /** Carries the type only. */
+  data?: Data;
+}
+
+export interface Jobs {
+  /** Queues in the caller's transaction, so a job exists exactly when its cause does. It may run more than once. */
+  send<Data extends object>(tx: Db, queue: Queue<Data>, ...jobs: Data[]): Promise<void>;
+}

@@ -1,0 +1,31 @@
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, randomId } from '../../db/columns';
+import { sites } from '../sites/tables';
+
+export const users = pgTable('users', {
+  id: randomId(),
+  authSubject: text().notNull().unique(),
+  email: text().notNull(),
+  siteId: text().references(() => sites.id),
+  notifyOffers: boolean().notNull().default(false),
+  notifyNewProducts: boolean().notNull().default(false),
+  notifyPromos: boolean().notNull().default(false),
+  notifyOrderUpdates: boolean().notNull().default(true),
+  personalizeSuggestions: boolean().notNull().default(true),
+  createdAt: instant().notNull(),
+});
+export type UserRow = typeof users.$inferSelect;
+
+/** The row goes when the account does. */
+export const userReference = () => uuid().references(() => users.id, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: randomId(),
+    tokenHash: text().notNull().unique(),
+    userId: userReference().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

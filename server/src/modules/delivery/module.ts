@@ -1,0 +1,4 @@
+import type { ShopModule } from '../../shop/shop';
+import { deliveryRoutes } from './routes';
+
+export const deliveryModule: ShopModule = { routes: deliveryRoutes };

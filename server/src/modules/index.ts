@@ -1,0 +1,9 @@
+import type { ShopModule } from '../shop/shop';
+import { accountModule } from './account/module';
+import { deliveryModule } from './delivery/module';
+import { healthModule } from './health/module';
+import { sitesModule } from './sites/module';
+import { staffModule } from './staff/module';
+
+/** Started in this order. */
+export const modules: ShopModule[] = [sitesModule, healthModule, staffModule, accountModule, deliveryModule];

@@ -1,0 +1,96 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { createLog } from '../src/config/log';
+import { copyRows } from '../src/db/copy-rows';
+import { createJobRunner } from '../src/jobs/runner';
+import { products } from '../src/modules/catalog/tables';
+import { loadPriceBook } from '../src/modules/promotions/price-book';
+import { siteOf } from '../src/modules/sites/service';
+import { addProduct, addPromotion } from './support/fixtures';
+import { startTestShop } from './support/test-shop';
+
+const logged: string[] = [];
+const t = await startTestShop({ log: createLog('info', { write: (line) => logged.push(line) }) });
+
+describe('the server', () => {
+  it('is healthy and lists the sample sites', async () => {
+    expect((await t.anonymous.get('/health')).status).toBe(200);
+    const { body, headers } = await t.anonymous.get('/sites');
+    expect(body.map((site) => [site.id, site.paymentsEnabled])).toEqual([
+      ['us', true],
+      ['gb', true],
+      ['de', true],
+      ['au', false],
+    ]);
+    expect(headers['x-shop-time']).toBe('2027-11-10T15:00:00.000Z');
+  });
+
+  it('describes its routes with their access rules', async () => {
+    const { body } = await t.anonymous.get('/openapi.json');
+    expect(body.paths['/admin/sites/{id}/delivery'].put['x-access']).toBe('staff');
+  });
+
+  it.each([
+    ['/nowhere', 404, 'notFound'],
+    ['/delivery', 400, 'invalid'],
+    ['/delivery?variantId=%00', 400, 'invalid'],
+    ['/%E0%A4%A', 400, 'invalid'],
+  ])('answers %s with a code and a message', async (path, status, code) => {
+    expect(await t.anonymous.get(path)).toMatchObject({
+      status,
+      body: { code, message: expect.any(String) },
+    });
+  });
+
+  it('keeps staff routes from shoppers, and ends a staff sign-in on request', async () => {
+    expect((await t.guest().delete('/admin/session')).status).toBe(401);
+    expect((await (await t.shopper()).delete('/admin/session')).status).toBe(403);
+    const staff = await t.staff();
+    expect(
+      (await t.anonymous.post('/admin/session', { username: staff.username, password: 'guess' })).status,
+    ).toBe(401);
+    expect((await staff.delete('/admin/session')).status).toBe(204);
+    expect((await staff.delete('/admin/session')).status).toBe(401);
+  });
+
+  it("keeps a failed query's values out of the log", async () => {
+    const { id } = await addProduct(t.shop);
+    const err = await addProduct(t.shop, { id, title: 'Ava Private' }).catch((error) => error);
+    t.shop.log.error({ err }, 'failed');
+    expect(logged.join()).toContain('duplicate key');
+    expect(logged.join()).not.toContain('Ava Private');
+  });
+});
+
+describe('the database', () => {
+  it('copies awkward text unchanged', async () => {
+    const { variants: _v, variantId: _i, fields: _f, ...model } = await addProduct(t.shop);
+    const awkward = 'a\tb\\N\n"c", {d}\r\\';
+    const row = { ...model, id: 'us-copied', handle: 'copied', title: awkward, tags: [awkward, 'NULL'] };
+    await t.shop.db.transaction((tx) => copyRows(t.shop.database, tx, products, [row]));
+    expect(await t.shop.db.select().from(products).where(eq(products.id, row.id))).toEqual([row]);
+  });
+
+  it('queues a job only if its transaction commits', async () => {
+    const seen = [];
+    const runner = createJobRunner(t.shop.database, t.shop.log);
+    await runner.open([{ name: 'note', run: async (data) => seen.push(data) }]);
+    await t.shop.db.transaction((tx) => runner.send(tx, { name: 'note' }, { n: 1 }));
+    const undone = t.shop.db.transaction(async (tx) => {
+      await runner.send(tx, { name: 'note' }, { n: 2 });
+      tx.rollback();
+    });
+    await expect(undone).rejects.toThrow();
+    await runner.drain();
+    await runner.stop();
+    expect(seen).toEqual([{ n: 1 }]);
+  });
+
+  it('prices from the stored promotions', async () => {
+    const product = await addProduct(t.shop);
+    await addPromotion(t.shop, [product.id]);
+    const now = t.shop.clock.now();
+    const book = await loadPriceBook(t.shop.db, siteOf(t.shop, 'us'), now, [product.id]);
+    expect(book.quote(product.variants[0], now, false)).toMatchObject({ salePrice: 4000, wasPrice: 5000 });
+  });
+});
