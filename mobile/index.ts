@@ -1,0 +1,5 @@
+import 'intl-pluralrules';
+import { registerRootComponent } from 'expo';
+import { App } from './src/App';
+
+registerRootComponent(App);

@@ -1,0 +1,91 @@
+import { space } from '@giftshop/contract/tokens/scale';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { columnWidth, hairline, makeStyles } from '../../theme/theme';
+import { Header, type HeaderProps } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+
+interface Props extends Omit<HeaderProps, 'tab'> {
+  /** Replaces the standard header; null leaves it out. */
+  header?: ReactNode;
+  /** Stays under the header while the content scrolls. */
+  toolbar?: ReactNode;
+  /** The main action, pinned above the safe area and the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is its own list; it then gets no padding either. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  scrollProps?: ScrollViewProps;
+  /** For grids, which gain columns in a wide window. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen. On a tab it has a large title, elsewhere a Back button. */
+export function Screen({
+  title,
+  actions,
+  header,
+  toolbar,
+  footer,
+  scroll = true,
+  scrollRef,
+  scrollProps,
+  wide,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const onTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = onTab ? 0 : insets.bottom;
+  const column = [styles.column, { maxWidth: wide ? columnWidth.wide : columnWidth.narrow }];
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <View style={[styles.top, header === null && styles.bare, { paddingTop: insets.top }]}>
+        <View style={column}>
+          {header === undefined ? <Header title={title} tab={onTab} actions={actions} /> : header}
+          {toolbar}
+        </View>
+      </View>
+      <OfflineBanner />
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          {...scrollProps}
+          contentContainerStyle={[
+            column,
+            styles.content,
+            { paddingBottom: space.lg + (footer ? 0 : bottom) },
+            scrollProps?.contentContainerStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={[styles.bottom, { paddingBottom: bottom }]}>
+          <View style={[column, styles.footer]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', alignSelf: 'center' },
+  top: { borderBottomWidth: hairline, borderColor: colors.border, backgroundColor: colors.card },
+  bare: { borderBottomWidth: 0, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: space.md, padding: space.md },
+  fill: { flex: 1 },
+  bottom: { borderTopWidth: hairline, borderColor: colors.border, backgroundColor: colors.card },
+  footer: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
+}));

@@ -1,0 +1,28 @@
+import { Image, type ImageProps } from 'expo-image';
+import { absoluteUrl } from '../../config/server';
+import { makeStyles } from '../../theme/theme';
+
+export interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+  url: string | null | undefined;
+  /** Leave out where the text or control around the picture already says it. */
+  label?: string;
+  /** For a private picture, which is then kept off the disk. */
+  headers?: Record<string, string>;
+}
+
+export function Picture({ url, label = '', headers, style, contentFit = 'cover' }: PictureProps) {
+  return (
+    <Image
+      source={url ? { uri: absoluteUrl(url), headers } : null}
+      // A recycled card must never show the picture of the product that it showed before.
+      recyclingKey={url}
+      cachePolicy={headers ? 'none' : 'memory-disk'}
+      accessible={!!label}
+      accessibilityLabel={label}
+      contentFit={contentFit}
+      style={[useStyles().picture, style]}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({ picture: { backgroundColor: colors.inset } }));

@@ -1,0 +1,47 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../hooks/errors';
+import { useOnline } from '../../hooks/network';
+import { checkConnection } from '../../services/device/network';
+import { EmptyState } from './EmptyState';
+import { Loading } from './Skeleton';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const online = useOnline();
+  const action = { label: t('common.retry'), onPress: online ? onRetry : checkConnection };
+  return online ? (
+    <EmptyState
+      icon={CircleAlert}
+      title={t('common.loadFailed')}
+      message={errorText(error)}
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      icon={WifiOff}
+      title={t('common.connectToContinue')}
+      message={t('common.notSaved')}
+      action={action}
+    />
+  );
+}
+
+interface Props<T> {
+  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & { data: T | undefined; refetch: () => unknown };
+  skeleton?: ReactNode;
+  children: (data: T) => ReactNode;
+}
+
+/** The data if there is any, even stale; otherwise a skeleton, or the failure with a retry button. */
+export function QueryState<T>({ query, skeleton, children }: Props<T>) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.fetchStatus === 'paused' || (query.error && query.fetchStatus === 'idle')) {
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  }
+  return skeleton ?? <Loading />;
+}

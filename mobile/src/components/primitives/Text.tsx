@@ -1,0 +1,48 @@
+import { fontSize } from '@giftshop/contract/tokens/scale';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { fontFamily, type Weight } from '../../theme/fonts';
+import { useColors, type Colour } from '../../theme/theme';
+
+const variants = StyleSheet.create({
+  caption: { fontSize: fontSize.caption, lineHeight: 16 },
+  body: { fontSize: fontSize.body, lineHeight: 20 },
+  lead: { fontSize: fontSize.lead, lineHeight: 22 },
+  section: { fontSize: fontSize.section, lineHeight: 24, letterSpacing: -0.2 },
+  heading: { fontSize: fontSize.heading, lineHeight: 26, letterSpacing: -0.3 },
+  tabTitle: { fontSize: fontSize.tabTitle, lineHeight: 32, letterSpacing: -0.6 },
+});
+export type TextVariant = keyof typeof variants;
+
+const weights = StyleSheet.create({
+  regular: { fontFamily: fontFamily('regular') },
+  medium: { fontFamily: fontFamily('medium') },
+  semibold: { fontFamily: fontFamily('semibold') },
+  heavy: { fontFamily: fontFamily('heavy') },
+});
+
+const headingWeights: Partial<Record<TextVariant, Weight>> = {
+  section: 'semibold',
+  heading: 'semibold',
+  tabTitle: 'heavy',
+};
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  weight?: Weight;
+  color?: Colour;
+  center?: boolean;
+}
+
+export function Text({ variant = 'body', weight, color = 'ink', center, style, ...rest }: Props) {
+  const colors = useColors();
+  const face = weights[weight ?? headingWeights[variant] ?? 'regular'];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[variants[variant], face, { color: colors[color] }, center && styles.center, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });

@@ -1,0 +1,8 @@
+import { common } from './messages/common';
+import { sites } from './messages/sites';
+
+/** Every feature's words, under the first part of their keys: `t('sites.title')`. */
+export const features = {
+  common,
+  sites,
+};

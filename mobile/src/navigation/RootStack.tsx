@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext, useEffect, useMemo, type ComponentType } from 'react';
+import { useSiteRefresh } from '../hooks/sites';
+import { onSessionExpired } from '../services/api/client';
+import { SchemeContext, useColors } from '../theme/theme';
+import { linking } from './links';
+import { navigationRef, onNavigatorReady, openSignIn } from './root';
+import type { StackParams } from './routes';
+import { stackScreens } from './screens';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const screens = Object.entries(stackScreens) as [keyof StackParams, ComponentType][];
+const documentTitle = {
+  formatter: (options?: { title?: string }) => [options?.title, 'Giftshop'].filter(Boolean).join(' · '),
+};
+
+/** Work that goes on whichever screen is open. */
+function Background() {
+  useSiteRefresh();
+  useEffect(() => onSessionExpired(openSignIn), []);
+  return null;
+}
+
+export function RootStack() {
+  const base = useContext(SchemeContext) === 'dark' ? DarkTheme : DefaultTheme;
+  const { page } = useColors();
+  const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: page } }), [base, page]);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      onReady={onNavigatorReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {screens.map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
+      </Stack.Navigator>
+      <Background />
+    </NavigationContainer>
+  );
+}

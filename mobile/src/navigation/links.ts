@@ -1,0 +1,44 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { serverOrigin } from '../config/server';
+import type { StackParams } from './routes';
+
+const flag = (text: string) => text === 'true';
+const list = (text: string) => text.split(',').filter(Boolean);
+
+/** The same paths serve the web, `giftshop://` links and notifications. */
+export const linkConfig: NonNullable<LinkingOptions<StackParams>['config']> = {
+  // The tabs lie under every link, so Back from a cold link leads Home.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: { Home: '', Christmas: 'christmas', Wishlist: 'wishlist', Cart: 'cart', Profile: 'profile' },
+    },
+    SitePicker: 'region',
+    Search: 'find',
+    Results: {
+      path: 'search',
+      parse: { minPrice: Number, maxPrice: Number, discountOnly: flag, occasions: list },
+    },
+    Deals: 'deals',
+    GiftFinder: 'gift-finder',
+    Product: { path: 'product/:productId', parse: { fromWishlist: flag } },
+    SignIn: 'sign-in',
+    Checkout: 'checkout',
+    OrderConfirmation: 'orders/:orderId/confirmation',
+    Orders: 'orders',
+    OrderDetail: 'orders/:orderId',
+    ReturnRequest: 'orders/:orderId/return',
+    SharedWishlist: 'shared/:token',
+    Inbox: 'inbox',
+    NotificationSettings: 'inbox/settings',
+    Support: 'support',
+    NewSupportThread: 'support/new',
+    SupportThread: 'support/:threadId',
+  },
+};
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/'), 'giftshop://', serverOrigin],
+  config: linkConfig,
+};

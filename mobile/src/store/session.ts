@@ -1,0 +1,44 @@
+import { deviceIdHeader } from '@giftshop/contract/http/protocol';
+import { newId } from '../services/device/ids';
+import { secrets } from '../services/device/secrets';
+import { createPersistedStore } from './persisted';
+
+interface Session {
+  token: string | null;
+  userId: string | null;
+  /** A guest's secret. */
+  deviceId: string;
+  /** The id from before sign-in, kept until the server has merged that guest's cart. */
+  guestDeviceId: string | null;
+}
+
+const guest = (): Session => ({ token: null, userId: null, deviceId: newId(), guestDeviceId: null });
+
+export const useSession = createPersistedStore('session', guest(), secrets);
+
+// Nothing is stored before the first change, and a new guest's id must outlive this launch.
+void useSession.loaded.then(() => useSession.persist.hasHydrated() && useSession.setState({}));
+
+export const useSignedIn = () => useSession((session) => session.token !== null);
+
+export function startSession(account: { token: string; userId: string }): void {
+  if (useSession.getState().token) endSession();
+  const guestDeviceId = useSession.getState().deviceId;
+  useSession.setState({ token: account.token, userId: account.userId, deviceId: newId(), guestDeviceId });
+}
+
+export const forgetGuestDevice = () => useSession.setState({ guestDeviceId: null });
+
+export const endSession = () => useSession.setState(guest());
+
+/** Calls back as the account leaves, so that a store can drop what it holds of it. */
+export function onSessionEnd(forget: () => void): () => void {
+  return useSession.subscribe((session, previous) => {
+    if (previous.token && !session.token) forget();
+  });
+}
+
+export function credentialHeaders(): Record<string, string> {
+  const { token, deviceId } = useSession.getState();
+  return token ? { Authorization: `Bearer ${token}` } : { [deviceIdHeader]: deviceId };
+}
