@@ -57,6 +57,9 @@ export const fontNames = [
 ] as const;
 export type FontName = (typeof fontNames)[number];
 
+/** Emoji are made as line art in the text's ink, from a font of their own. */
+export type TypefaceName = FontName | 'Noto Emoji';
+
 /** The options that the engine can draw, for each type of field that is a choice. */
 export const standardOptions: Partial<Record<FieldType, readonly string[]>> = {
   birthFlower: birthFlowers,

@@ -1,0 +1,69 @@
+import { type Design, MAX_FAMILY, type Slot, type SlotOf } from './design';
+import { type FontName, fontNames } from './options';
+import type { DesignValues } from './values';
+
+const hole = /\{([\w|#-]+)\}/g;
+
+export const DEFAULT_INK = '{material|color|ink}';
+export const DEFAULT_FONT: FontName = 'Dancing Script';
+
+const valueOf = (values: DesignValues, key: string) => (Object.hasOwn(values, key) ? values[key] : undefined);
+
+/** The template with its holes filled, or null if one has no value. */
+export function fill(template: string | undefined, values: DesignValues): string | null {
+  let complete = true;
+  const text = template?.replace(hole, (_, keys: string) => {
+    const value = keys.split('|').map((key) => valueOf(values, key)).find(Boolean);
+    if (!value) complete = false;
+    return value ?? '';
+  });
+  return complete && text ? text : null;
+}
+
+export function keysOf(template: string | undefined): string[] {
+  return [...(template ?? '').matchAll(hole)].flatMap(([, keys = '']) => keys.split('|'));
+}
+
+export function motifIdOf(template: string | undefined, values: DesignValues): string | null {
+  return fill(template, values)?.toLowerCase().replace(/[^a-z\d]+/g, '-') ?? null;
+}
+
+export function fontOf(slot: { font?: string }, values: DesignValues): FontName {
+  const name = fill(slot.font ?? '{font}', values);
+  return fontNames.find((font) => font === name) ?? DEFAULT_FONT;
+}
+
+/** The templates of each member that has a name or a motif. */
+export function membersOf(slot: SlotOf<'family'>, values: DesignValues) {
+  return Array.from({ length: MAX_FAMILY }, (_, index) => {
+    const numbered = (template: string) => template.replaceAll('#}', `${index + 1}}`);
+    return { text: numbered(slot.text), motif: slot.motif && numbered(slot.motif) };
+  }).filter(({ text, motif }) => fill(text, values) ?? (keysOf(motif).length > 0 && fill(motif, values)));
+}
+
+export const slotsOf = (design: Design): Slot[] => design.areas.flatMap((area) => area.slots);
+
+/** The mask of the slot that shows this photo field. */
+export function photoSlotOf(design: Design, fieldId: string): SlotOf<'photo'> | undefined {
+  return slotsOf(design)
+    .filter((slot) => slot.kind === 'photo')
+    .find((slot) => keysOf(slot.photo).includes(fieldId));
+}
+
+/** The values that "Shop for someone" puts on every card. */
+const personKeys = new Set(['name', 'initials', 'birthMonth', 'birthFlower']);
+
+function showsPerson(slot: Slot): boolean {
+  const template = slot.kind === 'photo' ? slot.photo : slot.kind === 'motif' ? slot.motif : slot.text;
+  return keysOf(template).some((key) => personKeys.has(key));
+}
+
+const keepSlots = (design: Design, keep: (slot: Slot) => boolean): Design => ({
+  areas: design.areas.map((area) => ({ ...area, slots: area.slots.filter(keep) })),
+});
+
+/** The slots that the phone draws over a card's `base` picture. */
+export const personPart = (design: Design) => keepSlots(design, showsPerson);
+
+/** The slots that a card's `base` picture holds. */
+export const basePart = (design: Design) => keepSlots(design, (slot) => !showsPerson(slot));
