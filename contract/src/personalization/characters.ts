@@ -10,7 +10,7 @@ export function charactersOf(text: string): string[] {
   return text.match(character) ?? [];
 }
 
-const pictograph = /[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}]|\u20E3/u;
+const pictograph = /\p{Extended_Pictographic}|[\u{1F1E6}-\u{1F1FF}]|[\u{1F3FB}-\u{1F3FF}]|\u20E3/u;
 const typographicSigns = new Set(['©', '®', '™']);
 
 export function isEmoji(character: string): boolean {

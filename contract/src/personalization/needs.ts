@@ -17,7 +17,9 @@ export function needsOf(design: Design, values: DesignValues): Needs {
     if (slot.kind === 'motif') motifs.push(slot.motif);
     else if (slot.kind === 'photo') motifs.push(slot.example);
     else {
-      for (const part of slot.kind === 'family' ? membersOf(slot, values) : [{ text: slot.text, motif: undefined }]) {
+      for (const part of slot.kind === 'family'
+        ? membersOf(slot, values)
+        : [{ text: slot.text, motif: undefined }]) {
         const text = fill(part.text, values);
         if (text) fonts.add(fontOf(slot, values));
         if (text && hasEmoji(text)) fonts.add('Noto Emoji');
@@ -25,5 +27,8 @@ export function needsOf(design: Design, values: DesignValues): Needs {
       }
     }
   }
-  return { fonts: [...fonts], motifIds: [...new Set(motifs.flatMap((motif) => motifIdOf(motif, values) ?? []))] };
+  return {
+    fonts: [...fonts],
+    motifIds: [...new Set(motifs.flatMap((motif) => motifIdOf(motif, values) ?? []))],
+  };
 }

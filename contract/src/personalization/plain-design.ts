@@ -23,7 +23,10 @@ export function plainDesign(fields: readonly Field[]): Design {
   };
   const ink = holeFor('material', 'color');
   const font = holeFor('font') ?? 'Playfair Display';
-  const rows = Math.max(1, shown.reduce((sum, field) => sum + rowsOf(field), 0));
+  const rows = Math.max(
+    1,
+    shown.reduce((sum, field) => sum + rowsOf(field), 0),
+  );
   const row = Math.min(ROW, WIDTH / rows);
 
   let top = (-rows * row) / 2;
@@ -33,11 +36,34 @@ export function plainDesign(fields: readonly Field[]): Design {
     top += height;
     const value = `{${field.id}}`;
     const family = motifFamilies[field.type];
-    if (field.type === 'photo') return { kind: 'photo', ...box, width: box.height, photo: value, mask: 'rect' };
+    if (field.type === 'photo')
+      return { kind: 'photo', ...box, width: box.height, photo: value, mask: 'rect' };
     if (family) return { kind: 'motif', ...box, motif: `${family}-${value}`, ink };
     // The product's real size is unknown, so only the field's own limit may refuse a long text.
-    return { kind: 'text', ...box, text: value, font, ink, size: row * 0.72, lines: 4 * rowsOf(field), minSizeMm: 0.01 };
+    return {
+      kind: 'text',
+      ...box,
+      text: value,
+      font,
+      ink,
+      size: row * 0.72,
+      lines: 4 * rowsOf(field),
+      minSizeMm: 0.01,
+    };
   });
   const centre = CANVAS / 2;
-  return { areas: [{ x: centre, y: centre, width: WIDTH, height: rows * row, rotation: 0, shape: 'rect', widthMm: 150, slots }] };
+  return {
+    areas: [
+      {
+        x: centre,
+        y: centre,
+        width: WIDTH,
+        height: rows * row,
+        rotation: 0,
+        shape: 'rect',
+        widthMm: 150,
+        slots,
+      },
+    ],
+  };
 }

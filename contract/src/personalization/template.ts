@@ -13,7 +13,10 @@ const valueOf = (values: DesignValues, key: string) => (Object.hasOwn(values, ke
 export function fill(template: string | undefined, values: DesignValues): string | null {
   let complete = true;
   const text = template?.replace(hole, (_, keys: string) => {
-    const value = keys.split('|').map((key) => valueOf(values, key)).find(Boolean);
+    const value = keys
+      .split('|')
+      .map((key) => valueOf(values, key))
+      .find(Boolean);
     if (!value) complete = false;
     return value ?? '';
   });
@@ -25,7 +28,11 @@ export function keysOf(template: string | undefined): string[] {
 }
 
 export function motifIdOf(template: string | undefined, values: DesignValues): string | null {
-  return fill(template, values)?.toLowerCase().replace(/[^a-z\d]+/g, '-') ?? null;
+  return (
+    fill(template, values)
+      ?.toLowerCase()
+      .replace(/[^a-z\d]+/g, '-') ?? null
+  );
 }
 
 export function fontOf(slot: { font?: string }, values: DesignValues): FontName {

@@ -37,7 +37,10 @@ export function displayValue(field: Pick<Field, 'type'>, value: string, locale: 
   }
 }
 
-export function photoKeysOf(fields: readonly Pick<Field, 'id' | 'type'>[], values: Personalization): string[] {
+export function photoKeysOf(
+  fields: readonly Pick<Field, 'id' | 'type'>[],
+  values: Personalization,
+): string[] {
   const keys = fields.flatMap((field) =>
     field.type === 'photo' ? (parsePhotoValue(values[field.id] ?? '')?.key ?? []) : [],
   );

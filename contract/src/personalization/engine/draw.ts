@@ -26,7 +26,13 @@ function inkFor(template = DEFAULT_INK, values: DesignValues): Ink {
   return candidates.map((candidate) => inkOf(fill(candidate, values) ?? '')).find(Boolean) ?? PLAIN_INK;
 }
 
-function drawSlot(slot: Slot, area: PrintArea, values: DesignValues, supplies: Supplies, id: string): Shape[] {
+function drawSlot(
+  slot: Slot,
+  area: PrintArea,
+  values: DesignValues,
+  supplies: Supplies,
+  id: string,
+): Shape[] {
   const ink = inkFor(slot.kind === 'photo' ? undefined : slot.ink, values);
   const motifAt = (template: string | undefined, box: Box, motifId: string, fit?: typeof Math.max) => {
     const motif = supplies.motifs[motifIdOf(template, values) ?? ''];
@@ -37,13 +43,19 @@ function drawSlot(slot: Slot, area: PrintArea, values: DesignValues, supplies: S
   if (slot.kind === 'photo') {
     const value = parsePhotoValue(fill(slot.photo, values) ?? '');
     const photo = value && supplies.photos?.[value.key];
-    const [content] = photo ? [drawPhoto(photo, value.crop, slot)] : motifAt(slot.example, slot, `${id}e`, Math.max);
+    const [content] = photo
+      ? [drawPhoto(photo, value.crop, slot)]
+      : motifAt(slot.example, slot, `${id}e`, Math.max);
     return content ? masked(slot.mask, slot, id, content) : [];
   }
 
-  const d = inscribe(slot, area, values, supplies.fonts).map((inscription) => inscription.d).join('');
+  const d = inscribe(slot, area, values, supplies.fonts)
+    .map((inscription) => inscription.d)
+    .join('');
   const extent = slot.kind === 'arc' ? { ...area, x: 0, y: 0 } : slot;
-  const text = d ? withInk(ink, extent, id, (paint) => ({ tag: 'path', attributes: { d, fill: paint } })) : [];
+  const text = d
+    ? withInk(ink, extent, id, (paint) => ({ tag: 'path', attributes: { d, fill: paint } }))
+    : [];
   if (slot.kind !== 'family') return text;
   const members = membersOf(slot, values);
   const motifs = placeMembers(slot, members.length).flatMap((place, index) =>
@@ -55,7 +67,9 @@ function drawSlot(slot: Slot, area: PrintArea, values: DesignValues, supplies: S
 /** One print area, upright and centred on 0,0, as the workshop makes it. */
 export function drawArea(area: PrintArea, values: DesignValues, supplies: Supplies): Shape[] {
   const prefix = supplies.idPrefix ?? 'art';
-  const slots = area.slots.map((slot, index) => group({}, drawSlot(slot, area, values, supplies, `${prefix}s${index}`)));
+  const slots = area.slots.map((slot, index) =>
+    group({}, drawSlot(slot, area, values, supplies, `${prefix}s${index}`)),
+  );
   return masked(area.shape, { ...area, x: 0, y: 0 }, `${prefix}area`, group({}, slots));
 }
 

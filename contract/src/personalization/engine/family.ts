@@ -46,7 +46,14 @@ function list(slot: SlotOf<'family'>, count: number): MemberPlace[] {
     const align = slot.motif ? 'left' : 'center';
     return {
       motif: { x: x - (width - motifWidth) / 2, y, width: motifWidth * 0.76, height: height * 0.86 },
-      text: { x: x + motifWidth / 2, y, width: (width - motifWidth) * 0.96, height: height * 0.92, size: slot.size, align },
+      text: {
+        x: x + motifWidth / 2,
+        y,
+        width: (width - motifWidth) * 0.96,
+        height: height * 0.92,
+        size: slot.size,
+        align,
+      },
     };
   });
 }

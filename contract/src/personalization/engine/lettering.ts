@@ -1,6 +1,16 @@
 import { charactersOf } from '../characters';
 import type { PrintArea, SlotOf } from '../design';
-import { boundsOf, joinRuns, type Pen, type PlacedGlyph, type Run, shapeLine, shapeWord, spaceOf, transformRun } from './run';
+import {
+  boundsOf,
+  joinRuns,
+  type Pen,
+  type PlacedGlyph,
+  type Run,
+  shapeLine,
+  shapeWord,
+  spaceOf,
+  transformRun,
+} from './run';
 import { type Box, round } from './shapes';
 
 export interface Lettering {
@@ -19,7 +29,9 @@ const pointsPerCommand: Record<string, number> = { M: 1, L: 1, Q: 2, C: 3 };
 
 function isInside({ width, height, shape }: Frame, x: number, y: number): boolean {
   const [across, down] = [(2 * x) / width, (2 * y) / height];
-  return shape === 'ellipse' ? across * across + down * down <= 1 : Math.abs(across) <= 1 && Math.abs(down) <= 1;
+  return shape === 'ellipse'
+    ? across * across + down * down <= 1
+    : Math.abs(across) <= 1 && Math.abs(down) <= 1;
 }
 
 /** Null if a point leaves the area. Curves stay within their control points, and areas are convex. */
@@ -43,7 +55,12 @@ function trace(glyphs: readonly PlacedGlyph[], project: Project, frame: Frame): 
 }
 
 /** A box may overhang a round area, so text shrinks further until every point is inside. */
-function shrinkInto(frame: Frame, glyphs: readonly PlacedGlyph[], size: number, at: (shrink: number) => Project): Lettering {
+function shrinkInto(
+  frame: Frame,
+  glyphs: readonly PlacedGlyph[],
+  size: number,
+  at: (shrink: number) => Project,
+): Lettering {
   for (let shrink = 1; shrink > 0.2; shrink *= 0.96) {
     const d = trace(glyphs, at(shrink), frame);
     if (d !== null) return { d, size: size * shrink };
@@ -64,7 +81,9 @@ function stack(lines: readonly Run[], box: TextBox): Block {
     return transformRun(line, -anchor, index * LINE_HEIGHT).glyphs;
   });
   const ink = boundsOf(glyphs);
-  const size = ink ? Math.min(box.size, box.width / (ink.right - ink.left), box.height / (ink.bottom - ink.top)) : box.size;
+  const size = ink
+    ? Math.min(box.size, box.width / (ink.right - ink.left), box.height / (ink.bottom - ink.top))
+    : box.size;
   return { glyphs, lineCount: lines.length, size };
 }
 

@@ -24,7 +24,9 @@ export function validateForMaking(personalized: Personalized, design: Design, fo
     const offered = fields.flatMap((field) => (keys.includes(field.id) && optionsOf(field)) || []);
     const able = fontNames.find((name) => {
       const typeface = fonts[name];
-      return offered.includes(name) && typeface && !firstUnmakeable({ typeface, emoji: fonts['Noto Emoji'] }, text);
+      return (
+        offered.includes(name) && typeface && !firstUnmakeable({ typeface, emoji: fonts['Noto Emoji'] }, text)
+      );
     });
     return able ?? null;
   }
@@ -37,7 +39,8 @@ export function validateForMaking(personalized: Personalized, design: Design, fo
           const text = accepted[field.id];
           if (!text || found.has(field.id)) continue;
           const character = firstUnmakeable(pen, text);
-          if (character) found.set(field.id, { code: 'unmakeable', character, fontThatCan: fontThatCan(slot, text) });
+          if (character)
+            found.set(field.id, { code: 'unmakeable', character, fontThatCan: fontThatCan(slot, text) });
           else if (!fits) found.set(field.id, { code: 'doesNotFit' });
         }
       }
@@ -45,5 +48,9 @@ export function validateForMaking(personalized: Personalized, design: Design, fo
   }
 
   const order = (id: string) => fields.findIndex((field) => field.id === id);
-  return { ok: found.size === 0, values, errors: Object.fromEntries([...found].sort(([a], [b]) => order(a) - order(b))) };
+  return {
+    ok: found.size === 0,
+    values,
+    errors: Object.fromEntries([...found].sort(([a], [b]) => order(a) - order(b))),
+  };
 }

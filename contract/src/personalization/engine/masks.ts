@@ -8,7 +8,8 @@ export interface Photo extends Size {
 }
 
 export function maskPath(mask: Mask, { x, y, width, height }: Box): string {
-  const at = (across: number, down: number) => `${round(x + (across - 0.5) * width)} ${round(y + (down - 0.5) * height)}`;
+  const at = (across: number, down: number) =>
+    `${round(x + (across - 0.5) * width)} ${round(y + (down - 0.5) * height)}`;
   const arc = (across: number, down: number) => `A${round(across * width)} ${round(down * height)} 0 0 1 `;
   switch (mask) {
     case 'rect':
@@ -39,7 +40,11 @@ export function maskPath(mask: Mask, { x, y, width, height }: Box): string {
 }
 
 export function masked(mask: Mask, box: Box, id: string, content: Shape): Shape[] {
-  const clip: Shape = { tag: 'clipPath', attributes: { id }, children: [{ tag: 'path', attributes: { d: maskPath(mask, box) } }] };
+  const clip: Shape = {
+    tag: 'clipPath',
+    attributes: { id },
+    children: [{ tag: 'path', attributes: { d: maskPath(mask, box) } }],
+  };
   return [{ tag: 'defs', attributes: {}, children: [clip] }, group({ clipPath: `url(#${id})` }, [content])];
 }
 

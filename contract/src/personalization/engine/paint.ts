@@ -9,7 +9,10 @@ export function withInk(ink: Ink, box: Box, id: string, draw: (paint: string) =>
   if (typeof ink === 'string') return [draw(ink)];
   const children =
     stops.get(ink) ??
-    ink.map((stopColor, index): Shape => ({ tag: 'stop', attributes: { offset: index / (ink.length - 1), stopColor } }));
+    ink.map((stopColor, index): Shape => ({
+      tag: 'stop',
+      attributes: { offset: index / (ink.length - 1), stopColor },
+    }));
   stops.set(ink, children);
   const reach = (box.width + box.height * 0.6) / 2 / 1.36;
   const attributes = {
@@ -20,10 +23,16 @@ export function withInk(ink: Ink, box: Box, id: string, draw: (paint: string) =>
     x2: round(box.x + reach),
     y2: round(box.y + reach * 0.6),
   };
-  return [{ tag: 'defs', attributes: {}, children: [{ tag: 'linearGradient', attributes, children }] }, draw(`url(#${id})`)];
+  return [
+    { tag: 'defs', attributes: {}, children: [{ tag: 'linearGradient', attributes, children }] },
+    draw(`url(#${id})`),
+  ];
 }
 
-function motifPath({ d, fill, evenOdd, stroke, strokeWidth = 1, opacity, transform }: MotifPath, ink: string): Shape {
+function motifPath(
+  { d, fill, evenOdd, stroke, strokeWidth = 1, opacity, transform }: MotifPath,
+  ink: string,
+): Shape {
   const paint = (value: string) => (value === 'ink' ? ink : value);
   return {
     tag: 'path',
@@ -44,7 +53,10 @@ const painted = new WeakMap<Motif, { paint: string; shape: Shape }>();
 function paintMotif(motif: Motif, paint: string): Shape {
   const last = painted.get(motif);
   if (last?.paint === paint) return last.shape;
-  const shape = group({}, motif.paths.map((path) => motifPath(path, paint)));
+  const shape = group(
+    {},
+    motif.paths.map((path) => motifPath(path, paint)),
+  );
   painted.set(motif, { paint, shape });
   return shape;
 }
@@ -57,6 +69,8 @@ export function drawMotif(motif: Motif, box: Box, ink: Ink, id: string, fit = Ma
   const usesInk = motif.paths.some(({ fill, stroke }) => fill === 'ink' || stroke === 'ink');
   return group(
     { transform: `translate(${corner}) scale(${scale.toFixed(5)})` },
-    withInk(usesInk ? ink : 'none', { x: width / 2, y: height / 2, width, height }, id, (paint) => paintMotif(motif, paint)),
+    withInk(usesInk ? ink : 'none', { x: width / 2, y: height / 2, width, height }, id, (paint) =>
+      paintMotif(motif, paint),
+    ),
   );
 }

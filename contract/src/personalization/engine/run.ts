@@ -80,7 +80,10 @@ export function shapeWord({ typeface, emoji, tracking }: Pen, word: string): Run
     if (!isEmoji(character)) {
       if (typeface.canMake(character)) letters += character;
     } else if (emoji?.canMake(character)) {
-      runs.push(typeface.shape(letters, tracking), transformRun(emoji.shape(character, 0), 0, -0.04, EMOJI_SCALE));
+      runs.push(
+        typeface.shape(letters, tracking),
+        transformRun(emoji.shape(character, 0), 0, -0.04, EMOJI_SCALE),
+      );
       letters = '';
     }
   }
@@ -90,7 +93,10 @@ export function shapeWord({ typeface, emoji, tracking }: Pen, word: string): Run
 export const spaceOf = ({ typeface, tracking }: Pen) => Math.max(typeface.shape(' ', tracking).advance, 0.24);
 
 export function shapeLine(pen: Pen, text: string): Run {
-  return joinRuns(text.split(/\s/).map((word) => shapeWord(pen, word)), spaceOf(pen));
+  return joinRuns(
+    text.split(/\s/).map((word) => shapeWord(pen, word)),
+    spaceOf(pen),
+  );
 }
 
 export interface Bounds {

@@ -30,7 +30,9 @@ const svgName = (name: string) =>
     : name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
 
 function markup({ tag, attributes, children = [] }: Shape): string {
-  const written = Object.entries(attributes).map(([name, value]) => ` ${svgName(name)}="${escape(String(value))}"`);
+  const written = Object.entries(attributes).map(
+    ([name, value]) => ` ${svgName(name)}="${escape(String(value))}"`,
+  );
   return `<${tag}${written.join('')}>${children.map(markup).join('')}</${tag}>`;
 }
 

@@ -28,10 +28,25 @@ export function inscribe(slot: TextSlot, area: PrintArea, values: DesignValues, 
   if (!typeface) return [];
   const pen: Pen = { typeface, emoji: fonts['Noto Emoji'], tracking: slot.tracking ?? 0 };
   const unitsPerMm = area.width / area.widthMm;
-  const minSize = slot.minSizeMm ? slot.minSizeMm * unitsPerMm : Math.min(DEFAULT_MIN_SIZE_MM * unitsPerMm, slot.size / 2);
+  const minSize = slot.minSizeMm
+    ? slot.minSizeMm * unitsPerMm
+    : Math.min(DEFAULT_MIN_SIZE_MM * unitsPerMm, slot.size / 2);
 
-  function letter<Place>(layOut: (pen: Pen, text: string, place: Place, frame: PrintArea) => Lettering, text: string, place: Place) {
-    const key = JSON.stringify([text, place, pen.typeface.name, pen.tracking, !pen.emoji, area.width, area.height, area.shape]);
+  function letter<Place>(
+    layOut: (pen: Pen, text: string, place: Place, frame: PrintArea) => Lettering,
+    text: string,
+    place: Place,
+  ) {
+    const key = JSON.stringify([
+      text,
+      place,
+      pen.typeface.name,
+      pen.tracking,
+      !pen.emoji,
+      area.width,
+      area.height,
+      area.shape,
+    ]);
     return letterings(key, () => layOut(pen, text, place, area));
   }
 
@@ -39,7 +54,9 @@ export function inscribe(slot: TextSlot, area: PrintArea, values: DesignValues, 
     const text = fill(slot.text, values);
     if (!text) return [];
     const { d, size } =
-      slot.kind === 'arc' ? letter(letterArc, text, slot) : letter(slot.kind === 'text' ? letterBox : letterMonogram, text, slot);
+      slot.kind === 'arc'
+        ? letter(letterArc, text, slot)
+        : letter(slot.kind === 'text' ? letterBox : letterMonogram, text, slot);
     return [{ d, pen, keys: keysOf(slot.text), fits: size >= minSize }];
   }
 
@@ -47,7 +64,9 @@ export function inscribe(slot: TextSlot, area: PrintArea, values: DesignValues, 
   const names = placeMembers(slot, members.length).flatMap((place, index) => {
     const template = members[index]?.text;
     const text = fill(template, values);
-    return text ? { text, box: place.text, keys: keysOf(template), size: letter(letterBox, text, place.text).size } : [];
+    return text
+      ? { text, box: place.text, keys: keysOf(template), size: letter(letterBox, text, place.text).size }
+      : [];
   });
   // Names share one size, but one long name may not make the others tiny.
   const sizes = names.map(({ size }) => size);

@@ -47,7 +47,12 @@ export function openTypeface(name: TypefaceName, bytes: Uint8Array): Typeface {
     glyphs.forEach((glyph, index) => {
       const { xAdvance = 0, xOffset = 0, yOffset = 0 } = positions[index] ?? {};
       const advance = xAdvance / em;
-      run.glyphs.push({ outline: outlineOf(glyph), x: run.advance + xOffset / em, y: -yOffset / em, advance });
+      run.glyphs.push({
+        outline: outlineOf(glyph),
+        x: run.advance + xOffset / em,
+        y: -yOffset / em,
+        advance,
+      });
       if (advance > 0) run.advance += advance + tracking;
     });
     return run;
@@ -59,7 +64,9 @@ export function openTypeface(name: TypefaceName, bytes: Uint8Array): Typeface {
     joins,
     capHeight: font.capHeight / em,
     canMake: (character) =>
-      [...character].every((part) => steering.test(part) || font.hasGlyphForCodePoint(part.codePointAt(0) ?? 0)),
+      [...character].every(
+        (part) => steering.test(part) || font.hasGlyphForCodePoint(part.codePointAt(0) ?? 0),
+      ),
     shape: (text, tracking) => runs(`${tracking} ${text}`, () => shape(text, joins ? 0 : tracking)),
   };
   // The first layout parses the font's tables, which would otherwise delay the first keystroke.
