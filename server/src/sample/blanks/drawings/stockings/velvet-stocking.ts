@@ -1,0 +1,30 @@
+import type { Draw } from '../../drawing';
+import { CREAM, deepen } from '../../paint/colour';
+import { star } from '../../paint/geometry';
+import { fill, place, repeat, stroke } from '../../paint/svg';
+import { flecks, fur, stitches } from '../../paint/textures';
+import { BRASS, cord, pool } from '../../props/trinkets';
+import { sock, stocking } from './stocking';
+
+const PITCH = 104;
+const quilting = repeat(14, (line) => `M${line * PITCH - 500} 300l700 700M${line * PITCH + 228} 300l-700 700`);
+const studs = repeat(84, (index) => {
+  const row = Math.floor(index / 7);
+  return star(228 + (index % 7) * PITCH - (row % 2) * (PITCH / 2), 404 + row * (PITCH / 2), 11, 4.6, 0.1);
+});
+
+export const velvetStocking: Draw = (brief) => {
+  const { colour, random } = brief;
+  const pompom = (x: number, y: number) =>
+    cord(`M752 360Q${x} 400 ${x} ${y}`, BRASS, 6) + pool(x + 10, y + 14, 48, 48, 0.3) + place(x, y, fur(150, 150, CREAM, random), 45, 0.36);
+  return stocking(
+    brief,
+    fill(sock, colour) +
+      flecks(sock, colour, 0.7) +
+      [26, 14, 5].map((width) => stroke(quilting, deepen(colour, 0.6), width, 0.1)).join('') +
+      stitches(quilting, BRASS, 1.4, 5) +
+      fill(studs, BRASS),
+    0.7,
+    pompom(800, 476) + pompom(762, 548),
+  );
+};

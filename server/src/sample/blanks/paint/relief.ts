@@ -1,0 +1,97 @@
+import sharp from 'sharp';
+import { CANVAS } from '../shape';
+import { WHITE } from './colour';
+import type { HeightLayer, Marks } from './heights';
+import type { Shader, SurfacePoint } from './shaders';
+import { element, fill, stroke, svgDocument, within } from './svg';
+
+/** Shading is smooth, so it is worked out on a coarse grid and cut to a sharp outline afterwards. */
+const FINE_GRID = 500;
+
+async function coverage(marks: string, grid: number): Promise<Float32Array> {
+  const svg = Buffer.from(svgDocument(grid, element('rect', { width: CANVAS, height: CANVAS }) + marks));
+  return new Float32Array(await sharp(svg).extractChannel(0).raw().toBuffer());
+}
+
+/** Averages each row over a sliding window and writes it as a column, so that two calls cover both axes. */
+function averageAndTranspose(from: Float32Array, to: Float32Array, grid: number, reach: number) {
+  const [last, share] = [grid - 1, 1 / (2 * reach + 1)];
+  for (let row = 0; row < grid; row++) {
+    const start = row * grid;
+    let sum = 0;
+    for (let column = -reach; column <= reach; column++) sum += from[start + Math.max(0, column)] ?? 0;
+    for (let column = 0; column < grid; column++) {
+      to[column * grid + row] = sum * share;
+      sum += from[start + Math.min(last, column + reach + 1)] ?? 0;
+      sum -= from[start + Math.max(0, column - reach)] ?? 0;
+    }
+  }
+}
+
+/** Blurs in floating point: the 8-bit steps of an SVG or sharp blur would show as terraces once lit. */
+function soften(field: Float32Array, grid: number, softness: number) {
+  const reach = Math.max(1, Math.round((softness * grid) / CANVAS));
+  const spare = new Float32Array(field.length);
+  for (let pass = 0; pass < (reach > 1 ? 3 : 1); pass++) {
+    averageAndTranspose(field, spare, grid, reach);
+    averageAndTranspose(spare, field, grid, reach);
+  }
+}
+
+async function addMarks(heights: Float32Array, grid: number, { marks, softness, height, domed }: Marks) {
+  const field = await coverage(marks, grid);
+  soften(field, grid, softness);
+  for (let at = 0; at < field.length; at++) {
+    const level = (field[at] ?? 0) / 255;
+    heights[at] = (heights[at] ?? 0) + height * (domed ? 1 - 4 * (1 - level) ** 2 : level);
+  }
+}
+
+async function heightsOf(layers: HeightLayer[], grid: number): Promise<Float32Array> {
+  const heights = new Float32Array(grid * grid);
+  const cell = CANVAS / grid;
+  // In order, since floating-point sums differ with it and a blank must not.
+  for (const layer of layers) {
+    if (typeof layer !== 'function') await addMarks(heights, grid, layer);
+    else
+      for (let at = 0; at < heights.length; at++)
+        heights[at] = (heights[at] ?? 0) + layer(((at % grid) + 0.5) * cell, (Math.floor(at / grid) + 0.5) * cell);
+  }
+  return heights;
+}
+
+/** Builds a surface from layers of height, lights it, and gives it as an image cut to `outline`. */
+export async function relief(
+  outline: string,
+  layers: HeightLayer[],
+  shader: Shader,
+  grid = FINE_GRID,
+): Promise<string> {
+  const cell = CANVAS / grid;
+  const [heights, visible] = await Promise.all([
+    heightsOf(layers, grid),
+    coverage(fill(outline, WHITE) + stroke(outline, WHITE, cell * 3), grid),
+  ]);
+  const heightAt = (column: number, row: number) =>
+    heights[Math.min(grid - 1, Math.max(0, row)) * grid + Math.min(grid - 1, Math.max(0, column))] ?? 0;
+  const pixels = new Uint8ClampedArray(grid * grid * 4);
+  const point: SurfacePoint = { x: 0, y: 0, nx: 0, ny: 0, nz: 1 };
+  for (let row = 0; row < grid; row++) {
+    for (let column = 0; column < grid; column++) {
+      if (!visible[row * grid + column]) continue;
+      const slopeX = (heightAt(column - 1, row) - heightAt(column + 1, row)) / (2 * cell);
+      const slopeY = (heightAt(column, row - 1) - heightAt(column, row + 1)) / (2 * cell);
+      point.x = column * cell;
+      point.y = row * cell;
+      point.nz = 1 / Math.sqrt(slopeX * slopeX + slopeY * slopeY + 1);
+      point.nx = slopeX * point.nz;
+      point.ny = slopeY * point.nz;
+      shader(point, pixels, (row * grid + column) * 4);
+    }
+  }
+  const png = await sharp(pixels, { raw: { width: grid, height: grid, channels: 4 } })
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+  const href = `data:image/png;base64,${png.toString('base64')}`;
+  return within(outline, element('image', { width: CANVAS, height: CANVAS, href }));
+}

@@ -1,0 +1,114 @@
+import { hash } from 'node:crypto';
+import { CANVAS } from '../shape';
+import { UMBER } from './colour';
+
+/** A gradient, pattern, filter or clip. An element that uses one brings its markup along. */
+export interface Definition {
+  id: string;
+  markup: string;
+}
+export type Paint = string | Definition;
+export type Attributes = Record<string, Paint | number>;
+export type Stop = readonly [offset: number, colour: string, opacity?: number];
+
+export function element(name: string, attributes: Attributes, ...children: string[]): string {
+  let definitions = '';
+  let written = '';
+  for (const [key, value] of Object.entries(attributes)) {
+    if (typeof value === 'object') definitions += value.markup;
+    written += ` ${key}="${typeof value === 'object' ? `url(#${value.id})` : value}"`;
+  }
+  return `${definitions}<${name}${written}>${children.join('')}</${name}>`;
+}
+
+/** Named after its content, so that two drawings can never clash over an id. */
+export function define(name: string, attributes: Attributes, ...children: string[]): Definition {
+  const id = `d${hash('md5', element(name, attributes, ...children)).slice(0, 10)}`;
+  return { id, markup: element(name, { id, ...attributes }, ...children) };
+}
+
+export const svgDocument = (pixels: number, content: string) =>
+  element(
+    'svg',
+    {
+      xmlns: 'http://www.w3.org/2000/svg',
+      width: pixels,
+      height: pixels,
+      viewBox: `0 0 ${CANVAS} ${CANVAS}`,
+      'color-interpolation-filters': 'sRGB',
+      'stroke-linejoin': 'round',
+    },
+    content,
+  );
+
+export const group = (attributes: Attributes, ...children: string[]) => element('g', attributes, ...children);
+
+export const fill = (d: string, paint: Paint, opacity = 1) =>
+  element('path', { d, fill: paint, 'fill-opacity': opacity });
+
+export const stroke = (d: string, paint: Paint, width: number, opacity = 1, more: Attributes = {}) =>
+  element('path', {
+    d,
+    fill: 'none',
+    stroke: paint,
+    'stroke-width': width,
+    'stroke-opacity': opacity,
+    'stroke-linecap': 'round',
+    ...more,
+  });
+
+export const repeat = (count: number, draw: (index: number) => string) =>
+  Array.from({ length: count }, (_, index) => draw(index)).join('');
+
+export const place = (x: number, y: number, content: string, degrees = 0, scale = 1) =>
+  group({ transform: `translate(${x} ${y}) rotate(${degrees}) scale(${scale})` }, content);
+
+export const turn = (degrees: number, x: number, y: number, ...content: string[]) =>
+  group({ transform: `rotate(${degrees} ${x} ${y})` }, ...content);
+
+/** The content and its mirror image across the middle of the canvas. */
+export const bothSides = (...content: string[]) =>
+  content.join('') + group({ transform: `matrix(-1 0 0 1 ${CANVAS} 0)` }, ...content);
+
+export const within = (outline: string, ...content: string[]) =>
+  group({ 'clip-path': define('clipPath', {}, element('path', { d: outline })) }, ...content);
+
+const stopsOf = (stops: Stop[]) =>
+  stops.map(([offset, colour, opacity = 1]) =>
+    element('stop', { offset, 'stop-color': colour, 'stop-opacity': opacity }),
+  );
+const directions = { across: { x2: 1, y2: 0 }, down: { x2: 0, y2: 1 }, diagonal: { x2: 1, y2: 1 } };
+
+export const linear = (direction: keyof typeof directions, ...stops: Stop[]) =>
+  define('linearGradient', directions[direction], ...stopsOf(stops));
+
+export const radial = ([cx, cy, r]: [number, number, number], ...stops: Stop[]) =>
+  define('radialGradient', { cx, cy, r }, ...stopsOf(stops));
+
+export const tile = (width: number, height: number, content: string, degrees = 0) =>
+  define(
+    'pattern',
+    { width, height, patternUnits: 'userSpaceOnUse', patternTransform: `rotate(${degrees})` },
+    content,
+  );
+
+/** A blur costs by the area it covers, so it reaches only a little beyond its content. */
+export const blurred = (radius: number, ...content: string[]) =>
+  group(
+    {
+      filter: define(
+        'filter',
+        { x: -0.2, y: -0.3, width: 1.4, height: 1.6 },
+        element('feGaussianBlur', { stdDeviation: radius }),
+      ),
+    },
+    ...content,
+  );
+
+/** The light is at the upper left, and `lift` is how far the object stands from what is behind it. */
+export const shadow = (outline: string, lift: number, opacity = 0.35) =>
+  blurred(lift * 0.7, place(lift * 0.7, lift, fill(outline, UMBER, opacity)));
+
+/** A wide, faint shadow with a tight, dark one where the object touches. */
+export const restingShadow = (outline: string, lift: number) =>
+  shadow(outline, lift, 0.3) + shadow(outline, Math.max(3, lift / 4), 0.4);
