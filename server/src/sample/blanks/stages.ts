@@ -34,8 +34,8 @@ function windowLight({ backdrop, random }: Setting): string {
       box((pane % 2) * 235 + inset, Math.floor(pane / 2) * 300 + inset, 225 - inset * 2, 290 - inset * 2, 22 - inset),
     );
   return group(
-    { transform: `translate(${random(-30, 60)} -90) skewY(15)` },
-    repeat(9, (step) => fill(panes(step * 2.6), '#fffaf0', backdrop.dark ? 0.008 : 0.055)),
+    { transform: `translate(${random(-30, 60)} -90) skewY(15)`, opacity: backdrop.dark ? 0.06 : 0.46 },
+    repeat(9, (step) => fill(panes(step * 2.6), WHITE, 0.08 + step * 0.035)),
   );
 }
 
@@ -98,7 +98,7 @@ async function satin({ backdrop, festive, random }: Setting): Promise<string> {
   const drape = (x: number, y: number) => {
     const across = y + x * slant + 70 * Math.sin(x / 260 + phase) + 36 * Math.sin(y / 190 + phase * 2);
     const swell = 0.65 + 0.35 * Math.sin(x / 310 - y / 270 + phase);
-    return swell * (19 * Math.sin(across / 62 + phase) + 6 * Math.sin(across / 29 + x / 210));
+    return swell * (42 * Math.exp(Math.sin(across / 58 + phase) - 1) + 6 * Math.sin(across / 27 + x / 170));
   };
   const pearl = (x: number, y: number, radius: number) =>
     pool(x + 6, y + 9, radius * 1.3, radius * 1.3, 0.35) + bead(x, y, radius, brighten('#efe6dc', 0.04));

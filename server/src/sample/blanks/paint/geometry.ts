@@ -7,7 +7,7 @@ export type Curve = (share: number) => Point;
 
 export const TURN = Math.PI * 2;
 
-export const xy = (x: number, y: number) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+export const xy = (x: number, y: number) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 
 export const ellipse = (cx: number, cy: number, rx: number, ry: number) =>
   `M${xy(cx - rx, cy)}a${xy(rx, ry)} 0 1 1 ${xy(2 * rx, 0)}a${xy(rx, ry)} 0 1 1 ${xy(-2 * rx, 0)}Z`;
@@ -50,7 +50,7 @@ export function along(
   spacing: number,
   draw: (x: number, y: number, heading: number, index: number) => string,
 ): string {
-  const steps = 1500;
+  const steps = 500;
   let [lastX, lastY] = curve(0);
   let travelled = 0;
   let count = 0;
@@ -86,4 +86,22 @@ export function heart(cx: number, dip: number, width: number): string {
     `C${at(0.5, 0.45)} ${at(0.2, 0.65)} ${at(0.025, 0.77)}Q${at(0, 0.785)} ${at(-0.025, 0.77)}` +
     `C${at(-0.2, 0.65)} ${at(-0.5, 0.45)} ${at(-0.5, 0.17)}C${at(-0.5, -0.15)} ${at(-0.14, -0.19)} ${at(0, 0)}Z`
   );
+}
+
+const mirroredPoints = (path: string) => path.replace(/([\d.]+) ([\d.]+)/g, (_, x: string, y: string) => `${CANVAS - Number(x)} ${y}`);
+
+/** Lines in absolute coordinates, with their mirror image across the middle of the canvas. */
+export const withMirror = (lines: string) => lines + mirroredPoints(lines);
+
+/** Completes half an outline, given as an M and absolute C curves that start and end on the middle line. */
+export function symmetric(half: string): string {
+  const wayBack = mirroredPoints(half).match(/[\d.]+ [\d.]+/g) ?? [];
+  return `${half}C${wayBack.reverse().slice(1).join(' ')}Z`;
+}
+
+/** A slender, pointed sliver. Thousands of these fill far faster than as many lines stroke. */
+export function sliver(x: number, y: number, dx: number, dy: number, width: number): string {
+  const share = width / 2 / (Math.hypot(dx, dy) || 1);
+  const [midX, midY] = [x + dx * 0.55, y + dy * 0.55];
+  return `M${xy(x, y)}L${xy(midX - dy * share, midY + dx * share)} ${xy(x + dx, y + dy)} ${xy(midX + dy * share, midY - dx * share)}Z`;
 }

@@ -1,7 +1,7 @@
 import { brighten, deepen, isDark, mix, UMBER, WHITE } from './colour';
-import { box, circle, trace, xy } from './geometry';
+import { box, circle, sliver, trace, TURN, xy } from './geometry';
 import { seeded, type Random } from './random';
-import { fill, linear, place, repeat, stroke, tile, within } from './svg';
+import { fill, linear, place, radial, repeat, stroke, tile, within } from './svg';
 
 const THREAD_TILE = 125;
 
@@ -83,24 +83,35 @@ export function timber(outline: string, colour: string, random: Random, grain: '
 
 /** Deep pile, as tufts that overhang the edges of a band centred on the origin. */
 export function fur(width: number, height: number, colour: string, random: Random): string {
-  const tufts = (count: number) =>
+  const tufts = (count: number, thickness: number) =>
     repeat(count, () => {
       const [across, down] = [random(-1, 1), random(-1, 1)];
       const x = (across * width * (1 - 0.05 * down ** 4)) / 2;
       const y = (down * height * (1 - 0.1 * across ** 4)) / 2 + 10 * (1 - across ** 2) - 6;
       const [dx, dy] = [across ** 3 * 10 + random(-6, 6), down ** 3 * 10 + random(0, 10)];
-      return `M${xy(x, y)}q${xy(dx / 2 + random(-3, 3), dy / 2)} ${xy(dx, dy)}`;
+      return sliver(x, y, dx * 1.2, dy * 1.3, thickness);
     });
   const lit = (tone: string) =>
     linear('diagonal', [0, mix(tone, WHITE, 0.5)], [0.55, tone], [1, deepen(tone, 0.26)]);
   return (
     fill(box(-width / 2, -height / 2 + 6, width, height - 8, 30), lit(deepen(colour, 0.04))) +
-    stroke(tufts(1700), lit(deepen(colour, 0.09)), 4.5, 0.9) +
-    stroke(tufts(2600), lit(colour), 3, 0.9) +
-    stroke(tufts(900), lit(WHITE), 1.6, 0.7)
+    fill(tufts(1400, 8), lit(deepen(colour, 0.09)), 0.9) +
+    fill(tufts(2200, 5.5), lit(colour), 0.9) +
+    fill(tufts(700, 2.6), lit(WHITE), 0.7)
   );
 }
 
 export const punchedHole = (x: number, y: number, radius: number, colour: string) =>
   fill(circle(x + 1, y + 2, radius + 1.5), WHITE, 0.45) +
   fill(circle(x, y, radius), linear('down', [0, deepen(colour, 1)], [1, deepen(colour, 0.7)]));
+
+export function pompom(x: number, y: number, radius: number, colour: string, random: Random): string {
+  const strands = (count: number, thickness: number) =>
+    repeat(Math.round(count * radius), () => {
+      const [angle, reach] = [random(0, TURN), Math.sqrt(random()) * radius * 0.88];
+      const [heading, length] = [angle + random(-0.5, 0.5), radius * random(0.14, 0.32)];
+      return sliver(x + reach * Math.cos(angle), y + reach * Math.sin(angle), length * Math.cos(heading), length * Math.sin(heading), thickness);
+    });
+  const lit = (tone: string) => radial([0.38, 0.34, 0.7], [0, brighten(tone, 0.14)], [0.5, tone], [1, deepen(tone, 0.4)]);
+  return fill(circle(x, y, radius * 0.95), lit(deepen(colour, 0.16))) + fill(strands(9, 5), lit(deepen(colour, 0.08))) + fill(strands(10, 3), lit(colour));
+}

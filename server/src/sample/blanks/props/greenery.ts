@@ -1,5 +1,5 @@
 import { brighten, deepen, mix, UMBER, WHITE } from '../paint/colour';
-import { along, bend, circle, trace, xy, type Curve } from '../paint/geometry';
+import { along, bend, circle, sliver, trace, xy, type Curve } from '../paint/geometry';
 import type { Random } from '../paint/random';
 import { fill, linear, place, radial, repeat, stroke } from '../paint/svg';
 
@@ -21,13 +21,13 @@ function firTwigs(random: Random): Curve[] {
 
 export function firBranch(random: Random): string {
   const twigs = firTwigs(random);
-  const needles = (spread: number, length: number, spacing: number) =>
+  const needles = (spread: number, length: number, spacing: number, width: number) =>
     twigs
       .map((twig) =>
         along(twig, spacing, (x, y, heading, index) => {
           const angle = ((heading + (index % 2 ? 1 : -1) * spread * random(0.55, 1.15)) * Math.PI) / 180;
           const reach = length * random(0.75, 1.15);
-          return `M${xy(x, y)}l${xy(reach * Math.cos(angle), reach * Math.sin(angle))}`;
+          return sliver(x, y, reach * Math.cos(angle), reach * Math.sin(angle), width);
         }),
       )
       .join('');
@@ -38,7 +38,7 @@ export function firBranch(random: Random): string {
       .map(
         (tone, layer) =>
           (layer === 2 ? stroke(stems, '#5d4027', 4.5) : '') +
-          stroke(needles(58 - layer * 6, 35 - layer * 2.5, 3.4 + layer ** 2 * 0.7), tone, 3.5 - layer * 0.35),
+          fill(needles(58 - layer * 6, 40 - layer * 2.5, 4.4 + layer ** 2 * 0.7, 5.6 - layer * 0.5), tone),
       )
       .join('')
   );

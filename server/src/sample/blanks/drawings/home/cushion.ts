@@ -18,8 +18,8 @@ export const cushion: Draw = async ({ colour, random }) => ({
     (await relief(
       cover,
       [
-        dome(cover, 80, 52),
-        folds(8, -15, [
+        dome(cover, 90, 74),
+        folds(11, -17, [
           [130, 150, 310, 260, -14, 22],
           [134, 160, 230, 340, 12, 20],
           [866, 144, 690, 256, 14, 22],
@@ -30,7 +30,7 @@ export const cushion: Draw = async ({ colour, random }) => ({
           [874, 840, 786, 660, 10, 18],
           [498, 130, 510, 270, 6, 24],
         ]),
-        rumples(random, 3),
+        rumples(random, 4.5),
       ],
       matte(colour),
     )) +

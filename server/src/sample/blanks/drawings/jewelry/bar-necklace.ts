@@ -9,7 +9,7 @@ export const barNecklace: Draw = async ({ colour }) => ({
   stage: 'satin',
   body:
     (await metalPlate(box(125, 535, 750, 186, 20) + hole(162, 570, 11) + hole(838, 570, 11), colour)) +
-    cableChain(bend([160, 504], [140, 250], [270, -20]), colour) +
-    cableChain(bend([840, 504], [850, 230], [740, -20]), colour) +
+    cableChain(bend([160, 504], [90, 290], [70, -20]), colour) +
+    cableChain(bend([840, 504], [905, 270], [935, -20]), colour) +
     bothSides(wire(ellipse(161, 536, 6, 30), colour, 8)),
 });

@@ -17,7 +17,7 @@ const ceramic =
     stage: 'hanging',
     body: shadow(outline, 28, 0.3) + place(6, 8, fill(outline, deepen(BRASS, 0.55))) + fill(outline, colour) + flecks(outline, colour, 0.3),
     lighting:
-      (await relief(outline, [dome(outline, 16, 7), dome(outline, 90, 14)], glossy(colour))) +
+      (await relief(outline, [dome(outline, 20, 14), dome(outline, 90, 22)], glossy(colour))) +
       fill(outline, glaze) +
       stroke(outline, metalSheen(BRASS, 'diagonal'), 8) +
       punchedHole(500, holeY, 13, colour) +

@@ -1,8 +1,8 @@
 import type { Draw } from '../../drawing';
 import { CREAM, deepen } from '../../paint/colour';
 import { star } from '../../paint/geometry';
-import { fill, place, repeat, stroke } from '../../paint/svg';
-import { flecks, fur, stitches } from '../../paint/textures';
+import { fill, repeat, stroke } from '../../paint/svg';
+import { flecks, pompom, stitches } from '../../paint/textures';
 import { BRASS, cord, pool } from '../../props/trinkets';
 import { sock, stocking } from './stocking';
 
@@ -15,8 +15,8 @@ const studs = repeat(84, (index) => {
 
 export const velvetStocking: Draw = (brief) => {
   const { colour, random } = brief;
-  const pompom = (x: number, y: number) =>
-    cord(`M752 360Q${x} 400 ${x} ${y}`, BRASS, 6) + pool(x + 10, y + 14, 48, 48, 0.3) + place(x, y, fur(150, 150, CREAM, random), 45, 0.36);
+  const dangling = (x: number, y: number) =>
+    cord(`M752 360Q${x} 400 ${x} ${y}`, BRASS, 6) + pool(x + 10, y + 14, 48, 48, 0.3) + pompom(x, y, 32, CREAM, random);
   return stocking(
     brief,
     fill(sock, colour) +
@@ -25,6 +25,6 @@ export const velvetStocking: Draw = (brief) => {
       stitches(quilting, BRASS, 1.4, 5) +
       fill(studs, BRASS),
     0.7,
-    pompom(800, 476) + pompom(762, 548),
+    dangling(800, 476) + dangling(762, 548),
   );
 };
