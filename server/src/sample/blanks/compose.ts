@@ -31,6 +31,10 @@ export async function composeBlank(key: string): Promise<{ base: string; lightin
     festive,
     random: seeded(shape),
   });
-  const scene = await stages[stage]({ backdrop: backdrops[backdrop], festive, random: seeded(shape + backdrop) });
+  const scene = await stages[stage]({
+    backdrop: backdrops[backdrop],
+    festive,
+    random: seeded(shape + backdrop),
+  });
   return { base: scene + body, lighting };
 }

@@ -31,7 +31,13 @@ const eitherWay = (random: Random, ...content: string[]) =>
 function windowLight({ backdrop, random }: Setting): string {
   const panes = (inset: number) =>
     repeat(4, (pane) =>
-      box((pane % 2) * 235 + inset, Math.floor(pane / 2) * 300 + inset, 225 - inset * 2, 290 - inset * 2, 22 - inset),
+      box(
+        (pane % 2) * 235 + inset,
+        Math.floor(pane / 2) * 300 + inset,
+        225 - inset * 2,
+        290 - inset * 2,
+        22 - inset,
+      ),
     );
   return group(
     { transform: `translate(${random(-30, 60)} -90) skewY(15)`, opacity: backdrop.dark ? 0.06 : 0.46 },
@@ -40,11 +46,17 @@ function windowLight({ backdrop, random }: Setting): string {
 }
 
 const wall = (setting: Setting, bottom = 1000) =>
-  wash(setting) + (setting.festive ? bokeh(setting.random, setting.backdrop.dark, bottom) : windowLight(setting));
+  wash(setting) +
+  (setting.festive ? bokeh(setting.random, setting.backdrop.dark, bottom) : windowLight(setting));
 
 function boughs({ festive, random }: Setting): string {
   if (!festive)
-    return eitherWay(random, place(-50, -30, eucalyptus(random), 32), place(-40, 10, eucalyptus(random), 72, 0.85), place(1060, -20, eucalyptus(random), 140, 0.8));
+    return eitherWay(
+      random,
+      place(-50, -30, eucalyptus(random), 32),
+      place(-40, 10, eucalyptus(random), 72, 0.85),
+      place(1060, -20, eucalyptus(random), 140, 0.8),
+    );
   return eitherWay(
     random,
     place(-70, 40, firBranch(random), 52, 0.9),
@@ -67,7 +79,9 @@ function mantel(setting: Setting): string {
     place(-70, 20, sprig(random), 56, 0.95) +
     place(-40, 10, sprig(random), 4, 1.1) +
     place(1110, -30, sprig(random), 132, 0.85) +
-    (festive ? place(130, 70, berries(random)) + fairyLights(bend([-10, 190], [240, 170], [470, -10]), random) : '')
+    (festive
+      ? place(130, 70, berries(random)) + fairyLights(bend([-10, 190], [240, 170], [470, -10]), random)
+      : '')
   );
 }
 
@@ -87,7 +101,10 @@ function table(setting: Setting): string {
     wall(setting, TABLE_EDGE) +
     fill(box(0, TABLE_EDGE - 50, 1000, 50), linear('down', [0, UMBER, 0], [1, UMBER, 0.07])) +
     surface +
-    fill(box(0, TABLE_EDGE, 1000, 90), linear('down', [0, UMBER, backdrop.dark ? 0.45 : 0.04], [1, UMBER, 0])) +
+    fill(
+      box(0, TABLE_EDGE, 1000, 90),
+      linear('down', [0, UMBER, backdrop.dark ? 0.45 : 0.04], [1, UMBER, 0]),
+    ) +
     eitherWay(random, props)
   );
 }
@@ -103,24 +120,47 @@ async function satin({ backdrop, festive, random }: Setting): Promise<string> {
   const pearl = (x: number, y: number, radius: number) =>
     pool(x + 6, y + 9, radius * 1.3, radius * 1.3, 0.35) + bead(x, y, radius, brighten('#efe6dc', 0.04));
   const props = festive
-    ? place(-110, 1020, firBranch(random), -32, 0.92) + place(96, 900, berries(random)) + confettiStar(880, 880, random) + confettiStar(936, 790, random) + confettiStar(800, 946, random)
+    ? place(-110, 1020, firBranch(random), -32, 0.92) +
+      place(96, 900, berries(random)) +
+      confettiStar(880, 880, random) +
+      confettiStar(936, 790, random) +
+      confettiStar(800, 946, random)
     : place(-70, 1050, gypsophila(random), -52, 0.95) + pearl(890, 890, 17) + pearl(838, 934, 12);
-  return fill(WHOLE_CANVAS, cloth) + (await relief(WHOLE_CANVAS, [drape], matte(cloth, 0.5), BACKGROUND_GRID)) + eitherWay(random, props);
+  return (
+    fill(WHOLE_CANVAS, cloth) +
+    (await relief(WHOLE_CANVAS, [drape], matte(cloth, 0.5), BACKGROUND_GRID)) +
+    eitherWay(random, props)
+  );
 }
 
 async function linen(setting: Setting): Promise<string> {
   const { backdrop, festive, random } = setting;
   const sprig = festive ? firBranch : eucalyptus;
-  const creases = await relief(WHOLE_CANVAS, [rumples(random, 4, 30)], matte(deepen(backdrop.lit, 0.05)), BACKGROUND_GRID);
+  const creases = await relief(
+    WHOLE_CANVAS,
+    [rumples(random, 4, 30)],
+    matte(deepen(backdrop.lit, 0.05)),
+    BACKGROUND_GRID,
+  );
   const trimmings = festive
-    ? place(70, 70, berries(random)) + place(930, 940, berries(random)) + confettiStar(930, 70, random) + confettiStar(860, 42, random) + confettiStar(60, 930, random) + confettiStar(130, 966, random)
+    ? place(70, 70, berries(random)) +
+      place(930, 940, berries(random)) +
+      confettiStar(930, 70, random) +
+      confettiStar(860, 42, random) +
+      confettiStar(60, 930, random) +
+      confettiStar(130, 966, random)
     : place(-60, 1070, gypsophila(random), -48, 0.7);
   return (
     wash(setting) +
     weave(WHOLE_CANVAS, backdrop.lit, 0.7) +
     creases +
     fill(WHOLE_CANVAS, linear('diagonal', [0, WHITE, backdrop.dark ? 0.03 : 0.15], [0.6, WHITE, 0])) +
-    eitherWay(random, place(-90, 150, sprig(random), -24, 0.95), place(1090, 850, sprig(random), 152, 0.9), trimmings)
+    eitherWay(
+      random,
+      place(-90, 150, sprig(random), -24, 0.95),
+      place(1090, 850, sprig(random), 152, 0.9),
+      trimmings,
+    )
   );
 }
 

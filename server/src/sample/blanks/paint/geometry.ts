@@ -88,7 +88,8 @@ export function heart(cx: number, dip: number, width: number): string {
   );
 }
 
-const mirroredPoints = (path: string) => path.replace(/([\d.]+) ([\d.]+)/g, (_, x: string, y: string) => `${CANVAS - Number(x)} ${y}`);
+const mirroredPoints = (path: string) =>
+  path.replace(/([\d.]+) ([\d.]+)/g, (_, x: string, y: string) => `${CANVAS - Number(x)} ${y}`);
 
 /** Lines in absolute coordinates, with their mirror image across the middle of the canvas. */
 export const withMirror = (lines: string) => lines + mirroredPoints(lines);

@@ -55,7 +55,8 @@ async function heightsOf(layers: HeightLayer[], grid: number): Promise<Float32Ar
     if (typeof layer !== 'function') await addMarks(heights, grid, layer);
     else
       for (let at = 0; at < heights.length; at++)
-        heights[at] = (heights[at] ?? 0) + layer(((at % grid) + 0.5) * cell, (Math.floor(at / grid) + 0.5) * cell);
+        heights[at] =
+          (heights[at] ?? 0) + layer(((at % grid) + 0.5) * cell, (Math.floor(at / grid) + 0.5) * cell);
   }
   return heights;
 }

@@ -11,7 +11,9 @@ export function weave(outline: string, colour: string, strength = 1, pitch = 5):
   const threads = (paint: string, opacity: number, offset: number) =>
     repeat(THREAD_TILE / pitch, (index) => {
       const at = index * pitch + offset;
-      const dashes = () => ({ 'stroke-dasharray': repeat(6, () => `${random(2, 22).toFixed(0)} ${random(2, 7).toFixed(0)} `) });
+      const dashes = () => ({
+        'stroke-dasharray': repeat(6, () => `${random(2, 22).toFixed(0)} ${random(2, 7).toFixed(0)} `),
+      });
       return [`M0 ${at}h${THREAD_TILE}`, `M${at} 0v${THREAD_TILE}`]
         .map((line) => stroke(line, paint, pitch * 0.32, opacity * strength * random(0.35, 1), dashes()))
         .join('');
@@ -27,7 +29,11 @@ export function weave(outline: string, colour: string, strength = 1, pitch = 5):
 export function flecks(outline: string, colour: string, strength = 1, stretch = 1): string {
   const random = seeded('flecks');
   const scatter = () =>
-    repeat(900, () => `M${xy(random(0, THREAD_TILE), random(0, THREAD_TILE))}l${xy(random(-1.5, 1.5) * stretch, random(-1, 1))}`);
+    repeat(
+      900,
+      () =>
+        `M${xy(random(0, THREAD_TILE), random(0, THREAD_TILE))}l${xy(random(-1.5, 1.5) * stretch, random(-1, 1))}`,
+    );
   const dark = isDark(colour);
   const grain =
     stroke(scatter(), deepen(colour, 0.8), 2, (dark ? 0.22 : 0.09) * strength) +
@@ -49,7 +55,10 @@ export const ribbing = (outline: string, colour: string, degrees = 0, pitch = 10
 
 export function stitches(lines: string, thread: string, width = 2.2, length = 7): string {
   const dashes = { 'stroke-dasharray': `${length} ${length * 0.45 + width}` };
-  return place(0.6, 1.2, stroke(lines, UMBER, width + 0.6, 0.22, dashes)) + stroke(lines, thread, width, 0.9, dashes);
+  return (
+    place(0.6, 1.2, stroke(lines, UMBER, width + 0.6, 0.22, dashes)) +
+    stroke(lines, thread, width, 0.9, dashes)
+  );
 }
 
 /** A thread that matches the cloth and still shows. */
@@ -72,10 +81,19 @@ export function timber(outline: string, colour: string, random: Random, grain: '
     fill(outline, linear('diagonal', [0, brighten(colour, 0.07)], [1, deepen(colour, 0.1)])) +
     within(
       outline,
-      repeat(18, (index) => stroke(line(index * 57 + random(0, 30)), index % 2 ? late : early, random(14, 44), random(0.04, 0.13))),
+      repeat(18, (index) =>
+        stroke(
+          line(index * 57 + random(0, 30)),
+          index % 2 ? late : early,
+          random(14, 44),
+          random(0.04, 0.13),
+        ),
+      ),
       repeat(120, (index) => {
         const dashes = `${random(60, 420).toFixed(0)} ${random(6, 70).toFixed(0)} ${random(10, 120).toFixed(0)} 12`;
-        return stroke(line(index * 8.4 + random(0, 6)), late, random(0.7, 2.4), random(0.08, 0.3), { 'stroke-dasharray': dashes });
+        return stroke(line(index * 8.4 + random(0, 6)), late, random(0.7, 2.4), random(0.08, 0.3), {
+          'stroke-dasharray': dashes,
+        });
       }),
     )
   );
@@ -110,8 +128,19 @@ export function pompom(x: number, y: number, radius: number, colour: string, ran
     repeat(Math.round(count * radius), () => {
       const [angle, reach] = [random(0, TURN), Math.sqrt(random()) * radius * 0.88];
       const [heading, length] = [angle + random(-0.5, 0.5), radius * random(0.14, 0.32)];
-      return sliver(x + reach * Math.cos(angle), y + reach * Math.sin(angle), length * Math.cos(heading), length * Math.sin(heading), thickness);
+      return sliver(
+        x + reach * Math.cos(angle),
+        y + reach * Math.sin(angle),
+        length * Math.cos(heading),
+        length * Math.sin(heading),
+        thickness,
+      );
     });
-  const lit = (tone: string) => radial([0.38, 0.34, 0.7], [0, brighten(tone, 0.14)], [0.5, tone], [1, deepen(tone, 0.4)]);
-  return fill(circle(x, y, radius * 0.95), lit(deepen(colour, 0.16))) + fill(strands(9, 5), lit(deepen(colour, 0.08))) + fill(strands(10, 3), lit(colour));
+  const lit = (tone: string) =>
+    radial([0.38, 0.34, 0.7], [0, brighten(tone, 0.14)], [0.5, tone], [1, deepen(tone, 0.4)]);
+  return (
+    fill(circle(x, y, radius * 0.95), lit(deepen(colour, 0.16))) +
+    fill(strands(9, 5), lit(deepen(colour, 0.08))) +
+    fill(strands(10, 3), lit(colour))
+  );
 }

@@ -9,7 +9,9 @@ const chainShadow = (curve: Curve, width: number) =>
 /** Oval links, lying flat and standing on edge by turns. */
 export function cableChain(curve: Curve, colour: string, scale = 1): string {
   const links = (parity: number, link: string) =>
-    along(curve, 17 * scale, (x, y, heading, index) => (index % 2 === parity ? place(x, y, link, heading, scale) : ''));
+    along(curve, 17 * scale, (x, y, heading, index) =>
+      index % 2 === parity ? place(x, y, link, heading, scale) : '',
+    );
   return (
     chainShadow(curve, 14 * scale) +
     links(0, wire(ellipse(0, 0, 11.5, 7.5), colour, 4.4)) +
@@ -18,7 +20,9 @@ export function cableChain(curve: Curve, colour: string, scale = 1): string {
 }
 
 export const ballChain = (curve: Curve, colour: string) =>
-  chainShadow(curve, 15) + wire(trace(curve), colour, 4) + along(curve, 21, (x, y) => bead(x, y, 8.6, colour));
+  chainShadow(curve, 15) +
+  wire(trace(curve), colour, 4) +
+  along(curve, 21, (x, y) => bead(x, y, 8.6, colour));
 
 /** The two strands of a necklace, from beyond the top of the canvas down to where its pendant hangs. */
 export const strandsTo = ([x, y]: Point): Curve[] => [

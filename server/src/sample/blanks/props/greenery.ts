@@ -14,7 +14,11 @@ function firTwigs(random: Random): Curve[] {
     const [x, y] = spine(share);
     const [length, side] = [random(175, 215) * (1.05 - share * 0.72), index % 2 ? 1 : -1];
     const spread = side * random(0.52, 0.72);
-    return bend([x, y], [x + length * 0.35, y + length * spread * 0.65], [x + length * 0.86, y + length * spread]);
+    return bend(
+      [x, y],
+      [x + length * 0.35, y + length * spread * 0.65],
+      [x + length * 0.86, y + length * spread],
+    );
   });
   return [...twigs, spine];
 }
@@ -63,7 +67,16 @@ export function eucalyptus(random: Random): string {
   const leaves = along(stem, 38, (x, y, heading, index) => {
     const green = mix('#6c8b7b', '#a9bba3', random());
     const leaf =
-      fill(blade, linear('down', [0, brighten(green, 0.12)], [0.48, green], [0.52, deepen(green, 0.1)], [1, deepen(green, 0.2)])) +
+      fill(
+        blade,
+        linear(
+          'down',
+          [0, brighten(green, 0.12)],
+          [0.48, green],
+          [0.52, deepen(green, 0.1)],
+          [1, deepen(green, 0.2)],
+        ),
+      ) +
       stroke(blade, brighten(green, 0.25), 1.2, 0.7) +
       stroke('M0 0Q44 -3 88 0M26 -1L52 -22M26 -1L52 20M48 -1L72 -17M48 -1L72 16', WHITE, 1.2, 0.25);
     const angle = heading + (index % 2 ? 1 : -1) * random(38, 68) * (index > 9 ? 0.3 : 1);
@@ -86,7 +99,9 @@ export function gypsophila(random: Random): string {
     for (let flower = 0; flower < 4; flower++) {
       const [cx, cy] = [tipX + random(-8, 46), tipY + random(-36, 36)];
       stalks += `M${xy(tipX, tipY)}L${xy(cx, cy)}`;
-      blooms += repeat(6, (petal) => circle(cx + 5 * Math.cos(petal * 1.05), cy + 5 * Math.sin(petal * 1.05), random(3, 4.8)));
+      blooms += repeat(6, (petal) =>
+        circle(cx + 5 * Math.cos(petal * 1.05), cy + 5 * Math.sin(petal * 1.05), random(3, 4.8)),
+      );
       hearts += circle(cx, cy, 2.4);
     }
   }

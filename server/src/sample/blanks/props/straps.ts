@@ -14,4 +14,5 @@ export function strap(line: string, colour: string, width: number): string {
   );
 }
 
-export const leatherStrap = (line: string, width: number) => strap(line, deepen(materials.tan.colour, 0.2), width);
+export const leatherStrap = (line: string, width: number) =>
+  strap(line, deepen(materials.tan.colour, 0.2), width);

@@ -10,7 +10,14 @@ export const BRASS = materials.gold.colour;
 /** The bands of light on a small turned or drawn piece of metal. */
 export function metalSheen(colour: string, direction: 'across' | 'down' | 'diagonal' = 'across') {
   const { dark, body, bright } = metalTones(colour);
-  return linear(direction, [0, mix(dark, body, 0.4)], [0.24, bright], [0.45, body], [0.76, mix(dark, body, 0.2)], [1, body]);
+  return linear(
+    direction,
+    [0, mix(dark, body, 0.4)],
+    [0.24, bright],
+    [0.45, body],
+    [0.76, mix(dark, body, 0.2)],
+    [1, body],
+  );
 }
 
 /** A round metal wire along a path. */
@@ -37,23 +44,43 @@ export function bead(x: number, y: number, radius: number, colour: string): stri
 
 /** A soft pool of shadow, made without a blur. */
 export const pool = (x: number, y: number, rx: number, ry: number, opacity: number) =>
-  fill(ellipse(x, y, rx, ry), radial([0.5, 0.5, 0.5], [0, UMBER], [0.5, UMBER, 0.65], [0.8, UMBER, 0.16], [1, UMBER, 0]), opacity);
+  fill(
+    ellipse(x, y, rx, ry),
+    radial([0.5, 0.5, 0.5], [0, UMBER], [0.5, UMBER, 0.65], [0.8, UMBER, 0.16], [1, UMBER, 0]),
+    opacity,
+  );
 
 export const looseBauble = (x: number, y: number, radius: number, colour: string) =>
   pool(x + radius * 0.35, y + radius * 0.92, radius * 1.3, radius * 0.34, 0.45) +
-  place(x, y, wire(circle(0, -56, 6), BRASS, 2.4) + fill(box(-9, -53, 18, 16, 3), metalSheen(BRASS)), 38, radius / 42) +
+  place(
+    x,
+    y,
+    wire(circle(0, -56, 6), BRASS, 2.4) + fill(box(-9, -53, 18, 16, 3), metalSheen(BRASS)),
+    38,
+    radius / 42,
+  ) +
   bead(x, y, radius, colour);
 
 export const confettiStar = (x: number, y: number, random: Random) => {
   const outline = star(0, 0, 17, 7.5, 0.1);
   const [angle, size] = [random(0, 72), random(0.7, 1.25)];
-  return place(x + 2, y + 3, fill(outline, UMBER, 0.2), angle, size) + place(x, y, fill(outline, metalSheen(BRASS, 'diagonal')), angle, size);
+  return (
+    place(x + 2, y + 3, fill(outline, UMBER, 0.2), angle, size) +
+    place(x, y, fill(outline, metalSheen(BRASS, 'diagonal')), angle, size)
+  );
 };
 
 export const glow = (x: number, y: number, radius: number) =>
   fill(
     circle(x, y, radius),
-    radial([0.5, 0.5, 0.5], [0, '#fffbea'], [0.09, '#fff0bd'], [0.17, '#ffd27c', 0.6], [0.45, '#ffb347', 0.16], [1, '#ffb347', 0]),
+    radial(
+      [0.5, 0.5, 0.5],
+      [0, '#fffbea'],
+      [0.09, '#fff0bd'],
+      [0.17, '#ffd27c', 0.6],
+      [0.45, '#ffb347', 0.16],
+      [1, '#ffb347', 0],
+    ),
   );
 
 export const fairyLights = (string: Curve, random: Random) =>
@@ -87,7 +114,10 @@ export function bow(x: number, y: number, colour: string, hung = true): string {
     place(3, 6, fill(tail, UMBER, 0.14)) +
     fill(tail, satin) +
     fill(loop, satin) +
-    fill('M12 3C44 -14 96 -26 116 -6C104 16 48 14 12 3Z', linear('across', [0, deepen(colour, 0.85)], [1, deepen(colour, 0.4)])) +
+    fill(
+      'M12 3C44 -14 96 -26 116 -6C104 16 48 14 12 3Z',
+      linear('across', [0, deepen(colour, 0.85)], [1, deepen(colour, 0.4)]),
+    ) +
     stroke('M12 2C44 -15 96 -27 116 -7', brighten(colour, 0.45), 1.8, 0.8) +
     fill('M10 -6Q34 -28 66 -38Q36 -20 10 -3Z', deepen(colour, 0.6), 0.5);
   return (
@@ -106,7 +136,17 @@ export function bow(x: number, y: number, colour: string, hung = true): string {
 /** Twisted cord. */
 export const cord = (line: string, colour: string, width: number) =>
   stroke(line, deepen(colour, 0.4), width) +
-  place(-width * 0.08, -width * 0.08, stroke(line, colour, width * 0.76, 1, { 'stroke-dasharray': `${width * 0.25} ${width * 0.66}` })) +
-  place(-width * 0.2, -width * 0.16, stroke(line, brighten(colour, 0.25), width * 0.26, 0.7, { 'stroke-dasharray': `${width * 0.25} ${width * 0.66}` }));
+  place(
+    -width * 0.08,
+    -width * 0.08,
+    stroke(line, colour, width * 0.76, 1, { 'stroke-dasharray': `${width * 0.25} ${width * 0.66}` }),
+  ) +
+  place(
+    -width * 0.2,
+    -width * 0.16,
+    stroke(line, brighten(colour, 0.25), width * 0.26, 0.7, {
+      'stroke-dasharray': `${width * 0.25} ${width * 0.66}`,
+    }),
+  );
 
 export const peg = (x: number, y: number) => pool(x + 10, y + 14, 36, 36, 0.4) + bead(x, y, 21, BRASS);

@@ -8,11 +8,14 @@ import { bead, BRASS, pool, wire } from '../../props/trinkets';
 import { metalPlate } from '../jewelry/metal-plate';
 import { leather } from './leather';
 
-const fob = symmetric('M500 280C520 280 540 280 556 286C562 350 556 400 596 446C660 510 746 570 746 690C746 830 636 932 500 932');
+const fob = symmetric(
+  'M500 280C520 280 540 280 556 286C562 350 556 400 596 446C660 510 746 570 746 690C746 830 636 932 500 932',
+);
 const seam = symmetric('M500 418C520 418 540 416 556 426C600 510 724 560 724 690C724 816 624 910 500 910');
 const ring = circle(500, 190, 122);
 const key =
-  'M560 214C560 120 690 110 716 190H930L952 214L930 244L912 230L892 250L870 232L850 252L826 232L804 248H716C690 320 560 308 560 214Z' + hole(604, 214, 19);
+  'M560 214C560 120 690 110 716 190H930L952 214L930 244L912 230L892 250L870 232L850 252L826 232L804 248H716C690 320 560 308 560 214Z' +
+  hole(604, 214, 19);
 
 export const keyring: Draw = async ({ colour }) => ({
   stage: 'linen',

@@ -7,8 +7,15 @@ import { flecks, stitches } from '../../paint/textures';
 
 /** A padded piece of grained leather with a burnished edge, saddle-stitched along `seam`. */
 export const leather = async (outline: string, seam: string, colour: string, shaping: HeightLayer[] = []) =>
-  fill(outline, radial([0.36, 0.32, 0.85], [0, mix(colour, CREAM, 0.09)], [0.55, colour], [1, deepen(colour, 0.22)])) +
+  fill(
+    outline,
+    radial([0.36, 0.32, 0.85], [0, mix(colour, CREAM, 0.09)], [0.55, colour], [1, deepen(colour, 0.22)]),
+  ) +
   flecks(outline, colour, 1.35) +
-  (await relief(outline, [dome(outline, 7, 4), dome(outline, 50, 14), groove(seam, 10, 4), ...shaping], matte(colour, 0.2))) +
+  (await relief(
+    outline,
+    [dome(outline, 7, 4), dome(outline, 50, 14), groove(seam, 10, 4), ...shaping],
+    matte(colour, 0.2),
+  )) +
   stroke(outline, deepen(colour, 0.55), 4) +
   stitches(seam, mix(colour, CREAM, 0.62), 3.2, 10);

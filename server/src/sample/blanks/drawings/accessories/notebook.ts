@@ -21,11 +21,26 @@ export const notebook: Draw = async ({ colour, accent }) => ({
       place(14, 18, restingShadow(cover, 18) + fill(cover, deepen(colour, 0.45))),
       fill('M330 880h34l10 92l-19 -16l-15 20Z', accent),
       fill(box(208, 122, 580, 770, 30), CREAM),
-      stroke(repeat(3, (leaf) => box(208, 122, 572 + leaf * 3, 761 + leaf * 3, 30)), UMBER, 0.8, 0.3),
-      await leather(cover, 'M262 130H740Q760 130 760 150V840Q760 860 740 860H262', colour, [groove('M240 100V890', 12, 7)]),
+      stroke(
+        repeat(3, (leaf) => box(208, 122, 572 + leaf * 3, 761 + leaf * 3, 30)),
+        UMBER,
+        0.8,
+        0.3,
+      ),
+      await leather(cover, 'M262 130H740Q760 130 760 150V840Q760 860 740 860H262', colour, [
+        groove('M240 100V890', 12, 7),
+      ]),
       place(4, 0, fill(band, UMBER, 0.28)),
       fill(band, deepen(colour, 0.3)),
       ribbing(band, deepen(colour, 0.3), 0, 5),
     ) +
-    place(872, 200, restingShadow(pen, 9) + fill(pen, metalSheen(BRASS)) + stroke('M1 200H27M1 208H27M1 520H27', UMBER, 1.6, 0.5) + fill(box(10, 10, 8, 150, 4), metalSheen(deepen(BRASS, 0.2))), 3),
+    place(
+      872,
+      200,
+      restingShadow(pen, 9) +
+        fill(pen, metalSheen(BRASS)) +
+        stroke('M1 200H27M1 208H27M1 520H27', UMBER, 1.6, 0.5) +
+        fill(box(10, 10, 8, 150, 4), metalSheen(deepen(BRASS, 0.2))),
+      3,
+    ),
 });

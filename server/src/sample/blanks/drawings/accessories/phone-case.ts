@@ -19,12 +19,27 @@ export const phoneCase: Draw = async ({ colour }) => ({
   stage: 'linen',
   body:
     restingShadow(shell, 22) +
-    fill(box(274, 290, 12, 110, 5) + box(714, 240, 12, 70, 5) + box(714, 330, 12, 70, 5), deepen(colour, 0.3)) +
+    fill(
+      box(274, 290, 12, 110, 5) + box(714, 240, 12, 70, 5) + box(714, 330, 12, 70, 5),
+      deepen(colour, 0.3),
+    ) +
     fill(shell, colour),
   lighting:
     (await relief(shell, [dome(shell, 18, 16), raise(stroke(camera, WHITE, 14), 4, 7)], matte(colour, 0.3))) +
-    fill(shell, linear('diagonal', [0, WHITE, 0.16], [0.45, WHITE, 0.02], [0.5, deepen(colour, 0.6), 0], [1, deepen(colour, 0.6), 0.14])) +
-    fill(box(321, 111, 178, 186, 42), linear('diagonal', [0, deepen(colour, 0.4)], [1, deepen(colour, 0.16)])) +
+    fill(
+      shell,
+      linear(
+        'diagonal',
+        [0, WHITE, 0.16],
+        [0.45, WHITE, 0.02],
+        [0.5, deepen(colour, 0.6), 0],
+        [1, deepen(colour, 0.6), 0.14],
+      ),
+    ) +
+    fill(
+      box(321, 111, 178, 186, 42),
+      linear('diagonal', [0, deepen(colour, 0.4)], [1, deepen(colour, 0.16)]),
+    ) +
     lens(370, 160) +
     lens(370, 248) +
     lens(450, 204) +

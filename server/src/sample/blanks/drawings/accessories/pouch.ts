@@ -9,14 +9,21 @@ import { fill, place, repeat, shadow, stroke, within } from '../../paint/svg';
 import { flecks, stitches, threadFor, weave } from '../../paint/textures';
 import { BRASS, metalSheen, pool, wire } from '../../props/trinkets';
 
-const bag = 'M124 318Q490 286 856 318Q874 320 872 342C868 500 858 680 826 806Q818 836 786 838C600 852 380 852 194 838Q162 836 154 806C122 680 112 500 108 342Q106 320 124 318Z';
+const bag =
+  'M124 318Q490 286 856 318Q874 320 872 342C868 500 858 680 826 806Q818 836 786 838C600 852 380 852 194 838Q162 836 154 806C122 680 112 500 108 342Q106 320 124 318Z';
 const foot = 'M100 748Q490 776 880 748V860H100Z';
 const zip = 'M128 338Q490 306 852 338';
 const HIDE = deepen(materials.tan.colour, 0.12);
 
 const tassel =
   fill('M-18 50H18L30 200Q0 210 -30 200Z', deepen(HIDE, 0.5)) +
-  repeat(8, (strip) => stroke(`M${strip * 4.4 - 15} 56L${strip * 8.4 - 29} ${200 + (strip % 3) * 4}`, deepen(HIDE, (strip % 3) * 0.1), 6)) +
+  repeat(8, (strip) =>
+    stroke(
+      `M${strip * 4.4 - 15} 56L${strip * 8.4 - 29} ${200 + (strip % 3) * 4}`,
+      deepen(HIDE, (strip % 3) * 0.1),
+      6,
+    ),
+  ) +
   wire(circle(0, 8, 15), BRASS, 5) +
   fill(box(-20, 22, 40, 42, 10), metalSheen(BRASS));
 
@@ -27,7 +34,12 @@ export const pouch: Draw = async ({ colour, random }) => ({
     pool(505, 840, 420, 34, 0.8) +
     fill(bag, colour) +
     weave(bag, colour) +
-    within(bag, fill(foot, HIDE), flecks(foot, HIDE), stitches('M100 760Q490 788 880 760', threadFor(HIDE), 2.6)) +
+    within(
+      bag,
+      fill(foot, HIDE),
+      flecks(foot, HIDE),
+      stitches('M100 760Q490 788 880 760', threadFor(HIDE), 2.6),
+    ) +
     stitches('M118 368Q490 336 862 368', threadFor(colour)),
   lighting:
     (await relief(

@@ -9,7 +9,8 @@ import { stitches, threadFor, weave } from '../../paint/textures';
 import { leatherStrap } from '../../props/straps';
 import { bead, BRASS, peg } from '../../props/trinkets';
 
-const bag = 'M186 384Q280 372 370 366Q500 388 630 366Q720 372 814 384C806 560 812 760 796 922Q792 948 764 950C600 962 400 962 236 950Q208 948 204 922C188 760 196 560 186 384Z';
+const bag =
+  'M186 384Q280 372 370 366Q500 388 630 366Q720 372 814 384C806 560 812 760 796 922Q792 948 764 950C600 962 400 962 236 950Q208 948 204 922C188 760 196 560 186 384Z';
 const hem = withMirror('M190 436Q280 424 370 418Q435 429 500 429');
 
 export const toteBag: Draw = async ({ colour, random }) => ({

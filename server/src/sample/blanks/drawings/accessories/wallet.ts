@@ -21,7 +21,15 @@ export const wallet: Draw = async ({ colour }) => ({
     fill(back, deepen(colour, 0.4)),
     stroke(box(136, 284, 742, 534, 38), deepen(colour, 0.85), 3),
     turn(3, 500, 300, card(330, 168, '#41566b')),
-    turn(-3, 500, 300, card(240, 206, '#efe7d8'), fill(box(290, 238, 60, 44, 8), metalSheen(BRASS, 'diagonal'))),
-    await leather(front, 'M186 314H822Q846 314 846 338V762Q846 786 822 786H186', colour, [raise(fill(box(120, 280, 56, 540), WHITE), 10, 7)]),
+    turn(
+      -3,
+      500,
+      300,
+      card(240, 206, '#efe7d8'),
+      fill(box(290, 238, 60, 44, 8), metalSheen(BRASS, 'diagonal')),
+    ),
+    await leather(front, 'M186 314H822Q846 314 846 338V762Q846 786 822 786H186', colour, [
+      raise(fill(box(120, 280, 56, 540), WHITE), 10, 7),
+    ]),
   ),
 });

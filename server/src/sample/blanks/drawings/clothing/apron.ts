@@ -21,7 +21,11 @@ export const apron: Draw = async ({ colour, random }) => ({
     shadow(cloth, 18) +
     fill(cloth, colour) +
     stitches(
-      withMirror('M500 284C570 284 630 282 672 278M672 256C674 430 712 548 806 582L823 938C730 958 610 942 500 952') + box(340, 700, 320, 170, 8) + 'M500 700V870M340 724H660',
+      withMirror(
+        'M500 284C570 284 630 282 672 278M672 256C674 430 712 548 806 582L823 938C730 958 610 942 500 952',
+      ) +
+        box(340, 700, 320, 170, 8) +
+        'M500 700V870M340 724H660',
       threadFor(colour),
     ),
   lighting:

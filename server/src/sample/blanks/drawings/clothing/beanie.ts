@@ -13,12 +13,17 @@ const label = box(310, 682, 380, 176, 12);
 
 /** Where a rib crosses height `y`: `across` runs from -1 to 1, and the ribs draw together at the top. */
 const ribX = (across: number, y: number) =>
-  500 + 318 * Math.sin(across * 1.3) * (y > 640 ? 1.04 : Math.sqrt(Math.max(0, 1 - ((670 - y) / 462) ** 2.3)));
+  500 +
+  318 * Math.sin(across * 1.3) * (y > 640 ? 1.04 : Math.sqrt(Math.max(0, 1 - ((670 - y) / 462) ** 2.3)));
 
 export const beanie: Draw = async ({ colour, random }) => {
   const ribs = (draw: (across: number) => string) => repeat(27, (rib) => draw(rib / 13 - 1));
-  const ridges = ribs((across) => repeat(48, (row) => (row ? 'L' : 'M') + xy(ribX(across, 214 + row * 15), 214 + row * 15)));
-  const knit = ribs((across) => repeat(58, (row) => `M${xy(ribX(across, 226 + row * 12) - 6, 220 + row * 12)}l6 9l6 -9`));
+  const ridges = ribs((across) =>
+    repeat(48, (row) => (row ? 'L' : 'M') + xy(ribX(across, 214 + row * 15), 214 + row * 15)),
+  );
+  const knit = ribs((across) =>
+    repeat(58, (row) => `M${xy(ribX(across, 226 + row * 12) - 6, 220 + row * 12)}l6 9l6 -9`),
+  );
   const whole = crown + cuff;
   return {
     stage: 'linen',

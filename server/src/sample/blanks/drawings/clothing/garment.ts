@@ -26,8 +26,12 @@ export interface Cut {
 
 /** A round neck whose top is at `y`: its band, the opening inside that, and the seam round it. */
 export function crewNeck(y: number) {
-  const band = symmetric(`M500 ${y + 16}C540 ${y + 16} 570 ${y + 10} 594 ${y}C604 ${y + 2} 614 ${y + 6} 622 ${y + 11}C614 ${y + 84} 566 ${y + 122} 500 ${y + 122}`);
-  const opening = symmetric(`M500 ${y + 40}C536 ${y + 40} 566 ${y + 34} 588 ${y + 24}C574 ${y + 72} 544 ${y + 94} 500 ${y + 94}`);
+  const band = symmetric(
+    `M500 ${y + 16}C540 ${y + 16} 570 ${y + 10} 594 ${y}C604 ${y + 2} 614 ${y + 6} 622 ${y + 11}C614 ${y + 84} 566 ${y + 122} 500 ${y + 122}`,
+  );
+  const opening = symmetric(
+    `M500 ${y + 40}C536 ${y + 40} 566 ${y + 34} 588 ${y + 24}C574 ${y + 72} 544 ${y + 94} 500 ${y + 94}`,
+  );
   return { band, opening };
 }
 
@@ -51,8 +55,22 @@ export async function garment({ colour, random }: Brief, cut: Cut, fittings = ''
       restingShadow(outline, 10 + 4 * thickness) +
       fill(outline, colour) +
       flecks(outline, colour, 0.75, 2) +
-      within(outline, ribbing(cut.ribbed, colour, 0, 5 + 2 * thickness), stitches(cut.topstitching, threadFor(colour), 1.3, 4)) +
-      fill(opening, linear('down', [0, deepen(colour, 0.42)], [0.6, deepen(colour, 0.24)], [1, deepen(colour, 0.4)])),
-    lighting: shading + within(outline, stroke(seams + opening, deepen(colour, 0.6), 1.6, 0.45), stroke(overlaps, deepen(colour, 0.8), 2.6, 0.6)) + fittings,
+      within(
+        outline,
+        ribbing(cut.ribbed, colour, 0, 5 + 2 * thickness),
+        stitches(cut.topstitching, threadFor(colour), 1.3, 4),
+      ) +
+      fill(
+        opening,
+        linear('down', [0, deepen(colour, 0.42)], [0.6, deepen(colour, 0.24)], [1, deepen(colour, 0.4)]),
+      ),
+    lighting:
+      shading +
+      within(
+        outline,
+        stroke(seams + opening, deepen(colour, 0.6), 1.6, 0.45),
+        stroke(overlaps, deepen(colour, 0.8), 2.6, 0.6),
+      ) +
+      fittings,
   };
 }

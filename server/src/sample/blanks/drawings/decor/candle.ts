@@ -22,12 +22,37 @@ export const candle: Draw = async ({ colour }) => ({
     fill(label, CREAM) +
     flecks(label, CREAM, 0.5) +
     stroke('M319 427Q500 458 681 427V776Q500 812 319 776Z', BRASS, 2.4) +
-    fill(mouth, linear('across', [0, deepen(colour, 0.4)], [0.5, mix(colour, FLAME, 0.55)], [1, deepen(colour, 0.2)])) +
-    within(mouth, fill(ellipse(500, 318, 250, 52), radial([0.5, 0.4, 0.55], [0, '#ffe3a1'], [0.4, '#fdf0d2'], [1, '#e8d5b4']))) +
+    fill(
+      mouth,
+      linear('across', [0, deepen(colour, 0.4)], [0.5, mix(colour, FLAME, 0.55)], [1, deepen(colour, 0.2)]),
+    ) +
+    within(
+      mouth,
+      fill(
+        ellipse(500, 318, 250, 52),
+        radial([0.5, 0.4, 0.55], [0, '#ffe3a1'], [0.4, '#fdf0d2'], [1, '#e8d5b4']),
+      ),
+    ) +
     stroke(mouth, mix(colour, CREAM, 0.25), 9) +
-    stroke(mouth, linear('across', [0, CREAM, 0.1], [0.2, CREAM, 0.85], [0.6, CREAM, 0.2], [1, CREAM, 0.5]), 2.5) +
+    stroke(
+      mouth,
+      linear('across', [0, CREAM, 0.1], [0.2, CREAM, 0.85], [0.6, CREAM, 0.2], [1, CREAM, 0.5]),
+      2.5,
+    ) +
     glow(500, 240, 230) +
-    fill('M503 142C512 190 534 224 530 256C528 296 472 296 470 256C468 220 494 188 503 142Z', radial([0.5, 0.68, 0.62], [0, '#fffef6'], [0.55, '#ffeaa6'], [1, '#ff9d35'])) +
+    fill(
+      'M503 142C512 190 534 224 530 256C528 296 472 296 470 256C468 220 494 188 503 142Z',
+      radial([0.5, 0.68, 0.62], [0, '#fffef6'], [0.55, '#ffeaa6'], [1, '#ff9d35']),
+    ) +
     stroke('M500 312Q498 290 503 272', '#3a2414', 5),
-  lighting: fill(label, linear('across', [0, deepen(CREAM, 0.7), 0.08], [0.25, CREAM, 0], [0.55, deepen(CREAM, 0.7), 0], [1, deepen(CREAM, 0.7), 0.2])),
+  lighting: fill(
+    label,
+    linear(
+      'across',
+      [0, deepen(CREAM, 0.7), 0.08],
+      [0.25, CREAM, 0],
+      [0.55, deepen(CREAM, 0.7), 0],
+      [1, deepen(CREAM, 0.7), 0.2],
+    ),
+  ),
 });

@@ -10,20 +10,28 @@ import { BRASS, metalSheen } from '../../props/trinkets';
 import { roundness, standingShadow } from '../home/vessel';
 
 const globe = circle(500, 420, 336);
-const plinth = 'M290 700Q500 770 710 700C716 760 760 810 764 868C740 944 260 944 236 868C240 810 284 760 290 700Z';
+const plinth =
+  'M290 700Q500 770 710 700C716 760 760 810 764 868C740 944 260 944 236 868C240 810 284 760 290 700Z';
 const WATER = '#e9f0f3';
 
 const spruce = repeat(5, (tier) => {
   const [top, reach] = [tier * 22 - 130, 16 + tier * 8];
-  const bough = (depth: number, span: number) => `M0 ${top}Q${xy(span * 0.4, top + depth * 0.7)} ${xy(span, top + depth)}Q0 ${top + depth + 10} ${xy(-span, top + depth)}Q${xy(-span * 0.4, top + depth * 0.7)} 0 ${top}Z`;
-  return fill(bough(42, reach), linear('across', [0, '#5b8468'], [1, '#27493a'])) + stroke(`M${xy(-reach * 0.8, top + 39)}q${xy(reach * 0.5, 5)} ${xy(reach, 2)}`, WHITE, 3.5, 0.9);
+  const bough = (depth: number, span: number) =>
+    `M0 ${top}Q${xy(span * 0.4, top + depth * 0.7)} ${xy(span, top + depth)}Q0 ${top + depth + 10} ${xy(-span, top + depth)}Q${xy(-span * 0.4, top + depth * 0.7)} 0 ${top}Z`;
+  return (
+    fill(bough(42, reach), linear('across', [0, '#5b8468'], [1, '#27493a'])) +
+    stroke(`M${xy(-reach * 0.8, top + 39)}q${xy(reach * 0.5, 5)} ${xy(reach, 2)}`, WHITE, 3.5, 0.9)
+  );
 });
 
 export const snowGlobe: Draw = async ({ colour, random }) => ({
   stage: 'table',
   body:
     standingShadow(500, 884, 264) +
-    fill(globe, radial([0.5, 0.44, 0.56], [0, '#fbfdfd'], [0.62, WATER], [0.9, '#c3d4de', 0.92], [1, '#9fb6c6', 0.8])) +
+    fill(
+      globe,
+      radial([0.5, 0.44, 0.56], [0, '#fbfdfd'], [0.62, WATER], [0.9, '#c3d4de', 0.92], [1, '#9fb6c6', 0.8]),
+    ) +
     within(
       globe,
       fill(ellipse(380, 730, 330, 116), linear('down', [0, WHITE], [0.5, '#d3e0e8'])),
@@ -32,7 +40,9 @@ export const snowGlobe: Draw = async ({ colour, random }) => ({
       place(752, 636, spruce, 0, 1.05),
       place(688, 668, spruce, 0, 0.66),
       fill(ellipse(600, 760, 380, 112), linear('down', [0, WHITE], [0.5, '#dfe8ee'])),
-      repeat(150, () => fill(circle(random(170, 830), random(90, 680), random(1.5, 5.5)), WHITE, random(0.6, 1))),
+      repeat(150, () =>
+        fill(circle(random(170, 830), random(90, 680), random(1.5, 5.5)), WHITE, random(0.6, 1)),
+      ),
     ),
   lighting:
     (await relief(globe, [sphere(500, 420, 336)], glossy('#eef5fb'))) +

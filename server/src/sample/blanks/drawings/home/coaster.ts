@@ -5,6 +5,9 @@ import { place } from '../../paint/svg';
 import { slab } from './woodwork';
 
 export const coaster: Draw = async ({ colour, random }) => {
-  const one = await slab(circle(480, 530, 330), colour, random, { thickness: 18, routing: [groove(circle(480, 530, 298), 8, 4)] });
+  const one = await slab(circle(480, 530, 330), colour, random, {
+    thickness: 18,
+    routing: [groove(circle(480, 530, 298), 8, 4)],
+  });
   return { stage: 'linen', body: place(120, -130, one) + one };
 };

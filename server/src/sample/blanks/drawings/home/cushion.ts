@@ -12,7 +12,8 @@ const cover =
 
 export const cushion: Draw = async ({ colour, random }) => ({
   stage: 'table',
-  body: shadow(cover, 30, 0.28) + pool(510, 864, 450, 30, 0.6) + cord(cover, colour, 15) + fill(cover, colour),
+  body:
+    shadow(cover, 30, 0.28) + pool(510, 864, 450, 30, 0.6) + cord(cover, colour, 15) + fill(cover, colour),
   lighting:
     weave(cover, colour) +
     (await relief(

@@ -23,9 +23,22 @@ export const framedPrint: Draw = async ({ colour, random }) => ({
     stroke('M822 98V862H178M210 828V130H788', deepen(colour, 0.5), 4, 0.7) +
     fill(glass, MOUNT) +
     flecks(glass, MOUNT, 0.4) +
-    within(glass, [44, 34, 24, 14, 6].map((width) => stroke('M212 840V132H800', UMBER, width, 0.05)).join('')) +
+    within(
+      glass,
+      [44, 34, 24, 14, 6].map((width) => stroke('M212 840V132H800', UMBER, width, 0.05)).join(''),
+    ) +
     fill(sheet, '#fffdf8') +
     stroke('M262 778V182H738', deepen(MOUNT, 0.24), 5) +
     stroke('M738 184V778H264', WHITE, 5),
-  lighting: fill(glass, linear('diagonal', [0, WHITE, 0.2], [0.3, WHITE, 0.08], [0.305, WHITE, 0], [0.6, UMBER, 0], [1, UMBER, 0.06])),
+  lighting: fill(
+    glass,
+    linear(
+      'diagonal',
+      [0, WHITE, 0.2],
+      [0.3, WHITE, 0.08],
+      [0.305, WHITE, 0],
+      [0.6, UMBER, 0],
+      [1, UMBER, 0.06],
+    ),
+  ),
 });

@@ -9,7 +9,8 @@ import { BRASS, metalSheen } from '../../props/trinkets';
 import { roundness, standingShadow } from './vessel';
 
 const cup = 'M170 290V770C170 900 690 900 690 770V290Z';
-const handle = 'M680 372C800 320 916 390 908 530C900 670 790 744 680 742V680C770 680 842 622 848 526C852 424 770 392 680 440Z';
+const handle =
+  'M680 372C800 320 916 390 908 530C900 670 790 744 680 742V680C770 680 842 622 848 526C852 424 770 392 680 440Z';
 const mouth = ellipse(430, 290, 258, 58);
 
 export const mug: Draw = async ({ colour }) => ({
@@ -17,7 +18,11 @@ export const mug: Draw = async ({ colour }) => ({
   body:
     standingShadow(430, 822, 260) +
     fill(handle, colour) +
-    (await relief(handle, [dome(handle + 'M620 372h70v68h-70ZM620 680h70v62h-70Z', 14, 11)], glossy(colour))) +
+    (await relief(
+      handle,
+      [dome(handle + 'M620 372h70v68h-70ZM620 680h70v62h-70Z', 14, 11)],
+      glossy(colour),
+    )) +
     fill(cup, colour),
   lighting:
     roundness(cup, colour, 0.5) +

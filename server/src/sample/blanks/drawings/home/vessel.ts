@@ -7,12 +7,37 @@ export function roundness(outline: string, colour: string, gloss: number): strin
   const shade = deepen(colour, 0.85);
   const depth = isDark(colour) ? 1.6 : 0.85;
   return (
-    fill(outline, linear('across', [0, shade, 0.3 * depth], [0.12, shade, 0.04], [0.4, shade, 0], [0.68, shade, 0.14 * depth], [0.9, shade, 0.42 * depth], [1, shade, 0.26 * depth])) +
+    fill(
+      outline,
+      linear(
+        'across',
+        [0, shade, 0.3 * depth],
+        [0.12, shade, 0.04],
+        [0.4, shade, 0],
+        [0.68, shade, 0.14 * depth],
+        [0.9, shade, 0.42 * depth],
+        [1, shade, 0.26 * depth],
+      ),
+    ) +
     fill(outline, linear('down', [0.8, shade, 0], [1, shade, 0.25 * depth])) +
-    fill(outline, linear('across', [0.05, WHITE, 0], [0.075, WHITE, gloss], [0.115, WHITE, gloss * 0.85], [0.14, WHITE, gloss * 0.2], [0.4, WHITE, 0], [0.93, WHITE, 0], [0.965, WHITE, gloss * 0.3], [1, WHITE, 0]))
+    fill(
+      outline,
+      linear(
+        'across',
+        [0.05, WHITE, 0],
+        [0.075, WHITE, gloss],
+        [0.115, WHITE, gloss * 0.85],
+        [0.14, WHITE, gloss * 0.2],
+        [0.4, WHITE, 0],
+        [0.93, WHITE, 0],
+        [0.965, WHITE, gloss * 0.3],
+        [1, WHITE, 0],
+      ),
+    )
   );
 }
 
 /** Under a round foot whose middle is at (x, y). */
 export const standingShadow = (x: number, y: number, radius: number) =>
-  pool(x + radius * 0.5, y - 4, radius * 1.5, radius * 0.34, 0.36) + pool(x + 6, y + radius * 0.05, radius * 1.12, radius * 0.25, 0.9);
+  pool(x + radius * 0.5, y - 4, radius * 1.5, radius * 0.34, 0.36) +
+  pool(x + 6, y + radius * 0.05, radius * 1.12, radius * 0.25, 0.9);

@@ -14,7 +14,12 @@ interface Cutting {
 }
 
 /** A piece of timber with eased edges, its side showing below it, and its shadow. */
-export async function slab(outline: string, colour: string, random: Random, { thickness, grain, routing = [] }: Cutting) {
+export async function slab(
+  outline: string,
+  colour: string,
+  random: Random,
+  { thickness, grain, routing = [] }: Cutting,
+) {
   const steps = Math.ceil(thickness / 3);
   return (
     place(thickness * 0.35, thickness, restingShadow(outline, 18)) +

@@ -7,6 +7,8 @@ export const discNecklace: Draw = async ({ colour }) => ({
   stage: 'satin',
   body:
     (await metalPlate(circle(500, 610, 272) + hole(500, 372, 12), colour)) +
-    strandsTo([500, 304]).map((strand) => cableChain(strand, colour)).join('') +
+    strandsTo([500, 304])
+      .map((strand) => cableChain(strand, colour))
+      .join('') +
     bail(500, 280, 374, colour),
 });

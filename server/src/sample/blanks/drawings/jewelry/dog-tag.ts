@@ -12,6 +12,8 @@ export const dogTag: Draw = async ({ colour }) => ({
     (await metalPlate(box(296, 284, 408, 640, 120) + hole(500, 346, 16), colour, [
       raise(stroke(box(306, 294, 388, 620, 110), WHITE, 18), 4, 5),
     ])) +
-    strandsTo([500, 248]).map((strand) => ballChain(strand, colour)).join('') +
+    strandsTo([500, 248])
+      .map((strand) => ballChain(strand, colour))
+      .join('') +
     bail(500, 222, 346, colour),
 });

@@ -16,6 +16,8 @@ export const heartLocket: Draw = async ({ colour }) => ({
     fill(box(176, 450, 26, 90, 10), metalSheen(colour)) +
     fill(heart(505, 392, 624), deepen(colour, 0.3)) +
     (await metalPlate(lid, colour, [dome(lid, 56, 24), groove(heart(500, 406, 566), 5, 2.5)])) +
-    strandsTo([500, 284]).map((strand) => cableChain(strand, colour)).join('') +
+    strandsTo([500, 284])
+      .map((strand) => cableChain(strand, colour))
+      .join('') +
     bail(500, 260, 352, colour),
 });

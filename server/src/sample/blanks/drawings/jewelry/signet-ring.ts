@@ -16,13 +16,25 @@ const table = ellipse(500, 610, 226, 182);
 
 export const signetRing: Draw = async ({ colour }) => {
   const { dark, body, bright } = metalTones(colour);
-  const farWall = linear('across', [0, dark], [0.16, deepen(body, 0.35)], [0.42, body], [0.62, bright], [0.8, deepen(body, 0.2)], [1, dark]);
+  const farWall = linear(
+    'across',
+    [0, dark],
+    [0.16, deepen(body, 0.35)],
+    [0.42, body],
+    [0.62, bright],
+    [0.8, deepen(body, 0.2)],
+    [1, dark],
+  );
   return {
     stage: 'satin',
     body:
       restingShadow(outside + throughBore, 30) +
       within(bore, fill(outside + throughBore, farWall)) +
-      (await relief(front, [dome(front, 14, 11), dome(front, 50, 44), raise(fill(table, WHITE), 26, 30)], polished(colour))) +
+      (await relief(
+        front,
+        [dome(front, 14, 11), dome(front, 50, 44), raise(fill(table, WHITE), 26, 30)],
+        polished(colour),
+      )) +
       stroke(front, deepen(colour, 0.5), 1.6, 0.7) +
       (await relief(table, [dome(table, 6, 4)], polished(colour))) +
       stroke(table, metalSheen(colour, 'diagonal'), 5),

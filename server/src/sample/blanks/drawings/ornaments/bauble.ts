@@ -18,7 +18,12 @@ export const bauble: Draw = async ({ colour, accent }) => ({
     wire(ellipse(500, 180, 19, 28), BRASS, 6) +
     place(2, 6, fill(cap, UMBER, 0.3)) +
     fill(cap, metalSheen(BRASS)) +
-    stroke(repeat(7, (flute) => `M${461 + flute * 13} 214L${457 + flute * 14.4} 266`), UMBER, 2, 0.2) +
+    stroke(
+      repeat(7, (flute) => `M${461 + flute * 13} 214L${457 + flute * 14.4} 266`),
+      UMBER,
+      2,
+      0.2,
+    ) +
     wire('M452 209Q500 220 548 209', BRASS, 5) +
     bow(500, 142, accent),
 });

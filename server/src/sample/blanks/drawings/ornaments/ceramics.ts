@@ -15,7 +15,11 @@ const ceramic =
   (outline: string, holeY: number, bowY: number): Draw =>
   async ({ colour, accent }) => ({
     stage: 'hanging',
-    body: shadow(outline, 28, 0.3) + place(6, 8, fill(outline, deepen(BRASS, 0.55))) + fill(outline, colour) + flecks(outline, colour, 0.3),
+    body:
+      shadow(outline, 28, 0.3) +
+      place(6, 8, fill(outline, deepen(BRASS, 0.55))) +
+      fill(outline, colour) +
+      flecks(outline, colour, 0.3),
     lighting:
       (await relief(outline, [dome(outline, 20, 14), dome(outline, 90, 22)], glossy(colour))) +
       fill(outline, glaze) +

@@ -9,18 +9,30 @@ const BARK = '#5f4129';
 
 export const woodSlice: Draw = async ({ colour, accent, random }) => {
   const phase = random(0, TURN);
-  const wobble = (angle: number) => 1 + 0.016 * Math.sin(3 * angle + phase) + 0.01 * Math.sin(5 * angle + 2 * phase);
+  const wobble = (angle: number) =>
+    1 + 0.016 * Math.sin(3 * angle + phase) + 0.01 * Math.sin(5 * angle + 2 * phase);
   const ring = (radius: number, drift = 0) =>
-    polar(500 + drift, 586 + drift, (angle) => radius * wobble(angle) + 1.6 * Math.sin(9 * angle + radius / 22));
+    polar(
+      500 + drift,
+      586 + drift,
+      (angle) => radius * wobble(angle) + 1.6 * Math.sin(9 * angle + radius / 22),
+    );
   const bark = polar(500, 586, (angle) => 358 * wobble(angle) + random(-4, 4), 170);
   const face = ring(333);
   const plates = (count: number) =>
     repeat(count, () => {
       const [angle, reach] = [random(0, TURN), random(336, 356)];
-      const at = (turned: number) => xy(500 + reach * wobble(turned) * Math.cos(turned), 586 + reach * wobble(turned) * Math.sin(turned));
+      const at = (turned: number) =>
+        xy(500 + reach * wobble(turned) * Math.cos(turned), 586 + reach * wobble(turned) * Math.sin(turned));
       return `M${at(angle)}L${at(angle + random(0.005, 0.04))}`;
     });
-  const heartwood = radial([0.53, 0.53, 0.53], [0, deepen(colour, 0.14)], [0.3, colour], [0.8, brighten(colour, 0.05)], [1, deepen(colour, 0.16)]);
+  const heartwood = radial(
+    [0.53, 0.53, 0.53],
+    [0, deepen(colour, 0.14)],
+    [0.3, colour],
+    [0.8, brighten(colour, 0.05)],
+    [1, deepen(colour, 0.16)],
+  );
   return {
     stage: 'hanging',
     body:
@@ -32,8 +44,20 @@ export const woodSlice: Draw = async ({ colour, accent, random }) => {
       fill(face, heartwood) +
       within(
         face,
-        repeat(27, (year) => stroke(ring(8 + year * 12 + random(0, 7), (27 - year) * 0.7), deepen(colour, 0.5), random(1, 3.4), random(0.1, 0.26))),
-        stroke(repeat(46, (cut) => `M140 ${200 + cut * 17 + random(0, 9)}q360 -30 720 70`), deepen(colour, 0.4), 1.2, 0.09),
+        repeat(27, (year) =>
+          stroke(
+            ring(8 + year * 12 + random(0, 7), (27 - year) * 0.7),
+            deepen(colour, 0.5),
+            random(1, 3.4),
+            random(0.1, 0.26),
+          ),
+        ),
+        stroke(
+          repeat(46, (cut) => `M140 ${200 + cut * 17 + random(0, 9)}q360 -30 720 70`),
+          deepen(colour, 0.4),
+          1.2,
+          0.09,
+        ),
       ) +
       flecks(face, colour, 0.8, 3) +
       stroke(face, '#a4703c', 6) +

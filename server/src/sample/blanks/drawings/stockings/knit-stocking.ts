@@ -6,11 +6,40 @@ import { fill } from '../../paint/svg';
 import { sock, stocking } from './stocking';
 
 /** Knitting charts, which repeat both ways: `#` is a stitch of the second yarn. */
-const border = ['............', '#.#.#.#.#.#.', '............', '.#...#...#..', '#.#.#.#.#.#.', '...#...#...#', '............'];
-const snowflake = ['...#...#....', '...##.##....', '.###.#.###..', '..##.#.##...', '....###.....', '..##.#.##...', '.###.#.###..', '...##.##....', '...#...#....'];
-const tree = ['.....#......', '....###.....', '...#####...#', '....###.....', '...#####....', '..#######...', '.#########..', '.....#......', '.....#.....#'];
+const border = [
+  '............',
+  '#.#.#.#.#.#.',
+  '............',
+  '.#...#...#..',
+  '#.#.#.#.#.#.',
+  '...#...#...#',
+  '............',
+];
+const snowflake = [
+  '...#...#....',
+  '...##.##....',
+  '.###.#.###..',
+  '..##.#.##...',
+  '....###.....',
+  '..##.#.##...',
+  '.###.#.###..',
+  '...##.##....',
+  '...#...#....',
+];
+const tree = [
+  '.....#......',
+  '....###.....',
+  '...#####...#',
+  '....###.....',
+  '...#####....',
+  '..#######...',
+  '.#########..',
+  '.....#......',
+  '.....#.....#',
+];
 
-const inHeelOrToe = (x: number, y: number) => Math.hypot(x - 760, y - 790) < 135 || Math.hypot(x - 170, y - 920) < 165;
+const inHeelOrToe = (x: number, y: number) =>
+  Math.hypot(x - 760, y - 790) < 135 || Math.hypot(x - 170, y - 920) < 165;
 
 export const knitStocking: Draw = (brief) => {
   const { colour, random } = brief;
@@ -31,7 +60,7 @@ export const knitStocking: Draw = (brief) => {
   return stocking(
     brief,
     fill(sock, deepen(colour, isDark(colour) ? 0.45 : 0.22)) +
- fill(circle(760, 796, 130) + circle(170, 926, 160), deepen(secondYarn, 0.3)) +
+      fill(circle(760, 796, 130) + circle(170, 926, 160), deepen(secondYarn, 0.3)) +
       fill(yarns.plain, colour) +
       fill(yarns.light, brighten(colour, 0.08)) +
       fill(yarns.second, secondYarn),

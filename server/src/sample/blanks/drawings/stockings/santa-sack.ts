@@ -45,7 +45,11 @@ export const santaSack: Draw = async ({ colour, random }) => {
         ],
         matte(colour),
       )) +
-      cord('M392 282Q500 306 610 282M390 298Q500 324 612 298M590 304C660 320 700 360 722 420M590 304C680 290 750 330 782 390', rope, 13) +
+      cord(
+        'M392 282Q500 306 610 282M390 298Q500 324 612 298M590 304C660 320 700 360 722 420M590 304C680 290 750 330 782 390',
+        rope,
+        13,
+      ) +
       pompom(726, 428, 26, rope, random) +
       pompom(788, 398, 26, rope, random),
   };

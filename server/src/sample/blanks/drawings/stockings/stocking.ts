@@ -13,7 +13,12 @@ export const sock =
 const cuff = box(356, 160, 408, 204, 30);
 
 /** Hangs a sock of any cloth from the mantel, under a fur cuff. `trim` is sewn on over its shading. */
-export async function stocking({ colour, random }: Brief, cloth: string, sheen = 0, trim = ''): Promise<Drawing> {
+export async function stocking(
+  { colour, random }: Brief,
+  cloth: string,
+  sheen = 0,
+  trim = '',
+): Promise<Drawing> {
   const shading = await relief(
     sock,
     [

@@ -7,7 +7,10 @@ import { BRASS, cord, pool } from '../../props/trinkets';
 import { sock, stocking } from './stocking';
 
 const PITCH = 104;
-const quilting = repeat(14, (line) => `M${line * PITCH - 500} 300l700 700M${line * PITCH + 228} 300l-700 700`);
+const quilting = repeat(
+  14,
+  (line) => `M${line * PITCH - 500} 300l700 700M${line * PITCH + 228} 300l-700 700`,
+);
 const studs = repeat(84, (index) => {
   const row = Math.floor(index / 7);
   return star(228 + (index % 7) * PITCH - (row % 2) * (PITCH / 2), 404 + row * (PITCH / 2), 11, 4.6, 0.1);
@@ -16,7 +19,9 @@ const studs = repeat(84, (index) => {
 export const velvetStocking: Draw = (brief) => {
   const { colour, random } = brief;
   const dangling = (x: number, y: number) =>
-    cord(`M752 360Q${x} 400 ${x} ${y}`, BRASS, 6) + pool(x + 10, y + 14, 48, 48, 0.3) + pompom(x, y, 32, CREAM, random);
+    cord(`M752 360Q${x} 400 ${x} ${y}`, BRASS, 6) +
+    pool(x + 10, y + 14, 48, 48, 0.3) +
+    pompom(x, y, 32, CREAM, random);
   return stocking(
     brief,
     fill(sock, colour) +
