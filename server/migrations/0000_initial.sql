@@ -122,7 +122,9 @@ CREATE TABLE "sites" (
 	"extra_production_days" integer NOT NULL,
 	"christmas_deadline_day" integer NOT NULL,
 	"catalog_revision" integer DEFAULT 0 NOT NULL,
-	"price_revision" integer DEFAULT 0 NOT NULL
+	"price_revision" integer DEFAULT 0 NOT NULL,
+	"stock_revision" integer DEFAULT 0 NOT NULL,
+	"trend_revision" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "staff" (

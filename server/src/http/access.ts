@@ -1,4 +1,4 @@
-import { deviceIdHeader } from '@giftshop/contract/http/protocol';
+import { deviceIdHeader, personalizeHeader } from '@giftshop/contract/http/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { shopperOfToken } from '../modules/account/sessions';
@@ -20,7 +20,11 @@ async function identify(shop: Shop, { headers }: FastifyRequest): Promise<Caller
   if (headers[deviceIdHeader] === undefined) return { kind: 'anonymous' };
   const deviceId = deviceIdSchema.safeParse(headers[deviceIdHeader]).data;
   if (!deviceId) throw invalid('badDeviceId', 'X-Device-Id must be a UUID.');
-  return { kind: 'guest', deviceId: deviceId.toLowerCase() };
+  return {
+    kind: 'guest',
+    deviceId: deviceId.toLowerCase(),
+    personalizeSuggestions: headers[personalizeHeader] !== 'off',
+  };
 }
 
 /** Every route states who may call it. One that does not stops the server from starting. */

@@ -1,6 +1,7 @@
 export interface Guest {
   kind: 'guest';
   deviceId: string;
+  personalizeSuggestions: boolean;
 }
 
 export interface Shopper {

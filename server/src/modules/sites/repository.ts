@@ -13,7 +13,11 @@ export async function updateSite(db: Db, id: string, change: Partial<SiteRow>) {
 }
 
 /** Call it in the transaction that makes the change, and `refreshSites` after the commit. */
-export async function raiseRevision(tx: Db, siteId: string, revision: 'catalogRevision' | 'priceRevision') {
+export async function raiseRevision(
+  tx: Db,
+  siteId: string,
+  revision: Extract<keyof SiteRow, `${string}Revision`>,
+) {
   await tx
     .update(sites)
     .set({ [revision]: sql`${sites[revision]} + 1` })

@@ -20,6 +20,10 @@ export const sites = pgTable('sites', {
   catalogRevision: integer().notNull().default(0),
   /** Raised with every write to its promotions: the snapshot is repriced, not rebuilt. */
   priceRevision: integer().notNull().default(0),
+  /** Raised when a style sells out or comes back: only the stock is read again. */
+  stockRevision: integer().notNull().default(0),
+  /** Raised when the trends have been counted anew. */
+  trendRevision: integer().notNull().default(0),
 });
 export type SiteRow = typeof sites.$inferSelect;
 
