@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../http/schemas';
+import { siteIdSchema } from '../sites/schemas';
 
 export const notifyPrefsSchema = z.object({
   offers: z.boolean(),
@@ -19,3 +20,14 @@ export const userSchema = z.object({
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+/** What is left out stays as it is. */
+export const userChangeSchema = z
+  .object({
+    siteId: siteIdSchema,
+    notifyPrefs: notifyPrefsSchema.partial().strict(),
+    personalizeSuggestions: z.boolean(),
+  })
+  .partial()
+  .strict();
+export type UserChange = z.infer<typeof userChangeSchema>;

@@ -1,14 +1,18 @@
+import type { Credentials, Session } from '@giftshop/contract/account/sign-in';
 import { dayMs } from '@giftshop/contract/calendar/dates';
-import type { Credentials } from '../../adapters/sign-in';
 import type { Shopper } from '../../shop/caller';
 import type { Shop } from '../../shop/shop';
 import { hashToken, newToken } from '../../shop/tokens';
-import { findSession, insertSession, upsertUser } from './repository';
+import { redeemCode } from './codes';
+import { deleteExpiredSessions, deleteSession, findSession, insertSession, upsertUser } from './repository';
 
 const sessionLifeMs = 180 * dayMs;
 
-export async function signIn(shop: Shop, credentials: Credentials) {
-  const { subject, email } = await shop.signIn.verify(credentials);
+export async function signIn(shop: Shop, credentials: Credentials): Promise<Session> {
+  const { subject, email } =
+    shop.signIn.kind === 'standIn'
+      ? shop.signIn.identify(credentials.subject)
+      : await redeemCode(shop, credentials);
   const now = shop.clock.now();
   const user = await upsertUser(shop.db, { authSubject: subject, email, createdAt: now });
   const token = newToken('shopper_');
@@ -21,3 +25,7 @@ export async function shopperOfToken(shop: Shop, token: string): Promise<Shopper
   const session = await findSession(shop.db, hashToken(token), shop.clock.now());
   return session && { kind: 'shopper', ...session };
 }
+
+export const signOut = (shop: Shop, { sessionId }: Shopper) => deleteSession(shop.db, sessionId);
+
+export const forgetExpiredSessions = (shop: Shop) => deleteExpiredSessions(shop.db, shop.clock.now());

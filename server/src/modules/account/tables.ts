@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { sites } from '../sites/tables';
 
@@ -28,4 +28,18 @@ export const sessions = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
+);
+
+/** Holds neither the address nor the code. Rows outlive their code, since they also count the mails sent. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    challengeHash: text().primaryKey(),
+    emailHash: text().notNull(),
+    /** Salted with the challenge, which only the phone has: eight digits alone could be tried in a minute. */
+    codeHash: text().notNull(),
+    triesLeft: integer().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [index().on(table.emailHash)],
 );

@@ -1,0 +1,2 @@
+/** Traffic to this machine never crosses a network, so it alone may go unencrypted. */
+export const isLoopback = ({ hostname }: URL) => /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i.test(hostname);
