@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "shop_facts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -31,6 +32,34 @@ CREATE TABLE "users" (
 	"personalize_suggestions" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_authSubject_unique" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "cart_changes" (
+	"cart_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	CONSTRAINT "cart_changes_cart_id_id_pk" PRIMARY KEY("cart_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "cart_lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"cart_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"variant_id" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"personalization" jsonb NOT NULL,
+	"photo_keys" text[] NOT NULL,
+	"unit_price" integer NOT NULL,
+	CONSTRAINT "quantity_range" CHECK ("cart_lines"."quantity" between 1 and 10)
+);
+--> statement-breakpoint
+CREATE TABLE "carts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"device_id" uuid,
+	"site_id" text NOT NULL,
+	"notices" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_owner" CHECK (("carts"."user_id" is null) <> ("carts"."device_id" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "categories" (
@@ -86,6 +115,91 @@ CREATE TABLE "variants" (
 	"production_days" integer NOT NULL,
 	"active" boolean NOT NULL,
 	CONSTRAINT "stock_not_negative" CHECK ("variants"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"address" jsonb NOT NULL,
+	"used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"product_id" text NOT NULL,
+	"variant_id" text NOT NULL,
+	"title" text NOT NULL,
+	"style_name" text NOT NULL,
+	"sku" text,
+	"image_url" text,
+	"quantity" integer NOT NULL,
+	"from_stock" boolean NOT NULL,
+	"production_days" integer NOT NULL,
+	"list_price" integer NOT NULL,
+	"unit_price" integer NOT NULL,
+	"promotion_id" uuid,
+	"fields" jsonb NOT NULL,
+	"personalization" jsonb NOT NULL,
+	"photo_keys" text[] NOT NULL,
+	"artwork" jsonb,
+	"design" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_timeline" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "order_timeline_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"note" text,
+	"amount" integer,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text DEFAULT nextval('order_numbers')::text NOT NULL,
+	"user_id" uuid,
+	"site_id" text NOT NULL,
+	"idempotency_key" text,
+	"request_hash" text,
+	"status" text NOT NULL,
+	"cancel_reason" text,
+	"address_id" uuid,
+	"address" jsonb,
+	"currency" text NOT NULL,
+	"locale" text NOT NULL,
+	"subtotal" integer NOT NULL,
+	"discount" integer NOT NULL,
+	"shipping" integer NOT NULL,
+	"total" integer NOT NULL,
+	"shipping_method_id" text NOT NULL,
+	"shipping_method_name" text NOT NULL,
+	"payment_ref" text,
+	"carrier" text,
+	"tracking_no" text,
+	"promised_from" date NOT NULL,
+	"promised_to" date NOT NULL,
+	"eta_from" date NOT NULL,
+	"eta_to" date NOT NULL,
+	"ship_by" date NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_number_unique" UNIQUE("number"),
+	CONSTRAINT "total_adds_up" CHECK ("orders"."total" = "orders"."subtotal" - "orders"."discount" + "orders"."shipping")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"payment_ref" text NOT NULL,
+	"cause" text NOT NULL,
+	"amount" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "refund_positive" CHECK ("refunds"."amount" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "former_prices" (
@@ -151,14 +265,38 @@ CREATE TABLE "staff_sessions" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_changes" ADD CONSTRAINT "cart_changes_cart_id_carts_id_fk" FOREIGN KEY ("cart_id") REFERENCES "public"."carts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_cart_id_carts_id_fk" FOREIGN KEY ("cart_id") REFERENCES "public"."carts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_timeline" ADD CONSTRAINT "order_timeline_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_address_id_addresses_id_fk" FOREIGN KEY ("address_id") REFERENCES "public"."addresses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
+CREATE INDEX "cart_lines_cart_id_index" ON "cart_lines" USING btree ("cart_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "carts_user_id_site_id_index" ON "carts" USING btree ("user_id","site_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "carts_device_id_site_id_index" ON "carts" USING btree ("device_id","site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_site_id_handle_index" ON "products" USING btree ("site_id","handle");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "addresses_user_id_fingerprint_index" ON "addresses" USING btree ("user_id","fingerprint");--> statement-breakpoint
+CREATE INDEX "order_lines_order_id_index" ON "order_lines" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "order_lines_promotion_id_index" ON "order_lines" USING btree ("promotion_id");--> statement-breakpoint
+CREATE INDEX "order_timeline_order_id_index" ON "order_timeline" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_user_id_idempotency_key_index" ON "orders" USING btree ("user_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "orders_user_id_created_at_index" ON "orders" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_status_created_at_index" ON "orders" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "orders_created_at_index" ON "orders" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "orders_address_id_index" ON "orders" USING btree ("address_id");--> statement-breakpoint
+CREATE INDEX "orders_tracking_no_index" ON "orders" USING btree ("tracking_no");--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_order_id_payment_ref_cause_index" ON "refunds" USING btree ("order_id","payment_ref","cause");--> statement-breakpoint
 CREATE INDEX "former_prices_product_id_index" ON "former_prices" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "promotion_products_promotion_id_index" ON "promotion_products" USING btree ("promotion_id");--> statement-breakpoint
 CREATE INDEX "promotions_site_id_ends_at_index" ON "promotions" USING btree ("site_id","ends_at");

@@ -1,0 +1,3 @@
+export const maxQuantity = 10;
+export const maxCartLines = 50;
+export const maxChangesPerRequest = 50;
