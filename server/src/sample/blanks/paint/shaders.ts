@@ -32,7 +32,7 @@ export function matte(colour: string, sheen = 0): Shader {
   const dark = isDark(colour);
   const shade = channels(deepen(colour, dark ? 0.95 : 0.78));
   const light = channels(dark ? brighten(colour, 0.9) : mix(colour, WHITE, 0.85));
-  const [shadeGain, lightGain] = dark ? [1.25, 0.85 + sheen] : [0.85, 1.3 + sheen];
+  const [shadeGain, lightGain] = dark ? [1.25, 0.85 + sheen] : [0.9 - sheen * 0.6, 1.05 + sheen * 1.8];
   return (point, pixels, at) => {
     const lit = exposure(point);
     if (lit > 0) write(pixels, at, light, light, 0, lit * lightGain);
@@ -49,7 +49,7 @@ export function glossy(colour: string): Shader {
   return (point, pixels, at) => {
     const { nx, ny, nz } = point;
     const lit = exposure(point);
-    const body = lit > 0 ? lit * 1.9 : (-lit * (dark ? 1.25 : 0.9)) / (1 - lit * 0.6);
+    const body = lit > 0 ? lit * (dark ? 1.9 : 1.1) : (-lit * (dark ? 1.25 : 0.9)) / (1 - lit * 0.6);
     const around = Math.abs(nx * 0.73 - ny * 0.68);
     const band = ease(0.5, 0.55, nz) * ease(0.74, 0.69, nz);
     const panes = nx + ny < 0 ? band * ease(0.27, 0.22, around) * ease(0.002, 0.03, around) * 0.68 : 0;

@@ -51,7 +51,7 @@ export const cap: Draw = async ({ colour, random }) => {
       (await relief(
         crown,
         [
-          (x, y) => Math.sqrt(Math.max(0, 350 ** 2 - (x - 500) ** 2 - Math.min(0, y - 510) ** 2)) * 0.72,
+          (x, y) => Math.sqrt(Math.max(0, 350 ** 2 - (x - 500) ** 2 - Math.min(0, y - 510) ** 2)) * 0.6,
           groove(seams, 9, 5),
           folds(9, 8, [
             [230, 600, 290, 430, -10, 20],

@@ -1,4 +1,4 @@
-import { CREAM, deepen, mix } from '../../paint/colour';
+import { CREAM, deepen, isDark, mix } from '../../paint/colour';
 import { dome, groove, type HeightLayer } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
@@ -11,7 +11,7 @@ export const leather = async (outline: string, seam: string, colour: string, sha
     outline,
     radial([0.36, 0.32, 0.85], [0, mix(colour, CREAM, 0.09)], [0.55, colour], [1, deepen(colour, 0.22)]),
   ) +
-  flecks(outline, colour, 1.35) +
+  flecks(outline, colour, isDark(colour) ? 0.9 : 0.55) +
   (await relief(
     outline,
     [dome(outline, 7, 4), dome(outline, 50, 14), groove(seam, 10, 4), ...shaping],

@@ -37,7 +37,7 @@ export const pouch: Draw = async ({ colour, random }) => ({
     within(
       bag,
       fill(foot, HIDE),
-      flecks(foot, HIDE),
+      flecks(foot, HIDE, 0.55),
       stitches('M100 760Q490 788 880 760', threadFor(HIDE), 2.6),
     ) +
     stitches('M118 368Q490 336 862 368', threadFor(colour)),

@@ -54,7 +54,7 @@ export async function garment({ colour, random }: Brief, cut: Cut, fittings = ''
     body:
       restingShadow(outline, 10 + 4 * thickness) +
       fill(outline, colour) +
-      flecks(outline, colour, 0.75, 2) +
+      flecks(outline, colour, 0.55, 2) +
       within(
         outline,
         ribbing(cut.ribbed, colour, 0, 5 + 2 * thickness),

@@ -12,7 +12,7 @@ import { roundness, standingShadow } from '../home/vessel';
 const globe = circle(500, 420, 336);
 const plinth =
   'M290 700Q500 770 710 700C716 760 760 810 764 868C740 944 260 944 236 868C240 810 284 760 290 700Z';
-const WATER = '#e9f0f3';
+const WATER = '#d3e5f0';
 
 const spruce = repeat(5, (tier) => {
   const [top, reach] = [tier * 22 - 130, 16 + tier * 8];
@@ -30,22 +30,24 @@ export const snowGlobe: Draw = async ({ colour, random }) => ({
     standingShadow(500, 884, 264) +
     fill(
       globe,
-      radial([0.5, 0.44, 0.56], [0, '#fbfdfd'], [0.62, WATER], [0.9, '#c3d4de', 0.92], [1, '#9fb6c6', 0.8]),
+      radial([0.5, 0.44, 0.56], [0, '#f3f8fb'], [0.62, WATER], [0.9, '#9fc0d8', 0.92], [1, '#7ba2c2', 0.8]),
     ) +
     within(
       globe,
       fill(ellipse(380, 730, 330, 116), linear('down', [0, WHITE], [0.5, '#d3e0e8'])),
-      place(246, 626, spruce),
-      place(312, 664, spruce, 0, 0.72),
-      place(752, 636, spruce, 0, 1.05),
-      place(688, 668, spruce, 0, 0.66),
+      place(226, 600, spruce, 0, 1.25),
+      place(376, 668, spruce, 0, 0.5),
+      place(300, 660, spruce, 0, 0.85),
+      place(772, 606, spruce, 0, 1.3),
+      place(630, 676, spruce, 0, 0.45),
+      place(700, 668, spruce, 0, 0.85),
       fill(ellipse(600, 760, 380, 112), linear('down', [0, WHITE], [0.5, '#dfe8ee'])),
-      repeat(150, () =>
+      repeat(220, () =>
         fill(circle(random(170, 830), random(90, 680), random(1.5, 5.5)), WHITE, random(0.6, 1)),
       ),
     ),
   lighting:
-    (await relief(globe, [sphere(500, 420, 336)], glossy('#eef5fb'))) +
+    (await relief(globe, [sphere(500, 420, 336)], glossy('#c4e0f7'))) +
     stroke(globe, WHITE, 3, 0.7) +
     timber(plinth, colour, random) +
     roundness(plinth, colour, 0.14) +

@@ -1,7 +1,7 @@
 import type { Draw } from '../../drawing';
 import { circle } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
-import { place } from '../../paint/svg';
+import { place, shadow, turn } from '../../paint/svg';
 import { slab } from './woodwork';
 
 export const coaster: Draw = async ({ colour, random }) => {
@@ -9,5 +9,8 @@ export const coaster: Draw = async ({ colour, random }) => {
     thickness: 18,
     routing: [groove(circle(480, 530, 298), 8, 4)],
   });
-  return { stage: 'linen', body: place(120, -130, one) + one };
+  return {
+    stage: 'linen',
+    body: place(120, -130, turn(-35, 480, 530, one)) + shadow(circle(484, 510, 332), 12, 0.4) + one,
+  };
 };

@@ -5,9 +5,9 @@ import { box } from '../../paint/geometry';
 import { dome, folds, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { fill, shadow, stroke, turn } from '../../paint/svg';
+import { fill, linear, place, shadow, turn } from '../../paint/svg';
 import { pompom, weave } from '../../paint/textures';
-import { BRASS, cord, pool } from '../../props/trinkets';
+import { bow, BRASS, cord, pool } from '../../props/trinkets';
 
 const sack =
   'M396 290C370 240 326 200 310 146Q346 118 384 150Q420 126 456 160Q500 136 540 160Q580 124 616 148Q656 116 692 146C676 200 630 240 606 290C720 340 800 450 812 620C820 730 812 810 830 884Q832 910 800 910C620 934 380 934 200 910Q168 910 172 884C190 810 180 730 190 620C202 450 284 340 396 290Z';
@@ -20,7 +20,14 @@ export const santaSack: Draw = async ({ colour, random }) => {
       shadow(sack, 26, 0.25) +
       pool(510, 912, 420, 40, 0.8) +
       fill('M316 146Q380 92 440 112Q500 90 560 110Q630 92 686 146L600 220H400Z', deepen(colour, 0.55)) +
-      turn(-12, 470, 140, fill(box(410, 74, 130, 130, 4), CREAM), stroke('M475 76V200', BRASS, 18)) +
+      turn(
+        -12,
+        470,
+        140,
+        fill(box(420, 84, 160, 130, 4), linear('diagonal', [0, CREAM], [0.7, deepen(CREAM, 0.25)])),
+        fill(box(490, 84, 20, 120), BRASS),
+        place(500, 80, bow(0, 0, BRASS, false), 0, 0.52),
+      ) +
       fill(sack, colour),
     lighting:
       weave(sack, colour, 1.3) +

@@ -1,0 +1,61 @@
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { channels } from './paint/colour';
+import { CANVAS } from './shape';
+import { blankKey, shapes } from './shapes';
+import { sampleBlanks } from './source';
+
+const SIZE = 100;
+
+function luminance(rgb) {
+  const [red, green, blue] = rgb.map((value) => ((value / 255 + 0.055) / 1.055) ** 2.4);
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+function contrast(one, other) {
+  const levels = [luminance(one) + 0.05, luminance(other) + 0.05];
+  return Math.max(...levels) / Math.min(...levels);
+}
+
+describe.each(Object.entries(shapes).map(([id, shape], index) => ({ id, ...shape, index })))(
+  '$id',
+  ({ id, area, finishes, index }) => {
+    test('has its print area inside the canvas', () => {
+      const reach = Math.hypot(area.width, area.height) / 2;
+      expect(Math.min(area.cx, area.cy, CANVAS - area.cx, CANVAS - area.cy)).toBeGreaterThan(
+        area.rotation ? reach : Math.min(area.width, area.height) / 2,
+      );
+      expect(Math.min(area.cx, CANVAS - area.cx)).toBeGreaterThan(area.width / 2);
+      expect(Math.min(area.cy, CANVAS - area.cy)).toBeGreaterThan(area.height / 2);
+    });
+
+    // Finishes and moods take turns from shape to shape: every combination would take minutes.
+    test('is drawn, with a face on which its ink can be read', async () => {
+      const finish = finishes[index % finishes.length];
+      const [scene] = finish.scenes[index % 2 ? 'festive' : 'everyday'];
+      const { base } = await sampleBlanks(blankKey(id, finish.id, scene), SIZE);
+
+      const { data, info } = await sharp(base).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+      expect(info).toMatchObject({ width: SIZE, height: SIZE });
+      const at = (Math.round((area.cy * SIZE) / CANVAS) * SIZE + Math.round((area.cx * SIZE) / CANVAS)) * 4;
+      expect(contrast([...data.subarray(at, at + 3)], channels(finish.ink))).toBeGreaterThan(4.5);
+    });
+  },
+);
+
+test('a key always gives the same picture', async () => {
+  const draw = () => sampleBlanks('cushion/red/festive-pine', SIZE);
+  expect(await draw()).toEqual(await draw());
+});
+
+test.each([
+  '',
+  'bauble',
+  'teapot/red/festive-pine',
+  'bauble/walnut/festive-pine',
+  'bauble/red/festive-moon',
+  'bauble/red/festive-pine/more',
+  'constructor/red/festive-pine',
+  'bauble/red/festive-constructor',
+])('the unknown key "%s" gives null', async (key) => {
+  expect(await sampleBlanks(key, SIZE)).toBeNull();
+});
