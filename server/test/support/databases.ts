@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
-import { inject } from 'vitest';
 import { databaseOn } from '../../src/db/embedded';
 import { openPostgres } from '../../src/db/postgres';
+import { emptyCluster } from './empty-cluster';
 
 /** A new database on the server at TEST_DATABASE_URL. */
 export async function createPostgresDatabase(serverUrl) {
@@ -21,5 +21,5 @@ export async function createPostgresDatabase(serverUrl) {
 export async function openTestDatabase(log) {
   const serverUrl = process.env.TEST_DATABASE_URL;
   if (serverUrl) return openPostgres(await createPostgresDatabase(serverUrl), log);
-  return databaseOn(await PGlite.create({ loadDataDir: new Blob([readFileSync(inject('emptyCluster'))]) }));
+  return databaseOn(await PGlite.create({ loadDataDir: new Blob([readFileSync(emptyCluster)]) }));
 }

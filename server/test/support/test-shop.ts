@@ -1,90 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { afterAll } from 'vitest';
-import { buildApp } from '../../src/app';
-import { createLog } from '../../src/config/log';
-import { demoSettings, readSettings } from '../../src/config/settings';
-import { addStaff } from '../../src/modules/staff/service';
-import { openDemoShop } from '../../src/shop/open-demo-shop';
-import { openTestDatabase } from './databases';
+import { openTestShop } from './open-test-shop';
 
-function clientOf(app, ownHeaders: Record<string, string>) {
-  const call =
-    (method) =>
-    async (path: string, payload?: any, headers = {}) => {
-      const answer = await app.inject({
-        method,
-        url: `/api/v1${path}`,
-        payload,
-        headers: { ...ownHeaders, ...headers },
-      });
-      const isJson = String(answer.headers['content-type']).includes('json');
-      return {
-        status: answer.statusCode,
-        body: isJson ? answer.json() : answer.body,
-        bytes: answer.rawPayload,
-        headers: answer.headers,
-      };
-    };
-  return {
-    headers: ownHeaders,
-    get: call('GET'),
-    post: call('POST'),
-    put: call('PUT'),
-    patch: call('PATCH'),
-    delete: call('DELETE'),
-  };
-}
-
-/**
- * The real server with the sample sites, no products and a clock that stands still. Call it once, at the top of a
- * test file. Jobs run only when the test says so.
- */
-export async function startTestShop({ now = '2027-11-10T15:00:00Z', env = {}, ...overrides }: any = {}) {
-  let time = new Date(now).getTime();
-  const dataDir = mkdtempSync(join(tmpdir(), 'giftshop-'));
-  const settings = readSettings(demoSettings, { DATA_DIR: dataDir, RATE_LIMIT: '0', ...env });
-  const log = overrides.log ?? createLog('error');
-  const database = await openTestDatabase(log);
-  const { shop, runner, close } = await openDemoShop(settings, {
-    log,
-    database,
-    clock: { now: () => new Date(time) },
-    ...overrides,
-  });
-  const app = await buildApp(shop);
-  afterAll(async () => {
-    await app.close();
-    await close();
-    rmSync(dataDir, { recursive: true });
-  });
-  const anonymous = clientOf(app, {});
-  const signedIn = (session) => ({
-    ...clientOf(app, { authorization: `Bearer ${session.token}` }),
-    ...session,
-  });
-
-  return {
-    shop,
-    app,
-    anonymous,
-    guest: (deviceId = randomUUID()) => ({ ...clientOf(app, { 'x-device-id': deviceId }), deviceId }),
-    shopper: async (subject = randomUUID()) =>
-      signedIn((await anonymous.post('/auth/session', { subject })).body),
-    /** The sign-in lasts 12 hours on the shop's clock: ask for a new one after a longer jump. */
-    staff: async () =>
-      signedIn((await anonymous.post('/admin/session', await addStaff(shop, randomUUID()))).body),
-    setTime: (instant: string | Date) => void (time = new Date(instant).getTime()),
-    advance: (ms: number) => void (time += ms),
-    runJobs: () => runner.drain(),
-    /** Runs the named sweeps, or all of them, and then the jobs that they queued. */
-    async runSweeps(...names: string[]) {
-      for (const sweep of shop.modules.flatMap(({ sweeps = [] }) => sweeps)) {
-        if (names.length === 0 || names.includes(sweep.name)) await sweep.run(shop);
-      }
-      await runner.drain();
-    },
-  };
+/** One shop for a test file: call it once, at the top. Jobs run only when the test says so. */
+export async function startTestShop(options = {}) {
+  const opened = await openTestShop(options);
+  afterAll(opened.close);
+  return opened;
 }

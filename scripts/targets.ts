@@ -1,0 +1,99 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { runStep } from './commands';
+
+interface Target {
+  workspace: string;
+  output: string;
+  build(output: string): Promise<unknown>;
+}
+
+const notSource = /^(node_modules|dist|test|ios|android|\..*|.*\.test\.tsx?)$/;
+
+function filesIn(path: string): string[] {
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path)
+    .filter((name) => !notSource.test(name))
+    .sort()
+    .flatMap((name) => filesIn(join(path, name)));
+}
+
+function fingerprint({ workspace }: Target): string {
+  const hash = createHash('sha1');
+  for (const file of [workspace, 'contract', 'package-lock.json', 'scripts/targets.ts'].flatMap(filesIn)) {
+    hash.update(file).update(readFileSync(file));
+  }
+  const builtIn = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return hash.update(JSON.stringify(builtIn)).digest('hex');
+}
+
+function precompress(folder: string) {
+  for (const file of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    if (!/\.(js|css|ttf)$/.test(file)) continue;
+    writeFileSync(join(folder, `${file}.gz`), gzipSync(readFileSync(join(folder, file)), { level: 9 }));
+  }
+}
+
+async function bundleServer(outdir: string) {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object };
+  await build({
+    entryPoints: ['server/src/cli/main.ts'],
+    outdir,
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  });
+}
+
+// Hermes' compiler ships for x64 only.
+const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
+
+const nativeBundle = (platform: string): Target => ({
+  workspace: 'mobile',
+  output: `mobile/dist/${platform}`,
+  build: () =>
+    runStep(
+      `Bundling the app for ${platform}`,
+      `cd mobile && expo export -p ${platform} --output-dir dist/${platform} ${bytecode}`,
+    ),
+});
+
+const targets: Record<string, Target> = {
+  server: { workspace: 'server', output: 'server/dist/bundle', build: bundleServer },
+  console: {
+    workspace: 'admin',
+    output: 'admin/dist',
+    build: (output) =>
+      runStep('Building the console', 'vite build admin', { NODE_ENV: 'production' }).then(() =>
+        precompress(output),
+      ),
+  },
+  web: {
+    workspace: 'mobile',
+    output: 'mobile/dist/web',
+    build: (output) =>
+      runStep('Building the app for the web', 'npm run build:web -w mobile').then(() => precompress(output)),
+  },
+  ios: nativeBundle('ios'),
+  android: nativeBundle('android'),
+};
+
+export const shopTargets = ['server', 'console', 'web'];
+
+/** Builds a target unless its sources are those of the last finished build. */
+export async function ensureBuilt(name: string): Promise<void> {
+  const target = targets[name];
+  if (!target) throw new Error(`No target "${name}". There are: ${Object.keys(targets).join(', ')}.`);
+  const stamp = join(target.output, '.built-from');
+  const wanted = fingerprint(target);
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
+  rmSync(target.output, { recursive: true, force: true });
+  await target.build(target.output);
+  writeFileSync(stamp, wanted);
+}
