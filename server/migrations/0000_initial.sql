@@ -117,6 +117,17 @@ CREATE TABLE "variants" (
 	CONSTRAINT "stock_not_negative" CHECK ("variants"."stock" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"device_id" text,
+	"format" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"keep_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "addresses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -202,6 +213,16 @@ CREATE TABLE "refunds" (
 	CONSTRAINT "refund_positive" CHECK ("refunds"."amount" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "designs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"document" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "motifs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"document" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "former_prices" (
 	"site_id" text NOT NULL,
 	"product_id" text NOT NULL,
@@ -270,6 +291,7 @@ ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_cart_id_carts_id_fk" FOREIGN
 ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_timeline" ADD CONSTRAINT "order_timeline_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -286,6 +308,9 @@ CREATE UNIQUE INDEX "carts_user_id_site_id_index" ON "carts" USING btree ("user_
 CREATE UNIQUE INDEX "carts_device_id_site_id_index" ON "carts" USING btree ("device_id","site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_site_id_handle_index" ON "products" USING btree ("site_id","handle");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photos_device_id_index" ON "photos" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "photos_keep_until_index" ON "photos" USING btree ("keep_until");--> statement-breakpoint
 CREATE UNIQUE INDEX "addresses_user_id_fingerprint_index" ON "addresses" USING btree ("user_id","fingerprint");--> statement-breakpoint
 CREATE INDEX "order_lines_order_id_index" ON "order_lines" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_promotion_id_index" ON "order_lines" USING btree ("promotion_id");--> statement-breakpoint

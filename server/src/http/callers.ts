@@ -34,6 +34,7 @@ function narrowTo<Kind extends Caller['kind']>(...kinds: Kind[]) {
 export const visitorOf = narrowTo('guest', 'shopper');
 export const shopperOf = narrowTo('shopper');
 export const staffOf = narrowTo('staff');
+export const visitorOrStaffOf = narrowTo('guest', 'shopper', 'staff');
 
 /** The start of an absolute link back to the shop. */
 export const originOf = (shop: Shop, request: Pick<FastifyRequest, 'protocol' | 'host'>) =>

@@ -2,8 +2,18 @@ import type { ShopModule } from '../shop/shop';
 import { accountModule } from './account/module';
 import { deliveryModule } from './delivery/module';
 import { healthModule } from './health/module';
+import { mediaModule } from './media/module';
+import { personalizationModule } from './personalization/module';
 import { sitesModule } from './sites/module';
 import { staffModule } from './staff/module';
 
 /** Started in this order. */
-export const modules: ShopModule[] = [sitesModule, healthModule, staffModule, accountModule, deliveryModule];
+export const modules: ShopModule[] = [
+  sitesModule,
+  healthModule,
+  staffModule,
+  accountModule,
+  deliveryModule,
+  mediaModule,
+  personalizationModule,
+];

@@ -72,6 +72,8 @@ export interface ShopModule {
   adoptGuest?(shop: Shop, tx: Db, deviceId: string, userId: string): Promise<void>;
   /** Removes or anonymizes what deleting the user's row does not. */
   eraseShopper?(shop: Shop, tx: Db, userId: string): Promise<void>;
+  /** Which of these uploads the module still needs. Those that no module needs expire. */
+  photosInUse?(db: Db, keys: string[]): Promise<string[]>;
 }
 
 /** A module's in-memory state, such as a cache: made on first use, one for each shop. */

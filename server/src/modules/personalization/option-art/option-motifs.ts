@@ -1,5 +1,11 @@
 import type { Motif } from '@giftshop/contract/personalization/design';
-import { birthFlowers, birthstones, charms, months, zodiacSigns } from '@giftshop/contract/personalization/options';
+import {
+  birthFlowers,
+  birthstones,
+  charms,
+  months,
+  zodiacSigns,
+} from '@giftshop/contract/personalization/options';
 import { motifIdOf } from '@giftshop/contract/personalization/template';
 import { flowers } from './flowers';
 import { charm, zodiacSign } from './icons';

@@ -11,7 +11,9 @@ function simplify(points: readonly Point[]): Point[] {
   const [dx, dy] = [last[0] - first[0], last[1] - first[1]];
   const chord = Math.hypot(dx, dy);
   const distances = points.map(([x, y]) =>
-    chord < 0.01 ? Math.hypot(x - first[0], y - first[1]) : Math.abs((x - first[0]) * dy - (y - first[1]) * dx) / chord,
+    chord < 0.01
+      ? Math.hypot(x - first[0], y - first[1])
+      : Math.abs((x - first[0]) * dy - (y - first[1]) * dx) / chord,
   );
   const farthest = Math.max(...distances);
   if (farthest < TOLERANCE) return [first, last];
@@ -20,7 +22,9 @@ function simplify(points: readonly Point[]): Point[] {
 }
 
 const pathOf = (points: readonly Point[]) =>
-  `M${simplify(points).map(([x, y]) => `${Math.round(x * 2) / 2} ${Math.round(y * 2) / 2}`).join(' ')}`;
+  `M${simplify(points)
+    .map(([x, y]) => `${Math.round(x * 2) / 2} ${Math.round(y * 2) / 2}`)
+    .join(' ')}`;
 
 export function inColour(parts: readonly Part[]): Motif {
   const paths = parts.flatMap(({ outline, colour, veins = [], stroke: thin }): MotifPath[] => {
@@ -28,7 +32,9 @@ export function inColour(parts: readonly Part[]): Motif {
     if (thin) return [{ d, fill: colour }];
     const stroke = mix(colour, '#3a2630', 0.42);
     const body = { d, fill: colour, stroke, strokeWidth: 3.6 };
-    return veins.length > 0 ? [body, { d: veins.map(pathOf).join(''), stroke, strokeWidth: 2.8, opacity: 0.6 }] : [body];
+    return veins.length > 0
+      ? [body, { d: veins.map(pathOf).join(''), stroke, strokeWidth: 2.8, opacity: 0.6 }]
+      : [body];
   });
   return { ...FLOWER_SIZE, paths };
 }
@@ -55,7 +61,10 @@ function visibleStretches(line: readonly Point[], isHidden: (point: Point) => bo
   line.forEach(([x, y], index) => {
     const [fromX, fromY] = line[index - 1] ?? [x, y];
     const count = Math.max(1, Math.ceil(Math.hypot(x - fromX, y - fromY) / STRIDE));
-    for (const point of times(count, (at): Point => [fromX + ((x - fromX) * (at + 1)) / count, fromY + ((y - fromY) * (at + 1)) / count])) {
+    for (const point of times(count, (at): Point => [
+      fromX + ((x - fromX) * (at + 1)) / count,
+      fromY + ((y - fromY) * (at + 1)) / count,
+    ])) {
       if (!isHidden(point)) stretches.at(-1)?.push(point);
       else if (stretches.at(-1)?.length) stretches.push([]);
     }
@@ -68,7 +77,10 @@ export function inLine(parts: readonly Part[]): Motif {
   const covers = parts.map(({ outline }) => hitTest(outline));
   const traced = parts.map(({ outline, veins = [], stroke }, index) => {
     const nearer = covers.slice(index + 1);
-    const trace = (line: readonly Point[]) => visibleStretches(line, (point) => nearer.some((hit) => hit(point))).map(pathOf).join('');
+    const trace = (line: readonly Point[]) =>
+      visibleStretches(line, (point) => nearer.some((hit) => hit(point)))
+        .map(pathOf)
+        .join('');
     return { edge: trace(stroke ?? [...outline, ...outline.slice(0, 1)]), veins: veins.map(trace).join('') };
   });
   const layers = [

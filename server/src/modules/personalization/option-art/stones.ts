@@ -18,13 +18,23 @@ const bodyColours: Record<(typeof birthstones)[number], string> = {
 };
 
 const centre: Point = [50, 50];
-const circle = (radius: number) => `M${50 - radius} 50a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+const circle = (radius: number) =>
+  `M${50 - radius} 50a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
 
 /** A round brilliant in a bezel, seen from above and lit from the upper left. */
 export function stone(name: keyof typeof bodyColours): Motif {
   const body = bodyColours[name];
-  const facet = (corners: readonly (readonly [angle: number, radius: number])[], light: number): MotifPath => ({
-    d: `M${corners.map(([angle, radius]) => step(centre, angle, radius).map((value) => value.toFixed(1)).join(' ')).join(' ')}Z`,
+  const facet = (
+    corners: readonly (readonly [angle: number, radius: number])[],
+    light: number,
+  ): MotifPath => ({
+    d: `M${corners
+      .map(([angle, radius]) =>
+        step(centre, angle, radius)
+          .map((value) => value.toFixed(1))
+          .join(' '),
+      )
+      .join(' ')}Z`,
     fill: light > 0 ? mix(body, '#ffffff', light) : mix(body, '#141028', -light),
     stroke: mix(body, '#ffffff', 0.5),
     strokeWidth: 0.4,
@@ -34,11 +44,47 @@ export function stone(name: keyof typeof bodyColours): Motif {
     const lit = Math.cos(((angle + 45) * Math.PI) / 180);
     const flash = index % 2 ? 0.12 : -0.12;
     return [
-      facet([[angle, 43], [angle + 22.5, 43], [angle + 22.5, 32]], lit * 0.2 - 0.26),
-      facet([[angle + 22.5, 43], [angle + 45, 43], [angle + 22.5, 32]], lit * 0.25 + 0.12),
-      facet([[angle, 23], [angle - 22.5, 32], [angle, 43], [angle + 22.5, 32]], lit * 0.3 + flash),
-      facet([[angle, 23], [angle + 22.5, 32], [angle + 45, 23]], lit * 0.25 + 0.34),
-      facet([[0, 0], [angle, 23], [angle + 45, 23]], flash - lit * 0.16 + 0.06),
+      facet(
+        [
+          [angle, 43],
+          [angle + 22.5, 43],
+          [angle + 22.5, 32],
+        ],
+        lit * 0.2 - 0.26,
+      ),
+      facet(
+        [
+          [angle + 22.5, 43],
+          [angle + 45, 43],
+          [angle + 22.5, 32],
+        ],
+        lit * 0.25 + 0.12,
+      ),
+      facet(
+        [
+          [angle, 23],
+          [angle - 22.5, 32],
+          [angle, 43],
+          [angle + 22.5, 32],
+        ],
+        lit * 0.3 + flash,
+      ),
+      facet(
+        [
+          [angle, 23],
+          [angle + 22.5, 32],
+          [angle + 45, 23],
+        ],
+        lit * 0.25 + 0.34,
+      ),
+      facet(
+        [
+          [0, 0],
+          [angle, 23],
+          [angle + 45, 23],
+        ],
+        flash - lit * 0.16 + 0.06,
+      ),
     ];
   });
   return {

@@ -1,0 +1,28 @@
+import sharp from 'sharp';
+import type { BlankLayers } from '../../adapters/blank-source';
+import { notFound } from '../../shop/refusal';
+import { perShop, type Shop } from '../../shop/shop';
+import { byteCache } from '../media/byte-cache';
+import { readPublicOriginal, UPLOADED_BLANK } from '../media/public-pictures';
+
+const cacheOf = perShop(() =>
+  byteCache<BlankLayers>(64, ({ base, lighting }) => base.length + (lighting?.length ?? 0)),
+);
+
+async function loadBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
+  const layers = key.startsWith(UPLOADED_BLANK)
+    ? { base: await readPublicOriginal(shop, key.slice(UPLOADED_BLANK.length)), lighting: null }
+    : await shop.blanks(key, size);
+  if (!layers) throw notFound('That blank');
+  // JPEG is the smallest to keep and the quickest to decode.
+  const base = await sharp(layers.base)
+    .resize(size, size, { fit: 'contain', background: 'white' })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 94, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+  return { base, lighting: layers.lighting };
+}
+
+/** A blank's layers, `size` pixels square. Drawing one costs many times more than decorating it. */
+export const blankOf = (shop: Shop, key: string, size: number) =>
+  cacheOf(shop)(`${size} ${key}`, () => loadBlank(shop, key, size));

@@ -1,0 +1,79 @@
+import { CANVAS, type Design } from '@giftshop/contract/personalization/design';
+import { drawDesign } from '@giftshop/contract/personalization/engine/draw';
+import { type Box, toSvg } from '@giftshop/contract/personalization/engine/shapes';
+import {
+  type BlankLayer,
+  pictureUrl,
+  type PictureView,
+  type PictureWidth,
+} from '@giftshop/contract/personalization/picture-urls';
+import type { Artwork } from '@giftshop/contract/personalization/schemas';
+import { basePart } from '@giftshop/contract/personalization/template';
+import sharp, { type OverlayOptions } from 'sharp';
+import { perShop, type Shop } from '../../shop/shop';
+import { byteCache } from '../media/byte-cache';
+import { pictureLane } from '../media/image-work';
+import { blankOf } from './blanks';
+import { designOf, suppliesFor } from './library';
+
+const cacheOf = perShop(() => byteCache<Buffer>(48, (bytes) => bytes.length));
+
+const webp = { quality: 84, effort: 2 };
+const wholeCanvas: Box = { x: CANVAS / 2, y: CANVAS / 2, width: CANVAS, height: CANVAS };
+
+/** A square around the first print area, close enough to read it and not so close that the blank blurs. */
+function closeUp({ areas: [area] }: Design): Box {
+  if (!area) return wholeCanvas;
+  const half = Math.round(Math.min(Math.max(area.width * 0.62, area.height * 0.62, 270), 400));
+  const within = (centre: number) => Math.round(Math.min(Math.max(centre, half), CANVAS - half));
+  return { x: within(area.x), y: within(area.y), width: half * 2, height: half * 2 };
+}
+
+async function renderPicture(
+  shop: Shop,
+  artwork: Artwork,
+  view: PictureView,
+  width: number,
+): Promise<Buffer> {
+  const whole = await designOf(shop, shop.db, artwork.designId);
+  const design = view === 'base' ? basePart(whole) : whole;
+  const frame = view === 'detail' ? closeUp(design) : wholeCanvas;
+  const { base, lighting } = await blankOf(shop, artwork.blank, view === 'detail' ? CANVAS : width);
+  const framed = (layer: Buffer) =>
+    view === 'detail'
+      ? sharp(layer)
+          .extract({
+            left: frame.x - frame.width / 2,
+            top: frame.y - frame.height / 2,
+            width: frame.width,
+            height: frame.height,
+          })
+          .resize(width, width)
+      : sharp(layer);
+
+  const shapes = drawDesign(design, artwork.preset, await suppliesFor(shop, design, artwork.preset));
+  const overlays: OverlayOptions[] = [{ input: Buffer.from(toSvg(shapes, frame, width)) }];
+  if (lighting) {
+    overlays.push({
+      input: view === 'detail' ? await framed(lighting).png({ compressionLevel: 0 }).toBuffer() : lighting,
+    });
+  }
+  return framed(base).composite(overlays).removeAlpha().webp(webp).toBuffer();
+}
+
+export const pictureOf = (shop: Shop, artwork: Artwork, view: PictureView, width: PictureWidth) =>
+  cacheOf(shop)(pictureUrl(artwork, view, width), () =>
+    pictureLane.run(() => renderPicture(shop, artwork, view, width)),
+  );
+
+async function renderLayer(shop: Shop, blank: string, layer: BlankLayer, width: number): Promise<Buffer> {
+  const { base, lighting } = await blankOf(shop, blank, width);
+  const clear = { create: { width: 1, height: 1, channels: 4, background: 'transparent' } } as const;
+  const bytes = layer === 'blank' ? base : lighting;
+  return (bytes ? sharp(bytes) : sharp(clear)).webp(webp).toBuffer();
+}
+
+export const layerOf = (shop: Shop, blank: string, layer: BlankLayer, width: PictureWidth) =>
+  cacheOf(shop)(`${layer} ${width} ${blank}`, () =>
+    pictureLane.run(() => renderLayer(shop, blank, layer, width)),
+  );

@@ -1,0 +1,78 @@
+import { designSchema, motifSchema } from '@giftshop/contract/personalization/design';
+import { blankLayers, pictureViews, PRESET_PREFIX } from '@giftshop/contract/personalization/picture-urls';
+import { artworkSchema } from '@giftshop/contract/personalization/schemas';
+import { z } from 'zod';
+import { invalid, notFound } from '../../shop/refusal';
+import type { Api, Shop } from '../../shop/shop';
+import { forGood, pictureAccess, sendPicture, widthSchema } from '../media/picture-replies';
+import { designOf, motifOf } from './library';
+import { layerOf, pictureOf } from './pictures';
+
+const idParams = z.object({ id: z.string().max(200) });
+const { blank, designId } = artworkSchema.shape;
+
+function presetIn(query: Record<string, string>) {
+  const entries = Object.entries(query).filter(([name]) => name.startsWith(PRESET_PREFIX));
+  if (entries.length > 60) throw invalid('invalid', 'A picture takes at most 60 values.');
+  return Object.fromEntries(entries.map(([name, value]) => [name.slice(PRESET_PREFIX.length), value]));
+}
+
+export function personalizationRoutes(api: Api, shop: Shop) {
+  const config = pictureAccess(shop);
+
+  api.get(
+    '/designs/:id',
+    {
+      config,
+      schema: { summary: 'A design, which never changes', params: idParams, response: { 200: designSchema } },
+    },
+    async ({ params }, reply) => forGood(reply).send(await designOf(shop, shop.db, params.id)),
+  );
+
+  api.get(
+    '/motifs/:id',
+    {
+      config,
+      schema: {
+        summary: 'Vector art, which never changes',
+        params: idParams,
+        response: { 200: motifSchema },
+      },
+    },
+    async ({ params }, reply) => {
+      const motif = await motifOf(shop, params.id);
+      if (!motif) throw notFound('That motif');
+      return forGood(reply).send(motif);
+    },
+  );
+
+  api.get(
+    '/pictures/:view/:width',
+    {
+      config,
+      schema: {
+        summary: 'A catalogue picture as WebP; each preset value is a parameter such as _name',
+        params: z.object({ view: z.enum(pictureViews), width: widthSchema }),
+        querystring: z.object({ design: designId, blank }).catchall(z.string().max(200)),
+      },
+    },
+    async ({ params, query }, reply) => {
+      const artwork = { designId: query.design, blank: query.blank, preset: presetIn(query) };
+      return sendPicture(reply, await pictureOf(shop, artwork, params.view, params.width));
+    },
+  );
+
+  api.get(
+    '/layers/:layer/:width',
+    {
+      config,
+      schema: {
+        summary: 'The blank below a preview or the lighting above it, as WebP',
+        params: z.object({ layer: z.enum(blankLayers), width: widthSchema }),
+        querystring: z.object({ blank }),
+      },
+    },
+    async ({ params, query }, reply) =>
+      sendPicture(reply, await layerOf(shop, query.blank, params.layer, params.width)),
+  );
+}
