@@ -87,7 +87,7 @@ export const shapes = {
     'sky',
     'red',
   ]),
-  apron: defineShape('embroidered', rectArea(500, 460, 340, 300, 210), [...canvases.slice(0, 5), 'red']),
+  apron: defineShape('embroidered', rectArea(500, 470, 310, 290, 210), [...canvases.slice(0, 5), 'red']),
   beanie: defineShape('embroidered', rectArea(500, 770, 340, 140, 80), fleeces, 'pale'),
 } satisfies Record<string, Shape>;
 

@@ -1,42 +1,12 @@
-import sharp from 'sharp';
 import { CANVAS } from '../shape';
 import { WHITE } from './colour';
+import { coverage, gridImage, soften } from './grid';
 import type { HeightLayer, Marks } from './heights';
 import type { Shader, SurfacePoint } from './shaders';
-import { element, fill, stroke, svgDocument, within } from './svg';
+import { fill, stroke, within } from './svg';
 
 /** Shading is smooth, so it is worked out on a coarse grid and cut to a sharp outline afterwards. */
 const FINE_GRID = 500;
-
-async function coverage(marks: string, grid: number): Promise<Float32Array> {
-  const svg = Buffer.from(svgDocument(grid, element('rect', { width: CANVAS, height: CANVAS }) + marks));
-  return new Float32Array(await sharp(svg).extractChannel(0).raw().toBuffer());
-}
-
-/** Averages each row over a sliding window and writes it as a column, so that two calls cover both axes. */
-function averageAndTranspose(from: Float32Array, to: Float32Array, grid: number, reach: number) {
-  const [last, share] = [grid - 1, 1 / (2 * reach + 1)];
-  for (let row = 0; row < grid; row++) {
-    const start = row * grid;
-    let sum = 0;
-    for (let column = -reach; column <= reach; column++) sum += from[start + Math.max(0, column)] ?? 0;
-    for (let column = 0; column < grid; column++) {
-      to[column * grid + row] = sum * share;
-      sum += from[start + Math.min(last, column + reach + 1)] ?? 0;
-      sum -= from[start + Math.max(0, column - reach)] ?? 0;
-    }
-  }
-}
-
-/** Blurs in floating point: the 8-bit steps of an SVG or sharp blur would show as terraces once lit. */
-function soften(field: Float32Array, grid: number, softness: number) {
-  const reach = Math.max(1, Math.round((softness * grid) / CANVAS));
-  const spare = new Float32Array(field.length);
-  for (let pass = 0; pass < (reach > 1 ? 3 : 1); pass++) {
-    averageAndTranspose(field, spare, grid, reach);
-    averageAndTranspose(spare, field, grid, reach);
-  }
-}
 
 async function addMarks(heights: Float32Array, grid: number, { marks, softness, height, domed }: Marks) {
   const field = await coverage(marks, grid);
@@ -90,9 +60,5 @@ export async function relief(
       shader(point, pixels, (row * grid + column) * 4);
     }
   }
-  const png = await sharp(pixels, { raw: { width: grid, height: grid, channels: 4 } })
-    .png({ compressionLevel: 1 })
-    .toBuffer();
-  const href = `data:image/png;base64,${png.toString('base64')}`;
-  return within(outline, element('image', { width: CANVAS, height: CANVAS, href }));
+  return within(outline, await gridImage(pixels, grid));
 }

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import { CANVAS } from '../shape';
-import { UMBER } from './colour';
 
 /** A gradient, pattern, filter or clip. An element that uses one brings its markup along. */
 export interface Definition {
@@ -85,30 +84,10 @@ export const linear = (direction: keyof typeof directions, ...stops: Stop[]) =>
 export const radial = ([cx, cy, r]: [number, number, number], ...stops: Stop[]) =>
   define('radialGradient', { cx, cy, r }, ...stopsOf(stops));
 
-export const tile = (width: number, height: number, content: string, degrees = 0) =>
+export const tile = (width: number, height: number, content: string) =>
   define(
     'pattern',
-    { width, height, patternUnits: 'userSpaceOnUse', patternTransform: `rotate(${degrees})` },
+    { width, height, patternUnits: 'userSpaceOnUse' },
     content,
   );
 
-/** A blur costs by the area it covers, so it reaches only a little beyond its content. */
-export const blurred = (radius: number, ...content: string[]) =>
-  group(
-    {
-      filter: define(
-        'filter',
-        { x: -0.2, y: -0.3, width: 1.4, height: 1.6 },
-        element('feGaussianBlur', { stdDeviation: radius }),
-      ),
-    },
-    ...content,
-  );
-
-/** The light is at the upper left, and `lift` is how far the object stands from what is behind it. */
-export const shadow = (outline: string, lift: number, opacity = 0.35) =>
-  blurred(lift * 0.7, place(lift * 0.7, lift, fill(outline, UMBER, opacity)));
-
-/** A wide, faint shadow with a tight, dark one where the object touches. */
-export const restingShadow = (outline: string, lift: number) =>
-  shadow(outline, lift, 0.3) + shadow(outline, Math.max(3, lift / 4), 0.4);

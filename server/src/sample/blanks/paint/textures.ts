@@ -41,7 +41,7 @@ export function flecks(outline: string, colour: string, strength = 1, stretch = 
   return fill(outline, tile(THREAD_TILE, THREAD_TILE, grain));
 }
 
-export const ribbing = (outline: string, colour: string, degrees = 0, pitch = 10) =>
+export const ribbing = (outline: string, colour: string, pitch: number) =>
   fill(
     outline,
     tile(
@@ -49,7 +49,6 @@ export const ribbing = (outline: string, colour: string, degrees = 0, pitch = 10
       pitch,
       fill(box(0, 0, pitch * 0.32, pitch), deepen(colour, 0.7), isDark(colour) ? 0.55 : 0.26) +
         fill(box(pitch * 0.45, 0, pitch * 0.25, pitch), brighten(colour, 0.4), 0.35),
-      degrees,
     ),
   );
 

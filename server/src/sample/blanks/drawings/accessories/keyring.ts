@@ -3,7 +3,8 @@ import { UMBER } from '../../paint/colour';
 import { circle, hole, symmetric } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
 import { materials } from '../../finishes';
-import { place, restingShadow, stroke, turn } from '../../paint/svg';
+import { restingShadow } from '../../paint/shadows';
+import { place, stroke, turn } from '../../paint/svg';
 import { bead, BRASS, pool, wire } from '../../props/trinkets';
 import { metalPlate } from '../jewelry/metal-plate';
 import { leather } from './leather';
@@ -24,7 +25,7 @@ export const keyring: Draw = async ({ colour }) => ({
     place(7, 10, [30, 22, 14].map((width) => stroke(ring, UMBER, width, 0.08)).join('')) +
     wire(ring, BRASS, 22) +
     stroke(ring, UMBER, 1.6, 0.45) +
-    restingShadow(fob, 18) +
+    (await restingShadow(fob, 18)) +
     (await leather(fob, seam, colour)) +
     pool(503, 366, 30, 30, 0.5) +
     bead(500, 362, 22, BRASS),

@@ -2,14 +2,15 @@ import type { Draw } from '../../drawing';
 import { CREAM, deepen, UMBER } from '../../paint/colour';
 import { box } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
-import { fill, place, repeat, restingShadow, stroke, turn } from '../../paint/svg';
+import { restingShadow } from '../../paint/shadows';
+import { fill, place, repeat, stroke, turn } from '../../paint/svg';
 import { ribbing } from '../../paint/textures';
 import { BRASS, metalSheen } from '../../props/trinkets';
 import { leather } from './leather';
 
 const cover = 'M214 110H744Q780 110 780 146V844Q780 880 744 880H214Q198 880 198 864V126Q198 110 214 110Z';
 const band = box(712, 107, 30, 790, 3);
-const pen = 'M0 0Q0 -14 14 -14Q28 -14 28 0V520L16 580H12L0 520Z';
+const pen = 'M866 200q0 -14 14 -14t14 14v520l-12 60h-4l-12 -60Z';
 
 export const notebook: Draw = async ({ colour, accent }) => ({
   stage: 'linen',
@@ -18,7 +19,7 @@ export const notebook: Draw = async ({ colour, accent }) => ({
       4,
       490,
       500,
-      place(14, 18, restingShadow(cover, 18) + fill(cover, deepen(colour, 0.45))),
+      place(14, 18, (await restingShadow(cover, 18)) + fill(cover, deepen(colour, 0.45))),
       fill('M330 880h34l10 92l-19 -16l-15 20Z', accent),
       fill(box(208, 122, 580, 770, 30), CREAM),
       stroke(
@@ -32,15 +33,12 @@ export const notebook: Draw = async ({ colour, accent }) => ({
       ]),
       place(4, 0, fill(band, UMBER, 0.28)),
       fill(band, deepen(colour, 0.3)),
-      ribbing(band, deepen(colour, 0.3), 0, 5),
+      ribbing(band, deepen(colour, 0.3), 5),
     ) +
-    place(
-      872,
-      200,
-      restingShadow(pen, 9) +
+    turn(3, 880, 200,
+      (await restingShadow(pen, 9)) +
         fill(pen, metalSheen(BRASS)) +
-        stroke('M1 200H27M1 208H27M1 520H27', UMBER, 1.6, 0.5) +
-        fill(box(10, 10, 8, 150, 4), metalSheen(deepen(BRASS, 0.2))),
-      3,
+        stroke('M867 400h26M867 408h26M867 720h26', UMBER, 1.6, 0.5) +
+        fill(box(876, 210, 8, 150, 4), metalSheen(deepen(BRASS, 0.2))),
     ),
 });

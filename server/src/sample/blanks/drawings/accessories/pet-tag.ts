@@ -3,7 +3,8 @@ import { materials } from '../../finishes';
 import { UMBER } from '../../paint/colour';
 import { box, circle, hole } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
-import { place, restingShadow, stroke } from '../../paint/svg';
+import { restingShadow } from '../../paint/shadows';
+import { place, stroke } from '../../paint/svg';
 import { punchedHole } from '../../paint/textures';
 import { bail } from '../../props/chains';
 import { bead, wire } from '../../props/trinkets';
@@ -23,7 +24,7 @@ export const petTag: Draw = async ({ colour, festive }) => {
       place(5, 8, stroke(loop, UMBER, 18, 0.16)) +
       wire(loop, colour, 16) +
       bail(500, 304, 414, colour) +
-      restingShadow(collar, 14) +
+      (await restingShadow(collar, 14)) +
       (await leather(collar, 'M-30 28Q500 228 1030 28M-30 122Q500 322 1030 122', hide)) +
       punchedHole(760, 151, 9, hide) +
       punchedHole(840, 134, 9, hide) +

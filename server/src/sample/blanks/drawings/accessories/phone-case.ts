@@ -4,7 +4,8 @@ import { box, circle } from '../../paint/geometry';
 import { dome, raise } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { fill, linear, radial, restingShadow, stroke } from '../../paint/svg';
+import { restingShadow } from '../../paint/shadows';
+import { fill, linear, radial, stroke } from '../../paint/svg';
 import { wire } from '../../props/trinkets';
 
 const shell = box(280, 70, 440, 860, 76);
@@ -18,7 +19,7 @@ const lens = (x: number, y: number) =>
 export const phoneCase: Draw = async ({ colour }) => ({
   stage: 'linen',
   body:
-    restingShadow(shell, 22) +
+    (await restingShadow(shell, 22)) +
     fill(
       box(274, 290, 12, 110, 5) + box(714, 240, 12, 70, 5) + box(714, 330, 12, 70, 5),
       deepen(colour, 0.3),

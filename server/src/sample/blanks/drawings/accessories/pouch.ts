@@ -5,7 +5,8 @@ import { box, circle } from '../../paint/geometry';
 import { dome, folds, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { fill, place, repeat, shadow, stroke, within } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { fill, place, repeat, stroke, within } from '../../paint/svg';
 import { flecks, stitches, threadFor, weave } from '../../paint/textures';
 import { BRASS, metalSheen, pool, wire } from '../../props/trinkets';
 
@@ -30,7 +31,7 @@ const tassel =
 export const pouch: Draw = async ({ colour, random }) => ({
   stage: 'table',
   body:
-    shadow(bag, 24, 0.24) +
+    (await shadow(bag, 24, 0.24)) +
     pool(505, 840, 420, 34, 0.8) +
     fill(bag, colour) +
     weave(bag, colour) +

@@ -4,7 +4,8 @@ import { withMirror } from '../../paint/geometry';
 import { dome, folds, groove, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { bothSides, fill, shadow } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { bothSides, fill } from '../../paint/svg';
 import { stitches, threadFor, weave } from '../../paint/textures';
 import { leatherStrap } from '../../props/straps';
 import { bead, BRASS, peg } from '../../props/trinkets';
@@ -16,7 +17,7 @@ const hem = withMirror('M190 436Q280 424 370 418Q435 429 500 429');
 export const toteBag: Draw = async ({ colour, random }) => ({
   stage: 'hanging',
   body:
-    shadow(bag, 22) +
+    (await shadow(bag, 22)) +
     leatherStrap('M398 380C420 250 460 70 500 66C540 70 580 250 602 380', 26) +
     fill('M190 384Q290 356 390 354Q500 346 610 354Q710 356 810 384V400H190Z', deepen(colour, 0.5)) +
     fill(bag, colour) +

@@ -4,7 +4,8 @@ import { box, symmetric, withMirror } from '../../paint/geometry';
 import { dome, folds, groove, raise, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { bothSides, fill, shadow } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { bothSides, fill } from '../../paint/svg';
 import { stitches, threadFor, weave } from '../../paint/textures';
 import { leatherStrap } from '../../props/straps';
 import { bead, BRASS, peg } from '../../props/trinkets';
@@ -18,7 +19,7 @@ export const apron: Draw = async ({ colour, random }) => ({
   stage: 'hanging',
   body:
     bothSides(leatherStrap('M806 590C880 600 884 700 872 780S890 880 884 930', 22)) +
-    shadow(cloth, 18) +
+    (await shadow(cloth, 18)) +
     fill(cloth, colour) +
     stitches(
       withMirror(

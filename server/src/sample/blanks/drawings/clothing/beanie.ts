@@ -4,7 +4,8 @@ import { box, circle, symmetric, xy } from '../../paint/geometry';
 import { dome, folds, raise } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { fill, repeat, restingShadow, shadow, stroke, within } from '../../paint/svg';
+import { restingShadow, shadow } from '../../paint/shadows';
+import { fill, repeat, stroke, within } from '../../paint/svg';
 import { pompom, stitches, weave } from '../../paint/textures';
 
 const crown = symmetric('M500 226C690 226 790 400 796 670C700 670 600 670 500 670');
@@ -28,7 +29,7 @@ export const beanie: Draw = async ({ colour, random }) => {
   return {
     stage: 'linen',
     body:
-      restingShadow(whole + circle(500, 165, 100), 22) +
+      (await restingShadow(whole + circle(500, 165, 100), 22)) +
       fill(whole, colour) +
       within(whole, stroke(knit, deepen(colour, 0.55), 1.8, 0.4)) +
       (await relief(
@@ -45,10 +46,10 @@ export const beanie: Draw = async ({ colour, random }) => {
         ],
         matte(colour),
       )) +
-      within(crown, shadow(circle(496, 168, 104) + box(180, 622, 640, 14), 7, 0.3)) +
+      within(crown, (await shadow(circle(496, 168, 104) + box(180, 622, 640, 14), 7, 0.3))) +
       stroke('M206 644Q500 632 794 644', deepen(colour, 0.7), 3, 0.5) +
       pompom(500, 165, 112, deepen(CREAM, 0.05), random) +
-      shadow(label, 5, 0.45) +
+      (await shadow(label, 5, 0.45)) +
       fill(label, CREAM) +
       weave(label, CREAM, 0.8) +
       stitches(box(319, 691, 362, 158, 7), deepen(CREAM, 0.4), 1.8),

@@ -4,7 +4,8 @@ import { symmetric } from '../../paint/geometry';
 import { dome, folds, groove, rumples, type Fold, type HeightLayer } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { fill, linear, restingShadow, stroke, within } from '../../paint/svg';
+import { restingShadow } from '../../paint/shadows';
+import { fill, linear, stroke, within } from '../../paint/svg';
 import { flecks, ribbing, stitches, threadFor } from '../../paint/textures';
 
 export interface Cut {
@@ -52,12 +53,12 @@ export async function garment({ colour, random }: Brief, cut: Cut, fittings = ''
   return {
     stage: 'linen',
     body:
-      restingShadow(outline, 10 + 4 * thickness) +
+      (await restingShadow(outline, 10 + 4 * thickness)) +
       fill(outline, colour) +
       flecks(outline, colour, 0.55, 2) +
       within(
         outline,
-        ribbing(cut.ribbed, colour, 0, 5 + 2 * thickness),
+        ribbing(cut.ribbed, colour, 5 + 2 * thickness),
         stitches(cut.topstitching, threadFor(colour), 1.3, 4),
       ) +
       fill(

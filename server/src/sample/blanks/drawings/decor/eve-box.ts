@@ -2,7 +2,8 @@ import type { Draw } from '../../drawing';
 import { deepen } from '../../paint/colour';
 import { box } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
-import { fill, linear, repeat, restingShadow, stroke, turn } from '../../paint/svg';
+import { restingShadow } from '../../paint/shadows';
+import { fill, linear, repeat, stroke, turn } from '../../paint/svg';
 import { timber } from '../../paint/textures';
 import { bead, BRASS, metalSheen } from '../../props/trinkets';
 import { slab } from '../home/woodwork';
@@ -27,7 +28,7 @@ export const eveBox: Draw = async ({ colour, random }) => ({
     -4,
     500,
     505,
-    restingShadow('M140 260H884L866 896H160Z', 28),
+    (await restingShadow('M140 260H884L866 896H160Z', 28)),
     timber(front, deepen(colour, 0.22), random),
     fill(
       repeat(

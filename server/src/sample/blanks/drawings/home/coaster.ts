@@ -1,7 +1,8 @@
 import type { Draw } from '../../drawing';
 import { circle } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
-import { place, shadow, turn } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { place, turn } from '../../paint/svg';
 import { slab } from './woodwork';
 
 export const coaster: Draw = async ({ colour, random }) => {
@@ -11,6 +12,6 @@ export const coaster: Draw = async ({ colour, random }) => {
   });
   return {
     stage: 'linen',
-    body: place(120, -130, turn(-35, 480, 530, one)) + shadow(circle(484, 510, 332), 12, 0.4) + one,
+    body: place(120, -130, turn(-35, 480, 530, one)) + (await shadow(circle(484, 510, 332), 12, 0.4)) + one,
   };
 };

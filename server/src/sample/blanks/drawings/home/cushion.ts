@@ -3,7 +3,8 @@ import { deepen } from '../../paint/colour';
 import { dome, folds, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { fill, shadow, stroke } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { fill, stroke } from '../../paint/svg';
 import { weave } from '../../paint/textures';
 import { cord, pool } from '../../props/trinkets';
 
@@ -13,7 +14,7 @@ const cover =
 export const cushion: Draw = async ({ colour, random }) => ({
   stage: 'table',
   body:
-    shadow(cover, 30, 0.28) + pool(510, 864, 450, 30, 0.6) + cord(cover, colour, 15) + fill(cover, colour),
+    (await shadow(cover, 30, 0.28)) + pool(510, 864, 450, 30, 0.6) + cord(cover, colour, 15) + fill(cover, colour),
   lighting:
     weave(cover, colour) +
     (await relief(

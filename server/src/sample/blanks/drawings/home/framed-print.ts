@@ -1,7 +1,8 @@
 import type { Draw } from '../../drawing';
 import { brighten, deepen, UMBER, WHITE } from '../../paint/colour';
 import { box } from '../../paint/geometry';
-import { fill, linear, shadow, stroke, within } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { fill, linear, stroke, within } from '../../paint/svg';
 import { flecks, timber } from '../../paint/textures';
 import { pool } from '../../props/trinkets';
 
@@ -14,7 +15,7 @@ const MOUNT = '#f5f1e8';
 export const framedPrint: Draw = async ({ colour, random }) => ({
   stage: 'table',
   body:
-    shadow(frame, 26, 0.3) +
+    (await shadow(frame, 26, 0.3)) +
     pool(510, 864, 390, 20, 0.8) +
     timber(frame, colour, random, 'down') +
     timber(rails, colour, random) +

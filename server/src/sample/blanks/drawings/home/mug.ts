@@ -4,7 +4,8 @@ import { ellipse } from '../../paint/geometry';
 import { dome } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { glossy } from '../../paint/shaders';
-import { blurred, fill, linear, radial, stroke, within } from '../../paint/svg';
+import { haze } from '../../paint/shadows';
+import { fill, linear, radial, stroke, within } from '../../paint/svg';
 import { BRASS, metalSheen } from '../../props/trinkets';
 import { roundness, standingShadow } from './vessel';
 
@@ -33,5 +34,5 @@ export const mug: Draw = async ({ colour }) => ({
       fill(ellipse(430, 331, 238, 52), radial([0.6, 0.3, 0.7], [0, '#7d4c2b'], [1, '#40220f'])),
     ) +
     stroke(mouth, metalSheen(BRASS), 9) +
-    blurred(13, stroke('M390 270C330 200 450 160 390 70M470 270C440 210 520 180 490 110', WHITE, 18, 0.3)),
+    (await haze(stroke('M390 270C330 200 450 160 390 70M470 270C440 210 520 180 490 110', WHITE, 18), 12, WHITE, 0.36)),
 });

@@ -3,7 +3,8 @@ import { dome, type HeightLayer } from '../../paint/heights';
 import type { Random } from '../../paint/random';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { fill, place, repeat, restingShadow } from '../../paint/svg';
+import { restingShadow } from '../../paint/shadows';
+import { fill, place, repeat } from '../../paint/svg';
 import { timber } from '../../paint/textures';
 
 interface Cutting {
@@ -22,7 +23,7 @@ export async function slab(
 ) {
   const steps = Math.ceil(thickness / 3);
   return (
-    place(thickness * 0.35, thickness, restingShadow(outline, 18)) +
+    place(thickness * 0.35, thickness, (await restingShadow(outline, 18))) +
     repeat(steps, (step) => {
       const depth = thickness * (1 - step / steps);
       return place(depth * 0.35, depth, fill(outline, deepen(colour, 0.32 + (0.2 * depth) / thickness)));

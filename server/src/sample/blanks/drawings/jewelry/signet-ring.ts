@@ -4,7 +4,8 @@ import { ellipse, hole, symmetric } from '../../paint/geometry';
 import { dome, raise } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { metalTones, polished } from '../../paint/shaders';
-import { fill, linear, restingShadow, stroke, within } from '../../paint/svg';
+import { restingShadow } from '../../paint/shadows';
+import { fill, linear, stroke, within } from '../../paint/svg';
 import { metalSheen } from '../../props/trinkets';
 
 const outside = symmetric('M500 170C690 170 836 270 836 430C836 500 828 560 800 626C750 740 640 812 500 812');
@@ -28,7 +29,7 @@ export const signetRing: Draw = async ({ colour }) => {
   return {
     stage: 'satin',
     body:
-      restingShadow(outside + throughBore, 30) +
+      (await restingShadow(outside + throughBore, 30)) +
       within(bore, fill(outside + throughBore, farWall)) +
       (await relief(
         front,

@@ -4,17 +4,21 @@ import { circle, ellipse } from '../../paint/geometry';
 import { sphere } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { glossy } from '../../paint/shaders';
-import { fill, place, repeat, shadow, stroke } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { fill, group, place, repeat, stroke } from '../../paint/svg';
 import { bow, BRASS, metalSheen, wire } from '../../props/trinkets';
 
 const ball = circle(500, 596, 335);
 const cap = `M452 208Q500 194 548 208L554 268${[4, 3, 1, -1, -3, -4].map((rise) => `q-9 20 -18 ${rise}`).join('')}Z`;
 
-export const bauble: Draw = async ({ colour, accent }) => ({
+export const bauble: Draw = async ({ colour, accent }) => {
+  const glass = await relief(ball, [sphere(500, 596, 335)], glossy(colour));
+  return {
   stage: 'hanging',
-  body: shadow(ball, 36, 0.26) + fill(ball, colour),
+  body: (await shadow(ball, 36, 0.26)) + fill(ball, colour) + glass,
+ // Faintly again over the lettering: foil keeps most of its brightness in shade.
   lighting:
-    (await relief(ball, [sphere(500, 596, 335)], glossy(colour))) +
+    group({ opacity: 0.25 }, glass) +
     wire(ellipse(500, 180, 19, 28), BRASS, 6) +
     place(2, 6, fill(cap, UMBER, 0.3)) +
     fill(cap, metalSheen(BRASS)) +
@@ -26,4 +30,5 @@ export const bauble: Draw = async ({ colour, accent }) => ({
     ) +
     wire('M452 209Q500 220 548 209', BRASS, 5) +
     bow(500, 142, accent),
-});
+};
+};

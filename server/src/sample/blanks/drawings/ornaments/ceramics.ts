@@ -4,7 +4,8 @@ import { box, circle, heart, star } from '../../paint/geometry';
 import { dome } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { glossy } from '../../paint/shaders';
-import { fill, linear, place, shadow, stroke } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { fill, linear, place, stroke } from '../../paint/svg';
 import { flecks, punchedHole } from '../../paint/textures';
 import { bow, BRASS, metalSheen } from '../../props/trinkets';
 
@@ -16,7 +17,7 @@ const ceramic =
   async ({ colour, accent }) => ({
     stage: 'hanging',
     body:
-      shadow(outline, 28, 0.3) +
+      (await shadow(outline, 28, 0.3)) +
       place(6, 8, fill(outline, deepen(BRASS, 0.55))) +
       fill(outline, colour) +
       flecks(outline, colour, 0.3),

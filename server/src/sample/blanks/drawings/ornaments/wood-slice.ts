@@ -1,7 +1,8 @@
 import type { Draw } from '../../drawing';
 import { brighten, deepen, mix } from '../../paint/colour';
 import { box, polar, TURN, xy } from '../../paint/geometry';
-import { fill, place, radial, repeat, shadow, stroke, within } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { fill, place, radial, repeat, stroke, within } from '../../paint/svg';
 import { flecks, punchedHole } from '../../paint/textures';
 import { bow } from '../../props/trinkets';
 
@@ -36,7 +37,7 @@ export const woodSlice: Draw = async ({ colour, accent, random }) => {
   return {
     stage: 'hanging',
     body:
-      shadow(bark, 28) +
+      (await shadow(bark, 28)) +
       place(8, 9, fill(bark, deepen(BARK, 0.6))) +
       fill(bark, BARK) +
       stroke(plates(300), deepen(BARK, 0.7), 4, 0.8) +

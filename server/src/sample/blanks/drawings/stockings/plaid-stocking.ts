@@ -3,7 +3,7 @@ import { materials } from '../../finishes';
 import { CREAM, deepen, isDark } from '../../paint/colour';
 import { box, circle } from '../../paint/geometry';
 import { fill, tile } from '../../paint/svg';
-import { ribbing, stitches, weave } from '../../paint/textures';
+import { stitches, weave } from '../../paint/textures';
 import { BRASS } from '../../props/trinkets';
 import { sock, stocking } from './stocking';
 
@@ -24,10 +24,9 @@ export const plaidStocking: Draw = (brief) => {
   return stocking(
     brief,
     fill(sock, colour) +
-      fill(sock, tile(SETT, SETT, tartan, 4)) +
-      ribbing(sock, colour, 45, 6) +
+      fill(sock, tile(SETT, SETT, tartan)) +
       fill(patches, deepen(colour, 0.15)) +
-      weave(patches, colour) +
+      weave(sock, colour) +
       stitches(circle(770, 800, 139) + circle(160, 920, 164), CREAM, 3, 10),
   );
 };

@@ -5,7 +5,8 @@ import { box } from '../../paint/geometry';
 import { dome, folds, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { fill, linear, place, shadow, turn } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { fill, linear, place, turn } from '../../paint/svg';
 import { pompom, weave } from '../../paint/textures';
 import { bow, BRASS, cord, pool } from '../../props/trinkets';
 
@@ -17,7 +18,7 @@ export const santaSack: Draw = async ({ colour, random }) => {
   return {
     stage: 'table',
     body:
-      shadow(sack, 26, 0.25) +
+      (await shadow(sack, 26, 0.25)) +
       pool(510, 912, 420, 40, 0.8) +
       fill('M316 146Q380 92 440 112Q500 90 560 110Q630 92 686 146L600 220H400Z', deepen(colour, 0.55)) +
       turn(

@@ -4,7 +4,8 @@ import { box } from '../../paint/geometry';
 import { dome, folds } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
-import { place, shadow, turn, within } from '../../paint/svg';
+import { shadow } from '../../paint/shadows';
+import { place, turn, within } from '../../paint/svg';
 import { fur } from '../../paint/textures';
 import { cord, peg } from '../../props/trinkets';
 
@@ -40,9 +41,9 @@ export async function stocking(
         -5,
         560,
         262,
-        shadow(sock + cuff, 22),
+        (await shadow(sock + cuff, 22)),
         cord('M716 180C706 110 716 60 738 52C764 62 762 120 744 180', deepen(colour, 0.1), 12),
-        within(sock, cloth, shading, shadow(cuff, 14, 0.55)),
+        within(sock, cloth, shading, (await shadow(cuff, 14, 0.55))),
         place(560, 262, fur(408, 200, CREAM, random)),
         trim,
       ) + peg(719, 44),
