@@ -38,5 +38,9 @@ export async function gridImage(pixels: Uint8ClampedArray, grid: number): Promis
   const png = await sharp(pixels, { raw: { width: grid, height: grid, channels: 4 } })
     .png({ compressionLevel: 1 })
     .toBuffer();
-  return element('image', { width: CANVAS, height: CANVAS, href: `data:image/png;base64,${png.toString('base64')}` });
+  return element('image', {
+    width: CANVAS,
+    height: CANVAS,
+    href: `data:image/png;base64,${png.toString('base64')}`,
+  });
 }

@@ -6,7 +6,12 @@ import { fill, place } from './svg';
 const GRID = 250;
 
 /** White marks, blurred and given a colour. */
-export async function haze(marks: string, softness: number, colour: string, opacity: number): Promise<string> {
+export async function haze(
+  marks: string,
+  softness: number,
+  colour: string,
+  opacity: number,
+): Promise<string> {
   const field = await coverage(marks, GRID);
   soften(field, GRID, softness);
   const rgb = channels(colour);

@@ -85,9 +85,4 @@ export const radial = ([cx, cy, r]: [number, number, number], ...stops: Stop[]) 
   define('radialGradient', { cx, cy, r }, ...stopsOf(stops));
 
 export const tile = (width: number, height: number, content: string) =>
-  define(
-    'pattern',
-    { width, height, patternUnits: 'userSpaceOnUse' },
-    content,
-  );
-
+  define('pattern', { width, height, patternUnits: 'userSpaceOnUse' }, content);

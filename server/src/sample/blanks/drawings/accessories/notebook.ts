@@ -35,7 +35,10 @@ export const notebook: Draw = async ({ colour, accent }) => ({
       fill(band, deepen(colour, 0.3)),
       ribbing(band, deepen(colour, 0.3), 5),
     ) +
-    turn(3, 880, 200,
+    turn(
+      3,
+      880,
+      200,
       (await restingShadow(pen, 9)) +
         fill(pen, metalSheen(BRASS)) +
         stroke('M867 400h26M867 408h26M867 720h26', UMBER, 1.6, 0.5) +

@@ -18,7 +18,7 @@ export const wallet: Draw = async ({ colour }) => ({
     -6,
     500,
     550,
-    (await restingShadow(back, 24)),
+    await restingShadow(back, 24),
     fill(back, deepen(colour, 0.4)),
     stroke(box(136, 284, 742, 534, 38), deepen(colour, 0.85), 3),
     turn(3, 500, 300, await card(330, 168, '#41566b')),

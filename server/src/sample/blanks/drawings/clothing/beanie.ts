@@ -46,7 +46,7 @@ export const beanie: Draw = async ({ colour, random }) => {
         ],
         matte(colour),
       )) +
-      within(crown, (await shadow(circle(496, 168, 104) + box(180, 622, 640, 14), 7, 0.3))) +
+      within(crown, await shadow(circle(496, 168, 104) + box(180, 622, 640, 14), 7, 0.3)) +
       stroke('M206 644Q500 632 794 644', deepen(colour, 0.7), 3, 0.5) +
       pompom(500, 165, 112, deepen(CREAM, 0.05), random) +
       (await shadow(label, 5, 0.45)) +

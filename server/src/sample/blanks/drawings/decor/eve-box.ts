@@ -28,7 +28,7 @@ export const eveBox: Draw = async ({ colour, random }) => ({
     -4,
     500,
     505,
-    (await restingShadow('M140 260H884L866 896H160Z', 28)),
+    await restingShadow('M140 260H884L866 896H160Z', 28),
     timber(front, deepen(colour, 0.22), random),
     fill(
       repeat(

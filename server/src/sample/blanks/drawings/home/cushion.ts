@@ -14,7 +14,10 @@ const cover =
 export const cushion: Draw = async ({ colour, random }) => ({
   stage: 'table',
   body:
-    (await shadow(cover, 30, 0.28)) + pool(510, 864, 450, 30, 0.6) + cord(cover, colour, 15) + fill(cover, colour),
+    (await shadow(cover, 30, 0.28)) +
+    pool(510, 864, 450, 30, 0.6) +
+    cord(cover, colour, 15) +
+    fill(cover, colour),
   lighting:
     weave(cover, colour) +
     (await relief(

@@ -34,5 +34,10 @@ export const mug: Draw = async ({ colour }) => ({
       fill(ellipse(430, 331, 238, 52), radial([0.6, 0.3, 0.7], [0, '#7d4c2b'], [1, '#40220f'])),
     ) +
     stroke(mouth, metalSheen(BRASS), 9) +
-    (await haze(stroke('M390 270C330 200 450 160 390 70M470 270C440 210 520 180 490 110', WHITE, 18), 12, WHITE, 0.36)),
+    (await haze(
+      stroke('M390 270C330 200 450 160 390 70M470 270C440 210 520 180 490 110', WHITE, 18),
+      12,
+      WHITE,
+      0.36,
+    )),
 });

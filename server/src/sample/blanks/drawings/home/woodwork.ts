@@ -23,7 +23,7 @@ export async function slab(
 ) {
   const steps = Math.ceil(thickness / 3);
   return (
-    place(thickness * 0.35, thickness, (await restingShadow(outline, 18))) +
+    place(thickness * 0.35, thickness, await restingShadow(outline, 18)) +
     repeat(steps, (step) => {
       const depth = thickness * (1 - step / steps);
       return place(depth * 0.35, depth, fill(outline, deepen(colour, 0.32 + (0.2 * depth) / thickness)));

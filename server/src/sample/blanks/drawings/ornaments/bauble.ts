@@ -14,21 +14,21 @@ const cap = `M452 208Q500 194 548 208L554 268${[4, 3, 1, -1, -3, -4].map((rise) 
 export const bauble: Draw = async ({ colour, accent }) => {
   const glass = await relief(ball, [sphere(500, 596, 335)], glossy(colour));
   return {
-  stage: 'hanging',
-  body: (await shadow(ball, 36, 0.26)) + fill(ball, colour) + glass,
- // Faintly again over the lettering: foil keeps most of its brightness in shade.
-  lighting:
-    group({ opacity: 0.25 }, glass) +
-    wire(ellipse(500, 180, 19, 28), BRASS, 6) +
-    place(2, 6, fill(cap, UMBER, 0.3)) +
-    fill(cap, metalSheen(BRASS)) +
-    stroke(
-      repeat(7, (flute) => `M${461 + flute * 13} 214L${457 + flute * 14.4} 266`),
-      UMBER,
-      2,
-      0.2,
-    ) +
-    wire('M452 209Q500 220 548 209', BRASS, 5) +
-    bow(500, 142, accent),
-};
+    stage: 'hanging',
+    body: (await shadow(ball, 36, 0.26)) + fill(ball, colour) + glass,
+    // Faintly again over the lettering: foil keeps most of its brightness in shade.
+    lighting:
+      group({ opacity: 0.25 }, glass) +
+      wire(ellipse(500, 180, 19, 28), BRASS, 6) +
+      place(2, 6, fill(cap, UMBER, 0.3)) +
+      fill(cap, metalSheen(BRASS)) +
+      stroke(
+        repeat(7, (flute) => `M${461 + flute * 13} 214L${457 + flute * 14.4} 266`),
+        UMBER,
+        2,
+        0.2,
+      ) +
+      wire('M452 209Q500 220 548 209', BRASS, 5) +
+      bow(500, 142, accent),
+  };
 };
