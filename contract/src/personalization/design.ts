@@ -1,7 +1,5 @@
 import { z } from 'zod';
-
-/** Every product picture is this many units wide and high. */
-export const CANVAS = 1000;
+import { CANVAS } from './limits';
 
 /**
  * Fixed text with holes, such as `Est. {year}` or `flower-{birthFlower}`. A hole names a field id or
@@ -69,8 +67,6 @@ const photoSlotSchema = z.object({
   /** The motif that fills the mask in pictures until there is a photo. It is never made. */
   example: template.optional(),
 });
-
-export const MAX_FAMILY = 8;
 
 /**
  * Up to eight members, laid out for the number given. `#` counts from 1, as in `{name#}` and

@@ -1,4 +1,5 @@
-import { CANVAS, type Design, type Slot } from './design';
+import type { Design, Slot } from './design';
+import { CANVAS } from './limits';
 import { type Field, isStyling } from './fields';
 import type { FieldType } from './schemas';
 

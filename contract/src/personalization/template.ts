@@ -1,4 +1,5 @@
-import { type Design, MAX_FAMILY, type Slot, type SlotOf } from './design';
+import type { Design, Slot, SlotOf } from './design';
+import { MAX_FAMILY } from './limits';
 import { type FontName, fontNames } from './options';
 import type { DesignValues } from './values';
 

@@ -1,4 +1,5 @@
-import { CANVAS, type Design } from '@giftshop/contract/personalization/design';
+import type { Design } from '@giftshop/contract/personalization/design';
+import { CANVAS } from '@giftshop/contract/personalization/limits';
 import { drawDesign } from '@giftshop/contract/personalization/engine/draw';
 import { type Box, toSvg } from '@giftshop/contract/personalization/engine/shapes';
 import {
