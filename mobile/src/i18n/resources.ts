@@ -1,8 +1,12 @@
 import { common } from './messages/common';
+import { media } from './messages/media';
+import { personalization } from './messages/personalization';
 import { sites } from './messages/sites';
 
 /** Every feature's words, under the first part of their keys: `t('sites.title')`. */
 export const features = {
   common,
+  media,
+  personalization,
   sites,
 };
