@@ -1,0 +1,81 @@
+import type { User, UserChange } from '@giftshop/contract/account/schemas';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { api } from '../services/api/client';
+import { revokeSignedOutTokens } from '../services/api/revocations';
+import { queryClient } from '../services/cache/queryClient';
+import { useGuestPrivacy } from '../store/privacy';
+import { useRevocations } from '../store/revocations';
+import { endSession, useSession, useSignedIn } from '../store/session';
+import { useSite } from '../store/site';
+import { useOnline } from './network';
+
+const meKey = ['me'];
+
+export const useMe = () =>
+  useQuery({
+    queryKey: meKey,
+    queryFn: ({ signal }) => api.get<User>('/me', { signal }),
+    enabled: useSignedIn(),
+    meta: { persist: 'always' },
+  });
+
+async function changeMe(change: UserChange): Promise<User> {
+  const user = await api.patch<User>('/me', change);
+  await queryClient.cancelQueries({ queryKey: meKey });
+  queryClient.setQueryData(meKey, user);
+  return user;
+}
+
+/** Changes take turns, so that the last answer is the last choice. */
+export const useChangeMe = () => useMutation({ mutationFn: changeMe, scope: { id: 'me' } });
+
+/** The privacy switch, for guests and accounts alike. `value` is undefined until the profile has loaded. */
+export function useSuggestionsChoice(onError: (error: unknown) => void) {
+  const signedIn = useSignedIn();
+  const ofAccount = useMe().data?.personalizeSuggestions;
+  const ofGuest = useGuestPrivacy((privacy) => privacy.personalizeSuggestions);
+  const { mutate, isPending, variables } = useMutation({
+    scope: { id: 'me' },
+    async mutationFn(personalizeSuggestions: boolean) {
+      if (signedIn) await changeMe({ personalizeSuggestions });
+      else useGuestPrivacy.setState({ personalizeSuggestions });
+      // The choice holds even where the history cannot be cleared just now; it is then no longer read.
+      if (!personalizeSuggestions) await api.delete('/events').catch(() => undefined);
+      void queryClient.invalidateQueries({ queryKey: ['suggestions'] });
+    },
+    onError,
+  });
+  return { value: isPending ? variables : signedIn ? ofAccount : ofGuest, change: mutate };
+}
+
+/** Takes effect on the phone at once. The server is told now or when it can next be reached. */
+export function signOut(): void {
+  const { token } = useSession.getState();
+  if (token) useRevocations.setState(({ tokens }) => ({ tokens: [...tokens, token] }));
+  endSession();
+  void revokeSignedOutTokens();
+}
+
+export const useDeleteAccount = () =>
+  useMutation({
+    async mutationFn() {
+      await api.delete('/account');
+      endSession();
+    },
+  });
+
+/** Tells the server what it has missed: sign-outs, and which site the account now shops on. */
+export function useAccountUpkeep(): void {
+  const online = useOnline();
+  const siteId = useSite().id;
+  const me = useMe().data;
+  const { mutate } = useChangeMe();
+  const onOtherSite = me !== undefined && me.siteId !== siteId;
+  useEffect(() => {
+    if (online) void revokeSignedOutTokens();
+  }, [online]);
+  useEffect(() => {
+    if (online && onOtherSite) mutate({ siteId });
+  }, [online, onOtherSite, siteId, mutate]);
+}
