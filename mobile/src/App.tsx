@@ -5,8 +5,8 @@ import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmDialog } from './components/primitives/ConfirmDialog';
 import { ToastHost } from './components/primitives/ToastHost';
+import { FirstLaunch } from './navigation/FirstLaunch';
 import { RootStack } from './navigation/RootStack';
-import { Welcome } from './screens/sites/SitePicker';
 import { queryClient } from './services/cache/queryClient';
 import { startUp } from './startup';
 import { useSiteStore } from './store/site';
@@ -26,7 +26,7 @@ export function App() {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
           {/* A link opened on first launch is followed as soon as a site is chosen. */}
-          {hasSite ? <RootStack /> : <Welcome />}
+          {hasSite ? <RootStack /> : <FirstLaunch />}
           <ToastHost />
           <ConfirmDialog />
         </QueryClientProvider>

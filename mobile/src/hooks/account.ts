@@ -8,6 +8,7 @@ import { useGuestPrivacy } from '../store/privacy';
 import { useRevocations } from '../store/revocations';
 import { endSession, useSession, useSignedIn } from '../store/session';
 import { useSite } from '../store/site';
+import { toastError } from './errors';
 import { useOnline } from './network';
 
 const meKey = ['me'];
@@ -31,7 +32,7 @@ async function changeMe(change: UserChange): Promise<User> {
 export const useChangeMe = () => useMutation({ mutationFn: changeMe, scope: { id: 'me' } });
 
 /** The privacy switch, for guests and accounts alike. `value` is undefined until the profile has loaded. */
-export function useSuggestionsChoice(onError: (error: unknown) => void) {
+export function useSuggestionsChoice() {
   const signedIn = useSignedIn();
   const ofAccount = useMe().data?.personalizeSuggestions;
   const ofGuest = useGuestPrivacy((privacy) => privacy.personalizeSuggestions);
@@ -44,7 +45,7 @@ export function useSuggestionsChoice(onError: (error: unknown) => void) {
       if (!personalizeSuggestions) await api.delete('/events').catch(() => undefined);
       void queryClient.invalidateQueries({ queryKey: ['suggestions'] });
     },
-    onError,
+    onError: toastError,
   });
   return { value: isPending ? variables : signedIn ? ofAccount : ofGuest, change: mutate };
 }

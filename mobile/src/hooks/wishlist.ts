@@ -1,13 +1,16 @@
-import type { SharedWishlist, Wishlist, WishlistItem, WishlistShare } from '@giftshop/contract/wishlist/schemas';
+import type {
+  SharedWishlist,
+  Wishlist,
+  WishlistItem,
+  WishlistShare,
+} from '@giftshop/contract/wishlist/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { isCancel } from 'axios';
 import { useLayoutEffect } from 'react';
 import { api } from '../services/api/client';
 import { queryClient } from '../services/cache/queryClient';
 import { useHearts } from '../store/hearts';
-import { toast } from '../store/overlays';
 import { useSession, useSignedIn } from '../store/session';
-import { errorText } from './errors';
+import { toastError } from './errors';
 
 const queryKey = ['wishlist'];
 
@@ -18,6 +21,11 @@ export const useWishlist = () =>
     enabled: useSignedIn(),
     meta: { persist: 'always' },
   });
+
+/** A tab stays mounted, so nothing else would bring its prices up to date when it is opened again. */
+export function refreshWishlist(): void {
+  void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+}
 
 function showHearts(list: Wishlist | undefined): void {
   useHearts.setState({ saved: new Set(list?.items.map(({ productId }) => productId)) });
@@ -64,7 +72,7 @@ function changeWishlist(productId: string, wanted: boolean, variantId?: string |
       await send(productId, wanted, variantId);
       return true;
     } catch (error) {
-      if (!isCancel(error)) toast(errorText(error), { tone: 'danger' });
+      toastError(error);
       return false;
     } finally {
       const { [productId]: latest, ...others } = useHearts.getState().pending;
@@ -83,12 +91,14 @@ export const useShareWishlist = () =>
   useMutation({
     mutationFn: () => api.post<WishlistShare>('/wishlist/share'),
     onSuccess: () => editCachedList((list) => ({ ...list, shared: true })),
+    onError: toastError,
   });
 
 export const useStopSharing = () =>
   useMutation({
     mutationFn: () => api.delete('/wishlist/share'),
     onSuccess: () => editCachedList((list) => ({ ...list, shared: false })),
+    onError: toastError,
   });
 
 /** Never kept, so that a revoked link stops working everywhere. */

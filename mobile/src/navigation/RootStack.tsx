@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useEffect, useMemo, type ComponentType } from 'react';
+import { useAccountUpkeep } from '../hooks/account';
 import { useSiteRefresh } from '../hooks/sites';
+import { useHeartsFromWishlist } from '../hooks/wishlist';
 import { onSessionExpired } from '../services/api/client';
 import { SchemeContext, useColors } from '../theme/theme';
 import { linking } from './links';
@@ -19,7 +21,9 @@ const documentTitle = {
 /** Work that goes on whichever screen is open. */
 function Background() {
   useSiteRefresh();
-  useEffect(() => onSessionExpired(openSignIn), []);
+  useAccountUpkeep();
+  useHeartsFromWishlist();
+  useEffect(() => onSessionExpired(() => openSignIn({ expired: true })), []);
   return null;
 }
 

@@ -24,6 +24,9 @@ export const openTab = (screen: keyof TabParams) =>
 export const openSignIn = (params?: StackParams['SignIn']) =>
   whenReady(() => navigationRef.navigate('SignIn', params));
 
+export const openProduct = (params: StackParams['Product']) =>
+  whenReady(() => navigationRef.navigate('Product', params));
+
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.goBack();
   else openTab('Home');

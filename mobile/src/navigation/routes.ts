@@ -37,7 +37,15 @@ export type StackParams = {
     fromWishlist?: boolean;
   };
   /** Without `next`, signing in returns to the screen before. */
-  SignIn: { next?: 'Checkout' | 'Orders' | 'Support' | 'Inbox' | 'NotificationSettings' } | undefined;
+  SignIn:
+    | {
+        next?: 'Checkout' | 'Orders' | 'Support' | 'Inbox' | 'NotificationSettings';
+        /** The heart that a guest tapped. */
+        saveProductId?: string;
+        saveVariantId?: string;
+        expired?: boolean;
+      }
+    | undefined;
   Checkout: undefined;
   OrderConfirmation: { orderId: string };
   Orders: undefined;

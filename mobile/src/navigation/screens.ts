@@ -8,10 +8,12 @@ export const tabScreens: { [Name in keyof TabParams]?: ComponentType } = {
   Home,
 
   // Saving
+  Wishlist: lazyScreen(async () => (await import('../screens/wishlist/Wishlist')).Wishlist),
 
   // Buying
 
   // Account
+  Profile: lazyScreen(async () => (await import('../screens/account/Profile')).Profile),
 };
 
 export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> } = {
@@ -23,6 +25,8 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   // Checkout and orders
 
   // Account, returns and support
+  SignIn: lazyScreen(async () => (await import('../screens/account/SignIn')).SignIn),
+  SharedWishlist: lazyScreen(async () => (await import('../screens/wishlist/SharedWishlist')).SharedWishlist),
 
   // Notifications
 };

@@ -1,7 +1,8 @@
-import { deviceIdHeader } from '@giftshop/contract/http/protocol';
+import { deviceIdHeader, personalizeHeader } from '@giftshop/contract/http/protocol';
 import { newId } from '../services/device/ids';
 import { secrets } from '../services/device/secrets';
 import { createPersistedStore } from './persisted';
+import { useGuestPrivacy } from './privacy';
 
 interface Session {
   token: string | null;
@@ -40,5 +41,7 @@ export function onSessionEnd(forget: () => void): () => void {
 
 export function credentialHeaders(): Record<string, string> {
   const { token, deviceId } = useSession.getState();
-  return token ? { Authorization: `Bearer ${token}` } : { [deviceIdHeader]: deviceId };
+  if (token) return { Authorization: `Bearer ${token}` };
+  const { personalizeSuggestions } = useGuestPrivacy.getState();
+  return { [deviceIdHeader]: deviceId, ...(!personalizeSuggestions && { [personalizeHeader]: 'off' }) };
 }

@@ -12,14 +12,32 @@ interface Props {
   currency?: string;
 }
 
-export function Price({ price, wasPrice, variant = 'lead', currency }: Props) {
-  const { t } = useTranslation();
+export function Price({ price, wasPrice, variant, currency }: Props) {
   const { money } = useFormat();
-  const was = wasPrice ? money(wasPrice, currency) : null;
+  return (
+    <PriceText
+      price={money(price, currency)}
+      was={wasPrice ? money(wasPrice, currency) : null}
+      variant={variant}
+    />
+  );
+}
+
+/** For prices that are written out already, as where no site is chosen yet. */
+export function PriceText({
+  price,
+  was,
+  variant = 'lead',
+}: {
+  price: string;
+  was: string | null;
+  variant?: TextVariant;
+}) {
+  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <Text variant={variant} weight="semibold" color={was ? 'danger' : 'ink'}>
-        {money(price, currency)}
+        {price}
       </Text>
       {was && (
         <Text

@@ -92,7 +92,8 @@ export const account = defineMessages({
     privacy: 'Datenschutz',
     suggestions: 'Persönliche Vorschläge',
     suggestionsHint: 'Ideen passend zu dem, was du ansiehst, merkst und kaufst',
-    suggestionsNote: 'Beim Ausschalten löschen wir diesen Verlauf. Du siehst dann, was bei allen beliebt ist.',
+    suggestionsNote:
+      'Beim Ausschalten löschen wir diesen Verlauf. Du siehst dann, was bei allen beliebt ist.',
     signOut: 'Abmelden',
     signedOut: 'Du bist abgemeldet',
     delete: 'Konto löschen',
@@ -105,7 +106,8 @@ export const account = defineMessages({
       unauthorized: 'Melde dich neu an, um fortzufahren.',
       wrongCode: 'Der Code stimmt nicht. Schau in die neueste E-Mail.',
       codeExpired: 'Der Code gilt nicht mehr. Fordere einen neuen an.',
-      tooManyCodes: 'Wir haben schon mehrere Codes an diese Adresse geschickt. Versuch es in einer Stunde wieder.',
+      tooManyCodes:
+        'Wir haben schon mehrere Codes an diese Adresse geschickt. Versuch es in einer Stunde wieder.',
       recipientRefused: 'An diese Adresse können wir nicht schreiben. Prüfe die Schreibweise.',
     },
   },

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/primitives/Button';
 import { TextField } from '../../components/primitives/TextField';
-import { useErrorText } from '../../hooks/errors';
+import { errorText, toastError } from '../../hooks/errors';
 import { useSendCode, useSignIn } from '../../hooks/signIn';
 import { toast } from '../../store/overlays';
 import { SignInFrame } from './SignInFrame';
@@ -14,9 +14,16 @@ interface SentCode {
   challenge: string;
 }
 
-function AddressStep({ lead, email, onSent }: { lead: string; email: string; onSent: (sent: SentCode) => void }) {
+function AddressStep({
+  lead,
+  email,
+  onSent,
+}: {
+  lead: string;
+  email: string;
+  onSent: (sent: SentCode) => void;
+}) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const sendCode = useSendCode();
   const form = useForm({
     defaultValues: { email },
@@ -25,21 +32,22 @@ function AddressStep({ lead, email, onSent }: { lead: string; email: string; onS
       sendCode.mutate(address, { onSuccess: ({ challenge }) => onSent({ email: address, challenge }) });
     },
   });
+  const refusal = sendCode.error ? errorText(sendCode.error) : undefined;
   const submit = () => void (sendCode.isPending || form.handleSubmit());
   return (
     <SignInFrame
       title={t('account.welcome')}
       lead={lead}
-      footer={<Button label={t('account.sendCode')} size="large" busy={sendCode.isPending} onPress={submit} />}
+      footer={
+        <Button label={t('account.sendCode')} size="large" busy={sendCode.isPending} onPress={submit} />
+      }
     >
       <form.Field name="email" validators={{ onSubmit: emailSchema }}>
         {({ state, handleChange }) => (
           <TextField
             label={t('account.email')}
             hint={t('account.emailHint')}
-            error={
-              state.meta.isValid ? (sendCode.error ? errorText(sendCode.error) : undefined) : t('account.badEmail')
-            }
+            error={state.meta.isValid ? refusal : t('account.badEmail')}
             value={state.value}
             onChangeText={handleChange}
             onSubmitEditing={submit}
@@ -64,13 +72,13 @@ interface CodeStepProps {
 
 function CodeStep({ sent, onResent, onOtherAddress, onSignedIn }: CodeStepProps) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const signIn = useSignIn(onSignedIn);
   const sendCode = useSendCode();
   const form = useForm({
     defaultValues: { code: '' },
     onSubmit: ({ value }) => signIn.submit({ ...sent, ...value }),
   });
+  const refusal = signIn.error ? errorText(signIn.error) : undefined;
   const submit = () => void (signIn.busy || form.handleSubmit());
   const resend = () =>
     sendCode.mutate(sent.email, {
@@ -78,7 +86,7 @@ function CodeStep({ sent, onResent, onOtherAddress, onSignedIn }: CodeStepProps)
         toast(t('account.codeResent'));
         onResent({ ...sent, challenge });
       },
-      onError: (error) => toast(errorText(error), { tone: 'danger' }),
+      onError: toastError,
     });
   return (
     <SignInFrame
@@ -90,13 +98,7 @@ function CodeStep({ sent, onResent, onOtherAddress, onSignedIn }: CodeStepProps)
         {({ state, handleChange }) => (
           <TextField
             label={t('account.code')}
-            error={
-              state.meta.isValid
-                ? signIn.error
-                  ? errorText(signIn.error)
-                  : undefined
-                : t('account.badCode', { digits: codeLength })
-            }
+            error={state.meta.isValid ? refusal : t('account.badCode', { digits: codeLength })}
             value={state.value}
             onChangeText={handleChange}
             onSubmitEditing={submit}
@@ -106,7 +108,12 @@ function CodeStep({ sent, onResent, onOtherAddress, onSignedIn }: CodeStepProps)
           />
         )}
       </form.Field>
-      <Button label={t('account.resendCode')} variant="secondary" busy={sendCode.isPending} onPress={resend} />
+      <Button
+        label={t('account.resendCode')}
+        variant="secondary"
+        busy={sendCode.isPending}
+        onPress={resend}
+      />
       <Button label={t('account.otherAddress')} variant="quiet" onPress={onOtherAddress} />
     </SignInFrame>
   );

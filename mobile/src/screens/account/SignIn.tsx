@@ -8,7 +8,7 @@ import { Button } from '../../components/primitives/Button';
 import { Notice } from '../../components/primitives/Notice';
 import { QueryState } from '../../components/primitives/QueryState';
 import { Row, RowGroup } from '../../components/primitives/Rows';
-import { useErrorText } from '../../hooks/errors';
+import { errorText } from '../../hooks/errors';
 import { useSignIn, useSignInMethod } from '../../hooks/signIn';
 import { addToWishlist } from '../../hooks/wishlist';
 import { goBack } from '../../navigation/root';
@@ -19,7 +19,6 @@ import { SignInFrame } from './SignInFrame';
 
 function OneButtonSignIn({ lead, onSignedIn }: { lead: string; onSignedIn: () => void }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { submit, busy, error } = useSignIn(onSignedIn);
   return (
     <SignInFrame

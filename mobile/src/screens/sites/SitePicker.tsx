@@ -9,8 +9,8 @@ import { QueryState } from '../../components/primitives/QueryState';
 import { Row, RowGroup } from '../../components/primitives/Rows';
 import { Text } from '../../components/primitives/Text';
 import { useSites } from '../../hooks/sites';
+import { switchSite } from '../../hooks/switchSite';
 import { goBack, openTab } from '../../navigation/root';
-import { confirm } from '../../store/overlays';
 import { setSite, useSite } from '../../store/site';
 import { makeStyles } from '../../theme/theme';
 
@@ -75,14 +75,7 @@ export function SitePicker() {
 
   async function switchTo(site: Site) {
     if (site.id === current.id) return goBack();
-    const confirmed = await confirm({
-      title: t('sites.switchTitle', { region: site.region }),
-      message: t('sites.switchMessage'),
-      confirmLabel: t('sites.switchConfirm'),
-    });
-    if (!confirmed) return;
-    setSite(site);
-    openTab('Home');
+    if (await switchSite(site)) openTab('Home');
   }
 
   return (

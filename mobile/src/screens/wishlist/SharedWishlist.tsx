@@ -1,0 +1,75 @@
+import Heart from 'lucide-react-native/icons/heart';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/primitives/EmptyState';
+import { QueryState } from '../../components/primitives/QueryState';
+import { useSites } from '../../hooks/sites';
+import { useSharedWishlist } from '../../hooks/wishlist';
+import { openTab } from '../../navigation/root';
+import type { ScreenProps } from '../../navigation/routes';
+import { isRefusal } from '../../services/api/errors';
+import { useSiteStore } from '../../store/site';
+import { GiftList, GiftListSkeleton } from './GiftList';
+import { GiftRow } from './GiftRow';
+import { openGift } from './openGift';
+
+/** Needs neither a site nor the navigator. */
+export function SharedList({ token, onBrowse }: { token: string; onBrowse: () => void }) {
+  const { t } = useTranslation();
+  const list = useSharedWishlist(token);
+  const sites = useSites();
+  const ownSite = useSiteStore((state) => state.site);
+  const browse = { label: t('wishlist.browse'), onPress: onBrowse };
+  const skeleton = <GiftListSkeleton />;
+
+  const gifts = (
+    <QueryState query={list} skeleton={skeleton}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState icon={Heart} title={t('wishlist.sharedEmpty')} action={browse} />
+        ) : (
+          <QueryState query={sites} skeleton={skeleton}>
+            {(allSites) => (
+              <GiftList
+                items={items}
+                renderGift={({ productId, siteId, title, offer }) => {
+                  const site = allSites.find(({ id }) => id === siteId);
+                  return (
+                    <GiftRow
+                      title={title}
+                      offer={offer}
+                      site={site}
+                      showRegion={siteId !== (ownSite?.id ?? items[0]?.siteId)}
+                      onOpen={() => void openGift(site, { productId, variantId: offer.variantId })}
+                    />
+                  );
+                }}
+              />
+            )}
+          </QueryState>
+        )
+      }
+    </QueryState>
+  );
+
+  return (
+    <Screen header={<Header title={t('wishlist.sharedTitle')} tab={!ownSite} />} scroll={false}>
+      {isRefusal(list.error) ? (
+        <EmptyState
+          icon={Unlink}
+          title={t('wishlist.sharedGone')}
+          message={t('wishlist.sharedGoneMessage')}
+          action={browse}
+        />
+      ) : (
+        gifts
+      )}
+    </Screen>
+  );
+}
+
+export function SharedWishlist({ route }: ScreenProps<'SharedWishlist'>) {
+  return <SharedList token={route.params.token} onBrowse={() => openTab('Home')} />;
+}
