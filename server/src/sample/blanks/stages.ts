@@ -11,7 +11,7 @@ import { berries, eucalyptus, firBranch, gypsophila } from './props/greenery';
 import { bead, bokeh, BRASS, confettiStar, fairyLights, looseBauble, pool } from './props/trinkets';
 import type { BackdropId, backdrops } from './scenes';
 
-export interface Setting {
+interface Setting {
   backdrop: (typeof backdrops)[BackdropId];
   festive: boolean;
   random: Random;

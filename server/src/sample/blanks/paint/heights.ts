@@ -33,7 +33,7 @@ export const dome = (outline: string, softness: number, height: number, seams = 
 export const groove = (lines: string, width: number, depth: number) =>
   raise(stroke(lines, WHITE, width), width / 2, -depth);
 
-export function foldOutline([x0, y0, x1, y1, bow, width]: Fold): string {
+function foldOutline([x0, y0, x1, y1, bow, width]: Fold): string {
   const length = Math.hypot(x1 - x0, y1 - y0);
   const control = (offset: number) =>
     xy((x0 + x1) / 2 - ((y1 - y0) / length) * offset, (y0 + y1) / 2 + ((x1 - x0) / length) * offset);

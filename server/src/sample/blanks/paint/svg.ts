@@ -1,13 +1,13 @@
 import { hash } from 'node:crypto';
 import { CANVAS } from '../shape';
 
-/** A gradient, pattern, filter or clip. An element that uses one brings its markup along. */
-export interface Definition {
+/** A gradient, pattern or clip. An element that uses one brings its markup along. */
+interface Definition {
   id: string;
   markup: string;
 }
-export type Paint = string | Definition;
-export type Attributes = Record<string, Paint | number>;
+type Paint = string | Definition;
+type Attributes = Record<string, Paint | number>;
 export type Stop = readonly [offset: number, colour: string, opacity?: number];
 
 export function element(name: string, attributes: Attributes, ...children: string[]): string {
@@ -21,7 +21,7 @@ export function element(name: string, attributes: Attributes, ...children: strin
 }
 
 /** Named after its content, so that two drawings can never clash over an id. */
-export function define(name: string, attributes: Attributes, ...children: string[]): Definition {
+function define(name: string, attributes: Attributes, ...children: string[]): Definition {
   const id = `d${hash('md5', element(name, attributes, ...children)).slice(0, 10)}`;
   return { id, markup: element(name, { id, ...attributes }, ...children) };
 }

@@ -3,7 +3,7 @@ import { brighten, deepen, UMBER } from '../paint/colour';
 import { place, stroke } from '../paint/svg';
 
 /** A flat band along a path, stitched down both edges. */
-export function strap(line: string, colour: string, width: number): string {
+function strap(line: string, colour: string, width: number): string {
   const flat = { 'stroke-linecap': 'butt' };
   return (
     place(5, 7, [10, 5, 0].map((spread) => stroke(line, UMBER, width + spread, 0.06, flat)).join('')) +

@@ -8,7 +8,7 @@ import { restingShadow } from '../../paint/shadows';
 import { fill, linear, stroke, within } from '../../paint/svg';
 import { flecks, ribbing, stitches, threadFor } from '../../paint/textures';
 
-export interface Cut {
+interface Cut {
   outline: string;
   /** Where one piece of cloth is sewn to another. */
   seams: string;
