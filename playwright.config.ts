@@ -15,6 +15,7 @@ export default defineConfig({
     locale: 'en-US',
     // Far from every sample site, so that a date shifted into the phone's zone shows.
     timezoneId: 'America/Los_Angeles',
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: chromiumOptions(),
   },

@@ -1,0 +1,32 @@
+import { expect } from '@playwright/test';
+import { addStaff } from '../../server/src/modules/staff/service';
+import { addProduct } from '../../server/test/support/fixtures';
+import { openConsole, test } from './support/fixtures';
+
+test('staff sign in with their generated password, and with no other', async ({ page, t }) => {
+  const { username, password } = await addStaff(t.shop, 'workshop');
+  await page.goto('/admin/delivery');
+  await page.getByLabel('Username').fill(username);
+  await page.getByLabel('Password').fill('admin');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('The username or password is wrong.')).toBeVisible();
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('heading', { name: 'Delivery' })).toBeVisible();
+});
+
+test('extra production days move the promise, and impossible terms are refused', async ({ page, t }) => {
+  const { variantId } = await addProduct(t.shop, { siteId: 'au' });
+  const standard = async () => (await t.anonymous.get(`/delivery?variantId=${variantId}`)).body.methods[0];
+  expect(await standard()).toMatchObject({ etaTo: '2027-11-23' });
+
+  await openConsole(page, t, '/delivery', 'au');
+  await page.getByLabel('Minimum days').first().fill('9');
+  await expect(page.getByText('The minimum days cannot be above the maximum')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await page.getByLabel('Minimum days').first().fill('3');
+  await page.getByLabel('Extra production days').fill('2');
+  await page.getByLabel('Fee').first().fill('12,50');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(standard).toMatchObject({ etaTo: '2027-11-25', fee: 1250 });
+});
