@@ -1,8 +1,14 @@
+import { Platform } from 'react-native';
 import { startTranslations } from './i18n/setup';
+import { preloadScreens } from './navigation/lazyScreen';
 import { startOfflineCache } from './services/cache/offlineCache';
 import { watchConnection } from './services/device/network';
+import { keepFilesForOffline } from './services/device/offlineFiles';
 import { storesLoaded } from './store/persisted';
 import { loadFonts } from './theme/fonts';
+
+/** How long the first screen and its pictures have the network to themselves. */
+const firstScreenMs = 2500;
 
 async function restore(): Promise<void> {
   await storesLoaded();
@@ -13,5 +19,7 @@ async function restore(): Promise<void> {
 /** Everything that the first screen needs. None of it waits for the network. */
 export async function startUp(): Promise<void> {
   watchConnection();
+  keepFilesForOffline();
   await Promise.all([loadFonts(), restore()]);
+  if (Platform.OS === 'web') setTimeout(preloadScreens, firstScreenMs);
 }
