@@ -4,7 +4,9 @@
 const cacheName = 'giftshop-shell';
 const keepShell = () => caches.open(cacheName).then((cache) => cache.add('/'));
 
-globalThis.addEventListener('install', (event) => event.waitUntil(keepShell().then(() => globalThis.skipWaiting())));
+globalThis.addEventListener('install', (event) =>
+  event.waitUntil(keepShell().then(() => globalThis.skipWaiting())),
+);
 
 globalThis.addEventListener('fetch', (event) => {
   const { request } = event;

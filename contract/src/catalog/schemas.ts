@@ -56,7 +56,7 @@ export const variantSchema = z.object({
   price: z.int(),
   /** Null unless it may be struck through. */
   compareAtPrice: z.int().nullable(),
-  /** Null is made to order and 0 sold out. Other counts may be a moment old; the cart checks again. */
+  /** Null is made to order and 0 sold out. */
   stock: z.int().nullable(),
   productionDays: z.int(),
   /** The price to pay. */
@@ -66,6 +66,9 @@ export const variantSchema = z.object({
   ...reductionShape,
 });
 export type Variant = z.infer<typeof variantSchema>;
+
+/** When a promotion of the site next starts or ends, so that an open screen can ask again on time. */
+const pricesChangeAtSchema = instantSchema.nullable();
 
 export const productSchema = z.object({
   id: z.string(),
@@ -83,6 +86,7 @@ export const productSchema = z.object({
   active: z.boolean(),
   variants: z.array(variantSchema),
   fields: z.array(fieldSchema),
+  pricesChangeAt: pricesChangeAtSchema,
 });
 export type Product = z.infer<typeof productSchema>;
 
@@ -144,6 +148,7 @@ export const productsQuerySchema = siteQuerySchema.extend({
 });
 export type ProductsQuery = z.infer<typeof productsQuerySchema>;
 
+const rangeSchema = z.object({ min: z.int(), max: z.int() }).nullable();
 const countsSchema = z.record(z.string(), z.int());
 
 /** Each count is the number of results with that value and all other filters. */
@@ -157,7 +162,9 @@ export const facetsSchema = z.object({
   discountOnly: z.int(),
   familySet: z.int(),
   /** The lowest and highest card price without the price filter. */
-  price: z.object({ min: z.int(), max: z.int() }).nullable(),
+  price: rangeSchema,
+  /** Over every style in stock of the results. */
+  productionDays: rangeSchema,
 });
 export type Facets = z.infer<typeof facetsSchema>;
 
@@ -176,8 +183,17 @@ export const productPageSchema = z.object({
   facets: facetsSchema,
   /** Null unless a word was corrected or dropped. */
   rewrite: rewriteSchema.nullable(),
+  pricesChangeAt: pricesChangeAtSchema,
 });
 export type ProductPage = z.infer<typeof productPageSchema>;
+
+export const cardsQuerySchema = z.object({
+  ids: z
+    .string()
+    .transform((ids) => ids.split(',').filter(Boolean))
+    .pipe(z.array(idSchema).max(100))
+    .describe('Up to 100 product ids, separated by commas'),
+});
 
 export const searchHintsQuerySchema = siteQuerySchema.extend({ q: searchTextSchema.default('') });
 

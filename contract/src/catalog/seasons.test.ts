@@ -7,7 +7,9 @@ const site = {
   cutOffHour: null,
   extraProductionDays: 0,
   christmasDeadlineDay: 24,
-  shippingMethods: [{ id: 'post', name: 'Post', fee: 0, freeAbove: null, minDays: 1, maxDays: 2, countries: ['US'] }],
+  shippingMethods: [
+    { id: 'post', name: 'Post', fee: 0, freeAbove: null, minDays: 1, maxDays: 2, countries: ['US'] },
+  ],
 };
 
 test.each([

@@ -51,7 +51,9 @@ export function currentSeason(site: DeliverySite & { locale: string }, now: Date
     { occasion: 'fathersDay', date: fathersDay(year, country) },
   ];
   const [next] = dated
-    .filter(({ date }) => daysBetween(today, date) <= leadDays && productionDaysAvailable(site, date, now) >= 1)
+    .filter(
+      ({ date }) => daysBetween(today, date) <= leadDays && productionDaysAvailable(site, date, now) >= 1,
+    )
     .sort((a, b) => daysBetween(b.date, a.date));
   const isSummer = today.slice(5) >= '05-01' && today.slice(5) < '09-01';
   return next ?? { occasion: isSummer ? 'wedding' : 'birthday' };

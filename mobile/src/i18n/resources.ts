@@ -1,16 +1,24 @@
 import { account } from './messages/account';
+import { catalog } from './messages/catalog';
+import { christmas } from './messages/christmas';
 import { common } from './messages/common';
+import { home } from './messages/home';
 import { media } from './messages/media';
 import { personalization } from './messages/personalization';
 import { sites } from './messages/sites';
+import { vocabulary } from './messages/vocabulary';
 import { wishlist } from './messages/wishlist';
 
 /** Every feature's words, under the first part of their keys: `t('sites.title')`. */
 export const features = {
   account,
+  catalog,
+  christmas,
   common,
+  home,
   media,
   personalization,
   sites,
+  vocabulary,
   wishlist,
 };

@@ -4,6 +4,8 @@ import { serverOrigin } from '../config/server';
 import type { StackParams } from './routes';
 
 const flag = (text: string) => text === 'true';
+const amount = (text: string) => (/^\d{1,9}$/.test(text) ? Number(text) : undefined);
+const day = (text: string) => (new Date(text).toJSON()?.slice(0, 10) === text ? text : undefined);
 const list = (text: string) => text.split(',').filter(Boolean);
 
 /** The same paths serve the web, `giftshop://` links and notifications. */
@@ -18,7 +20,18 @@ export const linkConfig: NonNullable<LinkingOptions<StackParams>['config']> = {
     Search: 'find',
     Results: {
       path: 'search',
-      parse: { minPrice: Number, maxPrice: Number, discountOnly: flag, occasions: list },
+      parse: {
+        minPrice: amount,
+        maxPrice: amount,
+        arrivesBy: day,
+        discountOnly: flag,
+        familySet: flag,
+        categories: list,
+        occasions: list,
+        recipients: list,
+        collections: list,
+        personalizationTypes: list,
+      },
     },
     Deals: 'deals',
     GiftFinder: 'gift-finder',

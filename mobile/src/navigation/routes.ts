@@ -1,3 +1,4 @@
+import type { Filters, Sort } from '@giftshop/contract/catalog/schemas';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -9,15 +10,9 @@ export type TabParams = {
   Profile: undefined;
 };
 
-export interface ResultsParams {
+export interface ResultsParams extends Filters {
   q?: string;
-  category?: string;
-  sort?: 'trending' | 'newest' | 'priceAsc' | 'priceDesc' | 'relevance';
-  minPrice?: number;
-  maxPrice?: number;
-  discountOnly?: boolean;
-  occasions?: string[];
-  arrivesBy?: string;
+  sort?: Sort;
 }
 
 /** Params appear in the address bar, so they hold ids and short text only. */

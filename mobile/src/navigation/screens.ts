@@ -6,6 +6,7 @@ import type { ScreenProps, StackParams, TabParams } from './routes';
 export const tabScreens: { [Name in keyof TabParams]?: ComponentType } = {
   // Browsing
   Home,
+  Christmas: lazyScreen(async () => (await import('../screens/catalog/Christmas')).Christmas),
 
   // Saving
   Wishlist: lazyScreen(async () => (await import('../screens/wishlist/Wishlist')).Wishlist),
@@ -20,6 +21,10 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   // Product
 
   // Browsing
+  Results: lazyScreen(async () => (await import('../screens/catalog/Results')).Results),
+  Search: lazyScreen(async () => (await import('../screens/catalog/Search')).Search),
+  Deals: lazyScreen(async () => (await import('../screens/catalog/Deals')).Deals),
+  GiftFinder: lazyScreen(async () => (await import('../screens/catalog/GiftFinder')).GiftFinder),
   SitePicker: lazyScreen(async () => (await import('../screens/sites/SitePicker')).SitePicker),
 
   // Checkout and orders

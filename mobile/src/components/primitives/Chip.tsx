@@ -14,10 +14,23 @@ interface Props extends Omit<TappableProps, 'children'> {
   leading?: ReactNode;
   /** Quieter text after the label, such as a count. */
   detail?: string;
+  /** White with a border, for a chip that lies on the page's grey. */
+  outlined?: boolean;
 }
 
 /** With `selected` it is a checkbox, unless `role` says radio or button. */
-export function Chip({ label, selected, role, icon, trailingIcon, leading, detail, style, ...rest }: Props) {
+export function Chip({
+  label,
+  selected,
+  role,
+  icon,
+  trailingIcon,
+  leading,
+  detail,
+  outlined,
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const ink = selected ? 'onAction' : 'ink';
   const kind = role ?? (selected === undefined ? 'button' : 'checkbox');
@@ -29,7 +42,7 @@ export function Chip({ label, selected, role, icon, trailingIcon, leading, detai
       style={[styles.target, style]}
       {...rest}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View style={[styles.pill, outlined && !selected && styles.outlined, selected && styles.selected]}>
         {leading}
         {icon && <Icon icon={icon} size={16} color={ink} />}
         <Text weight="medium" color={ink} style={styles.label}>
@@ -66,6 +79,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.inset,
   },
+  outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   selected: { backgroundColor: colors.action },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },

@@ -38,18 +38,29 @@ export function DayPicker({ value, earliest, onChange }: Props) {
   const nextMonth = firstOfMonth(addDays(month, 31));
   const weekStart = locale === 'en-US' ? 0 : 1;
   const corner = addDays(month, -((new Date(month).getUTCDay() - weekStart + 7) % 7));
-  const days = range(42).map((index) => addDays(corner, index)).filter((day) => day < nextMonth);
+  const days = range(42)
+    .map((index) => addDays(corner, index))
+    .filter((day) => day < nextMonth);
 
   return (
     <View>
       <View style={styles.header}>
-        <Text aria-live="polite" weight="semibold" style={styles.month}>{names.month.format(new Date(month))}</Text>
-        <IconButton icon={ChevronLeft} label={t('common.previousMonth')} disabled={month <= earliest} onPress={() => setMonth(firstOfMonth(addDays(month, -1)))} />
+        <Text aria-live="polite" weight="semibold" style={styles.month}>
+          {names.month.format(new Date(month))}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.previousMonth')}
+          disabled={month <= earliest}
+          onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
+        />
         <IconButton icon={ChevronRight} label={t('common.nextMonth')} onPress={() => setMonth(nextMonth)} />
       </View>
       <View aria-hidden style={styles.grid}>
         {days.slice(0, 7).map((day) => (
-          <Text key={day} variant="caption" color="mutedOnGrey" center style={styles.column}>{names.weekday.format(new Date(day))}</Text>
+          <Text key={day} variant="caption" color="mutedOnGrey" center style={styles.column}>
+            {names.weekday.format(new Date(day))}
+          </Text>
         ))}
       </View>
       <View style={styles.grid}>
@@ -57,8 +68,18 @@ export function DayPicker({ value, earliest, onChange }: Props) {
           day < month ? (
             <View key={day} style={styles.column} />
           ) : (
-            <Tappable key={day} role="radio" label={format.date(day, 'long')} selected={day === value} disabled={day < earliest} onPress={() => onChange(day)} style={[styles.column, styles.day, day === value && styles.chosen]}>
-              <Text weight="medium" color={day === value ? 'onAction' : 'ink'} maxFontSizeMultiplier={1.5}>{Number(day.slice(8))}</Text>
+            <Tappable
+              key={day}
+              role="radio"
+              label={format.date(day, 'long')}
+              selected={day === value}
+              disabled={day < earliest}
+              onPress={() => onChange(day)}
+              style={[styles.column, styles.day, day === value && styles.chosen]}
+            >
+              <Text weight="medium" color={day === value ? 'onAction' : 'ink'} maxFontSizeMultiplier={1.5}>
+                {Number(day.slice(8))}
+              </Text>
             </Tappable>
           ),
         )}

@@ -7,17 +7,20 @@ interface Props {
   /** The price to pay, in minor units. */
   price: number;
   wasPrice?: number | null;
+  /** A word before the price, such as "from". */
+  prefix?: string;
   variant?: TextVariant;
   /** Where it may differ from the current site's, as on an order. */
   currency?: string;
 }
 
-export function Price({ price, wasPrice, variant, currency }: Props) {
+export function Price({ price, wasPrice, prefix, variant, currency }: Props) {
   const { money } = useFormat();
   return (
     <PriceText
       price={money(price, currency)}
       was={wasPrice ? money(wasPrice, currency) : null}
+      prefix={prefix}
       variant={variant}
     />
   );
@@ -27,15 +30,22 @@ export function Price({ price, wasPrice, variant, currency }: Props) {
 export function PriceText({
   price,
   was,
+  prefix,
   variant = 'lead',
 }: {
   price: string;
   was: string | null;
+  prefix?: string;
   variant?: TextVariant;
 }) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
+      {!!prefix && (
+        <Text variant="caption" color="mutedOnGrey">
+          {prefix}
+        </Text>
+      )}
       <Text variant={variant} weight="semibold" color={was ? 'danger' : 'ink'}>
         {price}
       </Text>
@@ -54,6 +64,6 @@ export function PriceText({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 4 },
   struck: { textDecorationLine: 'line-through' },
 });

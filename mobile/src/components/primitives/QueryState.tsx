@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks/errors';
 import { useOnline } from '../../hooks/network';
 import { checkConnection } from '../../services/device/network';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 import { Loading } from './Skeleton';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
@@ -28,6 +30,26 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       message={t('common.notSaved')}
       action={action}
     />
+  );
+}
+
+/** The same for one part of a screen. */
+export function RetryNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const online = useOnline();
+  return (
+    <Notice
+      icon={online ? CircleAlert : WifiOff}
+      message={online ? errorText(error) : t('common.connectToContinue')}
+    >
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('common.retry')}
+        onPress={() => (online ? onRetry() : checkConnection())}
+      />
+    </Notice>
   );
 }
 

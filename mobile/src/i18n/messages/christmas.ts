@@ -2,9 +2,8 @@ import { defineMessages } from '../messages';
 
 export const christmas = defineMessages({
   en: {
-    search: 'Search Christmas gifts',
     shopAll: 'Shop all',
-    shopInTime: 'Arrives in time',
+    shopInTime: 'Shop gifts in time',
     earlyBird: {
       eyebrow: 'Early bird',
       title: 'Christmas, with time to spare',
@@ -26,7 +25,12 @@ export const christmas = defineMessages({
       title: 'Keepsakes for next year’s tree',
       message: 'This year’s Christmas deliveries have ended.',
     },
-    unknown: { eyebrow: 'Christmas', title: 'Ornaments, stockings and gifts', message: 'Connect to see delivery dates.' },
+    loading: { eyebrow: 'Christmas', title: 'Ornaments, stockings and gifts' },
+    unknown: {
+      eyebrow: 'Christmas',
+      title: 'Ornaments, stockings and gifts',
+      message: 'Connect to see delivery dates.',
+    },
     orderBy: {
       title: 'Last order dates',
       all: 'Every gift',
@@ -41,12 +45,10 @@ export const christmas = defineMessages({
     familySets: 'Family sets',
     familySetsHint: 'Everyone’s name on one gift',
     lastMinute: 'Last-minute gifts',
-    lastMinuteHint_one: 'Made in {{count}} working day',
-    lastMinuteHint_other: 'Made in {{count}} working days or fewer',
+    lastMinuteHint: 'With you by {{date}} with {{method}}',
     all: 'Trending for Christmas',
   },
   de: {
-    search: 'Weihnachtsgeschenke suchen',
     shopAll: 'Alle ansehen',
     shopInTime: 'Rechtzeitig da',
     earlyBird: {
@@ -70,7 +72,12 @@ export const christmas = defineMessages({
       title: 'Schon für den nächsten Baum',
       message: 'Die Lieferungen zu diesem Fest sind beendet.',
     },
-    unknown: { eyebrow: 'Weihnachten', title: 'Schmuck, Deko und Geschenke', message: 'Geh online, um Liefertermine zu sehen.' },
+    loading: { eyebrow: 'Weihnachten', title: 'Schmuck, Deko und Geschenke' },
+    unknown: {
+      eyebrow: 'Weihnachten',
+      title: 'Schmuck, Deko und Geschenke',
+      message: 'Geh online, um Liefertermine zu sehen.',
+    },
     orderBy: {
       title: 'Letzte Bestelltermine',
       all: 'Alle Geschenke',
@@ -85,8 +92,7 @@ export const christmas = defineMessages({
     familySets: 'Für die ganze Familie',
     familySetsHint: 'Alle Namen auf einem Geschenk',
     lastMinute: 'Last-Minute-Geschenke',
-    lastMinuteHint_one: 'In {{count}} Werktag gefertigt',
-    lastMinuteHint_other: 'In höchstens {{count}} Werktagen gefertigt',
+    lastMinuteHint: 'Per {{method}} bis {{date}} bei dir',
     all: 'Beliebt zu Weihnachten',
   },
 });

@@ -6,6 +6,7 @@ export const home = defineMessages({
     categories: 'Categories',
     trending: 'Trending for you',
     recentlyViewed: 'Recently viewed',
+    stillTime: 'There’s still time for delivery by {{date}}.',
     browseAll: 'Browse all gifts',
     seasons: {
       christmas: { title: 'A Christmas with their name on it', action: 'Shop Christmas' },
@@ -27,7 +28,6 @@ export const home = defineMessages({
       next: 'Next',
       skip: 'Skip',
       previous: 'Previous',
-      finish: 'Show gifts',
     },
   },
   de: {
@@ -35,6 +35,7 @@ export const home = defineMessages({
     categories: 'Kategorien',
     trending: 'Für dich im Trend',
     recentlyViewed: 'Zuletzt angesehen',
+    stillTime: 'Noch ist Zeit: Lieferung bis {{date}}',
     browseAll: 'Alle Geschenke ansehen',
     seasons: {
       christmas: { title: 'Ein Fest mit euren Namen', action: 'Zu Weihnachten' },
@@ -55,8 +56,7 @@ export const home = defineMessages({
       arrivesBy: 'Wann brauchst du es?',
       next: 'Weiter',
       skip: 'Überspringen',
-      previous: 'Vorherige Frage',
-      finish: 'Geschenke zeigen',
+      previous: 'Zurück',
     },
   },
 });

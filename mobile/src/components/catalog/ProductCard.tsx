@@ -1,0 +1,136 @@
+import type { ProductCard as Card } from '@giftshop/contract/catalog/schemas';
+import { radius, space } from '@giftshop/contract/tokens/scale';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { rememberCard } from '../../hooks/catalog';
+import { useFormat } from '../../hooks/format';
+import { navigationRef } from '../../navigation/root';
+import { hairline, makeStyles } from '../../theme/theme';
+import { Picture } from '../primitives/Picture';
+import { Price } from '../primitives/Price';
+import { Skeleton } from '../primitives/Skeleton';
+import { Tappable } from '../primitives/Tappable';
+import { Text } from '../primitives/Text';
+
+export function openProduct(card: Card): void {
+  rememberCard(card);
+  navigationRef.navigate('Product', { productId: card.id, variantId: card.variantId });
+}
+
+interface Props {
+  card: Card;
+  /** The Christmas promise, over the picture. */
+  badge?: string;
+  /** A line under the price: why it is suggested, or when its deal ends. */
+  note?: string;
+}
+
+/** Lists recycle cards, so a card keeps no state: all that it shows comes from its props. */
+export const ProductCard = memo(function ProductCard({ card, badge, note }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { money } = useFormat();
+  const percent = card.shownPercent;
+  const from = card.pricesVary ? t('catalog.card.from') : undefined;
+  const exclusive = card.exclusive && t('catalog.card.exclusive');
+  const status = card.soldOut ? t('catalog.card.soldOut') : badge;
+  const spoken = [
+    card.title,
+    from ? `${from} ${money(card.price)}` : money(card.price),
+    card.wasPrice && t('common.wasPrice', { price: money(card.wasPrice) }),
+    percent && t('catalog.card.percentOff', { percent }),
+    exclusive,
+    status,
+    note,
+  ];
+  const reduction = [percent && t('catalog.card.badge', { percent }), exclusive].filter(Boolean).join(' ');
+  return (
+    <View testID="product-card" style={styles.card}>
+      <Tappable
+        label={spoken.filter(Boolean).join(', ')}
+        onPress={() => openProduct(card)}
+        style={styles.body}
+      >
+        <View>
+          <Picture url={card.imageUrl} style={styles.picture} />
+          {!!reduction && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="onNight"
+              maxFontSizeMultiplier={1.3}
+              style={[styles.tag, styles.sale]}
+            >
+              {reduction}
+            </Text>
+          )}
+          {!!status && (
+            <Text
+              variant="caption"
+              weight="medium"
+              color={card.soldOut ? 'ink' : 'success'}
+              maxFontSizeMultiplier={1.3}
+              style={[styles.tag, styles.status]}
+            >
+              {status}
+            </Text>
+          )}
+        </View>
+        <View style={styles.words}>
+          <Text weight="medium" numberOfLines={2} style={styles.title}>
+            {card.title}
+          </Text>
+          <Price prefix={from} price={card.price} wasPrice={card.wasPrice} />
+          {!!note && (
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {note}
+            </Text>
+          )}
+        </View>
+      </Tappable>
+    </View>
+  );
+});
+
+export function CardSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <View style={[styles.picture, styles.blank]} />
+      <View style={styles.words}>
+        <Skeleton height={14} style={styles.line} />
+        <Skeleton height={14} width="70%" style={styles.line} />
+        <Skeleton height={16} width="40%" />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    borderWidth: hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  body: { flexGrow: 1 },
+  picture: { width: '100%', aspectRatio: 1 },
+  blank: { backgroundColor: colors.inset },
+  line: { marginBottom: 5 },
+  tag: {
+    position: 'absolute',
+    left: space.xs,
+    maxWidth: '90%',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
+  sale: { top: space.xs, backgroundColor: colors.saleBadge },
+  status: { bottom: space.xs, backgroundColor: colors.card },
+  words: { gap: space.xxs, padding: 10 },
+  title: { minHeight: 40 },
+}));

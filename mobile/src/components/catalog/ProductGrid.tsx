@@ -1,0 +1,134 @@
+import type { ProductCard as Card } from '@giftshop/contract/catalog/schemas';
+import { space } from '@giftshop/contract/tokens/scale';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cardsOf, type useProductList } from '../../hooks/catalog';
+import { useChristmasBadge } from '../../hooks/christmas';
+import { columnWidth } from '../../theme/theme';
+import { QueryState, RetryNotice } from '../primitives/QueryState';
+import { Loading } from '../primitives/Skeleton';
+import { CardSkeleton, ProductCard } from './ProductCard';
+
+const rowsBeforeInterlude = 6;
+type GridRow = Card[] | 'interlude';
+
+function useColumns(): number[] {
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.floor(Math.min(width, columnWidth.wide) / 210);
+  const count = Math.max(fontScale > 1.6 ? 1 : 2, fitting);
+  return useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
+}
+
+function inRows(cards: Card[], columns: number, withInterlude: boolean): GridRow[] {
+  const rows: GridRow[] = [];
+  for (let start = 0; start < cards.length; start += columns) rows.push(cards.slice(start, start + columns));
+  if (withInterlude && rows.length > 0) rows.splice(rowsBeforeInterlude, 0, 'interlude');
+  return rows;
+}
+
+const typeOf = (row: GridRow) => (row === 'interlude' ? row : 'cards');
+const keyOf = (_row: GridRow, index: number) => String(index);
+const noAnchoring = { disabled: true };
+
+interface Props {
+  query: ReturnType<typeof useProductList>;
+  header?: ReactNode;
+  empty?: ReactNode;
+  /** Spans the grid after its first rows. */
+  interlude?: ReactElement;
+  noteOf?: (card: Card) => string | undefined;
+}
+
+/** An endless grid of cards, with its loading and failed states. */
+export function ProductGrid({ query, header, empty, interlude, noteOf }: Props) {
+  const columns = useColumns();
+  const insets = useSafeAreaInsets();
+  const badgeOf = useChristmasBadge(query);
+  const list = useRef<FlashListRef<GridRow>>(null);
+  useScrollToTop(list);
+  const pages = query.data?.pages;
+  const withInterlude = !!interlude;
+  const rows = useMemo(
+    () => inRows(cardsOf(pages), columns.length, withInterlude),
+    [pages, columns, withInterlude],
+  );
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: GridRow }) => {
+      if (row === 'interlude') return <View style={styles.interlude}>{interlude}</View>;
+      return (
+        <View style={[styles.row, styles.inset]}>
+          {columns.map((column) => {
+            const card = row[column];
+            // Keyed by column, so that a recycled row reuses its cards.
+            return card ? (
+              <ProductCard key={column} card={card} badge={badgeOf(card)} note={noteOf?.(card)} />
+            ) : (
+              <View key={column} style={styles.gap} />
+            );
+          })}
+        </View>
+      );
+    },
+    [columns, interlude, badgeOf, noteOf],
+  );
+
+  const [pulled, setPulled] = useState(false);
+  const refresh = () => {
+    setPulled(true);
+    void query.refetch().finally(() => setPulled(false));
+  };
+  const loadMore = () => void query.fetchNextPage({ cancelRefetch: false });
+  const skeletons = (count: number) => (
+    <Loading>
+      {Array.from({ length: count }, (_, row) => (
+        <View key={row} style={styles.row}>
+          {columns.map((column) => (
+            <CardSkeleton key={column} />
+          ))}
+        </View>
+      ))}
+    </Loading>
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      testID="product-grid"
+      data={rows}
+      renderItem={renderRow}
+      getItemType={typeOf}
+      keyExtractor={keyOf}
+      maintainVisibleContentPosition={noAnchoring}
+      onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadMore : undefined}
+      onEndReachedThreshold={3}
+      refreshing={pulled && !query.isPaused}
+      onRefresh={refresh}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={
+        <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+          <QueryState query={query} skeleton={skeletons(3)}>
+            {() => {
+              if (rows.length === 0) return empty;
+              if (query.isFetchNextPageError || (query.hasNextPage && query.isPaused))
+                return <RetryNotice error={query.error} onRetry={loadMore} />;
+              return query.hasNextPage && skeletons(1);
+            }}
+          </QueryState>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
+  inset: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  gap: { flex: 1 },
+  interlude: { paddingHorizontal: space.md, paddingBottom: space.lg },
+  footer: { paddingHorizontal: space.md },
+});

@@ -1,0 +1,21 @@
+import { space } from '@giftshop/contract/tokens/scale';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+
+/** A row that scrolls sideways, out to the screen's edges through its parent's standard padding. */
+export function Strip({ gap = space.xs, ...rest }: ScrollViewProps & { gap?: number }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={[styles.content, { gap }]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -space.md },
+  content: { paddingHorizontal: space.md },
+});
