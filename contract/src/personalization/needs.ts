@@ -1,7 +1,7 @@
 import { hasEmoji } from './characters';
 import type { Design } from './design';
 import type { TypefaceName } from './options';
-import { fill, fontOf, membersOf, motifIdOf, slotsOf } from './template';
+import { exampleOf, fill, fontOf, membersOf, motifIdOf, slotsOf } from './template';
 import type { DesignValues } from './values';
 
 export interface Needs {
@@ -15,7 +15,7 @@ export function needsOf(design: Design, values: DesignValues): Needs {
   const motifs: (string | undefined)[] = [];
   for (const slot of slotsOf(design)) {
     if (slot.kind === 'motif') motifs.push(slot.motif);
-    else if (slot.kind === 'photo') motifs.push(slot.example);
+    else if (slot.kind === 'photo') motifs.push(exampleOf(slot, values));
     else {
       for (const part of slot.kind === 'family'
         ? membersOf(slot, values)

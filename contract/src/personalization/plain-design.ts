@@ -1,6 +1,7 @@
 import type { Design, Slot } from './design';
 import { CANVAS } from './limits';
 import { type Field, isStyling } from './fields';
+import { standardOptions } from './options';
 import type { FieldType } from './schemas';
 
 const WIDTH = 900;
@@ -36,7 +37,9 @@ export function plainDesign(fields: readonly Field[]): Design {
     const box = { x: 0, y: top + height / 2, width: WIDTH * 0.96, height: height * 0.92 };
     top += height;
     const value = `{${field.id}}`;
-    const family = motifFamilies[field.type];
+    // A shop's own option has no drawing, so it is spelt out.
+    const isDrawn = (field.options ?? []).every((option) => standardOptions[field.type]?.includes(option));
+    const family = isDrawn && motifFamilies[field.type];
     if (field.type === 'photo')
       return { kind: 'photo', ...box, width: box.height, photo: value, mask: 'rect' };
     if (family) return { kind: 'motif', ...box, motif: `${family}-${value}`, ink };

@@ -51,6 +51,10 @@ export function membersOf(slot: SlotOf<'family'>, values: DesignValues) {
 
 export const slotsOf = (design: Design): Slot[] => design.areas.flatMap((area) => area.slots);
 
+/** A photo slot's example shows until its field has a value, or is known to stay empty. */
+export const exampleOf = (slot: SlotOf<'photo'>, values: DesignValues) =>
+  keysOf(slot.photo).some((key) => Object.hasOwn(values, key)) ? undefined : slot.example;
+
 /** The mask of the slot that shows this photo field. */
 export function photoSlotOf(design: Design, fieldId: string): SlotOf<'photo'> | undefined {
   return slotsOf(design)

@@ -62,7 +62,7 @@ function overlay({ fields, preset, values, locale }: Personalized, keepsExample:
     const value = given.get(field.id)?.normalize('NFC').trim();
     if (value && field.type !== 'date') merged.set(field.id, value);
     else if (value && isCalendarDate(value)) merged.set(field.id, formatMadeDate(value, locale));
-    else if (!isStyling(field) && !keepsExample(field)) merged.delete(field.id);
+    else if (!isStyling(field) && !keepsExample(field)) merged.set(field.id, '');
   }
   return Object.fromEntries(merged);
 }

@@ -1,7 +1,7 @@
 import type { Design, Motif, PrintArea, Slot } from '../design';
 import { type Ink, inkOf, PLAIN_INK } from '../inks';
 import { parsePhotoValue } from '../photo';
-import { DEFAULT_INK, fill, keysOf, membersOf, motifIdOf } from '../template';
+import { DEFAULT_INK, exampleOf, fill, keysOf, membersOf, motifIdOf } from '../template';
 import type { DesignValues } from '../values';
 import { placeMembers } from './family';
 import { drawPhoto, masked, type Photo } from './masks';
@@ -45,7 +45,7 @@ function drawSlot(
     const photo = value && supplies.photos?.[value.key];
     const [content] = photo
       ? [drawPhoto(photo, value.crop, slot)]
-      : motifAt(slot.example, slot, `${id}e`, Math.max);
+      : motifAt(exampleOf(slot, values), slot, `${id}e`, Math.max);
     return content ? masked(slot.mask, slot, id, content) : [];
   }
 

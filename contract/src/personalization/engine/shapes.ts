@@ -24,10 +24,15 @@ export function group(attributes: Shape['attributes'], children: readonly Shape[
 
 const escape = (text: string) => text.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
+// Cutter and print software often reads only SVG 1.1, which has no plain `href`.
+const irregularNames: Record<string, string> = {
+  href: 'xlink:href',
+  gradientUnits: 'gradientUnits',
+  preserveAspectRatio: 'preserveAspectRatio',
+};
+
 const svgName = (name: string) =>
-  name === 'gradientUnits' || name === 'preserveAspectRatio'
-    ? name
-    : name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+  irregularNames[name] ?? name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
 
 function markup({ tag, attributes, children = [] }: Shape): string {
   const written = Object.entries(attributes).map(
@@ -39,5 +44,5 @@ function markup({ tag, attributes, children = [] }: Shape): string {
 /** An SVG file that shows `view`. The size is in pixels, or a length such as `80mm`. */
 export function toSvg(shapes: readonly Shape[], view: Box, width: number | string, height = width): string {
   const viewBox = [view.x - view.width / 2, view.y - view.height / 2, view.width, view.height].join(' ');
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${viewBox}">${shapes.map(markup).join('')}</svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${width}" height="${height}" viewBox="${viewBox}">${shapes.map(markup).join('')}</svg>`;
 }

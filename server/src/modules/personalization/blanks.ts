@@ -9,7 +9,17 @@ const cacheOf = perShop(() =>
   byteCache<BlankLayers>(64, ({ base, lighting }) => base.length + (lighting?.length ?? 0)),
 );
 
+/** The size of cards, whose blanks are nearly always at hand. */
+const USUAL_SIZE = 400;
+
+async function shrinkBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
+  const { base, lighting } = await blankOf(shop, key, USUAL_SIZE);
+  const shrink = (layer: Buffer) => sharp(layer).resize(size).png().toBuffer();
+  return { base: await shrink(base), lighting: lighting && (await shrink(lighting)) };
+}
+
 async function loadBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
+  if (size < USUAL_SIZE) return shrinkBlank(shop, key, size);
   const layers = key.startsWith(UPLOADED_BLANK)
     ? { base: await readPublicOriginal(shop, key.slice(UPLOADED_BLANK.length)), lighting: null }
     : await shop.blanks(key, size);

@@ -16,13 +16,15 @@ const files: Record<TypefaceName, string> = {
   'Noto Emoji': 'noto-emoji/500Medium/NotoEmoji_500Medium.ttf',
 };
 
+export const typefaceNames = Object.keys(files) as TypefaceName[];
+
+export const fontFile = (name: TypefaceName) =>
+  readFileSync(require.resolve(`@expo-google-fonts/${files[name]}`));
+
 /** Every typeface of the shop. Each is opened when it is first read, which keeps it out of the start. */
 export const fonts: Fonts = {};
 
-for (const name of Object.keys(files) as TypefaceName[]) {
+for (const name of typefaceNames) {
   let typeface: Fonts[TypefaceName];
-  Object.defineProperty(fonts, name, {
-    get: () =>
-      (typeface ??= openTypeface(name, readFileSync(require.resolve(`@expo-google-fonts/${files[name]}`)))),
-  });
+  Object.defineProperty(fonts, name, { get: () => (typeface ??= openTypeface(name, fontFile(name))) });
 }
