@@ -37,7 +37,14 @@ function priceIn(currency: string, dollars: number): number {
 
 /** What a finish adds, as a share of the plainest price. */
 const premiums: Partial<Record<Finish['id'], number>> = {
-  gold: 0.12, 'rose-gold': 0.15, walnut: 0.2, cherry: 0.1, burgundy: 0.12, navy: 0.1, forest: 0.1, black: 0.1,
+  gold: 0.12,
+  'rose-gold': 0.15,
+  walnut: 0.2,
+  cherry: 0.1,
+  burgundy: 0.12,
+  navy: 0.1,
+  forest: 0.1,
+  black: 0.1,
 };
 
 /** Only fresh looks take the lowest and highest tier, so a list by price starts with no two cards alike. */
@@ -71,12 +78,21 @@ function stockOf(number: number, position: number): number | null {
 
 function productionDaysOf({ shapeId, layout }: Idea, number: number): number {
   const slower = layout.surcharge >= 4 ? 1 : 0;
-  return Math.min(7, Math.max(1, goods[shapeId].productionDays + slower + cycle([-1, 0, 0, 1], scramble(number, 6))));
+  return Math.min(
+    7,
+    Math.max(1, goods[shapeId].productionDays + slower + cycle([-1, 0, 0, 1], scramble(number, 6))),
+  );
 }
 
 const STYLE_COUNTS = [1, 1, 1, 2, 2, 2, 2, 3, 3, 4, 6];
 
-function variantsOf(idea: Idea, number: number, productId: string, site: SampleSite, setting: Setting): VariantRow[] {
+function variantsOf(
+  idea: Idea,
+  number: number,
+  productId: string,
+  site: SampleSite,
+  setting: Setting,
+): VariantRow[] {
   const { shapeId, season, layout, finishAt, depth } = idea;
   const { finishes } = shapes[shapeId];
   const template = templateOf(idea);
@@ -129,7 +145,11 @@ export function* sampleProducts(site: SampleSite, count: number, now: Date): Gen
       siteId: site.id,
       handle: id,
       title: titleOf(idea, dialect),
-      description: descriptionOf(idea, dialect, template.hasCaption ? dedication.caption[dialect] : undefined),
+      description: descriptionOf(
+        idea,
+        dialect,
+        template.hasCaption ? dedication.caption[dialect] : undefined,
+      ),
       shape: shapeId,
       categoryIds: categoriesOf(idea).map((slug) => `${site.id}-${slug}`),
       occasionTags: dedication.occasions,

@@ -17,10 +17,17 @@ const BATCH = 1000;
 const REPORT_EVERY = 50_000;
 const REDUCED_DAYS_AGO = 6;
 
-const documents = <Document>(byId: Map<string, Document>) => [...byId].map(([id, document]) => ({ id, document }));
+const documents = <Document>(byId: Map<string, Document>) =>
+  [...byId].map(([id, document]) => ({ id, document }));
 
 /** Writes a site's sample products, and the designs and motifs that they share with other sites. */
-export async function loadCatalog(shop: Shop, tx: Db, site: SiteRow, count: number, report?: (line: string) => void): Promise<void> {
+export async function loadCatalog(
+  shop: Shop,
+  tx: Db,
+  site: SiteRow,
+  count: number,
+  report?: (line: string) => void,
+): Promise<void> {
   const { database } = shop;
   const now = shop.clock.now();
 
@@ -29,11 +36,23 @@ export async function loadCatalog(shop: Shop, tx: Db, site: SiteRow, count: numb
     // The history that makes each compare-at price a price that really held.
     const until = new Date(now.getTime() - REDUCED_DAYS_AGO * dayMs);
     const history = styles.flatMap(({ id, productId, compareAtPrice }) =>
-      compareAtPrice === null ? [] : { siteId: site.id, productId, variantId: id, price: compareAtPrice, until },
+      compareAtPrice === null
+        ? []
+        : { siteId: site.id, productId, variantId: id, price: compareAtPrice, until },
     );
-    await copyRows(database, tx, products, batch.map((it) => it.product));
+    await copyRows(
+      database,
+      tx,
+      products,
+      batch.map((it) => it.product),
+    );
     await copyRows(database, tx, variants, styles);
-    await copyRows(database, tx, personalizationFields, batch.flatMap((it) => it.fields));
+    await copyRows(
+      database,
+      tx,
+      personalizationFields,
+      batch.flatMap((it) => it.fields),
+    );
     await copyRows(database, tx, formerPrices, history);
     // The embedded database never leaves the event loop a turn, and Ctrl+C needs one.
     await setImmediate();
@@ -50,5 +69,6 @@ export async function loadCatalog(shop: Shop, tx: Db, site: SiteRow, count: numb
   await write(batch);
 
   await tx.insert(designs).values(documents(used)).onConflictDoNothing();
-  if (await claimFact(tx, 'sample:motifs', 'drawn')) await tx.insert(motifs).values(documents(drawMotifs())).onConflictDoNothing();
+  if (await claimFact(tx, 'sample:motifs', 'drawn'))
+    await tx.insert(motifs).values(documents(drawMotifs())).onConflictDoNothing();
 }

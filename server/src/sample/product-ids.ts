@@ -1,7 +1,8 @@
 import { scramble } from './chance';
 
 /** Padded, so that ids sort in the order in which the products were made. */
-export const sampleProductId = (siteId: string, number: number) => `${siteId}-${String(number).padStart(6, '0')}`;
+export const sampleProductId = (siteId: string, number: number) =>
+  `${siteId}-${String(number).padStart(6, '0')}`;
 
 /** Products fall into equal cohorts. Most take turns to be promoted; the rest never are. */
 const COHORTS = 30;

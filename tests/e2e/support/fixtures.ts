@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import { seedSampleShop } from '../../../server/src/sample/seed';
 import { openTestShop } from '../../../server/test/support/open-test-shop';
 
 const usualTime = '2027-11-10T15:00:00Z';
@@ -7,6 +8,7 @@ const usualTime = '2027-11-10T15:00:00Z';
 /** The real server, in this process, so that a test can add products and move the clock. */
 async function serveShop() {
   const opened = await openTestShop({ now: usualTime, ticking: true });
+  await seedSampleShop(opened.shop, 600);
   const url = await opened.app.listen({ port: 0, host: '127.0.0.1' });
   await opened.runner.startWorking();
   return { ...opened, url };

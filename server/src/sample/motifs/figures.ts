@@ -16,31 +16,49 @@ function silhouette(name: string): Art {
   return put([solid(d)], { x: -50, y: -50, scale: 0.195 });
 }
 
-const alone = (name: string): Drawing => () => put(silhouette(name), { scale: 0.96 });
+const alone =
+  (name: string): Drawing =>
+  () =>
+    put(silhouette(name), { scale: 0.96 });
 
-const underStars = (name: string): Drawing => ({ gold }) => [
-  ...put(silhouette(name), { y: 9, scale: 0.8 }),
-  starrySky(gold),
-];
+const underStars =
+  (name: string): Drawing =>
+  ({ gold }) => [...put(silhouette(name), { y: 9, scale: 0.8 }), starrySky(gold)];
 
-const amongFirs = (name: string): Drawing => ({ green, gold }) => [
-  solid(place(fir(6), { x: -41, y: 46, scale: 0.4 }) + place(fir(7), { x: 41, y: 46, scale: 0.36 }), green, 0.75),
-  ...put(silhouette(name), { y: 7, scale: 0.78 }),
-  starrySky(gold),
-];
+const amongFirs =
+  (name: string): Drawing =>
+  ({ green, gold }) => [
+    solid(
+      place(fir(6), { x: -41, y: 46, scale: 0.4 }) + place(fir(7), { x: 41, y: 46, scale: 0.36 }),
+      green,
+      0.75,
+    ),
+    ...put(silhouette(name), { y: 7, scale: 0.78 }),
+    starrySky(gold),
+  ];
 
-const inSprigs = (name: string): Drawing => ({ green, gold }) => [
-  ...put(silhouette(name), { y: -11, scale: 0.76 }),
-  ...put(sprig(green), { x: 2, y: 45, turn: -88, scale: 0.86 }),
-  ...put(sprig(green), { x: -2, y: 45, turn: 88, scale: 0.86, flip: true }),
-  solid(twinkle(-45, -8, 4) + twinkle(45, -14, 4), gold),
-];
+const inSprigs =
+  (name: string): Drawing =>
+  ({ green, gold }) => [
+    ...put(silhouette(name), { y: -11, scale: 0.76 }),
+    ...put(sprig(green), { x: 2, y: 45, turn: -88, scale: 0.86 }),
+    ...put(sprig(green), { x: -2, y: 45, turn: 88, scale: 0.86, flip: true }),
+    solid(twinkle(-45, -8, 4) + twinkle(45, -14, 4), gold),
+  ];
 
-const overWaves = (name: string): Drawing => ({ blue, gold }) => [
-  ...put(silhouette(name), { y: -10, scale: 0.8 }),
-  line(times(10, (crest) => place('M0 0Q7 8 14 0', crest < 6 ? { x: -42 + crest * 14, y: 35 } : { x: -112 + crest * 14, y: 44 })), 1.8, blue),
-  solid(dot(-46, 18, 1.6) + dot(46, 12, 2) + dot(43, 22, 1.2), gold),
-];
+const overWaves =
+  (name: string): Drawing =>
+  ({ blue, gold }) => [
+    ...put(silhouette(name), { y: -10, scale: 0.8 }),
+    line(
+      times(10, (crest) =>
+        place('M0 0Q7 8 14 0', crest < 6 ? { x: -42 + crest * 14, y: 35 } : { x: -112 + crest * 14, y: 44 }),
+      ),
+      1.8,
+      blue,
+    ),
+    solid(dot(-46, 18, 1.6) + dot(46, 12, 2) + dot(43, 22, 1.2), gold),
+  ];
 
 export const figures = {
   reindeer: amongFirs('deer'),

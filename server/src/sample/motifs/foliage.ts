@@ -10,7 +10,14 @@ export interface Palette {
   gold: string;
   blue: string;
 }
-export const oneInk: Palette = { deep: 'ink', green: 'ink', berry: 'ink', rose: 'ink', gold: 'ink', blue: 'ink' };
+export const oneInk: Palette = {
+  deep: 'ink',
+  green: 'ink',
+  berry: 'ink',
+  rose: 'ink',
+  gold: 'ink',
+  blue: 'ink',
+};
 export const muted: Palette = {
   deep: '#35594a',
   green: '#7f9c7c',
@@ -51,7 +58,9 @@ export function sprig(colour: string, blade = leaf(15, 6.5)): Art {
   const leaves = times(6, (pair) => {
     const along = (pair + 1) / 6.6;
     const pose = { x: 12 * along * along, y: -50 * along, scale: 1.05 - along * 0.3 };
-    return place(blade, { ...pose, turn: along * 24 - 42 }) + place(blade, { ...pose, turn: along * 24 + 44 });
+    return (
+      place(blade, { ...pose, turn: along * 24 - 42 }) + place(blade, { ...pose, turn: along * 24 + 44 })
+    );
   });
   return [
     line('M0 0Q0 -25 12 -50', 1.1, colour),
@@ -65,7 +74,9 @@ export const HOLLY_LEAF =
   'M0 -5Q-1.8 -20 0 -36Q1.8 -20 0 -5Z';
 
 export const berries = (radius: number) =>
-  dot(-radius * 1.1, radius * 0.6, radius) + dot(radius * 1.1, radius * 0.6, radius) + dot(0, -radius * 1.3, radius);
+  dot(-radius * 1.1, radius * 0.6, radius) +
+  dot(radius * 1.1, radius * 0.6, radius) +
+  dot(0, -radius * 1.3, radius);
 
 export const blossom = (radius: number, petals = 6) =>
   radial(petals, place(petal(radius * 0.78, (radius * 2.7) / petals), { y: -radius * 0.22 }));

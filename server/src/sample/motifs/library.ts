@@ -22,6 +22,9 @@ export function drawMotifs(): Map<string, Motif> {
   }
   for (const [id, art] of Object.entries(snapshots)) motifs.set(id, toMotif(art));
   motifs.set('heart-rule', toMotif([line(mirrored('M10 0L48 0'), 0.9), solid(heart(0, 0, 5))], 100, 12));
-  motifs.set('twinkles', toMotif([solid(twinkle(0, 4, 9) + twinkle(6, -13, 5) + dot(-7, -9, 1.2) + dot(6, 16, 1.2))], 24, 40));
+  motifs.set(
+    'twinkles',
+    toMotif([solid(twinkle(0, 4, 9) + twinkle(6, -13, 5) + dot(-7, -9, 1.2) + dot(6, 16, 1.2))], 24, 40),
+  );
   return motifs;
 }

@@ -24,7 +24,9 @@ const people = (heights: number[]): Art =>
   );
 
 const sky = (...bands: string[]): Art =>
-  bands.map((colour, index) => solid(`M-52 ${-52 + index * 15}Q0 ${-58 + index * 13} 52 ${-52 + index * 15}L52 52L-52 52Z`, colour));
+  bands.map((colour, index) =>
+    solid(`M-52 ${-52 + index * 15}Q0 ${-58 + index * 13} 52 ${-52 + index * 15}L52 52L-52 52Z`, colour),
+  );
 
 const hill = (top: number, colour: string) =>
   solid(`M-52 ${top}Q-24 ${top - 12} 2 ${top - 2}Q28 ${top + 6} 52 ${top - 7}L52 52L-52 52Z`, colour);
@@ -32,9 +34,17 @@ const hill = (top: number, colour: string) =>
 const snowyWood: Art = [
   ...sky('#8fa9c4', '#a9bed2', '#cbd3dc', '#f0dccd'),
   hill(8, '#dde6ee'),
-  solid(times(8, (index) => place(fir(index), { x: -49 + index * 14, y: 18, scale: 0.24 + Math.abs(index - 3.5) * 0.09 })), '#43665c'),
+  solid(
+    times(8, (index) =>
+      place(fir(index), { x: -49 + index * 14, y: 18, scale: 0.24 + Math.abs(index - 3.5) * 0.09 }),
+    ),
+    '#43665c',
+  ),
   hill(21, '#fbfcfd'),
-  solid(times(36, (index) => dot(fraction(index, 1) * 100 - 50, fraction(index, 2) * 66 - 50, 0.8)), '#ffffff'),
+  solid(
+    times(36, (index) => dot(fraction(index, 1) * 100 - 50, fraction(index, 2) * 66 - 50, 0.8)),
+    '#ffffff',
+  ),
 ];
 
 const beach: Art = [
@@ -50,7 +60,10 @@ const meadow: Art = [
   solid(dot(28, -24, 9), '#fff3c9'),
   hill(4, '#a9bf94'),
   hill(20, '#7fa070'),
-  solid(times(22, (index) => dot(fraction(index, 3) * 100 - 50, 26 + fraction(index, 4) * 24, 1)), '#fdf6e3'),
+  solid(
+    times(22, (index) => dot(fraction(index, 3) * 100 - 50, 26 + fraction(index, 4) * 24, 1)),
+    '#fdf6e3',
+  ),
 ];
 
 const puppy: Art = [
@@ -58,7 +71,10 @@ const puppy: Art = [
   solid('M-11 52Q-12 24 0 20Q12 24 11 52Z', '#f3dfbd'),
   line('M-14 16Q0 25 14 16', 4, '#9c2f36'),
   solid('M0 -30C16 -30 21 -18 20 -4C19 10 10 17 0 17C-10 17 -19 10 -20 -4C-21 -18 -16 -30 0 -30Z', '#dcab6c'),
-  solid('M13 -28C28 -28 34 -6 28 5C20 8 17 -10 13 -28ZM-13 -28C-28 -28 -34 -6 -28 5C-20 8 -17 -10 -13 -28Z', '#9f6a38'),
+  solid(
+    'M13 -28C28 -28 34 -6 28 5C20 8 17 -10 13 -28ZM-13 -28C-28 -28 -34 -6 -28 5C-20 8 -17 -10 -13 -28Z',
+    '#9f6a38',
+  ),
   solid(dot(0, 4, 11), '#f3dfbd'),
   solid('M-3.5 7C-4 17 4 17 3.5 7Z', '#d9777c'),
   solid(dot(-8.5, -11, 2.4) + dot(8.5, -11, 2.4) + heart(0, -0.5, 4.2), '#33261f'),

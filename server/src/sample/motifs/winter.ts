@@ -1,5 +1,21 @@
 import { berries, BOW, fir, firTwig, HOLLY_LEAF, starrySky, type Drawing } from './foliage';
-import { block, cutOut, dot, heart, leaf, line, mirrored, petal, place, put, radial, solid, star, times, twinkle } from './pen';
+import {
+  block,
+  cutOut,
+  dot,
+  heart,
+  leaf,
+  line,
+  mirrored,
+  petal,
+  place,
+  put,
+  radial,
+  solid,
+  star,
+  times,
+  twinkle,
+} from './pen';
 
 const house = (x: number, width: number, height: number) =>
   `M${x} 36L${x} ${36 - height}L${x + width / 2} ${36 - height - width * 0.7}L${x + width} ${36 - height}L${x + width} 36Z` +
@@ -33,7 +49,11 @@ export const winter = {
     solid(radial(4, 'M0 -50L6 -43L0 -36L-6 -43Z') + radial(4, heart(0, -42, 6, 180), 45), berry),
   ],
   'fir-forest': ({ deep, green, gold }) => [
-    solid(place(fir(2), { x: -30, y: 46, scale: 0.64 }) + place(fir(3), { x: 31, y: 46, scale: 0.7 }), green, 0.7),
+    solid(
+      place(fir(2), { x: -30, y: 46, scale: 0.64 }) + place(fir(3), { x: 31, y: 46, scale: 0.7 }),
+      green,
+      0.7,
+    ),
     solid(place(fir(1), { y: 48, scale: 0.96 }), deep),
     starrySky(gold),
   ],
@@ -41,7 +61,10 @@ export const winter = {
     const bough = (tier: number) => place(firTwig(7 + tier * 5), { y: -27 + tier * 9.6, turn: 112 });
     return [
       line(`M0 -33L0 48${mirrored(times(7, bough))}`, 1.2, deep),
-      solid(times(6, (tier) => dot((tier % 2 ? 1 : -1) * (13 + tier * 5), -9 + tier * 11, 2.4)), berry),
+      solid(
+        times(6, (tier) => dot((tier % 2 ? 1 : -1) * (13 + tier * 5), -9 + tier * 11, 2.4)),
+        berry,
+      ),
       solid(star(0, -41, 9), gold),
       starrySky(gold),
     ];
@@ -49,7 +72,11 @@ export const winter = {
   holly: ({ deep, green, berry, gold }) => [
     cutOut(mirrored(place(HOLLY_LEAF, { x: 9, y: 12, turn: 108, scale: 0.95 })), deep),
     cutOut(place(HOLLY_LEAF, { y: -4, scale: 0.98 }), green),
-    line(mirrored(place(firTwig(30), { x: 11, y: -1, turn: 48 })) + place(firTwig(20), { y: 20, turn: 180 }), 1, green),
+    line(
+      mirrored(place(firTwig(30), { x: 11, y: -1, turn: 48 })) + place(firTwig(20), { y: 20, turn: 180 }),
+      1,
+      green,
+    ),
     solid(place(berries(5.2), { y: 8 }), berry),
     solid(mirrored(twinkle(24, 41, 4)), gold),
   ],
@@ -58,7 +85,12 @@ export const winter = {
     return [
       line(`M0 -30L0 28${mirrored('M0 -30Q8 -8 26 6M0 -20Q3 4 14 18')}`, 1.3, deep),
       solid(place(pair, { y: 28 }) + mirrored(place(pair, { x: 26, y: 6, turn: -45 })), deep),
-      solid(mirrored(place(petal(20, 7), { x: 14, y: 18, turn: 140 }) + place(petal(20, 7), { x: 11, y: -11, turn: 95 })), green),
+      solid(
+        mirrored(
+          place(petal(20, 7), { x: 14, y: 18, turn: 140 }) + place(petal(20, 7), { x: 11, y: -11, turn: 95 }),
+        ),
+        green,
+      ),
       solid(mirrored(dot(8, -3, 2.3) + dot(16, 8, 2.5) + dot(5.5, 19, 2.5)), gold),
       line(place(BOW, { y: -36 }), 2.6, berry),
     ];
@@ -71,7 +103,14 @@ export const winter = {
   ],
   baubles: ({ berry, deep, gold }) => [
     line('M-33 -48L-33 -14M0 -48L0 4M33 -48L33 -24', 1, gold),
-    solid(block(-36, -16, 6, 4) + block(-4, 2, 8, 5) + block(30, -26, 6, 4) + twinkle(-16, -26, 5) + twinkle(36, 36, 5), gold),
+    solid(
+      block(-36, -16, 6, 4) +
+        block(-4, 2, 8, 5) +
+        block(30, -26, 6, 4) +
+        twinkle(-16, -26, 5) +
+        twinkle(36, 36, 5),
+      gold,
+    ),
     cutOut(dot(0, 28, 20) + place(radial(8, place(leaf(13, 4.5), { y: -2 })), { y: 28 }), berry),
     cutOut(dot(-33, 3, 14) + star(-33, 3.5, 8.5), deep),
     cutOut('M33 -21C53 -14 48 4 33 20C18 4 13 -14 33 -21Z' + twinkle(33, -4, 10), deep),
@@ -91,7 +130,11 @@ export const winter = {
     starrySky(gold),
   ],
   angel: ({ gold, blue }) => [
-    solid(mirrored('M9 -10C18 -30 36 -36 49 -34Q48 -25 41 -22Q46 -16 36 -11Q39 -4 29 -2Q28 6 17 7Z'), blue, 0.7),
+    solid(
+      mirrored('M9 -10C18 -30 36 -36 49 -34Q48 -25 41 -22Q46 -16 36 -11Q39 -4 29 -2Q28 6 17 7Z'),
+      blue,
+      0.7,
+    ),
     cutOut(
       'M-5 -14Q0 -11 5 -14C12 4 18 24 27 42Q0 54 -27 42C-18 24 -12 4 -5 -14Z' +
         heart(0, 8, 6) +
@@ -109,9 +152,19 @@ export const winter = {
     starrySky(gold),
   ],
   'santa-hat': ({ berry, gold }) => [
-    solid('M-33 18C-28 -12 -14 -40 10 -40C28 -40 38 -22 39 -6L33 -5Q28 -16 20 -20Q27 0 29 18Q-2 10 -33 18Z', berry),
-    line('M-35 22Q-2 13 31 22C39 25 39 39 30 40Q-2 32 -34 40C-43 39 -43 25 -35 22Z' + dot(39, 4, 8), 2, berry),
-    solid(times(7, (index) => dot(-29 + index * 9, 27 + (index - 3) ** 2 * 0.4, 1.3)), berry),
+    solid(
+      'M-33 18C-28 -12 -14 -40 10 -40C28 -40 38 -22 39 -6L33 -5Q28 -16 20 -20Q27 0 29 18Q-2 10 -33 18Z',
+      berry,
+    ),
+    line(
+      'M-35 22Q-2 13 31 22C39 25 39 39 30 40Q-2 32 -34 40C-43 39 -43 25 -35 22Z' + dot(39, 4, 8),
+      2,
+      berry,
+    ),
+    solid(
+      times(7, (index) => dot(-29 + index * 9, 27 + (index - 3) ** 2 * 0.4, 1.3)),
+      berry,
+    ),
     solid(twinkle(-38, -20, 7) + twinkle(-26, -38, 4), gold),
   ],
   poinsettia: ({ berry, deep, gold }) => [

@@ -1,6 +1,21 @@
 import { fraction } from '../chance';
 import { berries, blossom, BOW, firTwig, HOLLY_LEAF, type Drawing } from './foliage';
-import { cutOut, dot, heart, leaf, line, mirrored, petal, place, polar, radial, solid, star, times, twinkle } from './pen';
+import {
+  cutOut,
+  dot,
+  heart,
+  leaf,
+  line,
+  mirrored,
+  petal,
+  place,
+  polar,
+  radial,
+  solid,
+  star,
+  times,
+  twinkle,
+} from './pen';
 
 // Every wreath leaves a circle of radius 34 free for lettering.
 
@@ -9,7 +24,11 @@ const along = (d: string, count: number, lean: number, { from = 0, to = 360, rad
   times(count, (index) => {
     const angle = from + ((to - from) * index) / count;
     const wobble = fraction(index, lean) - 0.5;
-    return place(d, { ...polar(radius, angle), turn: angle + 90 + lean + wobble * 14, scale: 1 + wobble * 0.2 });
+    return place(d, {
+      ...polar(radius, angle),
+      turn: angle + 90 + lean + wobble * 14,
+      scale: 1 + wobble * 0.2,
+    });
   });
 
 export const wreaths = {
@@ -21,7 +40,11 @@ export const wreaths = {
   'berry-wreath': ({ deep, green, berry }) => [
     solid(along(leaf(12, 4.8), 26, -30), green, 0.8),
     solid(along(leaf(11, 4.6), 26, 38, { from: 6, to: 366 }), deep),
-    solid(along(berries(1.5), 8, 0, { radius: 44 }) + along(dot(0, 0, 1.3), 8, 0, { from: 22, to: 382, radius: 38 }), berry),
+    solid(
+      along(berries(1.5), 8, 0, { radius: 44 }) +
+        along(dot(0, 0, 1.3), 8, 0, { from: 22, to: 382, radius: 38 }),
+      berry,
+    ),
   ],
   'holly-wreath': ({ deep, green, berry }) => {
     const small = place(HOLLY_LEAF, { scale: 0.3, y: -2.6 });
@@ -44,13 +67,18 @@ export const wreaths = {
     const flake = radial(6, 'M0 0L0 -7M-2 -6L0 -4L2 -6');
     return [
       line(along(flake, 10, 0, { radius: 43 }), 0.8, blue),
-      solid(along(dot(0, 0, 1.3) + dot(-5, 0, 0.7) + dot(5, 0, 0.7), 10, 0, { from: 18, to: 378, radius: 43 }), gold),
+      solid(
+        along(dot(0, 0, 1.3) + dot(-5, 0, 0.7) + dot(5, 0, 0.7), 10, 0, { from: 18, to: 378, radius: 43 }),
+        gold,
+      ),
     ];
   },
   'star-ring': ({ gold }) => [
     line(dot(0, 0, 38), 0.5, gold),
     solid(
-      radial(12, star(0, -45, 4.2)) + radial(12, twinkle(0, -44, 2.6), 15) + radial(24, dot(0, -49, 0.6), 7.5),
+      radial(12, star(0, -45, 4.2)) +
+        radial(12, twinkle(0, -44, 2.6), 15) +
+        radial(24, dot(0, -49, 0.6), 7.5),
       gold,
     ),
   ],

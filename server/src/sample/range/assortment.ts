@@ -43,12 +43,18 @@ function* interleave<Item>(streams: Stream<Item>[]): Generator<Item> {
 }
 
 /** Every sensible use of a layout on a shape: each theme once, then each again for someone else. */
-function* combinations(shapeId: ShapeId, season: Season, layout: Layout, seed: number): Generator<Combination> {
+function* combinations(
+  shapeId: ShapeId,
+  season: Season,
+  layout: Layout,
+  seed: number,
+): Generator<Combination> {
   const { wearers } = goods[shapeId];
   const suits = (dedication: Dedication, theme: Theme) =>
     wearers.includes(dedication.wearer) &&
     theme.wearers.includes(dedication.wearer) &&
-    (!theme.onlyFor || (dedication.forEvent && theme.onlyFor.some((it) => dedication.occasions.includes(it)))) &&
+    (!theme.onlyFor ||
+      (dedication.forEvent && theme.onlyFor.some((it) => dedication.occasions.includes(it)))) &&
     (layout.suits?.(dedication, theme) ?? true);
 
   const choices = themes[season]
@@ -73,7 +79,11 @@ function* range(shapeId: ShapeId, season: Season, seed: number): Generator<Idea>
   const shape = shapes[shapeId];
   const streams = layouts.flatMap((layout, index) =>
     (layout.season ?? season) === season && (layout.fits?.(shape, goods[shapeId]) ?? true)
-      ? { weight: layout.weight, delay: fraction(seed, index, 2) / layout.weight, items: combinations(shapeId, season, layout, scramble(seed, index)) }
+      ? {
+          weight: layout.weight,
+          delay: fraction(seed, index, 2) / layout.weight,
+          items: combinations(shapeId, season, layout, scramble(seed, index)),
+        }
       : [],
   );
   const seen = new Map<Theme, { first: number; uses: number }>();
@@ -82,7 +92,14 @@ function* range(shapeId: ShapeId, season: Season, seed: number): Generator<Idea>
     const { first, uses } = seen.get(combination.theme) ?? { first: seed + depth, uses: 0 };
     seen.set(combination.theme, { first, uses: uses + 1 });
     const finishAt = (first + uses) % shape.finishes.length;
-    yield { ...combination, shapeId, season, depth: depth++, finishAt, freshLook: uses < shape.finishes.length };
+    yield {
+      ...combination,
+      shapeId,
+      season,
+      depth: depth++,
+      finishAt,
+      freshLook: uses < shape.finishes.length,
+    };
   }
 }
 

@@ -18,7 +18,15 @@ export interface Good {
   takesPhotos: boolean;
 }
 
-type Row = [dollars: number, days: number, festive: number, everyday: number, appeal: number, Wearer[], 'photos'?];
+type Row = [
+  dollars: number,
+  days: number,
+  festive: number,
+  everyday: number,
+  appeal: number,
+  Wearer[],
+  'photos'?,
+];
 
 const inRange =
   (category: Good['category'], collection: ChristmasCollection) =>

@@ -1,15 +1,41 @@
 import type { Mask, Slot } from '@giftshop/contract/personalization/design';
 import type { Shape } from '../blanks/shape';
 import { phrase, type Phrase } from '../wording/phrase';
-import { formatOf, headline, isTiny, monogram, photo, picture, smallPrint, wreathAround, type Composer, type Format } from './compositions';
+import {
+  formatOf,
+  headline,
+  isTiny,
+  monogram,
+  photo,
+  picture,
+  smallPrint,
+  wreathAround,
+  type Composer,
+  type Format,
+} from './compositions';
 import { adults, type Dedication, type Season } from './dedications';
 import type { Good } from './goods';
 import type { Theme, ThemeKind } from './themes';
 
 /** What the shopper is asked. `name` becomes a pet's or a family's name where that is whose it is. */
 export type Question =
-  | 'name' | 'initials' | 'year' | 'date' | 'age' | 'message' | 'photo' | 'font' | 'ink'
-  | 'birthFlower' | 'birthMonth' | 'zodiac' | 'charm' | 'heading' | 'members' | 'memberFlowers' | 'memberMonths';
+  | 'name'
+  | 'initials'
+  | 'year'
+  | 'date'
+  | 'age'
+  | 'message'
+  | 'photo'
+  | 'font'
+  | 'ink'
+  | 'birthFlower'
+  | 'birthMonth'
+  | 'zodiac'
+  | 'charm'
+  | 'heading'
+  | 'members'
+  | 'memberFlowers'
+  | 'memberMonths';
 
 export interface Layout {
   id: string;
@@ -28,7 +54,10 @@ export interface Layout {
   arrange(compose: Composer, name: string, shape: Shape): Slot[];
 }
 
-const inFormats = (...formats: Format[]) => (shape: Shape) => formats.includes(formatOf(shape));
+const inFormats =
+  (...formats: Format[]) =>
+  (shape: Shape) =>
+    formats.includes(formatOf(shape));
 const holdsWreath = inFormats('round', 'oval', 'square', 'tall');
 const holdsName = (shape: Shape) => shape.area.widthMm > 15;
 const hasSmallPrint = (shape: Shape) => !isTiny(shape) && formatOf(shape) !== 'strip';
@@ -41,12 +70,16 @@ const hasInitials = ({ wearer }: Dedication) => adults.includes(wearer) || weare
 const headsFamily = ({ wearer, knownAs }: Dedication) => wearer === 'family' || knownAs !== undefined;
 
 const motif = picture('{motif}');
-const flowerOn = ({ decoration }: Shape) => (decoration === 'printed' || decoration === 'embroidered' ? 'flower' : 'flower-line');
+const flowerOn = ({ decoration }: Shape) =>
+  decoration === 'printed' || decoration === 'embroidered' ? 'flower' : 'flower-line';
 
 const framedPhoto = (mask: Mask, english: string, german: string): Layout => ({
   id: `${mask}-photo`,
   title: phrase(`GOOD with ${english} Photo`, `GOOD mit ${german}`),
-  themeKind: 'own', questions: ['photo', 'name', 'font'], weight: 0.6, surcharge: 4,
+  themeKind: 'own',
+  questions: ['photo', 'name', 'font'],
+  weight: 0.6,
+  surcharge: 4,
   fits: (shape, good) => good.takesPhotos && (mask !== 'arch' || shape.area.outline === 'rect'),
   arrange: (compose, name) => compose.portrait(photo(mask), headline(name)),
 });

@@ -16,7 +16,13 @@ export interface Setting {
   year: number;
 }
 
-const scripts: FontName[] = ['Great Vibes', 'Dancing Script', 'Great Vibes', 'Dancing Script', 'Playfair Display'];
+const scripts: FontName[] = [
+  'Great Vibes',
+  'Dancing Script',
+  'Great Vibes',
+  'Dancing Script',
+  'Playfair Display',
+];
 const playful: FontName[] = ['Dancing Script', 'Caveat', 'Dancing Script', 'Playfair Display'];
 const fonts: Record<Wearer, FontName[]> = {
   woman: scripts,
@@ -37,7 +43,12 @@ function headingFor({ layout, dedication }: Idea, dialect: Dialect, name: string
 }
 
 /** The example values and fixed parts that all styles of a product share. */
-export function examplesFor(idea: Idea, template: Template, { dialect, locale, year }: Setting, seed: number): DesignValues {
+export function examplesFor(
+  idea: Idea,
+  template: Template,
+  { dialect, locale, year }: Setting,
+  seed: number,
+): DesignValues {
   const { layout, theme, dedication, season } = idea;
   const { wearer } = dedication;
   const pick = <Item>(items: readonly Item[], salt: number) => cycle(items, scramble(seed, salt));
@@ -71,13 +82,21 @@ export function examplesFor(idea: Idea, template: Template, { dialect, locale, y
         values.date = formatMadeDate(`${year - 1}-0${1 + (seed % 9)}-${10 + (seed % 19)}`, locale);
         break;
       case 'age':
-        values.age = pick(wearer === 'child' ? ['3', '5', '6', '8'] : ['18', '21', '30', '40', '50', '60'], 4);
+        values.age = pick(
+          wearer === 'child' ? ['3', '5', '6', '8'] : ['18', '21', '30', '40', '50', '60'],
+          4,
+        );
         break;
       case 'message':
         values.message = pick(season === 'festive' ? festiveMessages : exampleMessages, 5)[dialect];
         break;
       case 'photo': {
-        const subject = wearer === 'pet' ? 'pet' : wearer === 'couple' || (['woman', 'man'].includes(wearer) && !dedication.knownAs) ? 'couple' : 'family';
+        const subject =
+          wearer === 'pet'
+            ? 'pet'
+            : wearer === 'couple' || (['woman', 'man'].includes(wearer) && !dedication.knownAs)
+              ? 'couple'
+              : 'family';
         values.snapshot = `snapshot-${season === 'festive' ? 'snow' : 'summer'}-${subject}`;
         break;
       }
@@ -113,9 +132,16 @@ export function inksFor({ shapeId, theme }: Idea, template: Template, finish: Fi
   if (theme.kind === 'emblem' || theme.kind === 'wreath') {
     const paleFace = finishes.every(({ tone }) => tone === 'light');
     const takesColour = decoration === 'printed' || (decoration === 'embroidered' && !template.inkId);
-    values.motif = takesColour && (paleFace || nearWhite.has(finish.id)) ? inColour(theme.value) : theme.value;
+    values.motif =
+      takesColour && (paleFace || nearWhite.has(finish.id)) ? inColour(theme.value) : theme.value;
   }
   return values;
 }
 
-const threads: Partial<Record<Finish['id'], string>> = { red: 'Red', forest: 'Green', sage: 'Green', navy: 'Navy', grey: 'Navy' };
+const threads: Partial<Record<Finish['id'], string>> = {
+  red: 'Red',
+  forest: 'Green',
+  sage: 'Green',
+  navy: 'Navy',
+  grey: 'Navy',
+};

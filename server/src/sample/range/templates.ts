@@ -1,4 +1,5 @@
-import { MAX_FAMILY, type Design } from '@giftshop/contract/personalization/design';
+import type { Design } from '@giftshop/contract/personalization/design';
+import { MAX_FAMILY } from '@giftshop/contract/personalization/limits';
 import type { Field } from '@giftshop/contract/personalization/fields';
 import { standardOptions } from '@giftshop/contract/personalization/options';
 import type { FieldType } from '@giftshop/contract/personalization/schemas';
@@ -26,7 +27,16 @@ type Ask = Omit<Field, 'label'> & { label: Phrase };
 
 function ask(id: string, type: FieldType, english: string, german: string, more: Partial<Ask> = {}): Ask {
   const options = standardOptions[type]?.slice() ?? null;
-  return { id, type, label: phrase(english, german), required: true, maxLength: null, options, allowEmoji: false, ...more };
+  return {
+    id,
+    type,
+    label: phrase(english, german),
+    required: true,
+    maxLength: null,
+    options,
+    allowEmoji: false,
+    ...more,
+  };
 }
 
 const optional = { required: false };
@@ -41,7 +51,10 @@ const nameFields: Partial<Record<Wearer, Ask>> = {
 const members = (each?: (number: number, more: Partial<Ask>) => Ask): Ask[] =>
   Array.from({ length: MAX_FAMILY }, (_, index) => {
     const [number, required] = [index + 1, index < 2];
-    const name = ask(`name${number}`, 'name', `Name ${number}`, `Name ${number}`, { required, maxLength: 10 });
+    const name = ask(`name${number}`, 'name', `Name ${number}`, `Name ${number}`, {
+      required,
+      maxLength: 10,
+    });
     return each ? [name, each(number, { required })] : [name];
   }).flat();
 
@@ -67,12 +80,18 @@ const questions: Record<Exclude<Question, 'name' | 'ink'>, Ask[]> = {
   charm: [ask('charm', 'charm', 'Charm', 'Symbol')],
   heading: [ask('heading', 'text', 'Heading', 'Überschrift', { maxLength: 22 })],
   members: members(),
-  memberFlowers: members((n, more) => ask(`flower${n}`, 'birthFlower', `Birth flower ${n}`, `Geburtsblume ${n}`, more)),
-  memberMonths: members((n, more) => ask(`month${n}`, 'birthMonth', `Birth month ${n}`, `Geburtsmonat ${n}`, more)),
+  memberFlowers: members((n, more) =>
+    ask(`flower${n}`, 'birthFlower', `Birth flower ${n}`, `Geburtsblume ${n}`, more),
+  ),
+  memberMonths: members((n, more) =>
+    ask(`month${n}`, 'birthMonth', `Birth month ${n}`, `Geburtsmonat ${n}`, more),
+  ),
 };
 
 const adultSize = ask('size', 'text', 'Size', 'Größe', { options: ['XS', 'S', 'M', 'L', 'XL', 'XXL'] });
-const childSize = ask('size', 'text', 'Size (age in years)', 'Größe (Alter in Jahren)', { options: ['3-4', '5-6', '7-8', '9-11', '12-13'] });
+const childSize = ask('size', 'text', 'Size (age in years)', 'Größe (Alter in Jahren)', {
+  options: ['3-4', '5-6', '7-8', '9-11', '12-13'],
+});
 
 /** What the workshop must know besides the artwork. */
 function fitting(shapeId: ShapeId, wearer: Wearer): Ask | undefined {
@@ -82,11 +101,17 @@ function fitting(shapeId: ShapeId, wearer: Wearer): Ask | undefined {
     case 'hoodie':
       return wearer === 'child' ? childSize : adultSize;
     case 'bodysuit':
-      return ask('size', 'text', 'Size (age in months)', 'Größe (Alter in Monaten)', { options: ['0-3', '3-6', '6-12', '12-18'] });
+      return ask('size', 'text', 'Size (age in months)', 'Größe (Alter in Monaten)', {
+        options: ['0-3', '3-6', '6-12', '12-18'],
+      });
     case 'signet-ring':
-      return ask('size', 'text', 'Inside diameter', 'Innendurchmesser', { options: [16, 17, 18, 19, 20, 21].map((mm) => `${mm} mm`) });
+      return ask('size', 'text', 'Inside diameter', 'Innendurchmesser', {
+        options: [16, 17, 18, 19, 20, 21].map((mm) => `${mm} mm`),
+      });
     case 'phone-case':
-      return ask('model', 'text', 'Phone model', 'Handymodell', { options: ['iPhone 15', 'iPhone 16', 'iPhone 17', 'Galaxy S24', 'Galaxy S25', 'Pixel 9'] });
+      return ask('model', 'text', 'Phone model', 'Handymodell', {
+        options: ['iPhone 15', 'iPhone 16', 'iPhone 17', 'Galaxy S24', 'Galaxy S25', 'Pixel 9'],
+      });
     default:
       return undefined;
   }
@@ -131,7 +156,8 @@ const templates = new Map<string, Template>();
 export function templateOf(idea: Idea): Template {
   const { wearer } = idea.dedication;
   const key = `${idea.shapeId} ${idea.layout.id} ${wearer}`;
-  const template = templates.get(key) ?? build(idea, nameFields[wearer] ?? firstName, fitting(idea.shapeId, wearer));
+  const template =
+    templates.get(key) ?? build(idea, nameFields[wearer] ?? firstName, fitting(idea.shapeId, wearer));
   templates.set(key, template);
   return template;
 }

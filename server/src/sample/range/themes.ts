@@ -1,5 +1,12 @@
 import type { Occasion } from '@giftshop/contract/catalog/vocabulary';
-import { birthFlowers, birthstones, charms, months, optionName, zodiacSigns } from '@giftshop/contract/personalization/options';
+import {
+  birthFlowers,
+  birthstones,
+  charms,
+  months,
+  optionName,
+  zodiacSigns,
+} from '@giftshop/contract/personalization/options';
 import type { ShapeId } from '../blanks/shapes';
 import { cycle } from '../chance';
 import type { MotifId } from '../motifs/library';
@@ -28,7 +35,13 @@ type Traits = Pick<Theme, 'showcase' | 'figure' | 'onlyFor' | 'onlyOn'>;
 type Row = [MotifId, english: string, german: string, Wearer[], Traits?];
 
 const drawn = (kind: ThemeKind, rows: Row[]): Theme[] =>
-  rows.map(([value, english, german, wearers, traits]) => ({ kind, value, name: phrase(english, german), wearers, ...traits }));
+  rows.map(([value, english, german, wearers, traits]) => ({
+    kind,
+    value,
+    name: phrase(english, german),
+    wearers,
+    ...traits,
+  }));
 
 const showcase = { showcase: true };
 const figure = { figure: true };
@@ -37,7 +50,9 @@ const young: Wearer[] = ['child', 'baby'];
 const gentle: Wearer[] = ['woman', ...young];
 const grown: Wearer[] = [...adults, ...households];
 const floral: Wearer[] = ['woman', ...households];
-const kitchen: Traits = { onlyOn: ['mug', 'cutting-board', 'apron', 'coaster', 'hanging-sign', 'notebook', 'tote-bag'] };
+const kitchen: Traits = {
+  onlyOn: ['mug', 'cutting-board', 'apron', 'coaster', 'hanging-sign', 'notebook', 'tote-bag'],
+};
 
 // prettier-ignore
 const festiveEmblems = drawn('emblem', [
@@ -147,19 +162,27 @@ const titleCase = (words: string) => words.replace(/\b(?!of|the)[a-z]/g, (letter
 
 const chosen: Theme[] = [
   ...birthFlowers.map((value): Theme => ({
-    kind: 'birthFlower', value, wearers: gentle,
+    kind: 'birthFlower',
+    value,
+    wearers: gentle,
     name: phrase(`${titleCase(value)} Birth Flower`, german(value)),
   })),
   ...months.map((value, month): Theme => ({
-    kind: 'birthMonth', value, wearers: ['woman', 'child'],
+    kind: 'birthMonth',
+    value,
+    wearers: ['woman', 'child'],
     name: phrase(`${value} Birthstone`, german(cycle(birthstones, month))),
   })),
   ...zodiacSigns.map((value): Theme => ({
-    kind: 'zodiac', value, wearers: [...individuals, 'baby'],
+    kind: 'zodiac',
+    value,
+    wearers: [...individuals, 'baby'],
     name: phrase(`${value} Zodiac`, german(value)),
   })),
   ...charms.map((value): Theme => ({
-    kind: 'charm', value, wearers: ['woman', 'child', 'pet'],
+    kind: 'charm',
+    value,
+    wearers: ['woman', 'child', 'pet'],
     name: phrase(`${titleCase(value)} Charm`, german(value)),
   })),
 ];

@@ -6,7 +6,9 @@ const list = (names: string) => names.split(', ');
 /** The names that catalogue pictures show. */
 export const exampleNames: Record<Dialect, Record<Wearer, string[]>> = {
   us: {
-    woman: list('Olivia, Emma, Sofia, Harper, Maya, Grace, Camila, Avery, Naomi, Hannah, Priya, Claire, Elena, Jasmine, Lauren, Zoe, Natalie'),
+    woman: list(
+      'Olivia, Emma, Sofia, Harper, Maya, Grace, Camila, Avery, Naomi, Hannah, Priya, Claire, Elena, Jasmine, Lauren, Zoe, Natalie',
+    ),
     man: list('James, Ethan, Mateo, Henry, Marcus, Daniel, Owen, Andre, Lucas, Ryan, Samuel, Caleb, Diego'),
     child: list('Noah, Ava, Liam, Mia, Theo, Ellie, Mason, Nora, Leo, Aria, Wyatt, Lucy, Ezra'),
     baby: list('Hazel, Oliver, Ivy, Asher, Luna, Miles, Willow, Levi, Isla, Jude, Sadie'),
@@ -15,8 +17,12 @@ export const exampleNames: Record<Dialect, Record<Wearer, string[]>> = {
     pet: list('Biscuit, Luna, Cooper, Milo, Bailey, Pepper, Daisy, Teddy, Maple'),
   },
   gb: {
-    woman: list('Amelia, Sophie, Freya, Charlotte, Isla, Imogen, Aisha, Phoebe, Niamh, Eleanor, Alice, Megan, Anika, Harriet, Chloe, Lucy, Erin'),
-    man: list('Oliver, George, Harry, Thomas, Callum, Arjun, William, Rhys, Edward, Jack, Omar, Lewis, Angus'),
+    woman: list(
+      'Amelia, Sophie, Freya, Charlotte, Isla, Imogen, Aisha, Phoebe, Niamh, Eleanor, Alice, Megan, Anika, Harriet, Chloe, Lucy, Erin',
+    ),
+    man: list(
+      'Oliver, George, Harry, Thomas, Callum, Arjun, William, Rhys, Edward, Jack, Omar, Lewis, Angus',
+    ),
     child: list('Archie, Poppy, Alfie, Evie, Oscar, Matilda, Freddie, Rosie, Arlo, Maisie, Finn, Zara, Toby'),
     baby: list('Florence, Arthur, Elsie, Teddy, Ada, Hugo, Margot, Albie, Ivy, Rory, Mabel'),
     couple: list('Amy & Tom, Eve & Joe, Sam & Alex, Isla & Ben, Kate & Raj, Mia & Ed, Jo & Will'),
@@ -24,8 +30,12 @@ export const exampleNames: Record<Dialect, Record<Wearer, string[]>> = {
     pet: list('Biscuit, Bella, Monty, Milo, Bramble, Pickle, Nala, Alfie, Willow'),
   },
   de: {
-    woman: list('Hannah, Sophie, Lena, Marie, Johanna, Clara, Elif, Katharina, Laura, Julia, Amelie, Nina, Franzi, Sarah, Leonie, Anna, Jana'),
-    man: list('Lukas, Jonas, Felix, Jürgen, Tobias, Moritz, Emre, Florian, Jan, Björn, Stefan, David, Niklas'),
+    woman: list(
+      'Hannah, Sophie, Lena, Marie, Johanna, Clara, Elif, Katharina, Laura, Julia, Amelie, Nina, Franzi, Sarah, Leonie, Anna, Jana',
+    ),
+    man: list(
+      'Lukas, Jonas, Felix, Jürgen, Tobias, Moritz, Emre, Florian, Jan, Björn, Stefan, David, Niklas',
+    ),
     child: list('Emil, Mia, Paul, Lotta, Finn, Ida, Anton, Frieda, Ben, Lina, Theo, Greta, Jakob'),
     baby: list('Emilia, Matteo, Ella, Oskar, Mila, Henri, Leni, Noah, Alma, Karl, Romy'),
     couple: list('Mia & Jan, Lea & Tim, Eva & Max, Ina & Ben, Anna & Tom, Kim & Alex, Pia & Nils'),

@@ -33,8 +33,14 @@ const additions: Partial<Record<Question, Phrase>> = {
   charm: phrase('one of twelve charm symbols', 'einem von zwölf Symbolen'),
   heading: phrase('your heading', 'deiner Überschrift'),
   members: phrase('two to eight names', 'zwei bis acht Namen'),
-  memberFlowers: phrase('two to eight names, each under its birth flower', 'zwei bis acht Namen samt Geburtsblume'),
-  memberMonths: phrase('two to eight names, each with a glass birthstone', 'zwei bis acht Namen samt Geburtsstein aus Glas'),
+  memberFlowers: phrase(
+    'two to eight names, each under its birth flower',
+    'zwei bis acht Namen samt Geburtsblume',
+  ),
+  memberMonths: phrase(
+    'two to eight names, each with a glass birthstone',
+    'zwei bis acht Namen samt Geburtsstein aus Glas',
+  ),
 };
 
 const and = phrase(' and ', ' und ');
@@ -46,7 +52,9 @@ const closing = {
 
 /** `caption` is the fixed wording in the design, if it has any. */
 export function descriptionOf({ layout, shapeId, season }: Idea, dialect: Dialect, caption?: string): string {
-  const added = layout.questions.flatMap((question) => additions[question]?.[dialect] ?? []).join(and[dialect]);
+  const added = layout.questions
+    .flatMap((question) => additions[question]?.[dialect] ?? [])
+    .join(and[dialect]);
   const fixed = caption ? ` ${captionNote[dialect].replace('CAPTION', caption)}` : '';
   const method = methods[shapes[shapeId].decoration][dialect];
   return `${method} ${added}.${fixed} ${closing[season][dialect]}\n\n${goodWording[shapeId].details[dialect]}`;

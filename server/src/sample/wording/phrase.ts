@@ -9,4 +9,5 @@ export function phrase(english: string, german: string): Phrase {
   return { gb: english.replace(variant, '$1'), us: english.replace(variant, '$2'), de: german };
 }
 
-export const dialectOf = (locale: string): Dialect => (locale.startsWith('de') ? 'de' : locale === 'en-US' ? 'us' : 'gb');
+export const dialectOf = (locale: string): Dialect =>
+  locale.startsWith('de') ? 'de' : locale === 'en-US' ? 'us' : 'gb';
