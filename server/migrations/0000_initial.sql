@@ -83,6 +83,11 @@ CREATE TABLE "personalization_fields" (
 	CONSTRAINT "personalization_fields_product_id_id_pk" PRIMARY KEY("product_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "product_interest" (
+	"site_id" text PRIMARY KEY NOT NULL,
+	"buyers" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" text PRIMARY KEY NOT NULL,
 	"site_id" text NOT NULL,
@@ -284,12 +289,23 @@ CREATE TABLE "staff_sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "interaction_events" (
+	"visitor" text NOT NULL,
+	"user_id" uuid,
+	"site_id" text NOT NULL,
+	"product_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "interaction_events_visitor_product_id_kind_pk" PRIMARY KEY("visitor","product_id","kind")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_changes" ADD CONSTRAINT "cart_changes_cart_id_carts_id_fk" FOREIGN KEY ("cart_id") REFERENCES "public"."carts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_cart_id_carts_id_fk" FOREIGN KEY ("cart_id") REFERENCES "public"."carts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_interest" ADD CONSTRAINT "product_interest_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -301,6 +317,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_address_id_addresses_id_fk" FOREIGN 
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interaction_events" ADD CONSTRAINT "interaction_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "cart_lines_cart_id_index" ON "cart_lines" USING btree ("cart_id");--> statement-breakpoint
@@ -308,6 +325,7 @@ CREATE UNIQUE INDEX "carts_user_id_site_id_index" ON "carts" USING btree ("user_
 CREATE UNIQUE INDEX "carts_device_id_site_id_index" ON "carts" USING btree ("device_id","site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_site_id_handle_index" ON "products" USING btree ("site_id","handle");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "variants_sold_out" ON "variants" USING btree ("id") WHERE "variants"."stock" = 0;--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_device_id_index" ON "photos" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "photos_keep_until_index" ON "photos" USING btree ("keep_until");--> statement-breakpoint
@@ -324,4 +342,6 @@ CREATE INDEX "orders_tracking_no_index" ON "orders" USING btree ("tracking_no");
 CREATE UNIQUE INDEX "refunds_order_id_payment_ref_cause_index" ON "refunds" USING btree ("order_id","payment_ref","cause");--> statement-breakpoint
 CREATE INDEX "former_prices_product_id_index" ON "former_prices" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "promotion_products_promotion_id_index" ON "promotion_products" USING btree ("promotion_id");--> statement-breakpoint
-CREATE INDEX "promotions_site_id_ends_at_index" ON "promotions" USING btree ("site_id","ends_at");
+CREATE INDEX "promotions_site_id_ends_at_index" ON "promotions" USING btree ("site_id","ends_at");--> statement-breakpoint
+CREATE INDEX "interaction_events_site_id_at_index" ON "interaction_events" USING btree ("site_id","at");--> statement-breakpoint
+CREATE INDEX "interaction_events_user_id_index" ON "interaction_events" USING btree ("user_id");

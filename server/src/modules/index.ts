@@ -1,11 +1,13 @@
 import type { ShopModule } from '../shop/shop';
 import { accountModule } from './account/module';
+import { catalogModule } from './catalog/module';
 import { deliveryModule } from './delivery/module';
 import { healthModule } from './health/module';
 import { mediaModule } from './media/module';
 import { personalizationModule } from './personalization/module';
 import { sitesModule } from './sites/module';
 import { staffModule } from './staff/module';
+import { suggestionsModule } from './suggestions/module';
 
 /** Started in this order. */
 export const modules: ShopModule[] = [
@@ -14,6 +16,8 @@ export const modules: ShopModule[] = [
   staffModule,
   accountModule,
   deliveryModule,
+  catalogModule,
+  suggestionsModule,
   mediaModule,
   personalizationModule,
 ];

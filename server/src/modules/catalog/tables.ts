@@ -46,7 +46,7 @@ export const products = pgTable(
     christmasCollection: text().$type<ChristmasCollection>(),
     /** Carries several names. */
     familySet: boolean().notNull(),
-    /** From 0 to 1. */
+    /** From 0 to 1: where the product starts. Shoppers' interest is added to it in the snapshot. */
     trendScore: doublePrecision().notNull(),
     active: boolean().notNull(),
     createdAt: instant().notNull(),
@@ -76,7 +76,13 @@ export const variants = pgTable(
     /** False once staff have removed the style. */
     active: boolean().notNull(),
   },
-  (table) => [index().on(table.productId), check('stock_not_negative', sql`${table.stock} >= 0`)],
+  (table) => [
+    index().on(table.productId),
+    index('variants_sold_out')
+      .on(table.id)
+      .where(sql`${table.stock} = 0`),
+    check('stock_not_negative', sql`${table.stock} >= 0`),
+  ],
 );
 export type VariantRow = typeof variants.$inferSelect;
 
@@ -96,3 +102,10 @@ export const personalizationFields = pgTable(
   (table) => [primaryKey({ columns: [table.productId, table.id] })],
 );
 export type FieldRow = typeof personalizationFields.$inferSelect;
+
+/** Kept apart from the products, so that counting it anew neither rewrites them nor rebuilds a snapshot. */
+export const productInterest = pgTable('product_interest', {
+  siteId: siteReference().primaryKey(),
+  /** Recent interest by product id, in buyers. */
+  buyers: jsonb().$type<Record<string, number>>().notNull(),
+});

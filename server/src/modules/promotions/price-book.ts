@@ -18,6 +18,8 @@ export interface PriceBook {
   promotions: PromotionRow[];
   /** `extra` prices a promotion that is not saved yet. */
   quote(variant: PricedVariant, now: Date, hasOffers: boolean, extra?: PromotionTerms): Quote;
+  /** A product's promotions, running or not. */
+  promotionsOf(productId: string): readonly PromotionTerms[];
   /** When a promotion next starts or ends, in epoch milliseconds; Infinity if none does. */
   nextChangeAfter(now: Date): number;
 }
@@ -68,6 +70,7 @@ export async function loadPriceBook(
         { now: at.getTime(), hasOffers, euPriceRule },
       );
     },
+    promotionsOf: (productId) => byProduct.get(productId) ?? [],
     nextChangeAfter: (at) => Math.min(...changes.filter((change) => change > at.getTime())),
   };
 }

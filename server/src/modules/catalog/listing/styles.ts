@@ -1,0 +1,62 @@
+import { LRUCache } from 'lru-cache';
+import { add, emptySet, type Bitset } from '../snapshot/bitset';
+import type { Shelf } from '../snapshot/shelf';
+import { soldOutDays } from '../snapshot/stock';
+import { derived } from '../snapshot/work';
+
+/** The filters that speak of a style. One style must meet them all, and the card shows that style. */
+export interface StyleWish {
+  minPrice: number;
+  maxPrice: number;
+  /** Production days. */
+  maxDays: number;
+  discountOnly: boolean;
+}
+
+export const anyPrice = { minPrice: 0, maxPrice: 2 ** 30 };
+export const anyStyle: StyleWish = { ...anyPrice, maxDays: soldOutDays, discountOnly: false };
+export const inStock: StyleWish = { ...anyStyle, maxDays: soldOutDays - 1 };
+
+/** The number of the product's cheapest style that meets the wish, or -1. */
+export function shownStyle({ catalogue, stock, prices }: Shelf, product: number, wish: StyleWish): number {
+  let shown = -1;
+  let highest = wish.maxPrice;
+  const end = catalogue.firstStyle[product + 1] ?? 0;
+  for (let style = catalogue.firstStyle[product] ?? 0; style < end; style++) {
+    const price = prices.toPay[style] ?? 0;
+    if (price < wish.minPrice || price > highest || (stock.days[style] ?? 0) > wish.maxDays) continue;
+    if (wish.discountOnly && prices.reduction[style] === 0) continue;
+    shown = style;
+    highest = price - 1;
+  }
+  return shown;
+}
+
+type Matches = Record<'all' | 'discounted', Bitset>;
+
+function scanStyles(
+  { catalogue, stock, prices }: Shelf,
+  { minPrice, maxPrice, maxDays }: StyleWish,
+): Matches {
+  const { entries, owners } = catalogue;
+  const { toPay, reduction } = prices;
+  const [all, discounted] = [emptySet(entries.length), emptySet(entries.length)];
+  for (let style = 0; style < owners.length; style++) {
+    const price = toPay[style] ?? 0;
+    if (price < minPrice || price > maxPrice || (stock.days[style] ?? 0) > maxDays) continue;
+    add(all, owners[style] ?? 0);
+    if (reduction[style] !== 0) add(discounted, owners[style] ?? 0);
+  }
+  return { all, discounted };
+}
+
+const scansOf = derived((_: Shelf) => new LRUCache<string, Matches>({ max: 128 }));
+
+/** The products that have a style that meets the wish. */
+export function productsMeeting(shelf: Shelf, wish: StyleWish): Bitset {
+  const scans = scansOf(shelf);
+  const key = `${wish.minPrice} ${wish.maxPrice} ${wish.maxDays}`;
+  let matches = scans.get(key);
+  if (!matches) scans.set(key, (matches = scanStyles(shelf, wish)));
+  return wish.discountOnly ? matches.discounted : matches.all;
+}

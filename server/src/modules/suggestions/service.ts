@@ -1,0 +1,78 @@
+import type { Suggestion, SuggestionsQuery } from '@giftshop/contract/suggestions/schemas';
+import { hasOffers, type Caller } from '../../shop/caller';
+import type { Shop } from '../../shop/shop';
+import { cardOf } from '../catalog/listing/cards';
+import { anyStyle, inStock, productsMeeting, shownStyle } from '../catalog/listing/styles';
+import { bestOf, daysLeftUntil, searchShelf } from '../catalog/service';
+import { membersOf, remove } from '../catalog/snapshot/bitset';
+import { findProduct } from '../catalog/snapshot/catalogue';
+import type { Shelf } from '../catalog/snapshot/shelf';
+import { shelfOf } from '../catalog/snapshots';
+import { visitorKeyOf } from './events';
+import type { Signal, Taste } from './history';
+import { closestSignal } from './likeness';
+import { likenessOf, loadTastes, reasonOf, shapesOf } from './profiles';
+import { pickRow, scorerOf } from './scoring';
+
+/** What is on screen weighs as much as a history of wishlist saves. */
+const contextWeight = 3;
+/** The first results stand for the rest, and are not suggested beside themselves. */
+const resultsOnScreen = 24;
+
+async function productsOnScreen(
+  shelf: Shelf,
+  { productId, category, q }: SuggestionsQuery,
+): Promise<number[]> {
+  if (productId) {
+    const product = findProduct(shelf.catalogue, productId);
+    return product === undefined ? [] : [product];
+  }
+  const found = await searchShelf(shelf, q);
+  return category || found
+    ? bestOf(shelf, resultsOnScreen, { categories: category ? [category] : [] }, found)
+    : [];
+}
+
+async function tasteOfCaller(
+  shop: Shop,
+  siteId: string,
+  shelf: Shelf,
+  caller: Caller,
+): Promise<Taste | undefined> {
+  if (!('personalizeSuggestions' in caller) || !caller.personalizeSuggestions) return undefined;
+  const visitor = visitorKeyOf(caller);
+  return (await loadTastes(shop, siteId, shelf.catalogue, [visitor])).get(visitor);
+}
+
+export async function suggest(shop: Shop, query: SuggestionsQuery, caller: Caller): Promise<Suggestion[]> {
+  const { site, arrivesBy, limit } = query;
+  const shelf = await shelfOf(shop, site, hasOffers(caller));
+  const { catalogue, trends } = shelf;
+  const likeness = await likenessOf(catalogue);
+  const onScreen = await productsOnScreen(shelf, query);
+  const { signals: history = [], bought = [] } = (await tasteOfCaller(shop, site, shelf, caller)) ?? {};
+  const context = onScreen.map((product): Signal => ({
+    product,
+    kind: 'similar',
+    weight: contextWeight / onScreen.length,
+  }));
+  // Beside a product or a search, the past only tips the balance.
+  const signals =
+    context.length > 0
+      ? [...context, ...history.map((signal) => ({ ...signal, weight: signal.weight / contextWeight }))]
+      : history;
+
+  const wish = arrivesBy ? { ...anyStyle, maxDays: daysLeftUntil(shop, site, arrivesBy) } : inStock;
+  const candidates = productsMeeting(shelf, wish).slice();
+  for (const product of [...bought, ...onScreen]) remove(candidates, product);
+  const row = pickRow(
+    membersOf(candidates),
+    scorerOf(likeness, trends.scores, signals),
+    shapesOf(catalogue),
+    limit,
+  );
+  return row.map((product) => ({
+    ...cardOf(shelf, shownStyle(shelf, product, wish)),
+    reason: reasonOf(catalogue, closestSignal(likeness, signals, product)),
+  }));
+}
