@@ -8,4 +8,5 @@ export const pages: ConsolePage[] = [
     load: () => import('./delivery/Delivery'),
     menu: { label: 'Delivery', icon: Truck, group: 'Settings' },
   },
+  { path: '/products/:id/personalization', load: () => import('./personalization/Personalization') },
 ];
