@@ -41,12 +41,12 @@ export function fontOf(slot: { font?: string }, values: DesignValues): FontName 
   return fontNames.find((font) => font === name) ?? DEFAULT_FONT;
 }
 
-/** The templates of each member that has a name or a motif. */
+/** The templates of each member that has a name or a motif of their own. */
 export function membersOf(slot: SlotOf<'family'>, values: DesignValues) {
   return Array.from({ length: MAX_FAMILY }, (_, index) => {
     const numbered = (template: string) => template.replaceAll('#}', `${index + 1}}`);
     return { text: numbered(slot.text), motif: slot.motif && numbered(slot.motif) };
-  }).filter(({ text, motif }) => fill(text, values) ?? (keysOf(motif).length > 0 && fill(motif, values)));
+  }).filter(({ text, motif }) => fill(text, values) ?? (slot.motif?.includes('#}') && fill(motif, values)));
 }
 
 export const slotsOf = (design: Design): Slot[] => design.areas.flatMap((area) => area.slots);

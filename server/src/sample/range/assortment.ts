@@ -81,7 +81,7 @@ function* range(shapeId: ShapeId, season: Season, seed: number): Generator<Idea>
     (layout.season ?? season) === season && (layout.fits?.(shape, goods[shapeId]) ?? true)
       ? {
           weight: layout.weight,
-          delay: fraction(seed, index, 2) / layout.weight,
+          delay: fraction(seed, index, 2) / layout.weight + (layout.showcase ? 0 : 0.15),
           items: combinations(shapeId, season, layout, scramble(seed, index)),
         }
       : [],

@@ -82,7 +82,7 @@ export const wreathAround =
 const besidePicture =
   (image: Part, words: Part): Part =>
   (box) => {
-    const share = Math.min(box.height / box.width, 0.3);
+    const share = Math.min(box.height / box.width, 0.27);
     return [
       ...image(inset(box, (share - 1) / 2, 0, share, 0.94)),
       ...words(inset(box, share / 2 + 0.015, 0, 0.95 - share, 0.8)),

@@ -12,6 +12,7 @@ import {
   wreathAround,
   type Composer,
   type Format,
+  type Part,
 } from './compositions';
 import { adults, type Dedication, type Season } from './dedications';
 import type { Good } from './goods';
@@ -47,6 +48,8 @@ export interface Layout {
   weight: number;
   /** In dollars. */
   surcharge: number;
+  /** A range opens with these layouts, which read best on a card. */
+  showcase?: boolean;
   season?: Season;
   fits?(shape: Shape, good: Good): boolean;
   suits?(dedication: Dedication, theme: Theme): boolean;
@@ -69,7 +72,9 @@ const holdsFamily = (shape: Shape) => isRoomy(shape) && shape.area.widthMm > 60 
 const hasInitials = ({ wearer }: Dedication) => adults.includes(wearer) || wearer === 'child';
 const headsFamily = ({ wearer, knownAs }: Dedication) => wearer === 'family' || knownAs !== undefined;
 
+const namedTitle = phrase('{Personalised|Personalized} THEME GOOD', 'GOOD „THEME“ mit Namen');
 const motif = picture('{motif}');
+const signAmongStars: Part = (box) => [...picture('star-ring')(box), ...picture('zodiac-{zodiac}', 0.5)(box)];
 const flowerOn = ({ decoration }: Shape) =>
   decoration === 'printed' || decoration === 'embroidered' ? 'flower' : 'flower-line';
 
@@ -87,12 +92,12 @@ const framedPhoto = (mask: Mask, english: string, german: string): Layout => ({
 // prettier-ignore
 export const layouts: Layout[] = [
   {
-    id: 'name', title: phrase('{Personalised|Personalized} THEME GOOD', 'GOOD „THEME“ mit Namen'),
+    id: 'name', showcase: true, title: namedTitle,
     themeKind: 'emblem', questions: ['name', 'font', 'ink'], weight: 5, surcharge: 0, fits: holdsName,
     arrange: (compose, name) => compose.emblem(motif, headline(name), '{caption}'),
   },
   {
-    id: 'wreath-name', title: phrase('THEME Name GOOD', 'GOOD mit Namen im Motiv „THEME“'),
+    id: 'wreath-name', showcase: true, title: namedTitle,
     themeKind: 'wreath', questions: ['name', 'font'], weight: 1.5, surcharge: 0,
     fits: (shape) => holdsWreath(shape) && holdsName(shape) && (formatOf(shape) !== 'oval' || !isTiny(shape)),
     arrange: (compose, name, shape) => compose.fill(isTiny(shape)
@@ -100,12 +105,12 @@ export const layouts: Layout[] = [
       : wreathAround([picture('heart-rule'), [0, -0.2, 0.34, 0.06]], [headline(name), [0, -0.02, 0.62, 0.25]], [smallPrint('{caption}', 2), [0, 0.19, 0.44, 0.125]])),
   },
   {
-    id: 'year', title: phrase('THEME GOOD with Name & Year', 'GOOD „THEME“ mit Namen und Jahr'),
+    id: 'year', showcase: true, title: phrase('THEME GOOD with Name & Year', 'GOOD „THEME“ mit Namen und Jahr'),
     themeKind: 'emblem', questions: ['name', 'year'], weight: 3, surcharge: 0, season: 'festive', fits: hasSmallPrint,
     arrange: (compose, name) => compose.keepsake(motif, headline(name), '{year}'),
   },
   {
-    id: 'birth-flower', title: phrase('THEME GOOD', 'GOOD mit Geburtsblume THEME'),
+    id: 'birth-flower', showcase: true, title: phrase('THEME GOOD', 'GOOD mit Geburtsblume THEME'),
     themeKind: 'birthFlower', questions: ['name', 'birthFlower', 'font'], weight: 2, surcharge: 2,
     fits: (shape) => holdsName(shape) && (isTiny(shape) || formatOf(shape) !== 'strip'),
     arrange: (compose, name, shape) => compose.emblem(picture(`${flowerOn(shape)}-{birthFlower}`), headline(name)),
@@ -117,7 +122,7 @@ export const layouts: Layout[] = [
     arrange: (compose, name) => compose.keepsake(motif, headline(name), '{date}'),
   },
   {
-    id: 'garden', title: phrase('Birth Flower Family Garden GOOD', 'GOOD „Familiengarten“ mit Geburtsblumen'),
+    id: 'garden', showcase: true, title: phrase('Birth Flower Family Garden GOOD', 'GOOD „Familiengarten“ mit Geburtsblumen'),
     themeKind: 'own', questions: ['heading', 'memberFlowers'], weight: 1.4, surcharge: 6, season: 'everyday', fits: holdsFamily,
     suits: (dedication) => headsFamily(dedication) && dedication.wearer !== 'man',
     arrange: (compose, _, shape) => compose.family(`${flowerOn(shape)}-{flower#}`),
@@ -128,9 +133,9 @@ export const layouts: Layout[] = [
     arrange: (compose) => compose.fill(wreathAround([monogram, [0, 0, 0.54, 0.32]])),
   },
   {
-    id: 'wreath-initial-name', title: phrase('THEME Initial & Name GOOD', 'GOOD „THEME“ mit Initiale und Namen'),
+    id: 'wreath-initial-name', showcase: true, title: phrase('THEME Initial & Name GOOD', 'GOOD „THEME“ mit Initiale und Namen'),
     themeKind: 'wreath', questions: ['initials', 'name'], weight: 1, surcharge: 0,
-    fits: inFormats('square', 'tall', 'wide', 'strip'), suits: (dedication) => hasInitials(dedication) || dedication.wearer === 'baby',
+    fits: inFormats('square', 'tall', 'wide'), suits: (dedication) => hasInitials(dedication) || dedication.wearer === 'baby',
     arrange: (compose, name) => compose.emblem(wreathAround([monogram, [0, 0, 0.52, 0.38]]), headline(name)),
   },
   {
@@ -179,7 +184,7 @@ export const layouts: Layout[] = [
   {
     id: 'zodiac', title: phrase('THEME GOOD', 'GOOD mit Sternzeichen THEME'),
     themeKind: 'zodiac', questions: ['name', 'zodiac'], weight: 1.2, surcharge: 0, fits: holdsName,
-    arrange: (compose, name) => compose.emblem(picture('zodiac-{zodiac}', 0.92), headline(name)),
+    arrange: (compose, name, shape) => compose.emblem(hasSmallPrint(shape) ? signAmongStars : picture('zodiac-{zodiac}', 0.92), headline(name)),
   },
   {
     id: 'charm', title: phrase('THEME GOOD', 'GOOD mit Symbol „THEME“'),

@@ -4,7 +4,7 @@ import type { Finish } from '../blanks/shape';
 import { shapes } from '../blanks/shapes';
 import { cycle, scramble } from '../chance';
 import { inColour } from '../motifs/library';
-import { exampleMessages, exampleNames, festiveMessages } from '../wording/examples';
+import { exampleInitials, exampleMessages, exampleNames, festiveMessages } from '../wording/examples';
 import type { Dialect } from '../wording/phrase';
 import type { Idea } from './assortment';
 import type { Wearer } from './dedications';
@@ -52,8 +52,7 @@ export function examplesFor(
   const { layout, theme, dedication, season } = idea;
   const { wearer } = dedication;
   const pick = <Item>(items: readonly Item[], salt: number) => cycle(items, scramble(seed, salt));
-  const givenName = pick(exampleNames[dialect][wearer], 1);
-  const name = dedication.knownAs?.[dialect] ?? givenName;
+  const name = dedication.knownAs?.[dialect] ?? pick(exampleNames[dialect][wearer], 1);
   const lettersOnly = layout.questions.includes('initials');
   const values: DesignValues = { font: pick(lettersOnly ? monogramFonts : fonts[wearer], 2) };
   if (template.hasCaption) values.caption = dedication.caption[dialect];
@@ -71,9 +70,7 @@ export function examplesFor(
         values[template.nameId] = name;
         break;
       case 'initials':
-        values.initials = layout.questions.includes('name')
-          ? name.charAt(0)
-          : givenName.charAt(0) + pick(['B', 'M', 'R', 'S', 'K', 'W', 'AH', 'EL', 'JT'], 3);
+        values.initials = layout.questions.includes('name') ? name.charAt(0) : pick(exampleInitials, 3);
         break;
       case 'year':
         values.year = String(year);
@@ -127,7 +124,8 @@ export function inksFor({ shapeId, theme }: Idea, template: Template, finish: Fi
   const { decoration, finishes } = shapes[shapeId];
   const dark = finish.tone === 'dark';
   const values: DesignValues = { ink: finish.ink };
-  if (template.inkId === 'material') values.material = dark ? 'Gold foil' : 'Copper foil';
+  // Bright foil is lost on a pale product, which takes the finish's own ink.
+  if (decoration === 'foil' && dark) values.material = 'Gold foil';
   if (template.inkId === 'color') values.color = dark ? 'Ivory' : (threads[finish.id] ?? 'Burgundy');
   if (theme.kind === 'emblem' || theme.kind === 'wreath') {
     const paleFace = finishes.every(({ tone }) => tone === 'light');

@@ -177,7 +177,7 @@ const chosen: Theme[] = [
     kind: 'zodiac',
     value,
     wearers: [...individuals, 'baby'],
-    name: phrase(`${value} Zodiac`, german(value)),
+    name: phrase(`${value} {Star Sign|Zodiac}`, german(value)),
   })),
   ...charms.map((value): Theme => ({
     kind: 'charm',

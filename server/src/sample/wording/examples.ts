@@ -44,6 +44,9 @@ export const exampleNames: Record<Dialect, Record<Wearer, string[]>> = {
   },
 };
 
+/** Listed rather than combined, so that none spells something unfortunate. */
+export const exampleInitials = list('EM, JR, LK, AMR, CW, MB, JLK, SR, TH, EJW, RL, KMB, OW, CLM, AL');
+
 export const exampleMessages: Phrase[] = [
   phrase('You make every day brighter', 'Mit dir ist jeder Tag schöner'),
   phrase('With love, today and always', 'In Liebe, heute und immer'),
