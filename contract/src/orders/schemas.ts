@@ -92,7 +92,14 @@ export const newOrderSchema = z.object({
 });
 export type NewOrder = z.infer<typeof newOrderSchema>;
 
-export const staffActions = ['startProduction', 'ship', 'track', 'deliver', 'refund'] as const;
+export const staffActions = [
+  'startProduction',
+  'ship',
+  'correctTracking',
+  'track',
+  'deliver',
+  'refund',
+] as const;
 export type StaffAction = (typeof staffActions)[number];
 
 export const staffOrderSchema = orderSchema.extend({
@@ -117,7 +124,7 @@ const noteSchema = z.string().trim().min(1, 'Write a few words for the shopper')
 export const staffCommandSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('startProduction') }),
   z.object({
-    action: z.literal('ship'),
+    action: z.literal(['ship', 'correctTracking']),
     carrier: z.string().trim().min(1, 'Name the carrier').max(60),
     trackingNo: z.string().trim().min(1, 'Enter the tracking number').max(60),
   }),

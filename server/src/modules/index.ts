@@ -1,9 +1,12 @@
 import type { ShopModule } from '../shop/shop';
 import { accountModule } from './account/module';
 import { catalogModule } from './catalog/module';
+import { cartModule } from './cart/module';
 import { deliveryModule } from './delivery/module';
 import { healthModule } from './health/module';
 import { mediaModule } from './media/module';
+import { ordersModule } from './orders/module';
+import { paymentsModule } from './payments/module';
 import { personalizationModule } from './personalization/module';
 import { sitesModule } from './sites/module';
 import { staffModule } from './staff/module';
@@ -20,4 +23,7 @@ export const modules: ShopModule[] = [
   suggestionsModule,
   mediaModule,
   personalizationModule,
+  cartModule,
+  ordersModule,
+  paymentsModule,
 ];

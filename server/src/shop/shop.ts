@@ -9,6 +9,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 import type { BlankSource } from '../adapters/blank-source';
 import type { MediaStore } from '../adapters/media-store';
+import type { PaymentGateway } from '../adapters/payment-gateway';
 import type { SignInService } from '../adapters/sign-in';
 import type { Settings } from '../config/settings';
 import type { Database, Db } from '../db/database';
@@ -21,6 +22,8 @@ export interface Adapters {
   mediaStore: MediaStore;
   blanks: BlankSource;
   signIn: SignInService;
+  /** Without one, no site takes orders. */
+  paymentGateway: PaymentGateway | null;
 }
 
 /** Everything that a service may use. */

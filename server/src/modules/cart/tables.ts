@@ -55,7 +55,7 @@ export const cartLines = pgTable(
   },
   (table) => [index().on(table.cartId), check('quantity_range', sql`${table.quantity} between 1 and 10`)],
 );
-export type CartLineRow = typeof cartLines.$inferSelect;
+export type StoredLine = Omit<typeof cartLines.$inferSelect, 'cartId'>;
 
 /** The changes that a cart has applied, so that a replay is skipped. */
 export const cartChanges = pgTable(

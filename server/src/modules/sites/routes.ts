@@ -1,7 +1,7 @@
 import { siteSchema } from '@giftshop/contract/sites/schemas';
 import { z } from 'zod';
 import type { Api, Shop } from '../../shop/shop';
-import { allSites } from './service';
+import { allSites, takesOrders } from './service';
 
 export function siteRoutes(api: Api, shop: Shop) {
   api.get(
@@ -10,6 +10,6 @@ export function siteRoutes(api: Api, shop: Shop) {
       config: { access: 'open' },
       schema: { summary: 'The regional sites', response: { 200: z.array(siteSchema) } },
     },
-    () => allSites(shop),
+    () => allSites(shop).map((site) => ({ ...site, paymentsEnabled: takesOrders(shop, site) })),
   );
 }

@@ -23,3 +23,6 @@ export function siteOf(shop: Shop, id: string): SiteRow {
   if (!site) throw new Refusal(404, 'unknownSite', `There is no site "${id}".`);
   return site;
 }
+
+export const takesOrders = (shop: Shop, site: Pick<SiteRow, 'paymentsEnabled'>) =>
+  site.paymentsEnabled && shop.paymentGateway !== null;

@@ -1,0 +1,243 @@
+import type { StaffOrderQuery, TimelineEntry } from '@giftshop/contract/orders/schemas';
+import type { OrderStatus } from '@giftshop/contract/orders/status';
+import {
+  and,
+  arrayOverlaps,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  or,
+  sql,
+} from 'drizzle-orm';
+import { onlyRow, type Db } from '../../db/database';
+import { given, prepared } from '../../db/prepared';
+import { users } from '../account/tables';
+import { orderLines, orders, orderTimeline, type OrderLineRow, type OrderRow } from './tables';
+
+export type NewOrderLine = Omit<typeof orderLines.$inferInsert, 'orderId'>;
+export type OrderChange = Partial<Omit<OrderRow, 'id' | 'status'>>;
+
+const newestFirst = [desc(orders.createdAt), desc(orders.number)];
+
+const byId = (db: Db) =>
+  db
+    .select()
+    .from(orders)
+    .where(eq(orders.id, given('id')));
+const selectOrder = prepared(byId);
+const selectOrderForUpdate = prepared((db) => byId(db).for('no key update'));
+
+export const findOrder = async (db: Db, id: string): Promise<OrderRow | undefined> =>
+  (await selectOrder(db, { id }))[0];
+
+/** Whatever changes an order, its lines or its refunds takes this lock first. */
+export const lockOrder = async (tx: Db, id: string): Promise<OrderRow | undefined> =>
+  (await selectOrderForUpdate(tx, { id }))[0];
+
+export const lockOrdersOf = (tx: Db, userId: string) =>
+  tx.select().from(orders).where(eq(orders.userId, userId)).orderBy(orders.id).for('no key update');
+
+const selectByKey = prepared((db) =>
+  db
+    .select()
+    .from(orders)
+    .where(and(eq(orders.userId, given('userId')), eq(orders.idempotencyKey, given('key')))),
+);
+
+export const findOrderByKey = async (db: Db, userId: string, key: string): Promise<OrderRow | undefined> =>
+  (await selectByKey(db, { userId, key }))[0];
+
+/** Answers nothing if the shopper has used the order's key before. */
+export async function insertOrder(tx: Db, values: typeof orders.$inferInsert, newLines: NewOrderLine[]) {
+  const [order] = await tx
+    .insert(orders)
+    .values(values)
+    .onConflictDoNothing({ target: [orders.userId, orders.idempotencyKey] })
+    .returning();
+  if (!order) return undefined;
+  await tx.insert(orderLines).values(newLines.map((line) => ({ ...line, orderId: order.id })));
+  return order;
+}
+
+export async function updateOrder(db: Db, id: string, change: OrderChange): Promise<void> {
+  await db.update(orders).set(change).where(eq(orders.id, id));
+}
+
+/** Changes nothing, and answers false, unless the order still has the status `from`. */
+export async function updateStatus(
+  tx: Db,
+  id: string,
+  from: OrderStatus,
+  change: OrderChange & { status: OrderStatus },
+) {
+  const rows = await tx
+    .update(orders)
+    .set(change)
+    .where(and(eq(orders.id, id), eq(orders.status, from)))
+    .returning({ id: orders.id });
+  return rows.length > 0;
+}
+
+const updatePaymentRef = prepared((db) =>
+  db
+    .update(orders)
+    .set({ paymentRef: given('paymentRef') })
+    .where(and(eq(orders.id, given('id')), eq(orders.status, 'pendingPayment')))
+    .returning({ id: orders.id }),
+);
+
+/** Answers false if the order no longer waits for a payment. */
+export const notePaymentRef = async (db: Db, id: string, paymentRef: string) =>
+  (await updatePaymentRef(db, { id, paymentRef })).length > 0;
+
+const { design: _design, ...lineColumns } = getTableColumns(orderLines);
+export type ListedLine = Omit<OrderLineRow, 'design'>;
+
+const selectLines = prepared((db) =>
+  db
+    .select(lineColumns)
+    .from(orderLines)
+    .where(sql`${orderLines.orderId} = any(${given('orderIds')})`)
+    .orderBy(orderLines.position),
+);
+
+export const linesOfOrders = (db: Db, orderIds: string[]): Promise<ListedLine[]> =>
+  selectLines(db, { orderIds });
+
+export async function findOrderLine(db: Db, orderId: string, id: string): Promise<OrderLineRow | undefined> {
+  const rows = await db
+    .select()
+    .from(orderLines)
+    .where(and(eq(orderLines.orderId, orderId), eq(orderLines.id, id)));
+  return rows[0];
+}
+
+export async function updateOrderLine(
+  tx: Db,
+  id: string,
+  change: Pick<OrderLineRow, 'personalization' | 'photoKeys'>,
+) {
+  await tx.update(orderLines).set(change).where(eq(orderLines.id, id));
+}
+
+const insertEntry = prepared((db) =>
+  db.insert(orderTimeline).values({
+    orderId: given('orderId'),
+    kind: given('kind'),
+    note: given('note'),
+    amount: given('amount'),
+    at: given('at'),
+  }),
+);
+
+type NewEntry = Pick<TimelineEntry, 'kind'> & { at: Date; note?: string; amount?: number };
+
+export async function addToTimeline(
+  tx: Db,
+  orderId: string,
+  { kind, at, note, amount }: NewEntry,
+): Promise<void> {
+  await insertEntry(tx, { orderId, kind, at, note: note ?? null, amount: amount ?? null });
+}
+
+const selectTimeline = prepared((db) =>
+  db
+    .select()
+    .from(orderTimeline)
+    .where(eq(orderTimeline.orderId, given('orderId')))
+    .orderBy(orderTimeline.id),
+);
+
+export const timelineOf = (db: Db, orderId: string) => selectTimeline(db, { orderId });
+
+export function ordersOfShopper(db: Db, userId: string, limit: number, after?: OrderRow) {
+  const older =
+    after &&
+    sql`(${orders.createdAt}, ${orders.number}) < (${after.createdAt.toISOString()}, ${after.number})`;
+  return db
+    .select()
+    .from(orders)
+    .where(and(eq(orders.userId, userId), older))
+    .orderBy(...newestFirst)
+    .limit(limit);
+}
+
+export async function searchOrders(db: Db, { site, status, q, page, pageSize }: StaffOrderQuery) {
+  const shoppersWith = (email: string) =>
+    db.select({ id: users.id }).from(users).where(eq(users.email, email.toLowerCase()));
+  const matching = (text: string) =>
+    text.includes('@')
+      ? inArray(orders.userId, shoppersWith(text))
+      : or(eq(orders.number, text.replace(/^#/, '')), eq(orders.trackingNo, text));
+  const where = and(
+    site ? eq(orders.siteId, site) : undefined,
+    status && eq(orders.status, status),
+    q ? matching(q) : undefined,
+  );
+  const rows = await db
+    .select()
+    .from(orders)
+    .where(where)
+    .orderBy(...newestFirst)
+    .limit(pageSize)
+    .offset((page - 1) * pageSize);
+  const { total } = onlyRow(await db.select({ total: count() }).from(orders).where(where));
+  return { rows, total };
+}
+
+export async function emailOf(db: Db, userId: string): Promise<string | null> {
+  return (await db.select({ email: users.email }).from(users).where(eq(users.id, userId)))[0]?.email ?? null;
+}
+
+export const unpaidOrdersUpTo = (db: Db, createdAt: Date) =>
+  db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(eq(orders.status, 'pendingPayment'), lte(orders.createdAt, createdAt)));
+
+/** Parcels of deleted accounts that never got a delivery scan. */
+export const unscannedOrphansUpTo = (db: Db, etaTo: string) =>
+  db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(
+      and(
+        eq(orders.status, 'shipped'),
+        isNull(orders.userId),
+        isNotNull(orders.address),
+        lte(orders.etaTo, etaTo),
+      ),
+    );
+
+/** Removes all that could point to a person. Amounts, titles and dates stay for the accounts. */
+export async function anonymizeOrders(tx: Db, ids: string[]): Promise<void> {
+  await tx
+    .update(orders)
+    .set({
+      userId: null,
+      addressId: null,
+      address: null,
+      trackingNo: null,
+      idempotencyKey: null,
+      requestHash: null,
+    })
+    .where(inArray(orders.id, ids));
+  await tx
+    .update(orderLines)
+    .set({ personalization: {}, photoKeys: [] })
+    .where(inArray(orderLines.orderId, ids));
+  await tx.update(orderTimeline).set({ note: null }).where(inArray(orderTimeline.orderId, ids));
+}
+
+export async function photosInOrders(db: Db, keys: string[]): Promise<string[]> {
+  const rows = await db
+    .select({ keys: orderLines.photoKeys })
+    .from(orderLines)
+    .where(arrayOverlaps(orderLines.photoKeys, keys));
+  return rows.flatMap((row) => row.keys);
+}
