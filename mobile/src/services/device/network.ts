@@ -12,7 +12,6 @@ export function checkConnection(): void {
 export function watchConnection(): void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
     // A failing shop is not a missing connection: it gets a retry button, not the Offline banner.
     reachabilityTest: async (response) => response.headers.has(shopTimeHeader) || response.status >= 500,
     reachabilityShortTimeout: 3000,
