@@ -9,8 +9,10 @@ import { endSession, startSession, useSession } from '../src/store/session';
 import { Refusal, serve } from './support';
 
 const stored = async () => (await AsyncStorage.getItem('giftshop.cache')) ?? '';
-const load = (name: string, data: unknown, meta?: any) => queryClient.fetchQuery({ queryKey: [name], queryFn: () => data, meta });
-const whenStored = (text: string) => waitFor(async () => expect((await stored()).includes(text)).toBe(true), { timeout: 10_000 });
+const load = (name: string, data: unknown, meta?: any) =>
+  queryClient.fetchQuery({ queryKey: [name], queryFn: () => data, meta });
+const whenStored = (text: string) =>
+  waitFor(async () => expect((await stored()).includes(text)).toBe(true), { timeout: 10_000 });
 
 beforeAll(async () => {
   await storesLoaded();
@@ -28,7 +30,9 @@ test('after 3,000 products the stored cache is under 2 MB and holds the wishlist
   await whenStored('latest');
 
   const text = await stored();
-  const kept = new Map<string, any>(JSON.parse(text).clientState.queries.map((query) => [query.queryKey[0], query.state.data]));
+  const kept = new Map<string, any>(
+    JSON.parse(text).clientState.queries.map((query) => [query.queryKey[0], query.state.data]),
+  );
   expect(Buffer.byteLength(text)).toBeLessThan(2_000_000);
   expect(kept.get('wishlist')).toEqual({ items: ['kept'] });
   expect(kept.get('latest').pages).toHaveLength(4);
@@ -65,7 +69,10 @@ test('a 401 clears the token and asks for sign-in once', async () => {
 });
 
 test('British spelling leaves placeholders and other words alone', () => {
-  const messages = { hint: 'Personalized jewelry for Mom in {{color}}, in a moment', nested: { label: 'Favorite color' } };
+  const messages = {
+    hint: 'Personalized jewelry for Mom in {{color}}, in a moment',
+    nested: { label: 'Favorite color' },
+  };
   expect(inBritishSpelling(messages)).toEqual({
     hint: 'Personalised jewellery for Mum in {{color}}, in a moment',
     nested: { label: 'Favourite colour' },

@@ -2,13 +2,18 @@ import type { Page } from '@playwright/test';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { expect, expectAccessible, openApp, test } from './support/fixtures';
 
-const cards = (scope: Pick<Page, 'getByTestId'>) => scope.getByTestId('product-card').filter({ visible: true });
-const button = (scope: Pick<Page, 'getByRole'>, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
+const cards = (scope: Pick<Page, 'getByTestId'>) =>
+  scope.getByTestId('product-card').filter({ visible: true });
+const button = (scope: Pick<Page, 'getByRole'>, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const grid = (page: Page) => page.getByTestId('product-grid').filter({ visible: true });
-const list = async (t, params) => (await t.anonymous.get(`/products?${new URLSearchParams({ site: 'us', ...params })}`)).body;
+const list = async (t, params) =>
+  (await t.anonymous.get(`/products?${new URLSearchParams({ site: 'us', ...params })}`)).body;
 
-test('Acceptance check 1: after picking a site, Home shows six categories and a trending row, and the cart is empty', async ({ page }) => {
+test('Acceptance check 1: after picking a site, Home shows six categories and a trending row, and the cart is empty', async ({
+  page,
+}) => {
   await page.goto('/');
   await expect(button(page, /^Deutschland, EUR · Deutsch/)).toBeVisible();
   await expectAccessible(page);
@@ -20,7 +25,10 @@ test('Acceptance check 1: after picking a site, Home shows six categories and a 
   await expect(page.getByText('Your cart is empty')).toBeVisible();
 });
 
-test('a misspelt search is corrected, filters count as they are chosen, and clearing them keeps the words', async ({ page, t }) => {
+test('a misspelt search is corrected, filters count as they are chosen, and clearing them keeps the words', async ({
+  page,
+  t,
+}) => {
   await openApp(page, t);
   await button(page, 'Search gifts').click();
   await page.getByRole('textbox').fill('neckless');
@@ -52,7 +60,10 @@ test('a misspelt search is corrected, filters count as they are chosen, and clea
   await expect(page).toHaveURL('/');
 });
 
-test('past 60 cards there is one heart, no card has another’s picture, and Back keeps the place', async ({ page, t }) => {
+test('past 60 cards there is one heart, no card has another’s picture, and Back keeps the place', async ({
+  page,
+  t,
+}) => {
   const { items } = await list(t, { limit: '100' });
   await openApp(page, t, '/search', { shopper: await t.shopper() });
   await cards(page).first().getByRole('button').last().click();
@@ -63,10 +74,15 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
     cards(page).evaluateAll((all) =>
       all
         .filter((card) => card.getBoundingClientRect().top > 100 && card.getBoundingClientRect().top < 600)
-        .map((card) => ({ label: card.querySelector('[aria-label]')!.ariaLabel!, picture: card.querySelector('img')!.getAttribute('src')! }))
+        .map((card) => ({
+          label: card.querySelector('[aria-label]')!.ariaLabel!,
+          picture: card.querySelector('img')!.getAttribute('src')!,
+        }))
         .sort((a, b) => a.label.localeCompare(b.label)),
     );
-  await expect.poll(() => grid(page).evaluate((list) => (list.scrollTo(0, 9500), list.scrollTop)), { intervals: [100] }).toBe(9500);
+  await expect
+    .poll(() => grid(page).evaluate((list) => (list.scrollTo(0, 9500), list.scrollTop)), { intervals: [100] })
+    .toBe(9500);
   await expect.poll(async () => (await onScreen()).length).toBeGreaterThan(1);
   const before = await onScreen();
   for (const { label, picture } of before) {
@@ -104,13 +120,19 @@ test('the gift finder lands on filtered results', async ({ page, t }) => {
   await button(page, 'Pick a date').click();
   await page.getByRole('radio', { name: 'November 26' }).click();
   await expectAccessible(page);
-  const { total } = await list(t, { filters: '{"recipients":["dad"],"maxPrice":5000,"arrivesBy":"2027-11-26"}' });
+  const { total } = await list(t, {
+    filters: '{"recipients":["dad"],"maxPrice":5000,"arrivesBy":"2027-11-26"}',
+  });
   await button(page, `Show ${total} gifts`).click();
   await expect(button(page, 'Remove filter: Arrives by Nov 26')).toBeVisible();
 });
 
 test('an open list shows a deal’s last day, and drops the deal as it ends', async ({ page, t }) => {
-  const { id } = await addProduct(t.shop, { title: 'Zither Stand', trendScore: 0, variants: [{ price: 1295 }] });
+  const { id } = await addProduct(t.shop, {
+    title: 'Zither Stand',
+    trendScore: 0,
+    variants: [{ price: 1295 }],
+  });
   await addPromotion(t.shop, [id], { percentOff: 30, endsAt: new Date('2027-12-01T05:00:00Z') });
   await openApp(page, t, '/deals');
   await expect(page.getByRole('heading', { name: 'Up to 30% off' })).toBeVisible();
@@ -150,7 +172,11 @@ test('the Christmas tab is right in every season', async ({ page, t }) => {
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a page seen before opens offline after a restart, with its pictures and no promise', async ({ page, context, t }) => {
+  test('a page seen before opens offline after a restart, with its pictures and no promise', async ({
+    page,
+    context,
+    t,
+  }) => {
     const picture = cards(page).first().locator('img').first();
     const pictureWidth = () => picture.evaluate((image: HTMLImageElement) => image.naturalWidth);
     await openApp(page, t, '/search?collections=ornaments');

@@ -1,43 +1,57 @@
 import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import type { NewEvent, Suggestions, SuggestionsQuery } from '@giftshop/contract/suggestions/schemas';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../services/api/client';
 import { queryClient } from '../services/cache/queryClient';
+import { addRecent } from '../store/history';
 import { useSite } from '../store/site';
 import { untilPricesChange } from './catalog';
 
 export type SuggestionContext = Partial<Omit<SuggestionsQuery, 'site'>>;
 
-const firstEnd = (cards: ProductCard[] = []) => cards.flatMap((card) => card.promotionEndsAt ?? []).sort()[0];
+const untilFirstDealEnds = (cards: ProductCard[] = []) =>
+  untilPricesChange(cards.flatMap((card) => card.promotionEndsAt ?? []).sort()[0]);
 
-function useShopperRow<Row extends { items: ProductCard[] }>(path: string, context: SuggestionContext) {
+export function useSuggestions(context: SuggestionContext = {}) {
   const params = { site: useSite().id, ...context };
   return useQuery({
-    queryKey: ['suggestions', path, params],
-    queryFn: ({ signal }) => api.get<Row>(path, { params, signal }),
+    queryKey: ['suggestions', params],
+    queryFn: ({ signal }) => api.get<Suggestions>('/suggestions', { params, signal }),
     // Coming back to a screen fetches what the shopper's last steps have changed.
     enabled: useIsFocused(),
-    refetchInterval: ({ state }) => untilPricesChange(firstEnd(state.data?.items)),
-    meta: context.productId ? undefined : { persist: 'recent' },
+    refetchInterval: ({ state }) => untilFirstDealEnds(state.data?.items),
+    ...(context.productId ? { gcTime: 60_000 } : { meta: { persist: 'recent' } }),
   });
 }
 
-export const useSuggestions = (context: SuggestionContext = {}) =>
-  useShopperRow<Suggestions>('/suggestions', context);
-
-export const useRecentlyViewed = () => useShopperRow('/recently-viewed', {});
+/** Today's cards for these products, in this order. */
+export function useCards(ids: string[]) {
+  return useQuery({
+    queryKey: ['catalog', 'cards', ids],
+    queryFn: ({ signal }) =>
+      api.get<{ items: ProductCard[] }>('/cards', { params: { ids: ids.join(',') }, signal }),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+    gcTime: 60_000,
+    refetchInterval: ({ state }) => untilFirstDealEnds(state.data?.items),
+    meta: { persist: 'recent' },
+  });
+}
 
 /** Rows on screen keep still; they change the next time that they are shown. */
 export const expireSuggestions = () =>
   queryClient.invalidateQueries({ queryKey: ['suggestions'], refetchType: 'none' });
 
 export function useRecordView(productId: string): void {
+  const siteId = useSite().id;
   useEffect(() => {
+    // A product's id starts with its site's, and a link can lead to another site's.
+    if (productId.startsWith(`${siteId}-`)) addRecent('viewed', siteId, productId);
     // A view that is lost, offline for instance, is not worth troubling the shopper with.
     api
       .post('/events', { productId, kind: 'view' } satisfies NewEvent)
       .then(expireSuggestions, () => undefined);
-  }, [productId]);
+  }, [siteId, productId]);
 }

@@ -12,7 +12,7 @@ interface Props {
   title: string;
   message?: string;
   action: { label: string; onPress: () => void };
-  /** Their pictures lie on the banner like prints on a table. */
+  /** The last two lie on the banner like prints on a table; the first are on show further down. */
   gifts?: ProductCard[];
 }
 
@@ -34,7 +34,7 @@ export function Banner({ ground, eyebrow, title, message, action, gifts = [] }: 
   return (
     <View style={[styles.banner, wide && styles.wide, { backgroundColor: useColors()[ground] }]}>
       {places.map(({ rotate, ...place }, index) => {
-        const url = gifts[index]?.imageUrl;
+        const url = gifts.at(-1 - index)?.imageUrl;
         return (
           !!url && (
             <Picture

@@ -12,6 +12,7 @@ import { Price } from '../primitives/Price';
 import { Skeleton } from '../primitives/Skeleton';
 import { Tappable } from '../primitives/Tappable';
 import { Text } from '../primitives/Text';
+import { HeartButton } from '../wishlist/HeartButton';
 
 export function openProduct(card: Card): void {
   rememberCard(card);
@@ -20,7 +21,7 @@ export function openProduct(card: Card): void {
 
 interface Props {
   card: Card;
-  /** The Christmas promise, over the picture. */
+  /** The Christmas promise. */
   badge?: string;
   /** A line under the price: why it is suggested, or when its deal ends. */
   note?: string;
@@ -65,11 +66,10 @@ export const ProductCard = memo(function ProductCard({ card, badge, note }: Prop
               {reduction}
             </Text>
           )}
-          {!!status && (
+          {card.soldOut && (
             <Text
               variant="caption"
-              weight="medium"
-              color={card.soldOut ? 'ink' : 'success'}
+              weight="semibold"
               maxFontSizeMultiplier={1.3}
               style={[styles.tag, styles.status]}
             >
@@ -82,6 +82,11 @@ export const ProductCard = memo(function ProductCard({ card, badge, note }: Prop
             {card.title}
           </Text>
           <Price prefix={from} price={card.price} wasPrice={card.wasPrice} />
+          {!!badge && (
+            <Text variant="caption" weight="medium" color="success">
+              {badge}
+            </Text>
+          )}
           {!!note && (
             <Text variant="caption" color="muted" numberOfLines={2}>
               {note}
@@ -89,6 +94,7 @@ export const ProductCard = memo(function ProductCard({ card, badge, note }: Prop
           )}
         </View>
       </Tappable>
+      <HeartButton productId={card.id} variantId={card.variantId} title={card.title} style={styles.heart} />
     </View>
   );
 });
@@ -119,7 +125,7 @@ const useStyles = makeStyles((colors) => ({
   body: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 1 },
   blank: { backgroundColor: colors.inset },
-  line: { marginBottom: 5 },
+  line: { marginBottom: 3 },
   tag: {
     position: 'absolute',
     left: space.xs,
@@ -131,6 +137,7 @@ const useStyles = makeStyles((colors) => ({
   },
   sale: { top: space.xs, backgroundColor: colors.saleBadge },
   status: { bottom: space.xs, backgroundColor: colors.card },
+  heart: { position: 'absolute', top: 0, right: 0 },
   words: { gap: space.xxs, padding: 10 },
-  title: { minHeight: 40 },
+  title: { minHeight: 36, fontSize: 13, lineHeight: 18 },
 }));

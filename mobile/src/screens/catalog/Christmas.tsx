@@ -73,7 +73,7 @@ export function Christmas() {
 
   const header = (
     <View style={styles.sections}>
-      <ChristmasBanner state={state} gifts={first?.items} />
+      <ChristmasBanner state={state} gifts={first?.items.slice(0, 12)} />
       {productionDays && <OrderByDates deadline={state.deadline} productionDays={productionDays} />}
       <CollectionTiles onOpen={(filters) => navigation.navigate('Results', filters)} />
       {inSeason && lastMinute}

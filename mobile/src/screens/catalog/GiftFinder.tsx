@@ -12,6 +12,7 @@ import { useFilterDraft } from './filters/draft';
 import { FilterControls } from './filters/FilterControls';
 import { useFilterLabels } from './filters/labels';
 import { isSectionSet } from './filters/rules';
+import { ChoiceTiles } from './finder/ChoiceTiles';
 
 const steps = ['recipients', 'occasions', 'price', 'arrivesBy'] as const;
 
@@ -68,9 +69,13 @@ export function GiftFinder({ navigation }: ScreenProps<'GiftFinder'>) {
           <Text color="mutedOnGrey">{answers.map(({ label }) => label).join(' · ')}</Text>
         )}
       </View>
-      <Card>
-        <FilterControls key={step} section={step} draft={draft} />
-      </Card>
+      {step === 'recipients' || step === 'occasions' ? (
+        <ChoiceTiles filter={step} draft={draft} />
+      ) : (
+        <Card>
+          <FilterControls section={step} draft={draft} />
+        </Card>
+      )}
       {!isLast && answers.length > 0 && (
         <Button variant="quiet" label={draft.applyLabel} disabled={!draft.valid} onPress={showGifts} />
       )}

@@ -18,7 +18,8 @@ import { Tappable } from '../../components/primitives/Tappable';
 import { Text } from '../../components/primitives/Text';
 import { useProductSample, useSearchHints } from '../../hooks/catalog';
 import { dealsListing, useDealEnd } from '../../hooks/deals';
-import { useRecentlyViewed } from '../../hooks/suggestions';
+import { useCards } from '../../hooks/suggestions';
+import { useRecent } from '../../store/history';
 import { useSite } from '../../store/site';
 import { makeStyles } from '../../theme/theme';
 import { CategoryTiles } from './home/CategoryTiles';
@@ -60,11 +61,9 @@ function DealsShelf() {
   );
 }
 
-function RecentlyViewed() {
+function RecentlyViewed({ ids }: { ids: string[] }) {
   const { t } = useTranslation();
-  const query = useRecentlyViewed();
-  // A new shopper has none, so there is no skeleton to take away again.
-  return query.data && <Shelf title={t('home.recentlyViewed')} query={query} />;
+  return <Shelf title={t('home.recentlyViewed')} query={useCards(ids)} />;
 }
 
 function FinderInvitation() {
@@ -108,6 +107,7 @@ export function Home() {
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
+  const viewed = useRecent('viewed', useSite().id);
   const browseAll = () => navigation.navigate('Results');
   return (
     <Screen wide header={<HomeHeader />} scrollRef={scroller}>
@@ -116,7 +116,7 @@ export function Home() {
       <SuggestionShelf title={t('home.trending')} onSeeAll={browseAll} />
       <FinderInvitation />
       <DealsShelf />
-      <RecentlyViewed />
+      {viewed.length > 0 && <RecentlyViewed ids={viewed} />}
       <PopularSearches />
       <Button variant="secondary" label={t('home.browseAll')} onPress={browseAll} />
     </Screen>

@@ -24,7 +24,7 @@ import { TextField, type TextFieldHandle } from '../../components/primitives/Tex
 import { useSearchHints } from '../../hooks/catalog';
 import { useFormat } from '../../hooks/format';
 import type { ScreenProps } from '../../navigation/routes';
-import { forgetSearches, rememberSearch, useRecentSearches } from '../../store/searches';
+import { addRecent, clearRecent, useRecent } from '../../store/history';
 import { useSite } from '../../store/site';
 
 const typingPauseMs = 100;
@@ -48,7 +48,7 @@ function Heading({ children }: { children: string }) {
 
 function Starters({ onSearch }: { onSearch: (phrase: string) => void }) {
   const { t } = useTranslation();
-  const recent = useRecentSearches(useSite().id);
+  const recent = useRecent('searches', useSite().id);
   const popular = useSearchHints('').data?.phrases ?? [];
   return (
     <>
@@ -60,7 +60,7 @@ function Starters({ onSearch }: { onSearch: (phrase: string) => void }) {
               variant="quiet"
               size="small"
               label={t('catalog.search.clearRecent')}
-              onPress={forgetSearches}
+              onPress={() => clearRecent('searches')}
             />
           </View>
           <PhraseChips phrases={recent} icon={Clock} onChoose={onSearch} />
@@ -150,7 +150,7 @@ export function Search({ route, navigation }: ScreenProps<'Search'>) {
 
   function search(phrase: string) {
     if (!phrase || tooLong) return;
-    rememberSearch(siteId, phrase);
+    addRecent('searches', siteId, phrase);
     // The results take this screen's place, and that of the search that it was opened to change.
     const replaced = route.params?.q ? 2 : 1;
     navigation.dispatch((state) => {

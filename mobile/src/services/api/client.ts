@@ -45,6 +45,8 @@ async function request<T>(config: AxiosRequestConfig): Promise<T> {
       headers: { ...credentialHeaders(), ...config.headers },
     });
     noteAnswer(response);
+    // A hotel's sign-in page also answers 200.
+    if (String(response.headers['content-type']).startsWith('text/html')) throw toApiError(response);
     // A late answer must not put one account's data in front of the next.
     if (accountLeft()) throw new CanceledError();
     return response.data;

@@ -29,7 +29,7 @@ export function SeasonBanner() {
   const now = useNow();
   const { occasion, date } = currentSeason(site, now);
   const filters = { occasions: [occasion], arrivesBy: date };
-  const sample = useProductSample({ filters }, 2);
+  const sample = useProductSample({ filters }, 8);
   const live = useIsLive(sample);
   const isChristmas = occasion === 'christmas';
 
