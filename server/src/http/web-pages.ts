@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
+import { apiPrefix } from '@giftshop/contract/http/protocol';
 import type { FastifyInstance } from 'fastify';
 import { paths } from '../config/paths';
 import { notFound } from '../shop/refusal';
@@ -21,6 +22,7 @@ export async function serveWebPages(app: FastifyInstance) {
           reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
         });
         pages.setNotFoundHandler((request, reply) => {
+          if (request.url.startsWith(`${apiPrefix}/`)) throw notFound('That route');
           if (request.method !== 'GET' || hashedName.test(request.url)) throw notFound('That file');
           return reply.code(200).sendFile('index.html');
         });
