@@ -1,8 +1,10 @@
-import { Truck } from 'lucide-react';
+import { MessageCircle, Truck, Undo2 } from 'lucide-react';
 import type { ConsolePage } from './console-page';
 
 /** In menu order within each group. */
 export const pages: ConsolePage[] = [
+  { path: '/returns', load: () => import('./returns/Returns'), menu: { label: 'Returns', icon: Undo2, group: 'Work' } },
+  { path: '/support', load: () => import('./support/Support'), menu: { label: 'Support', icon: MessageCircle, group: 'Work' } },
   {
     path: '/delivery',
     load: () => import('./delivery/Delivery'),

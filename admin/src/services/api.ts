@@ -42,3 +42,11 @@ export async function download(path: string, fileName: string): Promise<void> {
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+export async function readDataUrl(path: string): Promise<string> {
+  const { data } = await api.get<Blob>(path, { responseType: 'blob' });
+  const reader = new FileReader();
+  reader.readAsDataURL(data);
+  await new Promise((done) => reader.addEventListener('load', done));
+  return String(reader.result);
+}

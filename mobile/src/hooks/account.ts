@@ -31,6 +31,12 @@ async function changeMe(change: UserChange): Promise<User> {
 /** Changes take turns, so that the last answer is the last choice. */
 export const useChangeMe = () => useMutation({ mutationFn: changeMe, scope: { id: 'me' } });
 
+async function chooseAsGuest(personalizeSuggestions: boolean): Promise<void> {
+  useGuestPrivacy.setState({ personalizeSuggestions });
+  // The choice holds even where the history cannot be cleared just now; it is then no longer read.
+  if (!personalizeSuggestions) await api.delete('/events').catch(() => undefined);
+}
+
 /** The privacy switch, for guests and accounts alike. `value` is undefined until the profile has loaded. */
 export function useSuggestionsChoice() {
   const signedIn = useSignedIn();
@@ -39,10 +45,7 @@ export function useSuggestionsChoice() {
   const { mutate, isPending, variables } = useMutation({
     scope: { id: 'me' },
     async mutationFn(personalizeSuggestions: boolean) {
-      if (signedIn) await changeMe({ personalizeSuggestions });
-      else useGuestPrivacy.setState({ personalizeSuggestions });
-      // The choice holds even where the history cannot be cleared just now; it is then no longer read.
-      if (!personalizeSuggestions) await api.delete('/events').catch(() => undefined);
+      await (signedIn ? changeMe({ personalizeSuggestions }) : chooseAsGuest(personalizeSuggestions));
       void queryClient.invalidateQueries({ queryKey: ['suggestions'] });
     },
     onError: toastError,

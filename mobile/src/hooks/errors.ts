@@ -11,6 +11,9 @@ export function errorText(error: unknown, t: TFunction = i18next.t): string {
   return t(`errors.${error.code}`, { replace: error.details, defaultValue: error.message });
 }
 
+/** What was asked for is gone, so trying again will not help. */
+export const isGone = (error: unknown) => error instanceof ApiError && error.status === 404;
+
 /** For a failure that has no form to be shown in. A request that was called off is no failure. */
 export function toastError(error: unknown): void {
   if (!isCancel(error)) toast(errorText(error), { tone: 'danger' });

@@ -11,6 +11,7 @@ import { queryClient } from '../services/cache/queryClient';
 import { useHearts } from '../store/hearts';
 import { useSession, useSignedIn } from '../store/session';
 import { toastError } from './errors';
+import { expireSuggestions } from './suggestions';
 
 const queryKey = ['wishlist'];
 
@@ -50,6 +51,7 @@ async function editCachedList(edit: (list: Wishlist) => Wishlist): Promise<void>
 async function send(productId: string, wanted: boolean, variantId?: string | null): Promise<void> {
   const url = `/wishlist/${encodeURIComponent(productId)}`;
   const added = await (wanted ? api.put<WishlistItem>(url, { variantId }) : api.delete(url));
+  if (added) void expireSuggestions();
   await editCachedList((list) => {
     const others = list.items.filter((item) => item.productId !== productId);
     return { ...list, items: added ? [added, ...others] : others };

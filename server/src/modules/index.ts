@@ -8,9 +8,12 @@ import { mediaModule } from './media/module';
 import { ordersModule } from './orders/module';
 import { paymentsModule } from './payments/module';
 import { personalizationModule } from './personalization/module';
+import { returnsModule } from './returns/module';
 import { sitesModule } from './sites/module';
 import { staffModule } from './staff/module';
 import { suggestionsModule } from './suggestions/module';
+import { supportModule } from './support/module';
+import { wishlistModule } from './wishlist/module';
 
 /** Started in this order. */
 export const modules: ShopModule[] = [
@@ -26,4 +29,7 @@ export const modules: ShopModule[] = [
   cartModule,
   ordersModule,
   paymentsModule,
+  returnsModule,
+  wishlistModule,
+  supportModule,
 ];

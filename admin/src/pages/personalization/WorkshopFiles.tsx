@@ -4,18 +4,10 @@ import { useQuery } from '@tanstack/react-query';
 import { Button, Flex, Image, theme, Typography } from 'antd';
 import { Download } from 'lucide-react';
 import { Loaded } from '../../components/Loaded';
-import { api, download } from '../../services/api';
+import { download, readDataUrl } from '../../services/api';
 import { useChange, useRead } from '../../services/hooks';
 
 const THUMBNAIL = 96;
-
-async function readDataUrl(path: string): Promise<string> {
-  const { data } = await api.get<Blob>(path, { responseType: 'blob' });
-  const reader = new FileReader();
-  reader.readAsDataURL(data);
-  await new Promise((done) => reader.addEventListener('load', done));
-  return String(reader.result);
-}
 
 function DownloadButton({ path, fileName, label }: { path: string; fileName: string; label: string }) {
   const save = useChange(() => download(path, fileName));

@@ -5,11 +5,11 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { QueryState } from '../../components/primitives/QueryState';
+import { isGone } from '../../hooks/errors';
 import { useSites } from '../../hooks/sites';
 import { useSharedWishlist } from '../../hooks/wishlist';
 import { openTab } from '../../navigation/root';
 import type { ScreenProps } from '../../navigation/routes';
-import { isRefusal } from '../../services/api/errors';
 import { useSiteStore } from '../../store/site';
 import { GiftList, GiftListSkeleton } from './GiftList';
 import { GiftRow } from './GiftRow';
@@ -56,7 +56,7 @@ export function SharedList({ token, onBrowse }: { token: string; onBrowse: () =>
 
   return (
     <Screen header={<Header title={t('wishlist.sharedTitle')} tab={!ownSite} />} scroll={false}>
-      {isRefusal(list.error) ? (
+      {isGone(list.error) ? (
         <EmptyState
           icon={Unlink}
           title={t('wishlist.sharedGone')}

@@ -16,9 +16,9 @@ export async function findUser(db: Db, id: string) {
   return (await db.select().from(users).where(eq(users.id, id)))[0];
 }
 
-/** Holds back other changes to the account, and any new row that refers to it, until the transaction ends. */
-export async function lockUser(tx: Db, id: string) {
-  return (await tx.select().from(users).where(eq(users.id, id)).for('update'))[0];
+/** `update` also holds back every new row that refers to the user. */
+export async function lockUser(tx: Db, id: string, strength: 'update' | 'no key update' = 'no key update') {
+  return (await tx.select().from(users).where(eq(users.id, id)).for(strength))[0];
 }
 
 export async function updateUser(db: Db, id: string, change: Partial<UserRow>) {

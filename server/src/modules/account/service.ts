@@ -4,6 +4,7 @@ import { unauthorized } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { hashToken } from '../../shop/tokens';
 import { siteOf } from '../sites/service';
+import { forgetEvents } from '../suggestions/events';
 import { deleteCodesOf, deleteUser, findUser, lockUser, updateUser } from './repository';
 import type { UserRow } from './tables';
 
@@ -54,6 +55,7 @@ export function changeUser(
   return shop.db.transaction(async (tx) => {
     const before = describeUser(await lockAccount(tx, userId));
     if (notifyPrefs) await changeNotifyPrefs(tx, before, notifyPrefs);
+    if (change.personalizeSuggestions === false) await forgetEvents(tx, { userId });
     return describeUser(await updateUser(tx, userId, change));
   });
 }
@@ -61,7 +63,7 @@ export function changeUser(
 /** All or nothing: every module erases its part, then the user's row takes the rest with it. */
 export function deleteAccount(shop: Shop, userId: string): Promise<void> {
   return shop.db.transaction(async (tx) => {
-    const { email } = await lockAccount(tx, userId);
+    const { email } = stillThere(await lockUser(tx, userId, 'update'));
     // Last module first, so that each still finds what it builds on, as a return does its order.
     for (const module of [...shop.modules].reverse()) await module.eraseShopper?.(shop, tx, userId);
     await deleteCodesOf(tx, hashToken(email));

@@ -10,6 +10,7 @@ import { conflict, notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { photoLane } from '../media/image-work';
 import { describePhoto, readPhoto } from '../media/service';
+import { findReplacementToMake } from '../returns/repository';
 import { suppliesFor } from './library';
 import { findLineToMake } from './repository';
 
@@ -24,7 +25,7 @@ const sizeOf = ({ width, height, widthMm }: PrintArea) => ({
 });
 
 async function requireLine(shop: Shop, lineId: string) {
-  const found = await findLineToMake(shop.db, lineId);
+  const found = (await findLineToMake(shop.db, lineId)) ?? (await findReplacementToMake(shop.db, lineId));
   if (!found) throw notFound('That order line');
   const { fields, personalization, artwork, design } = found.line;
   if (fields.some(({ id, required }) => required && !personalization[id])) {

@@ -1,0 +1,58 @@
+import { formatMoney } from '@giftshop/contract/money/format';
+import { addressLines } from '@giftshop/contract/orders/address';
+import type { StaffReturn } from '@giftshop/contract/returns/schemas';
+import { space } from '@giftshop/contract/tokens/scale';
+import { Card, Descriptions, Flex } from 'antd';
+import { Loaded } from '../../components/Loaded';
+import { PersonalizationValues } from '../../components/PersonalizationValues';
+import { useRead } from '../../services/hooks';
+import { formatSiteTime, useSite } from '../../services/site';
+import { WorkshopFiles } from '../personalization/WorkshopFiles';
+import { reasonOf, ReturnStatusLabel, wishOf } from './labels';
+import { ReturnActions } from './ReturnActions';
+
+function Request({ request }: { request: StaffReturn }) {
+  const site = useSite();
+  const { address, orderNumber, trackingNo, replacements, actions } = request;
+  const amount = formatMoney(request.amount, { ...site, currency: request.currency });
+  const facts = {
+    Status: <ReturnStatusLabel status={request.status} />,
+    Order: orderNumber,
+    Shopper: request.email ?? 'Deleted account',
+    Asked: formatSiteTime(request.createdAt, site),
+    Wants: wishOf(request),
+    Paid: amount,
+    Reason: reasonOf(request),
+    Note: request.note,
+    'Our reply': request.reply,
+    'Send to': request.kind === 'exchange' && address && [...addressLines(address), address.country].join('\n'),
+    Tracking: trackingNo && `${request.carrier} ${trackingNo}`,
+  };
+  return (
+    <Flex vertical gap={space.md}>
+      <Descriptions
+        column={1}
+        size="small"
+        styles={{ label: { width: 90 }, content: { whiteSpace: 'pre-wrap' } }}
+        items={Object.entries(facts).flatMap(([label, children]) => (children ? { key: label, label, children } : []))}
+      />
+      <ReturnActions request={request} amount={amount} />
+      {request.lines.map((line, index) => {
+        const toMake = actions.includes('shipExchange') && replacements.find(({ orderLineId }) => orderLineId === line.id);
+        return (
+          <Card key={line.id} size="small">
+            <Flex vertical gap={space.xs}>
+              <strong>{`${line.quantity} × ${line.title}, ${line.styleName}`}</strong>
+              <PersonalizationValues line={line} />
+              {toMake && <WorkshopFiles lineId={toMake.id} name={`${orderNumber}-exchange-${index + 1}`} />}
+            </Flex>
+          </Card>
+        );
+      })}
+    </Flex>
+  );
+}
+
+export function ReturnDetail({ id }: { id: string }) {
+  return <Loaded query={useRead<StaffReturn>(`/admin/returns/${encodeURIComponent(id)}`)}>{(request) => <Request request={request} />}</Loaded>;
+}

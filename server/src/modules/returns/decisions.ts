@@ -1,0 +1,89 @@
+import type { Page } from '@giftshop/contract/http/schemas';
+import { isKnownReason, isOpenReturn, movesOf, returnMoves } from '@giftshop/contract/returns/rules';
+import type { ReturnCommand, StaffReturn, StaffReturnQuery, StaffReturnSummary } from '@giftshop/contract/returns/schemas';
+import type { Db } from '../../db/database';
+import { conflict, notFound } from '../../shop/refusal';
+import type { Shop } from '../../shop/shop';
+import { refundOrder } from '../orders/refunds';
+import { linesOfOrders, lockOrder, lockOrdersOf } from '../orders/repository';
+import { releaseStock, takeStock } from '../orders/stock';
+import { findRequest, findStyleOnSale, pageOfRequests, replacementsOf, requestsOf, updateRequest } from './repository';
+import { describeRequest } from './service';
+import type { ReturnRow } from './tables';
+
+const linesOf = async (db: Db, { orderId, lineIds }: ReturnRow) =>
+  (await linesOfOrders(db, [orderId])).filter(({ id }) => lineIds.includes(id));
+
+async function requireRequest(db: Db, id: string) {
+  const request = await findRequest(db, id);
+  if (!request) throw notFound('That request');
+  return request;
+}
+
+export async function readForStaff(db: Db, id: string): Promise<StaffReturn> {
+  const request = await requireRequest(db, id);
+  return {
+    ...describeRequest(request),
+    lines: await linesOf(db, request),
+    replacements: request.kind === 'exchange' ? await replacementsOf(db, id) : [],
+    actions: movesOf(request),
+  };
+}
+
+export async function listForStaff(shop: Shop, query: StaffReturnQuery): Promise<Page<StaffReturnSummary>> {
+  const { rows, total } = await pageOfRequests(shop.db, query);
+  return { items: rows.map(describeRequest), total };
+}
+
+const replacementUnits = async (tx: Db, request: ReturnRow) =>
+  (await linesOf(tx, request)).map((line) => ({ ...line, variantId: request.exchangeVariantId ?? line.variantId }));
+
+/** Answers whether stock is now held: a style that is made to order has none. */
+async function holdReplacement(tx: Db, siteId: string, request: ReturnRow): Promise<boolean> {
+  const style = request.kind === 'exchange' && (await findStyleOnSale(tx, request.exchangeVariantId ?? ''));
+  if (!style || style.stock === null) return false;
+  await takeStock(tx, siteId, await replacementUnits(tx, request));
+  return true;
+}
+
+async function releaseReplacement(tx: Db, siteId: string, request: ReturnRow): Promise<void> {
+  if (request.holdsStock) await releaseStock(tx, siteId, await replacementUnits(tx, request));
+}
+
+/** The one function that changes a request's status. The refund and the stock move in the same transaction. */
+export function decideReturn(shop: Shop, id: string, { action, ...details }: ReturnCommand): Promise<StaffReturn> {
+  return shop.db.transaction(async (tx) => {
+    const order = await lockOrder(tx, (await requireRequest(tx, id)).orderId);
+    if (!order) throw notFound('That order');
+    // Read again under the lock: a colleague may have decided meanwhile.
+    const request = await requireRequest(tx, id);
+    if (!movesOf(request).includes(action)) {
+      throw conflict('wrongStatus', `That cannot be done to a ${request.kind} that is ${request.status}.`);
+    }
+    const status = returnMoves[action].to;
+    let holdsStock = request.holdsStock && isOpenReturn(status);
+    if (action === 'approve') holdsStock = await holdReplacement(tx, order.siteId, request);
+    if (action === 'reject' || action === 'refund') await releaseReplacement(tx, order.siteId, request);
+    if (action === 'refund') await refundOrder(shop, tx, order.id, { cause: `return:${id}`, amount: request.amount });
+    // A deleted account reads no reply, and one could name its owner.
+    await updateRequest(tx, id, { ...(order.userId && details), status, holdsStock, updatedAt: shop.clock.now() });
+    return readForStaff(tx, id);
+  });
+}
+
+/** An open exchange becomes a return: without the name and the address there is nothing to make or send. */
+export async function eraseReturnsOf(_shop: Shop, tx: Db, userId: string): Promise<void> {
+  for (const order of await lockOrdersOf(tx, userId)) {
+    for (const request of await requestsOf(tx, userId, order.id)) {
+      await releaseReplacement(tx, order.siteId, request);
+      await updateRequest(tx, request.id, {
+        ...(isOpenReturn(request.status) && { kind: 'return', exchangeVariantId: null, exchangeStyleName: null }),
+        holdsStock: false,
+        reason: isKnownReason(request.reason) ? request.reason : 'other',
+        note: '',
+        reply: null,
+        trackingNo: null,
+      });
+    }
+  }
+}
