@@ -254,6 +254,34 @@ CREATE TABLE "promotions" (
 	CONSTRAINT "percent_off_range" CHECK ("promotions"."percent_off" between 1 and 30)
 );
 --> statement-breakpoint
+CREATE TABLE "replacement_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"order_line_id" uuid NOT NULL,
+	"artwork" jsonb,
+	"design" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "return_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"order_id" uuid NOT NULL,
+	"line_ids" uuid[] NOT NULL,
+	"kind" text NOT NULL,
+	"exchange_variant_id" text,
+	"exchange_style_name" text,
+	"holds_stock" boolean DEFAULT false NOT NULL,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"status" text NOT NULL,
+	"amount" integer NOT NULL,
+	"reply" text,
+	"carrier" text,
+	"tracking_no" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sites" (
 	"id" text PRIMARY KEY NOT NULL,
 	"sort" integer DEFAULT 0 NOT NULL,
@@ -299,6 +327,45 @@ CREATE TABLE "interaction_events" (
 	CONSTRAINT "interaction_events_visitor_product_id_kind_pk" PRIMARY KEY("visitor","product_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "support_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"from_staff" boolean NOT NULL,
+	"body" text NOT NULL,
+	"photo_key" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"site_id" text NOT NULL,
+	"topic" text NOT NULL,
+	"status" text NOT NULL,
+	"order_id" uuid,
+	"design" jsonb,
+	"photo_keys" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wishlist_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"variant_id" text,
+	"added_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wishlist_shares" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_changes" ADD CONSTRAINT "cart_changes_cart_id_carts_id_fk" FOREIGN KEY ("cart_id") REFERENCES "public"."carts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -316,8 +383,18 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_site_id_sites_id_fk" FOREIGN KEY ("s
 ALTER TABLE "orders" ADD CONSTRAINT "orders_address_id_addresses_id_fk" FOREIGN KEY ("address_id") REFERENCES "public"."addresses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replacement_lines" ADD CONSTRAINT "replacement_lines_request_id_return_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."return_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replacement_lines" ADD CONSTRAINT "replacement_lines_order_line_id_order_lines_id_fk" FOREIGN KEY ("order_line_id") REFERENCES "public"."order_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_requests" ADD CONSTRAINT "return_requests_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "interaction_events" ADD CONSTRAINT "interaction_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_thread_id_support_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."support_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wishlist_items" ADD CONSTRAINT "wishlist_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wishlist_items" ADD CONSTRAINT "wishlist_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wishlist_shares" ADD CONSTRAINT "wishlist_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "cart_lines_cart_id_index" ON "cart_lines" USING btree ("cart_id");--> statement-breakpoint
@@ -343,5 +420,16 @@ CREATE UNIQUE INDEX "refunds_order_id_payment_ref_cause_index" ON "refunds" USIN
 CREATE INDEX "former_prices_product_id_index" ON "former_prices" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "promotion_products_promotion_id_index" ON "promotion_products" USING btree ("promotion_id");--> statement-breakpoint
 CREATE INDEX "promotions_site_id_ends_at_index" ON "promotions" USING btree ("site_id","ends_at");--> statement-breakpoint
+CREATE INDEX "replacement_lines_request_id_index" ON "replacement_lines" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "return_requests_order_id_index" ON "return_requests" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "return_requests_status_sequence_index" ON "return_requests" USING btree ("status","sequence");--> statement-breakpoint
 CREATE INDEX "interaction_events_site_id_at_index" ON "interaction_events" USING btree ("site_id","at");--> statement-breakpoint
-CREATE INDEX "interaction_events_user_id_index" ON "interaction_events" USING btree ("user_id");
+CREATE INDEX "interaction_events_user_id_index" ON "interaction_events" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "support_messages_thread_id_sequence_index" ON "support_messages" USING btree ("thread_id","sequence");--> statement-breakpoint
+CREATE INDEX "support_messages_photo_key_index" ON "support_messages" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "support_threads_user_id_index" ON "support_threads" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "support_threads_site_id_status_updated_at_index" ON "support_threads" USING btree ("site_id","status","updated_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "wishlist_items_user_id_product_id_index" ON "wishlist_items" USING btree ("user_id","product_id");--> statement-breakpoint
+CREATE INDEX "wishlist_items_product_id_index" ON "wishlist_items" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "wishlist_shares_user_id_index" ON "wishlist_shares" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_share" ON "wishlist_shares" USING btree ("user_id") WHERE not "wishlist_shares"."revoked";

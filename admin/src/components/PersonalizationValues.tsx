@@ -13,5 +13,7 @@ export function PersonalizationValues({ line }: { line: Pick<LineItem, 'fields' 
     const children = photoKey ? <ShopperPhoto photoKey={photoKey} /> : displayValue(field, value, 'en-GB');
     return { key: field.id, label: field.label, children };
   });
-  return <Descriptions column={1} size="small" styles={{ content: { whiteSpace: 'pre-wrap' } }} items={items} />;
+  return (
+    <Descriptions column={1} size="small" styles={{ content: { whiteSpace: 'pre-wrap' } }} items={items} />
+  );
 }

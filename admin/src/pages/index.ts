@@ -3,8 +3,16 @@ import type { ConsolePage } from './console-page';
 
 /** In menu order within each group. */
 export const pages: ConsolePage[] = [
-  { path: '/returns', load: () => import('./returns/Returns'), menu: { label: 'Returns', icon: Undo2, group: 'Work' } },
-  { path: '/support', load: () => import('./support/Support'), menu: { label: 'Support', icon: MessageCircle, group: 'Work' } },
+  {
+    path: '/returns',
+    load: () => import('./returns/Returns'),
+    menu: { label: 'Returns', icon: Undo2, group: 'Work' },
+  },
+  {
+    path: '/support',
+    load: () => import('./support/Support'),
+    menu: { label: 'Support', icon: MessageCircle, group: 'Work' },
+  },
   {
     path: '/delivery',
     load: () => import('./delivery/Delivery'),

@@ -9,11 +9,25 @@ export const returnKinds = ['return', 'exchange'] as const;
 export type ReturnKind = (typeof returnKinds)[number];
 
 /** What the app offers. The API takes any short text. */
-export const returnReasons = ['damaged', 'personalization', 'notAsExpected', 'late', 'changedMind', 'other'] as const;
+export const returnReasons = [
+  'damaged',
+  'personalization',
+  'notAsExpected',
+  'late',
+  'changedMind',
+  'other',
+] as const;
 export const isKnownReason = (reason: string): reason is (typeof returnReasons)[number] =>
   returnReasons.some((known) => known === reason);
 
-export const returnStatuses = ['requested', 'approved', 'rejected', 'received', 'refunded', 'exchangeShipped'] as const;
+export const returnStatuses = [
+  'requested',
+  'approved',
+  'rejected',
+  'received',
+  'refunded',
+  'exchangeShipped',
+] as const;
 export type ReturnStatus = (typeof returnStatuses)[number];
 
 /** Every way in which a request's status can change. */
@@ -31,7 +45,8 @@ export type ReturnMove = keyof typeof returnMoves;
 export const movesOf = ({ kind, status }: { kind: ReturnKind; status: ReturnStatus }): ReturnMove[] =>
   (Object.keys(returnMoves) as ReturnMove[]).filter(
     (move) =>
-      returnMoves[move].from.some((from) => from === status) && (move !== 'shipExchange' || kind === 'exchange'),
+      returnMoves[move].from.some((from) => from === status) &&
+      (move !== 'shipExchange' || kind === 'exchange'),
   );
 
 export const isOpenReturn = (status: ReturnStatus) => movesOf({ kind: 'return', status }).length > 0;
@@ -44,7 +59,12 @@ export interface ReturnableOrder {
 }
 
 /** Day 99 on the site's calendar, which still counts. Null for an order that has not left the shop. */
-export function lastReturnDay({ status, deliveredAt, createdAt, timeZone }: ReturnableOrder): CalendarDate | null {
+export function lastReturnDay({
+  status,
+  deliveredAt,
+  createdAt,
+  timeZone,
+}: ReturnableOrder): CalendarDate | null {
   if (status !== 'shipped' && status !== 'delivered') return null;
   return addDays(siteDate(new Date(deliveredAt ?? createdAt), timeZone), returnDays);
 }

@@ -8,7 +8,10 @@ import { maxMessageLength, supportTopics, threadStatuses } from './limits';
 const bodySchema = z.string().trim().min(1, 'Write a message').max(maxMessageLength);
 
 export const newMessageSchema = z.object({
-  messageId: z.uuid().optional().describe('Chosen by the client, so that sending again adds no second message'),
+  messageId: z
+    .uuid()
+    .optional()
+    .describe('Chosen by the client, so that sending again adds no second message'),
   body: bodySchema,
   photoKey: idSchema.nullish(),
 });

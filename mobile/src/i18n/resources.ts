@@ -5,7 +5,9 @@ import { common } from './messages/common';
 import { home } from './messages/home';
 import { media } from './messages/media';
 import { personalization } from './messages/personalization';
+import { returns } from './messages/returns';
 import { sites } from './messages/sites';
+import { support } from './messages/support';
 import { vocabulary } from './messages/vocabulary';
 import { wishlist } from './messages/wishlist';
 
@@ -18,7 +20,9 @@ export const features = {
   home,
   media,
   personalization,
+  returns,
   sites,
+  support,
   vocabulary,
   wishlist,
 };

@@ -40,7 +40,10 @@ function Details({ action, amount }: { action: Action; amount: string }) {
 /** The server says which actions there are. Each is confirmed before it is taken. */
 export function ReturnActions({ request, amount }: { request: StaffReturn; amount: string }) {
   const [action, setAction] = useState<Action>();
-  const decide = useChange((details: object) => api.post(`/admin/returns/${request.id}/actions`, { ...details, action }), 'Saved');
+  const decide = useChange(
+    (details: object) => api.post(`/admin/returns/${request.id}/actions`, { ...details, action }),
+    'Saved',
+  );
   const close = () => setAction(undefined);
   const labels: Record<Action, string> = {
     approve: 'Approve',
@@ -53,13 +56,29 @@ export function ReturnActions({ request, amount }: { request: StaffReturn; amoun
   return (
     <Flex gap={space.xs} wrap>
       {request.actions.map((offered) => (
-        <Button key={offered} type={offered === main ? 'primary' : 'default'} danger={offered === 'reject'} onClick={() => setAction(offered)}>
+        <Button
+          key={offered}
+          type={offered === main ? 'primary' : 'default'}
+          danger={offered === 'reject'}
+          onClick={() => setAction(offered)}
+        >
           {labels[offered]}
         </Button>
       ))}
       {action && (
-        <Modal open title={labels[action]} okText="Confirm" okButtonProps={{ htmlType: 'submit', form: 'decision' }} confirmLoading={decide.isPending} onCancel={close}>
-          <Form name="decision" layout="vertical" onFinish={(details: object) => decide.mutate(details, { onSuccess: close })}>
+        <Modal
+          open
+          title={labels[action]}
+          okText="Confirm"
+          okButtonProps={{ htmlType: 'submit', form: 'decision' }}
+          confirmLoading={decide.isPending}
+          onCancel={close}
+        >
+          <Form
+            name="decision"
+            layout="vertical"
+            onFinish={(details: object) => decide.mutate(details, { onSuccess: close })}
+          >
             <Details action={action} amount={amount} />
           </Form>
         </Modal>

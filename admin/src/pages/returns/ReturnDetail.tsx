@@ -25,7 +25,8 @@ function Request({ request }: { request: StaffReturn }) {
     Reason: reasonOf(request),
     Note: request.note,
     'Our reply': request.reply,
-    'Send to': request.kind === 'exchange' && address && [...addressLines(address), address.country].join('\n'),
+    'Send to':
+      request.kind === 'exchange' && address && [...addressLines(address), address.country].join('\n'),
     Tracking: trackingNo && `${request.carrier} ${trackingNo}`,
   };
   return (
@@ -34,11 +35,14 @@ function Request({ request }: { request: StaffReturn }) {
         column={1}
         size="small"
         styles={{ label: { width: 90 }, content: { whiteSpace: 'pre-wrap' } }}
-        items={Object.entries(facts).flatMap(([label, children]) => (children ? { key: label, label, children } : []))}
+        items={Object.entries(facts).flatMap(([label, children]) =>
+          children ? { key: label, label, children } : [],
+        )}
       />
       <ReturnActions request={request} amount={amount} />
       {request.lines.map((line, index) => {
-        const toMake = actions.includes('shipExchange') && replacements.find(({ orderLineId }) => orderLineId === line.id);
+        const toMake =
+          actions.includes('shipExchange') && replacements.find(({ orderLineId }) => orderLineId === line.id);
         return (
           <Card key={line.id} size="small">
             <Flex vertical gap={space.xs}>
@@ -54,5 +58,9 @@ function Request({ request }: { request: StaffReturn }) {
 }
 
 export function ReturnDetail({ id }: { id: string }) {
-  return <Loaded query={useRead<StaffReturn>(`/admin/returns/${encodeURIComponent(id)}`)}>{(request) => <Request request={request} />}</Loaded>;
+  return (
+    <Loaded query={useRead<StaffReturn>(`/admin/returns/${encodeURIComponent(id)}`)}>
+      {(request) => <Request request={request} />}
+    </Loaded>
+  );
 }

@@ -22,7 +22,15 @@ export default function Returns() {
   return (
     <Page title="Returns" hint="Open requests are listed longest-waiting first.">
       <Card size="small">
-        <Select aria-label="Status" placeholder="Any status" allowClear style={{ width: 220 }} options={filters} value={status} onChange={setStatus} />
+        <Select
+          aria-label="Status"
+          placeholder="Any status"
+          allowClear
+          style={{ width: 220 }}
+          options={filters}
+          value={status}
+          onChange={setStatus}
+        />
       </Card>
       <PagedTable<StaffReturnSummary>
         path="/admin/returns"
@@ -30,12 +38,23 @@ export default function Returns() {
         emptyText="No requests here"
         onOpen={({ id }) => setSearch({ id })}
         columns={[
-          { title: 'Order', render: (_, row) => <Link to={`?id=${row.id}`} onClick={(event) => event.stopPropagation()}>{row.orderNumber}</Link> },
+          {
+            title: 'Order',
+            render: (_, row) => (
+              <Link to={`?id=${row.id}`} onClick={(event) => event.stopPropagation()}>
+                {row.orderNumber}
+              </Link>
+            ),
+          },
           { title: 'Asked', render: (_, row) => formatSiteTime(row.createdAt, site) },
           { title: 'Shopper', render: (_, row) => row.email ?? 'Deleted account' },
           { title: 'Wants', render: (_, row) => wishOf(row) },
           { title: 'Reason', render: (_, row) => reasonOf(row) },
-          { title: 'Paid', align: 'right', render: (_, row) => formatMoney(row.amount, { ...site, currency: row.currency }) },
+          {
+            title: 'Paid',
+            align: 'right',
+            render: (_, row) => formatMoney(row.amount, { ...site, currency: row.currency }),
+          },
           { title: 'Status', render: (_, row) => <ReturnStatusLabel status={row.status} /> },
         ]}
       />

@@ -18,7 +18,15 @@ export default function Support() {
   return (
     <Page title="Support" hint="Threads that need a reply are listed longest-waiting first.">
       <Card size="small">
-        <Select aria-label="Status" placeholder="Any status" allowClear style={{ width: 220 }} options={filters} value={status} onChange={setStatus} />
+        <Select
+          aria-label="Status"
+          placeholder="Any status"
+          allowClear
+          style={{ width: 220 }}
+          options={filters}
+          value={status}
+          onChange={setStatus}
+        />
       </Card>
       <PagedTable<ThreadSummary>
         path="/admin/support/threads"
@@ -26,10 +34,24 @@ export default function Support() {
         emptyText="No threads here"
         onOpen={({ id }) => setSearch({ id })}
         columns={[
-          { title: 'Topic', render: (_, row) => <Link to={`?id=${row.id}`} onClick={(event) => event.stopPropagation()}>{topics[row.topic]}</Link> },
+          {
+            title: 'Topic',
+            render: (_, row) => (
+              <Link to={`?id=${row.id}`} onClick={(event) => event.stopPropagation()}>
+                {topics[row.topic]}
+              </Link>
+            ),
+          },
           { title: 'Shopper', dataIndex: 'email' },
           { title: 'Order', dataIndex: 'orderNumber' },
-          { title: 'Latest message', render: (_, row) => <Typography.Text ellipsis style={{ maxWidth: 320 }}>{row.preview}</Typography.Text> },
+          {
+            title: 'Latest message',
+            render: (_, row) => (
+              <Typography.Text ellipsis style={{ maxWidth: 320 }}>
+                {row.preview}
+              </Typography.Text>
+            ),
+          },
           { title: 'Updated', render: (_, row) => formatSiteTime(row.updatedAt, site) },
           { title: 'Status', render: (_, row) => <ThreadStatusLabel status={row.status} /> },
         ]}

@@ -12,7 +12,9 @@ import { ThreadStatusLabel, topics } from './labels';
 
 function Message({ message: { fromStaff, body, photoKey, at } }: { message: SupportMessage }) {
   const { token } = theme.useToken();
-  const side = fromStaff ? { marginLeft: space.xl, background: token.colorFillQuaternary } : { marginRight: space.xl };
+  const side = fromStaff
+    ? { marginLeft: space.xl, background: token.colorFillQuaternary }
+    : { marginRight: space.xl };
   return (
     <Card size="small" style={side}>
       <Typography.Text type="secondary">{`${fromStaff ? 'Staff' : 'Shopper'}, ${formatSiteTime(at, useSite())}`}</Typography.Text>
@@ -27,8 +29,18 @@ function Reply({ path, closed }: { path: string; closed: boolean }) {
   const reply = useChange((message: object) => api.post(`${path}/messages`, message), 'Reply sent');
   const close = useChange(() => api.post(`${path}/close`), 'Thread closed');
   return (
-    <Form form={form} name="reply" layout="vertical" requiredMark={false} onFinish={(message) => reply.mutate(message, { onSuccess: () => form.resetFields() })}>
-      <Form.Item name="body" label="Reply" rules={[{ required: true, whitespace: true }, { max: maxMessageLength }]}>
+    <Form
+      form={form}
+      name="reply"
+      layout="vertical"
+      requiredMark={false}
+      onFinish={(message) => reply.mutate(message, { onSuccess: () => form.resetFields() })}
+    >
+      <Form.Item
+        name="body"
+        label="Reply"
+        rules={[{ required: true, whitespace: true }, { max: maxMessageLength }]}
+      >
         <Input.TextArea rows={4} />
       </Form.Item>
       <Flex gap={space.xs}>
@@ -55,7 +67,9 @@ export function ThreadDetail({ id }: { id: string }) {
             <strong>{topics[topic]}</strong>
             <ThreadStatusLabel status={status} />
           </Flex>
-          <Typography.Text type="secondary">{orderNumber ? `${email} · Order ${orderNumber}` : email}</Typography.Text>
+          <Typography.Text type="secondary">
+            {orderNumber ? `${email} · Order ${orderNumber}` : email}
+          </Typography.Text>
           {design && (
             <Card size="small">
               <Flex gap={space.sm} align="start">

@@ -1,13 +1,25 @@
 import type { Page } from '@giftshop/contract/http/schemas';
 import { isKnownReason, isOpenReturn, movesOf, returnMoves } from '@giftshop/contract/returns/rules';
-import type { ReturnCommand, StaffReturn, StaffReturnQuery, StaffReturnSummary } from '@giftshop/contract/returns/schemas';
+import type {
+  ReturnCommand,
+  StaffReturn,
+  StaffReturnQuery,
+  StaffReturnSummary,
+} from '@giftshop/contract/returns/schemas';
 import type { Db } from '../../db/database';
 import { conflict, notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { refundOrder } from '../orders/refunds';
 import { linesOfOrders, lockOrder, lockOrdersOf } from '../orders/repository';
 import { releaseStock, takeStock } from '../orders/stock';
-import { findRequest, findStyleOnSale, pageOfRequests, replacementsOf, requestsOf, updateRequest } from './repository';
+import {
+  findRequest,
+  findStyleOnSale,
+  pageOfRequests,
+  replacementsOf,
+  requestsOf,
+  updateRequest,
+} from './repository';
 import { describeRequest } from './service';
 import type { ReturnRow } from './tables';
 
@@ -36,7 +48,10 @@ export async function listForStaff(shop: Shop, query: StaffReturnQuery): Promise
 }
 
 const replacementUnits = async (tx: Db, request: ReturnRow) =>
-  (await linesOf(tx, request)).map((line) => ({ ...line, variantId: request.exchangeVariantId ?? line.variantId }));
+  (await linesOf(tx, request)).map((line) => ({
+    ...line,
+    variantId: request.exchangeVariantId ?? line.variantId,
+  }));
 
 /** Answers whether stock is now held: a style that is made to order has none. */
 async function holdReplacement(tx: Db, siteId: string, request: ReturnRow): Promise<boolean> {
@@ -51,7 +66,11 @@ async function releaseReplacement(tx: Db, siteId: string, request: ReturnRow): P
 }
 
 /** The one function that changes a request's status. The refund and the stock move in the same transaction. */
-export function decideReturn(shop: Shop, id: string, { action, ...details }: ReturnCommand): Promise<StaffReturn> {
+export function decideReturn(
+  shop: Shop,
+  id: string,
+  { action, ...details }: ReturnCommand,
+): Promise<StaffReturn> {
   return shop.db.transaction(async (tx) => {
     const order = await lockOrder(tx, (await requireRequest(tx, id)).orderId);
     if (!order) throw notFound('That order');
@@ -64,9 +83,15 @@ export function decideReturn(shop: Shop, id: string, { action, ...details }: Ret
     let holdsStock = request.holdsStock && isOpenReturn(status);
     if (action === 'approve') holdsStock = await holdReplacement(tx, order.siteId, request);
     if (action === 'reject' || action === 'refund') await releaseReplacement(tx, order.siteId, request);
-    if (action === 'refund') await refundOrder(shop, tx, order.id, { cause: `return:${id}`, amount: request.amount });
+    if (action === 'refund')
+      await refundOrder(shop, tx, order.id, { cause: `return:${id}`, amount: request.amount });
     // A deleted account reads no reply, and one could name its owner.
-    await updateRequest(tx, id, { ...(order.userId && details), status, holdsStock, updatedAt: shop.clock.now() });
+    await updateRequest(tx, id, {
+      ...(order.userId && details),
+      status,
+      holdsStock,
+      updatedAt: shop.clock.now(),
+    });
     return readForStaff(tx, id);
   });
 }
@@ -77,7 +102,11 @@ export async function eraseReturnsOf(_shop: Shop, tx: Db, userId: string): Promi
     for (const request of await requestsOf(tx, userId, order.id)) {
       await releaseReplacement(tx, order.siteId, request);
       await updateRequest(tx, request.id, {
-        ...(isOpenReturn(request.status) && { kind: 'return', exchangeVariantId: null, exchangeStyleName: null }),
+        ...(isOpenReturn(request.status) && {
+          kind: 'return',
+          exchangeVariantId: null,
+          exchangeStyleName: null,
+        }),
         holdsStock: false,
         reason: isKnownReason(request.reason) ? request.reason : 'other',
         note: '',

@@ -37,13 +37,20 @@ export async function findRequest(db: Db, id: string) {
 /** Open requests come longest-waiting first, all others latest first. */
 export async function pageOfRequests(db: Db, { site, status, page, pageSize }: StaffReturnQuery) {
   const statuses = status && (status === 'open' ? returnStatuses.filter(isOpenReturn) : [status]);
-  const matching = and(site ? eq(orders.siteId, site) : undefined, statuses && inArray(requests.status, statuses));
+  const matching = and(
+    site ? eq(orders.siteId, site) : undefined,
+    statuses && inArray(requests.status, statuses),
+  );
   const rows = await selectForStaff(db)
     .where(matching)
     .orderBy((statuses?.every(isOpenReturn) ? asc : desc)(requests.sequence))
     .limit(pageSize)
     .offset((page - 1) * pageSize);
-  const counted = await db.select({ total: count() }).from(requests).innerJoin(orders, ofItsOrder).where(matching);
+  const counted = await db
+    .select({ total: count() })
+    .from(requests)
+    .innerJoin(orders, ofItsOrder)
+    .where(matching);
   return { rows, total: onlyRow(counted).total };
 }
 

@@ -19,31 +19,67 @@ export function returnRoutes(api: Api, shop: Shop) {
 
   api.post(
     '/returns',
-    { config: shopper, schema: { summary: 'Ask for a return or an exchange', body: newReturnSchema, response: { 200: returnRequestSchema } } },
+    {
+      config: shopper,
+      schema: {
+        summary: 'Ask for a return or an exchange',
+        body: newReturnSchema,
+        response: { 200: returnRequestSchema },
+      },
+    },
     (request) => requestReturn(shop, shopperOf(request), request.body),
   );
 
   api.get(
     '/returns',
-    { config: shopper, schema: { summary: 'The shopper’s requests, latest first', querystring: returnQuerySchema, response: { 200: listOf(returnRequestSchema) } } },
+    {
+      config: shopper,
+      schema: {
+        summary: 'The shopper’s requests, latest first',
+        querystring: returnQuerySchema,
+        response: { 200: listOf(returnRequestSchema) },
+      },
+    },
     async (request) => ({ items: await listRequests(shop, shopperOf(request), request.query.orderId) }),
   );
 
   api.get(
     '/admin/returns',
-    { config: staff, schema: { summary: 'Returns and exchanges', querystring: staffReturnQuerySchema, response: { 200: pageOf(staffReturnSummarySchema) } } },
+    {
+      config: staff,
+      schema: {
+        summary: 'Returns and exchanges',
+        querystring: staffReturnQuerySchema,
+        response: { 200: pageOf(staffReturnSummarySchema) },
+      },
+    },
     ({ query }) => listForStaff(shop, query),
   );
 
   api.get(
     '/admin/returns/:id',
-    { config: staff, schema: { summary: 'A request with its lines', params: uuidParamsSchema, response: { 200: staffReturnSchema } } },
+    {
+      config: staff,
+      schema: {
+        summary: 'A request with its lines',
+        params: uuidParamsSchema,
+        response: { 200: staffReturnSchema },
+      },
+    },
     ({ params }) => readForStaff(shop.db, params.id),
   );
 
   api.post(
     '/admin/returns/:id/actions',
-    { config: staff, schema: { summary: 'Move a request on', params: uuidParamsSchema, body: returnCommandSchema, response: { 200: staffReturnSchema } } },
+    {
+      config: staff,
+      schema: {
+        summary: 'Move a request on',
+        params: uuidParamsSchema,
+        body: returnCommandSchema,
+        response: { 200: staffReturnSchema },
+      },
+    },
     ({ params, body }) => decideReturn(shop, params.id, body),
   );
 }

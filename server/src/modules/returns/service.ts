@@ -1,4 +1,10 @@
-import { isInReturnWindow, lastReturnDay, refundFor, returnableLines, returnDays } from '@giftshop/contract/returns/rules';
+import {
+  isInReturnWindow,
+  lastReturnDay,
+  refundFor,
+  returnableLines,
+  returnDays,
+} from '@giftshop/contract/returns/rules';
 import type { NewReturn, ReturnRequest } from '@giftshop/contract/returns/schemas';
 import type { Db } from '../../db/database';
 import type { Shopper } from '../../shop/caller';
@@ -17,15 +23,20 @@ export const describeRequest = <Row extends ReturnRow>(row: Row) => ({
   updatedAt: row.updatedAt.toISOString(),
 });
 
-export const listRequests = async (shop: Shop, { userId }: Shopper, orderId?: string): Promise<ReturnRequest[]> =>
-  (await requestsOf(shop.db, userId, orderId)).map(describeRequest);
+export const listRequests = async (
+  shop: Shop,
+  { userId }: Shopper,
+  orderId?: string,
+): Promise<ReturnRequest[]> => (await requestsOf(shop.db, userId, orderId)).map(describeRequest);
 
 function requireReturnWindow(shop: Shop, order: OrderRow): void {
   const dated = { ...order, timeZone: siteOf(shop, order.siteId).timeZone };
   const lastDay = lastReturnDay(dated);
   if (!lastDay) throw conflict('notShipped', 'Only a shipped or delivered order can be returned.');
   if (!isInReturnWindow(dated, shop.clock.now())) {
-    throw conflict('returnWindowClosed', `The ${returnDays} days for returns ended on ${lastDay}.`, { lastDay });
+    throw conflict('returnWindowClosed', `The ${returnDays} days for returns ended on ${lastDay}.`, {
+      lastDay,
+    });
   }
 }
 
@@ -35,7 +46,8 @@ async function requireStyle(tx: Db, variantId: string, lines: ListedLine[]) {
     throw invalid('otherProduct', 'An exchange stays within one product.');
   }
   const needed = lines.reduce((sum, { quantity }) => sum + quantity, 0);
-  if (!style || (style.stock ?? Infinity) < needed) throw conflict('styleUnavailable', 'That style is not available.');
+  if (!style || (style.stock ?? Infinity) < needed)
+    throw conflict('styleUnavailable', 'That style is not available.');
   return style;
 }
 
@@ -52,7 +64,8 @@ export function requestReturn(shop: Shop, shopper: Shopper, asked: NewReturn): P
     if (returnableLines(lines, await requestsOf(tx, shopper.userId, order.id)).length < lines.length) {
       throw conflict('lineNotReturnable', 'One of the lines has an open request or has been refunded.');
     }
-    const style = asked.kind === 'exchange' ? await requireStyle(tx, asked.exchangeVariantId ?? '', lines) : undefined;
+    const style =
+      asked.kind === 'exchange' ? await requireStyle(tx, asked.exchangeVariantId ?? '', lines) : undefined;
 
     const now = shop.clock.now();
     const request = await insertRequest(tx, {
@@ -73,7 +86,12 @@ export function requestReturn(shop: Shop, shopper: Shopper, asked: NewReturn): P
         const frozen = await freezeDesign(shop, tx, { artwork: style.artwork, fields, locale: order.locale });
         // A name that fitted one style may not fit another.
         await checkPersonalization(shop, tx, shopper, frozen, personalization);
-        await insertReplacement(tx, { requestId: request.id, orderLineId: id, artwork: frozen.artwork, design: frozen.design });
+        await insertReplacement(tx, {
+          requestId: request.id,
+          orderLineId: id,
+          artwork: frozen.artwork,
+          design: frozen.design,
+        });
       }
     }
     return describeRequest(request);

@@ -54,14 +54,17 @@ export async function insertThread(db: Db, thread: typeof threads.$inferInsert) 
 
 /** Answers whether there is such a thread. */
 export async function updateThread(db: Db, id: string, change: Partial<typeof threads.$inferSelect>) {
-  return (await db.update(threads).set(change).where(eq(threads.id, id)).returning({ id: threads.id })).length > 0;
+  return (
+    (await db.update(threads).set(change).where(eq(threads.id, id)).returning({ id: threads.id })).length > 0
+  );
 }
 
 export const messagesOf = (db: Db, threadId: string) =>
   db.select().from(messages).where(eq(messages.threadId, threadId)).orderBy(messages.sequence);
 
 export async function threadIdOfMessage(db: Db, id: string) {
-  return (await db.select({ threadId: messages.threadId }).from(messages).where(eq(messages.id, id)))[0]?.threadId;
+  return (await db.select({ threadId: messages.threadId }).from(messages).where(eq(messages.id, id)))[0]
+    ?.threadId;
 }
 
 export async function insertMessage(db: Db, message: typeof messages.$inferInsert) {
@@ -77,7 +80,10 @@ export async function findOwnOrder(db: Db, id: string, userId: string) {
 }
 
 export async function photosInThreads(db: Db, keys: string[]): Promise<string[]> {
-  const sent = await db.select({ key: messages.photoKey }).from(messages).where(inArray(messages.photoKey, keys));
+  const sent = await db
+    .select({ key: messages.photoKey })
+    .from(messages)
+    .where(inArray(messages.photoKey, keys));
   const drafted = await db
     .select({ keys: threads.photoKeys })
     .from(threads)

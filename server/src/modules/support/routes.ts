@@ -21,14 +21,20 @@ export function supportRoutes(api: Api, shop: Shop) {
     '/support/threads',
     {
       config: shopper,
-      schema: { summary: 'The shopper’s threads, latest first', response: { 200: listOf(threadSummarySchema) } },
+      schema: {
+        summary: 'The shopper’s threads, latest first',
+        response: { 200: listOf(threadSummarySchema) },
+      },
     },
     async (request) => ({ items: await service.listThreads(shop, shopperOf(request)) }),
   );
 
   api.post(
     '/support/threads',
-    { config: shopper, schema: { summary: 'Open a thread', body: newThreadSchema, response: { 200: threadSchema } } },
+    {
+      config: shopper,
+      schema: { summary: 'Open a thread', body: newThreadSchema, response: { 200: threadSchema } },
+    },
     (request) => service.openThread(shop, shopperOf(request), request.body),
   );
 
@@ -42,7 +48,11 @@ export function supportRoutes(api: Api, shop: Shop) {
     '/support/threads/:id/messages',
     {
       config: shopper,
-      schema: { summary: 'Write in a thread; a closed one opens again', body: newMessageSchema, ...oneThread },
+      schema: {
+        summary: 'Write in a thread; a closed one opens again',
+        body: newMessageSchema,
+        ...oneThread,
+      },
     },
     (request) => service.writeAsShopper(shop, shopperOf(request), request.params.id, request.body),
   );

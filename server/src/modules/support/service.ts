@@ -21,7 +21,10 @@ import { claimPhotos } from '../media/service';
 import { allSites, siteOf } from '../sites/service';
 import * as repository from './repository';
 
-const withTime = <Row extends { updatedAt: Date }>(row: Row) => ({ ...row, updatedAt: row.updatedAt.toISOString() });
+const withTime = <Row extends { updatedAt: Date }>(row: Row) => ({
+  ...row,
+  updatedAt: row.updatedAt.toISOString(),
+});
 
 /** With a shopper, only their own. */
 export async function readThread(db: Db, id: string, owner?: Shopper): Promise<SupportThread> {
@@ -40,7 +43,13 @@ export async function listThreadsForStaff(shop: Shop, query: StaffThreadQuery): 
 }
 
 async function copyDesign(shop: Shop, shopper: Shopper, draft: DesignDraft) {
-  const { id: productId, siteId, title, variants, fields } = await productDetail(shop, draft.productId, false);
+  const {
+    id: productId,
+    siteId,
+    title,
+    variants,
+    fields,
+  } = await productDetail(shop, draft.productId, false);
   const style = variants.find(({ id }) => id === (draft.variantId ?? id));
   if (!style) throw notFound('That style');
   const photoKeys = await claimPhotos(shop, shop.db, shopper, photoKeysOf(fields, draft.personalization));
@@ -79,7 +88,14 @@ function receiveMessage(
       throw invalid('photoGone', 'That photo was not found. Upload it again.');
     }
     const at = shop.clock.now();
-    await repository.insertMessage(tx, { id: messageId, threadId, fromStaff: false, body, photoKey: photoKey ?? null, at });
+    await repository.insertMessage(tx, {
+      id: messageId,
+      threadId,
+      fromStaff: false,
+      body,
+      photoKey: photoKey ?? null,
+      at,
+    });
     await repository.updateThread(tx, threadId, { status: 'open', updatedAt: at });
     return readThread(tx, threadId);
   });
@@ -93,10 +109,13 @@ export async function openThread(shop: Shop, shopper: Shopper, thread: NewThread
     const order = orderId ? await repository.findOwnOrder(tx, orderId, userId) : undefined;
     if (orderId && !order) throw notFound('That order');
     const now = shop.clock.now();
-    if ((await repository.countThreadsSince(tx, userId, new Date(now.getTime() - dayMs))) >= maxThreadsPerDay) {
+    if (
+      (await repository.countThreadsSince(tx, userId, new Date(now.getTime() - dayMs))) >= maxThreadsPerDay
+    ) {
       throw new Refusal(429, 'tooManyThreads', `You can open ${maxThreadsPerDay} threads a day.`);
     }
-    const siteId = order?.siteId ?? gift?.siteId ?? thread.siteId ?? accountSiteId ?? allSites(shop)[0]?.id ?? '';
+    const siteId =
+      order?.siteId ?? gift?.siteId ?? thread.siteId ?? accountSiteId ?? allSites(shop)[0]?.id ?? '';
     return repository.insertThread(tx, {
       userId,
       siteId: siteOf(shop, siteId).id,

@@ -7,7 +7,11 @@ const itemOf = (userId: string, productId?: string) =>
   and(eq(items.userId, userId), productId === undefined ? undefined : eq(items.productId, productId));
 const liveShareOf = (userId: string) => and(eq(shares.userId, userId), eq(shares.revoked, false));
 
-export function listItems(db: Db, userId: string, { productId, siteId }: { productId?: string; siteId?: string }) {
+export function listItems(
+  db: Db,
+  userId: string,
+  { productId, siteId }: { productId?: string; siteId?: string },
+) {
   const requiredField = db
     .select({ id: fields.id })
     .from(fields)
@@ -53,7 +57,12 @@ export async function findShareOf(db: Db, userId: string) {
 }
 
 export async function findShare(db: Db, token: string) {
-  return (await db.select().from(shares).where(and(eq(shares.token, token), eq(shares.revoked, false))))[0];
+  return (
+    await db
+      .select()
+      .from(shares)
+      .where(and(eq(shares.token, token), eq(shares.revoked, false)))
+  )[0];
 }
 
 export async function insertShare(db: Db, share: typeof shares.$inferInsert) {

@@ -41,14 +41,23 @@ export function wishlistRoutes(api: Api, shop: Shop) {
       },
     },
     (request) =>
-      service.addToWishlist(shop, shopperOf(request), request.params.productId, request.body?.variantId ?? null),
+      service.addToWishlist(
+        shop,
+        shopperOf(request),
+        request.params.productId,
+        request.body?.variantId ?? null,
+      ),
   );
 
   api.delete(
     '/wishlist/:productId',
     {
       config,
-      schema: { summary: 'Remove a product', params: wishlistParamsSchema, response: { 204: noContentSchema } },
+      schema: {
+        summary: 'Remove a product',
+        params: wishlistParamsSchema,
+        response: { 204: noContentSchema },
+      },
     },
     async (request, reply) => {
       await service.removeFromWishlist(shop, shopperOf(request).userId, request.params.productId);

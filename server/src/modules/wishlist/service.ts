@@ -35,7 +35,12 @@ export async function readWishlist(shop: Shop, shopper: Shopper, site?: string):
 }
 
 /** A product that is on the list already stays as it is, and counts as no new interest. */
-export async function addToWishlist(shop: Shop, shopper: Shopper, productId: string, variantId: string | null) {
+export async function addToWishlist(
+  shop: Shop,
+  shopper: Shopper,
+  productId: string,
+  variantId: string | null,
+) {
   const { userId } = shopper;
   await shop.db.transaction(async (tx) => {
     await lockAccount(tx, userId);
@@ -44,7 +49,9 @@ export async function addToWishlist(shop: Shop, shopper: Shopper, productId: str
     if (styleIds.length === 0) throw notFound('That product');
     if (variantId !== null && !styleIds.includes(variantId)) throw notFound('That style');
     if ((await repository.countItems(tx, userId)) >= maxWishlistItems) {
-      throw conflict('wishlistFull', `A wishlist holds at most ${maxWishlistItems} items.`, { max: maxWishlistItems });
+      throw conflict('wishlistFull', `A wishlist holds at most ${maxWishlistItems} items.`, {
+        max: maxWishlistItems,
+      });
     }
     await repository.insertItem(tx, { userId, productId, variantId, addedAt: shop.clock.now() });
     await recordEvents(shop, tx, shopper, 'wishlist', [productId]);
@@ -76,6 +83,8 @@ export async function readSharedWishlist(shop: Shop, token: string): Promise<Sha
   if (!share) throw notFound('That wishlist');
   const items = await itemsOf(shop, { userId: share.userId, hasOffers: false });
   return {
-    items: items.flatMap(({ productId, siteId, title, offer }) => (offer ? { productId, siteId, title, offer } : [])),
+    items: items.flatMap(({ productId, siteId, title, offer }) =>
+      offer ? { productId, siteId, title, offer } : [],
+    ),
   };
 }
