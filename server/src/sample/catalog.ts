@@ -6,9 +6,9 @@ import type { Finish } from './blanks/shape';
 import { blankKey, shapes } from './blanks/shapes';
 import { cycle, fraction, scramble } from './chance';
 import { isEverPromoted, sampleProductId } from './product-ids';
-import { assortment, type Idea } from './range/assortment';
+import { ideaFor, type Idea } from './range/assortment';
 import { goods } from './range/goods';
-import { examplesFor, inksFor, type Setting } from './range/presets';
+import { examplesFor, presetFor, type Setting } from './range/presets';
 import { templateOf, type Template } from './range/templates';
 import { finishNames } from './wording/goods';
 import { descriptionOf, titleOf } from './wording/listing';
@@ -67,7 +67,9 @@ function ageInDays({ freshLook }: Idea, number: number): number {
 function trendOf({ shapeId, season, depth }: Idea, number: number): number {
   const { appeal, weights } = goods[shapeId];
   const lead = season === 'festive' && weights.festive < 3 ? 0.85 : 1;
-  return Number((appeal * lead * (0.97 + 0.03 * fraction(number, 3)) * (1 + depth / 8) ** -0.7).toFixed(6));
+  return (
+    Math.round(appeal * lead * (0.97 + 0.03 * fraction(number, 3)) * (1 + depth / 8) ** -0.7 * 1e6) / 1e6
+  );
 }
 
 function stockOf(number: number, position: number): number | null {
@@ -84,7 +86,8 @@ function productionDaysOf({ shapeId, layout }: Idea, number: number): number {
   );
 }
 
-const STYLE_COUNTS = [1, 1, 1, 2, 2, 2, 2, 3, 3, 4, 6];
+const NO_UPLOADS: string[] = [];
+const STYLE_COUNTS = [1, 1, 1, 1, 1, 1, 1, 2, 2, 2, 2, 2, 2, 3, 3, 4, 6];
 
 function variantsOf(
   idea: Idea,
@@ -101,10 +104,10 @@ function variantsOf(
   // The card shows the first style, so no other may undercut it.
   const leastPremium = premiums[cycle(finishes, finishAt).id] ?? 0;
   const reduced = !isEverPromoted(number) && scramble(number, 7) % 20 === 0;
-  const count = Math.min(finishes.length, depth < 6 ? 6 : cycle(STYLE_COUNTS, scramble(number, 8)));
+  const count = depth < 12 ? 6 : cycle(STYLE_COUNTS, scramble(number, 8));
   const productionDays = productionDaysOf(idea, number);
 
-  return Array.from({ length: count }, (_, position) => {
+  return finishes.slice(0, count).map((_, position) => {
     const finish = cycle(finishes, finishAt + position);
     const asked = dollars * (1 + Math.max(leastPremium, premiums[finish.id] ?? 0));
     const scene = cycle(finish.scenes[season], scramble(number, 9));
@@ -114,11 +117,11 @@ function variantsOf(
       position,
       styleName: finishNames[finish.id][setting.dialect],
       sku: null,
-      imageUrls: [],
+      imageUrls: NO_UPLOADS,
       artwork: {
         designId: template.designId,
         blank: blankKey(shapeId, finish.id, scene),
-        preset: { ...examples, ...inksFor(idea, template, finish) },
+        preset: presetFor(idea, template, finish, examples),
       },
       price: priceIn(site.currency, asked),
       compareAtPrice: reduced ? priceIn(site.currency, asked * 1.2) : null,
@@ -133,10 +136,9 @@ function variantsOf(
 export function* sampleProducts(site: SampleSite, count: number, now: Date): Generator<SampleProduct> {
   const dialect = dialectOf(site.locale);
   const setting: Setting = { dialect, locale: site.locale, year: now.getUTCFullYear() };
-  const ideas = assortment();
 
   for (let number = 1; number <= count; number++) {
-    const idea = ideas.next().value;
+    const idea = ideaFor(number);
     const { shapeId, season, layout, theme, dedication } = idea;
     const id = sampleProductId(site.id, number);
     const template = templateOf(idea);
@@ -161,7 +163,7 @@ export function* sampleProducts(site: SampleSite, count: number, now: Date): Gen
       active: true,
       createdAt: new Date(now.getTime() - Math.round(ageInDays(idea, number) * dayMs)),
     };
-    const fields = template.fields[dialect].map((field, position) => ({ ...field, productId: id, position }));
+    const fields = template.fields[dialect].map((field, position) => ({ productId: id, position, ...field }));
     yield { product, variants: variantsOf(idea, number, id, site, setting), fields, template };
   }
 }

@@ -13,7 +13,7 @@ import { claimFact } from './facts';
 import { drawMotifs } from './motifs/library';
 
 /** Small enough that memory stays flat whatever the size of the catalogue. */
-const BATCH = 1000;
+const BATCH = 500;
 const REPORT_EVERY = 50_000;
 const REDUCED_DAYS_AGO = 6;
 

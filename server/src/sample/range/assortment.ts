@@ -32,7 +32,7 @@ interface Stream<Item> {
 
 /** Takes from each stream in proportion to its weight, evenly spread, until all are used up. */
 function* interleave<Item>(streams: Stream<Item>[]): Generator<Item> {
-  let open = streams.map((stream) => ({ ...stream, due: stream.delay ?? 0 }));
+  let open = streams.map(({ weight, items, delay = 0 }) => ({ weight, items, due: delay }));
   while (open.length > 0) {
     const next = open.reduce((soonest, stream) => (stream.due < soonest.due ? stream : soonest));
     const { done, value } = next.items.next();
@@ -88,12 +88,14 @@ function* range(shapeId: ShapeId, season: Season, seed: number): Generator<Idea>
   );
   const seen = new Map<Theme, { first: number; uses: number }>();
   let depth = 0;
-  for (const combination of interleave(streams)) {
-    const { first, uses } = seen.get(combination.theme) ?? { first: seed + depth, uses: 0 };
-    seen.set(combination.theme, { first, uses: uses + 1 });
+  for (const { layout, theme, dedication } of interleave(streams)) {
+    const { first, uses } = seen.get(theme) ?? { first: seed + depth, uses: 0 };
+    seen.set(theme, { first, uses: uses + 1 });
     const finishAt = (first + uses) % shape.finishes.length;
     yield {
-      ...combination,
+      layout,
+      theme,
+      dedication,
       shapeId,
       season,
       depth: depth++,
@@ -104,7 +106,7 @@ function* range(shapeId: ShapeId, season: Season, seed: number): Generator<Idea>
 }
 
 /** Ideas without end. Any stretch from the start is a balanced shop; titles repeat only once every idea is used. */
-export function* assortment(): Generator<Idea, never> {
+function* assortment(): Generator<Idea, never> {
   const shapeIds = Object.keys(goods) as ShapeId[];
   for (;;) {
     yield* interleave(
@@ -116,4 +118,13 @@ export function* assortment(): Generator<Idea, never> {
       ),
     );
   }
+}
+
+const source = assortment();
+const ideas: Idea[] = [];
+
+/** The idea behind the product with this number, counting from 1. Sites share the work of finding it. */
+export function ideaFor(number: number): Idea {
+  while (ideas.length < number) ideas.push(source.next().value);
+  return cycle(ideas, number - 1);
 }

@@ -119,11 +119,16 @@ export function examplesFor(
 /** Muted colours need a ground that is close to white. */
 const nearWhite = new Set<Finish['id']>(['white', 'ivory', 'natural', 'birch']);
 
-/** The ink and the motif, which change from style to style. */
-export function inksFor({ shapeId, theme }: Idea, template: Template, finish: Finish): DesignValues {
+/** A style's preset: the product's examples, with the ink and the motif that suit the finish. */
+export function presetFor(
+  { shapeId, theme }: Idea,
+  template: Template,
+  finish: Finish,
+  examples: DesignValues,
+): DesignValues {
   const { decoration, finishes } = shapes[shapeId];
   const dark = finish.tone === 'dark';
-  const values: DesignValues = { ink: finish.ink };
+  const values: DesignValues = { ink: finish.ink, ...examples };
   // Bright foil is lost on a pale product, which takes the finish's own ink.
   if (decoration === 'foil' && dark) values.material = 'Gold foil';
   if (template.inkId === 'color') values.color = dark ? 'Ivory' : (threads[finish.id] ?? 'Burgundy');
