@@ -45,8 +45,6 @@ export const cartLineSchema = lineItemSchema.extend({
   shownPercent: z.int(),
   stock: z.int().nullable(),
   problem: z.enum(lineProblems).nullable(),
-  /** Where to look for similar gifts. */
-  categoryId: z.string().nullable(),
   /** When this line alone would arrive, by each method. */
   delivery: z.array(
     deliveryOptionSchema.pick({ id: true, etaFrom: true, etaTo: true, arrivesByChristmas: true }),

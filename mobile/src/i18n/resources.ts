@@ -1,4 +1,5 @@
 import { account } from './messages/account';
+import { cart } from './messages/cart';
 import { catalog } from './messages/catalog';
 import { christmas } from './messages/christmas';
 import { common } from './messages/common';
@@ -14,6 +15,7 @@ import { wishlist } from './messages/wishlist';
 /** Every feature's words, under the first part of their keys: `t('sites.title')`. */
 export const features = {
   account,
+  cart,
   catalog,
   christmas,
   common,

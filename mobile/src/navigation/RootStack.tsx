@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useEffect, useMemo, type ComponentType } from 'react';
 import { useAccountUpkeep } from '../hooks/account';
+import { useCartSync } from '../hooks/cartChanges';
 import { useSiteRefresh } from '../hooks/sites';
 import { useHeartsFromWishlist } from '../hooks/wishlist';
 import { onSessionExpired } from '../services/api/client';
@@ -21,6 +22,7 @@ const documentTitle = {
 /** Work that goes on whichever screen is open. */
 function Background() {
   useSiteRefresh();
+  useCartSync();
   useAccountUpkeep();
   useHeartsFromWishlist();
   useEffect(() => onSessionExpired(() => openSignIn({ expired: true })), []);

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { Icon } from '../components/primitives/Icon';
 import { Tappable } from '../components/primitives/Tappable';
 import { Text } from '../components/primitives/Text';
+import { useCartCount } from '../hooks/cart';
 import { columnWidth, hairline, makeStyles } from '../theme/theme';
 import type { TabParams } from './routes';
 import { tabScreens } from './screens';
@@ -21,7 +22,7 @@ const names = Object.keys(icons) as (keyof TabParams)[];
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const counts: Partial<Record<keyof TabParams, number>> = {};
+  const counts: Partial<Record<keyof TabParams, number>> = { Cart: useCartCount() };
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

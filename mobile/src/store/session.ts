@@ -11,9 +11,17 @@ interface Session {
   deviceId: string;
   /** The id from before sign-in, kept until the server has merged that guest's cart. */
   guestDeviceId: string | null;
+  /** Whose drafts the phone holds. It outlasts an expired sign-in. */
+  draftOwner: string | null;
 }
 
-const guest = (): Session => ({ token: null, userId: null, deviceId: newId(), guestDeviceId: null });
+const guest = (): Session => ({
+  token: null,
+  userId: null,
+  deviceId: newId(),
+  guestDeviceId: null,
+  draftOwner: null,
+});
 
 export const useSession = createPersistedStore('session', guest(), secrets);
 
@@ -25,12 +33,22 @@ export const useSignedIn = () => useSession((session) => session.token !== null)
 export function startSession(account: { token: string; userId: string }): void {
   if (useSession.getState().token) endSession();
   const guestDeviceId = useSession.getState().deviceId;
-  useSession.setState({ token: account.token, userId: account.userId, deviceId: newId(), guestDeviceId });
+  const { token, userId } = account;
+  useSession.setState({ token, userId, deviceId: newId(), guestDeviceId, draftOwner: userId });
 }
 
 export const forgetGuestDevice = () => useSession.setState({ guestDeviceId: null });
 
 export const endSession = () => useSession.setState(guest());
+
+export const expireSession = () => useSession.setState(({ draftOwner }) => ({ ...guest(), draftOwner }));
+
+/** Calls back on sign-out, or when someone else signs in after an expiry. Drafts are kept until then. */
+export function onShopperLeft(forget: () => void): () => void {
+  return useSession.subscribe((session, previous) => {
+    if (previous.draftOwner && session.draftOwner !== previous.draftOwner) forget();
+  });
+}
 
 /** Calls back as the account leaves, so that a store can drop what it holds of it. */
 export function onSessionEnd(forget: () => void): () => void {

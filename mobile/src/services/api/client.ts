@@ -9,7 +9,7 @@ import axios, {
 } from 'axios';
 import { apiUrl } from '../../config/server';
 import { followShopTime } from '../../store/clock';
-import { credentialHeaders, endSession, useSession } from '../../store/session';
+import { credentialHeaders, expireSession, useSession } from '../../store/session';
 import { checkConnection } from '../device/network';
 import { ApiError } from './errors';
 
@@ -58,7 +58,7 @@ async function request<T>(config: AxiosRequestConfig): Promise<T> {
     }
     noteAnswer(error.response);
     if (error.response.status === 401 && token && !accountLeft()) {
-      endSession();
+      expireSession();
       expiryListeners.forEach((listener) => listener());
     }
     throw toApiError(error.response);

@@ -10,7 +10,6 @@ const selectStyles = prepared((db) =>
       id: variants.id,
       productId: variants.productId,
       title: products.title,
-      categoryIds: products.categoryIds,
       styleName: variants.styleName,
       sku: variants.sku,
       imageUrls: variants.imageUrls,

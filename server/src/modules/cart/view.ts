@@ -51,7 +51,6 @@ export function viewCart(cart: StoredCart, styles: Styles, { site, now }: Pricin
       stock,
       problem:
         supplyProblem(style, cart.lines) ?? (validateFields(fields, personalization).ok ? null : 'needsEdit'),
-      categoryId: style.categoryIds[0] ?? null,
       delivery: optionsFor(style.productionDays),
     };
     notices.push(...noticesOfLine(line, stored.unitPrice, site));
