@@ -1,5 +1,5 @@
 import { charactersOf } from '../characters';
-import type { PrintArea, SlotOf } from '../design';
+import type { SlotOf } from '../design';
 import {
   boundsOf,
   joinRuns,
@@ -11,7 +11,8 @@ import {
   spaceOf,
   transformRun,
 } from './run';
-import { type Box, round } from './shapes';
+import type { Box } from './shapes';
+import { type Frame, traceStraight, traceWarped } from './trace';
 
 export interface Lettering {
   /** Outlines, in canvas units from the centre of the print area. */
@@ -20,49 +21,14 @@ export interface Lettering {
   size: number;
 }
 
-type Frame = Pick<PrintArea, 'width' | 'height' | 'shape'>;
-type Project = (x: number, y: number, glyph: PlacedGlyph) => readonly [number, number];
 export type TextBox = Box & Pick<SlotOf<'text'>, 'size' | 'lines' | 'align'>;
 
 const LINE_HEIGHT = 1.24;
-const pointsPerCommand: Record<string, number> = { M: 1, L: 1, Q: 2, C: 3 };
 
-function isInside({ width, height, shape }: Frame, x: number, y: number): boolean {
-  const [across, down] = [(2 * x) / width, (2 * y) / height];
-  return shape === 'ellipse'
-    ? across * across + down * down <= 1
-    : Math.abs(across) <= 1 && Math.abs(down) <= 1;
-}
-
-/** Null if a point leaves the area. Curves stay within their control points, and areas are convex. */
-function trace(glyphs: readonly PlacedGlyph[], project: Project, frame: Frame): string | null {
-  let d = '';
-  for (const glyph of glyphs) {
-    const { commands, points } = glyph.outline;
-    let next = 0;
-    for (const command of commands) {
-      d += command;
-      for (let point = 0; point < (pointsPerCommand[command] ?? 0); point++, next += 2) {
-        const projected = project(glyph.x + (points[next] ?? 0), glyph.y + (points[next + 1] ?? 0), glyph);
-        const x = round(projected[0]);
-        const y = round(projected[1]);
-        if (!isInside(frame, x, y)) return null;
-        d += point ? ` ${x} ${y}` : `${x} ${y}`;
-      }
-    }
-  }
-  return d;
-}
-
-/** A box may overhang a round area, so text shrinks further until every point is inside. */
-function shrinkInto(
-  frame: Frame,
-  glyphs: readonly PlacedGlyph[],
-  size: number,
-  at: (shrink: number) => Project,
-): Lettering {
+/** A box may overhang a round area, so text shrinks further until all of it is inside. */
+function shrinkToFit(size: number, traceAt: (shrink: number) => string | null): Lettering {
   for (let shrink = 1; shrink > 0.2; shrink *= 0.96) {
-    const d = trace(glyphs, at(shrink), frame);
+    const d = traceAt(shrink);
     if (d !== null) return { d, size: size * shrink };
   }
   return { d: '', size: 0 };
@@ -95,10 +61,9 @@ function place({ glyphs, lineCount, size }: Block, pen: Pen, box: TextBox, frame
   const reach = box.height / 2 / size;
   const centreY = Math.min(Math.max(middle, ink.bottom - reach), ink.top + reach);
   const edge = box.align === 'left' ? -box.width / 2 : box.align === 'right' ? box.width / 2 : 0;
-  return shrinkInto(frame, glyphs, size, (shrink) => (x, y) => [
-    box.x + (edge + x * size) * shrink,
-    box.y + (y - centreY) * size * shrink,
-  ]);
+  return shrinkToFit(size, (shrink) =>
+    traceStraight(glyphs, box.x + edge * shrink, box.y - centreY * size * shrink, size * shrink, frame),
+  );
 }
 
 function breakAt(width: number, paragraphs: readonly Run[][], space: number): Run[][] {
@@ -159,14 +124,16 @@ export function letterArc(pen: Pen, text: string, arc: SlotOf<'arc'>, frame: Fra
   const fitted = Math.min(arc.size, (arc.radius * arc.sweep * Math.PI) / 180 / (ink.right - ink.left));
   const middle = (ink.left + ink.right) / 2;
   const up = arc.side === 'top' ? 1 : -1;
-  return shrinkInto(frame, glyphs, fitted, (shrink) => (x, y, glyph) => {
-    const size = fitted * shrink;
-    // Joined letters bend with the arc; others turn whole, about their own centre.
-    const pivot = pen.typeface.joins ? x : glyph.x + glyph.advance / 2;
-    const angle = ((pivot - middle) * size) / arc.radius;
-    const along = (x - pivot) * size;
-    const out = arc.radius - up * y * size;
-    const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
-    return [arc.x + out * sin + along * cos, arc.y - up * (out * cos - along * sin)];
-  });
+  return shrinkToFit(fitted, (shrink) =>
+    traceWarped(glyphs, frame, (x, y, glyph) => {
+      const size = fitted * shrink;
+      // Joined letters bend with the arc; others turn whole, about their own centre.
+      const pivot = pen.typeface.joins ? x : glyph.x + glyph.advance / 2;
+      const angle = ((pivot - middle) * size) / arc.radius;
+      const along = (x - pivot) * size;
+      const out = arc.radius - up * y * size;
+      const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+      return [arc.x + out * sin + along * cos, arc.y - up * (out * cos - along * sin)];
+    }),
+  );
 }

@@ -108,7 +108,7 @@ export interface Bounds {
 
 const outlineBounds = new WeakMap<Outline, Bounds>();
 
-function boundsOfOutline(outline: Outline): Bounds {
+export function boundsOfOutline(outline: Outline): Bounds {
   let bounds = outlineBounds.get(outline);
   if (!bounds) {
     const xs = outline.points.filter((_, index) => index % 2 === 0);

@@ -26,6 +26,7 @@ export function openTypeface(name: TypefaceName, bytes: Uint8Array): Typeface {
   const em = font.unitsPerEm;
   const outlines = new Map<number, Outline>();
   const runs = recent<Run>(500);
+  const makeable = recent<boolean>(500);
 
   function outlineOf(glyph: Glyph): Outline {
     let outline = outlines.get(glyph.id);
@@ -64,8 +65,10 @@ export function openTypeface(name: TypefaceName, bytes: Uint8Array): Typeface {
     joins,
     capHeight: font.capHeight / em,
     canMake: (character) =>
-      [...character].every(
-        (part) => steering.test(part) || font.hasGlyphForCodePoint(part.codePointAt(0) ?? 0),
+      makeable(character, () =>
+        [...character].every(
+          (part) => steering.test(part) || font.hasGlyphForCodePoint(part.codePointAt(0) ?? 0),
+        ),
       ),
     shape: (text, tracking) => runs(`${tracking} ${text}`, () => shape(text, joins ? 0 : tracking)),
   };
