@@ -4,7 +4,16 @@ import { errorMessage } from './errors';
 import { validateFields } from './validate';
 import { madeValues, previewValues } from './values';
 
-const field = (type, more = {}) => ({ id: type, type, label: type, required: true, maxLength: null, options: null, allowEmoji: false, ...more });
+const field = (type, more = {}) => ({
+  id: type,
+  type,
+  label: type,
+  required: true,
+  maxLength: null,
+  options: null,
+  allowEmoji: false,
+  ...more,
+});
 const check = (type, value, more = {}) => validateFields([field(type, more)], { [type]: value });
 
 describe('validation', () => {
@@ -38,7 +47,12 @@ describe('validation', () => {
     ['initials', 'A1', {}, 'lettersOnly'],
     ['initials', 'A B', {}, 'lettersOnly'],
     ...['😀', '🇩🇪', '1️⃣', '♥', '👍🏽'].map((emoji) => ['name', `Ava${emoji}`, {}, 'noEmoji']),
-    ...['A\nB', 'A\0', '\u200b', 'A\u202eB', 'A\ud83d', '\u200d'].map((text) => ['name', text, {}, 'hiddenCharacter']),
+    ...['A\nB', 'A\0', '\u200b', 'A\u202eB', 'A\ud83d', '\u200d'].map((text) => [
+      'name',
+      text,
+      {},
+      'hiddenCharacter',
+    ]),
     ['number', '1e3', {}, 'digitsOnly'],
     ['date', '2027-02-29', {}, 'invalidDate'],
     ['date', '24.12.2027', {}, 'invalidDate'],
@@ -52,29 +66,49 @@ describe('validation', () => {
   });
 
   it('refuses unknown fields and drops empty optional ones', () => {
-    const fields = [field('name', { required: false }), field('text', { id: 'constructor', required: false })];
+    const fields = [
+      field('name', { required: false }),
+      field('text', { id: 'constructor', required: false }),
+    ];
     expect(validateFields(fields, { name: ' ' })).toEqual({ ok: true, values: {}, errors: {} });
     expect(validateFields(fields, { ink: 'Red' }).errors).toEqual({ ink: { code: 'unknownField' } });
   });
 
   it('wants a flower for each further name of a family, and a name for each flower', () => {
-    const fields = [field('name', { id: 'name3', required: false }), field('birthFlower', { id: 'flower3', required: false })];
+    const fields = [
+      field('name', { id: 'name3', required: false }),
+      field('birthFlower', { id: 'flower3', required: false }),
+    ];
     expect(validateFields(fields, {}).ok).toBe(true);
     expect(validateFields(fields, { name3: 'Leo' }).errors).toEqual({ flower3: { code: 'required' } });
     expect(validateFields(fields, { flower3: 'Rose' }).errors).toEqual({ name3: { code: 'required' } });
   });
 
-  it.each(['Nguyễn'.normalize('NFD'), '👩🏽‍🚀🇬🇧🇩🇪1️⃣❤️', '🏴󠁧󠁢󠁳󠁣󠁴󠁿 Ólafur', 'Ольга 李明'])('counts %s as the platform does', (text) => {
-    expect(charactersOf(text)).toEqual([...new Intl.Segmenter().segment(text)].map(({ segment }) => segment));
-  });
+  it.each(['Nguyễn'.normalize('NFD'), '👩🏽‍🚀🇬🇧🇩🇪1️⃣❤️', '🏴󠁧󠁢󠁳󠁣󠁴󠁿 Ólafur', 'Ольга 李明'])(
+    'counts %s as the platform does',
+    (text) => {
+      expect(charactersOf(text)).toEqual(
+        [...new Intl.Segmenter().segment(text)].map(({ segment }) => segment),
+      );
+    },
+  );
 });
 
 describe('the values that are drawn', () => {
   const fields = [field('name'), field('date', { required: false }), field('font', { required: false })];
-  const style = { fields, preset: { name: 'Olivia', date: '01/02/2020', font: 'Cinzel', caption: 'Noel' }, locale: 'en-US' };
+  const style = {
+    fields,
+    preset: { name: 'Olivia', date: '01/02/2020', font: 'Cinzel', caption: 'Noel' },
+    locale: 'en-US',
+  };
 
   it('never make an example, but keep the default font and the fixed caption', () => {
-    expect(madeValues({ ...style, values: {} })).toEqual({ name: '', date: '', font: 'Cinzel', caption: 'Noel' });
+    expect(madeValues({ ...style, values: {} })).toEqual({
+      name: '',
+      date: '',
+      font: 'Cinzel',
+      caption: 'Noel',
+    });
   });
 
   it('drop an optional example from the preview once the shopper starts', () => {
@@ -82,7 +116,11 @@ describe('the values that are drawn', () => {
     expect(previewValues({ ...style, values: { name: 'A' } })).toMatchObject({ name: 'A', date: '' });
   });
 
-  it.each([['en-US', '12/24/2027'], ['en-GB', '24/12/2027'], ['de-DE', '24.12.2027']])('write a date as %s does', (locale, made) => {
+  it.each([
+    ['en-US', '12/24/2027'],
+    ['en-GB', '24/12/2027'],
+    ['de-DE', '24.12.2027'],
+  ])('write a date as %s does', (locale, made) => {
     expect(madeValues({ ...style, locale, values: { date: '2027-12-24' } }).date).toBe(made);
   });
 });

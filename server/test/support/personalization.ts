@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { addProduct } from './fixtures';
 
 /** Red, green, blue and yellow quarters in reading order. */
 export function quartersPhoto(width = 1200, height = 900) {
@@ -34,4 +35,27 @@ export async function colourAt(image: Buffer, across: number, down: number) {
   const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
   const at = (Math.floor(down * info.height) * info.width + Math.floor(across * info.width)) * info.channels;
   return `#${[...data.subarray(at, at + 3)].map((value) => (value > 127 ? 'f' : '0')).join('')}`;
+}
+
+/** Adds a product and gives its style a design on an uploaded white blank, as staff would in the console. */
+export async function addDesignedProduct(t, { fields, slots, area = {}, preset = {}, siteId = 'us' }: any) {
+  const staff = await t.staff();
+  const product = await addProduct(t.shop, { siteId, fields });
+  const white = await sharp({ create: { width: 800, height: 800, channels: 3, background: '#fff' } })
+    .png()
+    .toBuffer();
+  const { blank } = (await upload(staff, white, '/admin/uploads')).body;
+  const design = {
+    areas: [
+      { x: 500, y: 500, width: 800, height: 600, rotation: 0, shape: 'rect', widthMm: 101.6, slots, ...area },
+    ],
+  };
+  const setup = {
+    fields: product.fields,
+    styles: [{ id: product.variantId, artwork: { design, blank, preset } }],
+  };
+  const path = `/admin/products/${product.id}/personalization`;
+  const saved = await staff.put(path, setup);
+  if (saved.status !== 200) throw new Error(saved.body.message);
+  return { ...product, setup, path };
 }

@@ -14,12 +14,32 @@ import { describe, expect, it, vi } from 'vitest';
 import { fonts, fontFile } from './fonts';
 import { optionMotif } from './option-art/option-motifs';
 
-const field = (id, type, more = {}) => ({ id, type, label: id, required: false, maxLength: null, options: null, allowEmoji: false, ...more });
+const field = (id, type, more = {}) => ({
+  id,
+  type,
+  label: id,
+  required: false,
+  maxLength: null,
+  options: null,
+  allowEmoji: false,
+  ...more,
+});
 const line = { kind: 'text', x: 0, y: 0, width: 280, height: 100, size: 80, text: '{name}' };
-const areaOf = (slots, more = {}) => ({ x: 500, y: 500, width: 300, height: 200, rotation: 0, shape: 'rect', widthMm: 60, slots, ...more });
+const areaOf = (slots, more = {}) => ({
+  x: 500,
+  y: 500,
+  width: 300,
+  height: 200,
+  rotation: 0,
+  shape: 'rect',
+  widthMm: 60,
+  slots,
+  ...more,
+});
 const validate = (fields, values, area = areaOf([line]), preset = {}) =>
   validateForMaking({ fields, values, preset, locale: 'en-US' }, { areas: [area] }, fonts);
-const svgOf = (area, values, motifs = {}) => toSvg(drawArea(area, values, { fonts, motifs }), { ...area, x: 0, y: 0 }, 300, 200);
+const svgOf = (area, values, motifs = {}) =>
+  toSvg(drawArea(area, values, { fonts, motifs }), { ...area, x: 0, y: 0 }, 300, 200);
 
 describe('lettering', () => {
   it('never leaves the print area once it is accepted', async () => {
@@ -29,30 +49,63 @@ describe('lettering', () => {
     const kind = (name) => ({ kind: fc.constant(name), ...box, ...type });
     const slots = fc.oneof(
       fc.record({ ...kind('text'), lines: whole(1, 4), align: fc.constantFrom('left', 'center', 'right') }),
-      fc.record({ ...kind('arc'), radius: whole(30, 90), sweep: whole(40, 280), side: fc.constantFrom('top', 'bottom') }),
+      fc.record({
+        ...kind('arc'),
+        radius: whole(30, 90),
+        sweep: whole(40, 280),
+        side: fc.constantFrom('top', 'bottom'),
+      }),
       fc.record(kind('monogram')),
-      fc.record({ ...kind('family'), text: fc.constant('{name#}'), arrangement: fc.constantFrom('grid', 'list') }),
+      fc.record({
+        ...kind('family'),
+        text: fc.constant('{name#}'),
+        arrangement: fc.constantFrom('grid', 'list'),
+      }),
     );
-    const texts = fc.string({ unit: fc.constantFrom(...'AQJWfgjyßÅŁçŐ’&.- 09', '🎄'), minLength: 1, maxLength: 24 });
+    const texts = fc.string({
+      unit: fc.constantFrom(...'AQJWfgjyßÅŁçŐ’&.- 09', '🎄'),
+      minLength: 1,
+      maxLength: 24,
+    });
     const fields = [1, 2, 3].map((member) => field(`name${member}`, 'name', { allowEmoji: true }));
     let accepted = 0;
 
     await fc.assert(
-      fc.asyncProperty(slots, fc.constantFrom('rect', 'ellipse'), fc.constantFrom(...fontNames), fc.array(texts, { minLength: 1, maxLength: 3 }), async (slot, shape, font, names) => {
-        const area = areaOf([slot], { shape });
-        const { ok, values } = validate(fields, Object.fromEntries(names.map((name, index) => [`name${index + 1}`, name])), area, { font });
-        if (!ok || !values.name1) return;
-        accepted++;
-        // The outlines without the area's clip, and then the area painted over them: nothing may remain.
-        const ink = inscribe(slot, area, { ...values, font }, fonts).map(({ d }) => `<path d="${d}"/>`).join('');
-        const cover = shape === 'rect' ? '<rect x="-150" y="-100" width="300" height="200" fill="#fff"/>' : '<ellipse rx="151" ry="101" fill="#fff"/>';
-        const isWhite = async (content) => {
-          const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-300 -250 600 500">${content}</svg>`;
-          const pixels = await sharp(Buffer.from(svg)).flatten({ background: '#fff' }).extractChannel(0).raw().toBuffer();
-          return pixels.equals(Buffer.alloc(pixels.length, 255));
-        };
-        expect([await isWhite(ink), await isWhite(ink + cover)]).toEqual([false, true]);
-      }),
+      fc.asyncProperty(
+        slots,
+        fc.constantFrom('rect', 'ellipse'),
+        fc.constantFrom(...fontNames),
+        fc.array(texts, { minLength: 1, maxLength: 3 }),
+        async (slot, shape, font, names) => {
+          const area = areaOf([slot], { shape });
+          const { ok, values } = validate(
+            fields,
+            Object.fromEntries(names.map((name, index) => [`name${index + 1}`, name])),
+            area,
+            { font },
+          );
+          if (!ok || !values.name1) return;
+          accepted++;
+          // The outlines without the area's clip, and then the area painted over them: nothing may remain.
+          const ink = inscribe(slot, area, { ...values, font }, fonts)
+            .map(({ d }) => `<path d="${d}"/>`)
+            .join('');
+          const cover =
+            shape === 'rect'
+              ? '<rect x="-150" y="-100" width="300" height="200" fill="#fff"/>'
+              : '<ellipse rx="151" ry="101" fill="#fff"/>';
+          const isWhite = async (content) => {
+            const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-300 -250 600 500">${content}</svg>`;
+            const pixels = await sharp(Buffer.from(svg))
+              .flatten({ background: '#fff' })
+              .extractChannel(0)
+              .raw()
+              .toBuffer();
+            return pixels.equals(Buffer.alloc(pixels.length, 255));
+          };
+          expect([await isWhite(ink), await isWhite(ink + cover)]).toEqual([false, true]);
+        },
+      ),
       { seed: 24, numRuns: 150 },
     );
     expect(accepted).toBeGreaterThan(60);
@@ -63,33 +116,57 @@ describe('lettering', () => {
     const { errors } = validate(fields, { name: 'Nguyễn', font: 'Cinzel' });
     expect(errorMessage(errors.name, 'en')).toBe('We can’t make “ễ” in this font. Montserrat has it');
     expect(validate(fields, { name: 'Nguyễn', font: 'Montserrat' }).ok).toBe(true);
-    expect(validate(fields, { name: '李明' }).errors.name).toEqual({ code: 'unmakeable', character: '李', fontThatCan: null });
+    expect(validate(fields, { name: '李明' }).errors.name).toEqual({
+      code: 'unmakeable',
+      character: '李',
+      fontThatCan: null,
+    });
   });
 
   it('refuses text that would be too small to make, unless it can wrap', () => {
     const name = 'Wishing you all a very merry Christmas';
     const slot = { ...line, minSizeMm: 5 };
-    expect(validate([field('name', 'text')], { name }, areaOf([slot])).errors).toEqual({ name: { code: 'doesNotFit' } });
+    expect(validate([field('name', 'text')], { name }, areaOf([slot])).errors).toEqual({
+      name: { code: 'doesNotFit' },
+    });
     expect(validate([field('name', 'text')], { name }, areaOf([{ ...slot, lines: 3 }])).ok).toBe(true);
   });
 
   it('blames only the long name of a family', () => {
-    const family = { ...line, kind: 'family', arrangement: 'grid', text: '{name#}', motif: 'charm-star', minSizeMm: 3 };
+    const family = {
+      ...line,
+      kind: 'family',
+      arrangement: 'grid',
+      text: '{name#}',
+      motif: 'charm-star',
+      minSizeMm: 3,
+    };
     const fields = [field('name1', 'name'), field('name2', 'name')];
-    const { errors } = validate(fields, { name1: 'Al', name2: 'Maximiliana Bartholomea Wolfeschlegel' }, areaOf([family]));
+    const { errors } = validate(
+      fields,
+      { name1: 'Al', name2: 'Maximiliana Bartholomea Wolfeschlegel' },
+      areaOf([family]),
+    );
     expect(errors).toEqual({ name2: { code: 'doesNotFit' } });
   });
 
   it('lays a family out for the number given', () => {
     const family = { ...line, kind: 'family', arrangement: 'grid', text: '{name#}', motif: '{motif}' };
-    expect(membersOf(family, { name1: 'Ava', name2: '', name3: 'Leo', motif: 'star' }).map(({ text }) => text)).toEqual(['{name1}', '{name3}']);
+    expect(
+      membersOf(family, { name1: 'Ava', name2: '', name3: 'Leo', motif: 'star' }).map(({ text }) => text),
+    ).toEqual(['{name1}', '{name3}']);
   });
 
-  it.each(['🎄', '❤️', '👨‍👩‍👧', '👍🏽', '🇩🇪'])('makes %s as one piece of line art where emoji are allowed', (name) => {
-    expect(validate([field('name', 'name', { allowEmoji: true })], { name }).ok).toBe(true);
-    expect(needsOf({ areas: [areaOf([line])] }, { name }).fonts).toContain('Noto Emoji');
-    expect(fonts['Noto Emoji'].shape(name, 0).glyphs.filter(({ outline }) => outline.points.length > 0)).toHaveLength(1);
-  });
+  it.each(['🎄', '❤️', '👨‍👩‍👧', '👍🏽', '🇩🇪'])(
+    'makes %s as one piece of line art where emoji are allowed',
+    (name) => {
+      expect(validate([field('name', 'name', { allowEmoji: true })], { name }).ok).toBe(true);
+      expect(needsOf({ areas: [areaOf([line])] }, { name }).fonts).toContain('Noto Emoji');
+      expect(
+        fonts['Noto Emoji'].shape(name, 0).glyphs.filter(({ outline }) => outline.points.length > 0),
+      ).toHaveLength(1);
+    },
+  );
 
   it('keeps markup in a value as text', () => {
     const attack = '"/><script>alert(1)</script>&{ink}';
@@ -100,12 +177,15 @@ describe('lettering', () => {
 
   it("opens a font where the runtime's decoder knows only UTF-8, as on a phone", async () => {
     vi.resetModules();
-    vi.stubGlobal('TextDecoder', class extends TextDecoder {
-      constructor(label = 'utf-8') {
-        if (label !== 'utf-8') throw new RangeError(`Unknown encoding: ${label}`);
-        super(label);
-      }
-    });
+    vi.stubGlobal(
+      'TextDecoder',
+      class extends TextDecoder {
+        constructor(label = 'utf-8') {
+          if (label !== 'utf-8') throw new RangeError(`Unknown encoding: ${label}`);
+          super(label);
+        }
+      },
+    );
     const { openTypeface } = await import('@giftshop/contract/personalization/engine/typeface');
     const run = openTypeface('Cinzel', fontFile('Cinzel')).shape('AVA', 0);
     vi.unstubAllGlobals();
@@ -114,17 +194,24 @@ describe('lettering', () => {
 });
 
 describe('options', () => {
-  it.each([['flower', 'birthFlower'], ['flower-line', 'birthFlower'], ['stone', 'birthMonth'], ['zodiac', 'zodiac'], ['charm', 'charm']])(
-    'each have a %s drawing of their own',
-    (family, type) => {
-      const drawings = standardOptions[type].map((option) => motifSchema.parse(optionMotif(motifIdOf(`${family}-${option}`, {}))));
-      expect(drawings.every(({ paths }) => paths.length > 0)).toBe(true);
-      expect(new Set(drawings.map((motif) => JSON.stringify(motif))).size).toBe(12);
-    },
-  );
+  it.each([
+    ['flower', 'birthFlower'],
+    ['flower-line', 'birthFlower'],
+    ['stone', 'birthMonth'],
+    ['zodiac', 'zodiac'],
+    ['charm', 'charm'],
+  ])('each have a %s drawing of their own', (family, type) => {
+    const drawings = standardOptions[type].map((option) =>
+      motifSchema.parse(optionMotif(motifIdOf(`${family}-${option}`, {}))),
+    );
+    expect(drawings.every(({ paths }) => paths.length > 0)).toBe(true);
+    expect(new Set(drawings.map((motif) => JSON.stringify(motif))).size).toBe(12);
+  });
 
   it.each(['color', 'material', 'font'])('each change the art as a %s', (type) => {
-    const looks = standardOptions[type].map((option) => svgOf(areaOf([line]), { name: 'Ava', [type]: option }));
+    const looks = standardOptions[type].map((option) =>
+      svgOf(areaOf([line]), { name: 'Ava', [type]: option }),
+    );
     expect(new Set(looks).size).toBe(looks.length);
   });
 });

@@ -1,7 +1,7 @@
+import type { Design } from '@giftshop/contract/personalization/design';
 import { validateForMaking } from '@giftshop/contract/personalization/engine/makeable';
 import { errorMessage, type FieldErrors } from '@giftshop/contract/personalization/errors';
 import type { Field } from '@giftshop/contract/personalization/fields';
-import type { FrozenDesign } from '@giftshop/contract/personalization/frozen-design';
 import { plainDesign } from '@giftshop/contract/personalization/plain-design';
 import type { Artwork, Personalization } from '@giftshop/contract/personalization/schemas';
 import { photoKeysOf } from '@giftshop/contract/personalization/values';
@@ -20,26 +20,12 @@ export interface Style {
   locale: string;
 }
 
-/** The copy that an order line keeps, so that later edits of the product cannot change what is made. */
-export async function freezeDesign(
-  shop: Shop,
-  db: Db,
-  { artwork, fields, locale }: Style,
-): Promise<FrozenDesign> {
-  return {
-    artwork,
-    design: artwork ? await designOf(shop, db, artwork.designId) : plainDesign(fields),
-    fields: fields.map(({ id, type, label, required, maxLength, options, allowEmoji }) => ({
-      id,
-      type,
-      label,
-      required,
-      maxLength,
-      options,
-      allowEmoji,
-    })),
-    locale,
-  };
+type FrozenDesign = Style & { design: Design };
+
+/** The style with its design written out. An order line keeps this copy, so later edits cannot change what is made. */
+export async function freezeDesign(shop: Shop, db: Db, style: Style): Promise<FrozenDesign> {
+  const { artwork, fields } = style;
+  return { ...style, design: artwork ? await designOf(shop, db, artwork.designId) : plainDesign(fields) };
 }
 
 function refuse(errors: FieldErrors, { fields, locale }: FrozenDesign): void {
