@@ -3,7 +3,7 @@ import { chromiumOptions } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'tests/e2e',
-  globalSetup: './server/test/support/empty-cluster.ts',
+  globalSetup: './server/test/support/global-setup.ts',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   workers: 2,

@@ -5,7 +5,8 @@ import { gzipSync } from 'node:zlib';
 import { runStep } from './commands';
 
 interface Target {
-  workspace: string;
+  /** Beside the lock file and this one. */
+  sources: string[];
   output: string;
   build(output: string): Promise<unknown>;
 }
@@ -20,9 +21,9 @@ function filesIn(path: string): string[] {
     .flatMap((name) => filesIn(join(path, name)));
 }
 
-function fingerprint({ workspace }: Target): string {
+function fingerprint({ sources }: Target): string {
   const hash = createHash('sha1');
-  for (const file of [workspace, 'contract', 'package-lock.json', 'scripts/targets.ts'].flatMap(filesIn)) {
+  for (const file of [...sources, 'package-lock.json', 'scripts/targets.ts'].flatMap(filesIn)) {
     hash.update(file).update(readFileSync(file));
   }
   const builtIn = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
@@ -55,7 +56,7 @@ async function bundleServer(outdir: string) {
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
 
 const nativeBundle = (platform: string): Target => ({
-  workspace: 'mobile',
+  sources: ['mobile', 'contract'],
   output: `mobile/dist/${platform}`,
   build: () =>
     runStep(
@@ -65,9 +66,14 @@ const nativeBundle = (platform: string): Target => ({
 });
 
 const targets: Record<string, Target> = {
-  server: { workspace: 'server', output: 'server/dist/bundle', build: bundleServer },
+  server: { sources: ['server', 'contract'], output: 'server/dist/bundle', build: bundleServer },
+  cluster: {
+    sources: [],
+    output: 'server/dist/cluster',
+    build: async () => (await import('../server/src/db/empty-cluster')).emptyCluster(),
+  },
   console: {
-    workspace: 'admin',
+    sources: ['admin', 'contract'],
     output: 'admin/dist',
     build: (output) =>
       runStep('Building the console', 'vite build admin', { NODE_ENV: 'production' }).then(() =>
@@ -75,7 +81,7 @@ const targets: Record<string, Target> = {
       ),
   },
   web: {
-    workspace: 'mobile',
+    sources: ['mobile', 'contract'],
     output: 'mobile/dist/web',
     build: (output) =>
       runStep('Building the app for the web', 'npm run build:web -w mobile').then(() => precompress(output)),
@@ -84,7 +90,7 @@ const targets: Record<string, Target> = {
   android: nativeBundle('android'),
 };
 
-export const shopTargets = ['server', 'console', 'web'];
+export const shopTargets = ['server', 'cluster', 'console', 'web'];
 
 /** Builds a target unless its sources are those of the last finished build. */
 export async function ensureBuilt(name: string): Promise<void> {

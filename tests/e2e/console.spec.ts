@@ -30,3 +30,30 @@ test('extra production days move the promise, and impossible terms are refused',
   await page.getByRole('button', { name: 'Save' }).click();
   await expect.poll(standard).toMatchObject({ etaTo: '2027-11-25', fee: 1250 });
 });
+
+test('staff check a promotion, schedule it and end it early', async ({ page, t }) => {
+  const { id } = await addProduct(t.shop, { siteId: 'gb', title: 'Zephyr Lantern' });
+  const priceToPay = async () => (await t.anonymous.get(`/products/${id}`)).body.variants[0].salePrice;
+  await openConsole(page, t, '/promotions', 'gb');
+  await page.getByRole('button', { name: 'New promotion' }).click();
+  await page.getByLabel('Name').fill('Lantern week');
+  await page.getByLabel('Percent off').fill('31');
+  await page.getByLabel('Last day').fill('2027-11-30');
+  await page.getByLabel('Search words').fill('zephyr');
+  await page.getByRole('button', { name: 'Check prices' }).click();
+  await expect(page.getByText('from 1 to 30 percent')).toBeVisible();
+
+  await page.getByLabel('Percent off').fill('30');
+  await page.getByRole('button', { name: 'Check prices' }).click();
+  await expect(page.getByRole('row', { name: /Zephyr Lantern/ })).toContainText('£35.00');
+  expect(await priceToPay()).toBe(5000);
+  await page.getByRole('button', { name: 'Schedule' }).click();
+  await expect.poll(priceToPay).toBe(3500);
+
+  await page
+    .getByRole('row', { name: /Lantern week/ })
+    .getByRole('button', { name: 'End now' })
+    .click();
+  await page.getByRole('button', { name: 'Stop it' }).click();
+  await expect.poll(priceToPay).toBe(5000);
+});

@@ -1,4 +1,4 @@
-import { MessageCircle, Truck, Undo2 } from 'lucide-react';
+import { MessageCircle, Percent, Truck, Undo2 } from 'lucide-react';
 import type { ConsolePage } from './console-page';
 
 /** In menu order within each group. */
@@ -12,6 +12,11 @@ export const pages: ConsolePage[] = [
     path: '/support',
     load: () => import('./support/Support'),
     menu: { label: 'Support', icon: MessageCircle, group: 'Work' },
+  },
+  {
+    path: '/promotions',
+    load: () => import('./promotions/Promotions'),
+    menu: { label: 'Promotions', icon: Percent, group: 'Shop' },
   },
   {
     path: '/delivery',

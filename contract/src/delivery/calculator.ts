@@ -65,6 +65,10 @@ export const deliveryOptions = (site: DeliverySite, productionDays: number, now:
 export const shipByDate = (site: DeliverySite, etaTo: CalendarDate, shippingMaxDays: number) =>
   addWorkingDays(addDays(etaTo, 1), -(shippingMaxDays + 1), site);
 
+/** The day on which work that starts today is finished. */
+export const finishDate = (site: DeliverySite, productionDays: number, now: Date) =>
+  addWorkingDays(addDays(siteDate(now, site.timeZone), -1), productionDays, site);
+
 export const maxProductionDays = 90;
 
 /**

@@ -9,6 +9,8 @@ import { ordersModule } from './orders/module';
 import { paymentsModule } from './payments/module';
 import { personalizationModule } from './personalization/module';
 import { returnsModule } from './returns/module';
+import { productionModule } from './production/module';
+import { promotionsModule } from './promotions/module';
 import { sitesModule } from './sites/module';
 import { staffModule } from './staff/module';
 import { suggestionsModule } from './suggestions/module';
@@ -22,6 +24,8 @@ export const modules: ShopModule[] = [
   staffModule,
   accountModule,
   deliveryModule,
+  promotionsModule,
+  productionModule,
   catalogModule,
   suggestionsModule,
   mediaModule,

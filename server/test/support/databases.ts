@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { databaseOn } from '../../src/db/embedded';
 import { openPostgres } from '../../src/db/postgres';
-import { emptyCluster } from './empty-cluster';
+import { emptyCluster } from '../../src/db/empty-cluster';
 
 /** A new database on the server at TEST_DATABASE_URL. */
 export async function createPostgresDatabase(serverUrl) {
@@ -21,5 +20,5 @@ export async function createPostgresDatabase(serverUrl) {
 export async function openTestDatabase(log) {
   const serverUrl = process.env.TEST_DATABASE_URL;
   if (serverUrl) return openPostgres(await createPostgresDatabase(serverUrl), log);
-  return databaseOn(await PGlite.create({ loadDataDir: new Blob([readFileSync(emptyCluster)]) }));
+  return databaseOn(await PGlite.create({ loadDataDir: await emptyCluster() }));
 }

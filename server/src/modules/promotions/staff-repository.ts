@@ -1,0 +1,100 @@
+import type { PromotionQuery } from '@giftshop/contract/promotions/schemas';
+import { and, asc, desc, eq, gt, inArray, isNotNull, lt, ne, not, sql, type SQLWrapper } from 'drizzle-orm';
+import { onlyRow, type Db } from '../../db/database';
+import { products, variants } from '../catalog/tables';
+import { orderLines, orders } from '../orders/tables';
+import { promotionProducts, promotions } from './tables';
+
+/** One parameter however long the list: a query may have only 65,535. */
+const amongIds = (column: SQLWrapper, ids: string[]) =>
+  sql`${column} in (select json_array_elements_text(${JSON.stringify(ids)}::text::json))`;
+
+const stillToRun = (after: Date) =>
+  sql`(${gt(promotions.endsAt, after)} and ${gt(promotions.endsAt, promotions.startsAt)})`;
+
+export async function listPromotions(db: Db, { site, show, page, pageSize }: PromotionQuery, now: Date) {
+  const where = and(eq(promotions.siteId, site), show === 'current' ? stillToRun(now) : not(stillToRun(now)));
+  const rows = await db
+    .select()
+    .from(promotions)
+    .where(where)
+    .orderBy(show === 'current' ? asc(promotions.startsAt) : desc(promotions.endsAt), promotions.id)
+    .limit(pageSize)
+    .offset((page - 1) * pageSize);
+  return { rows, total: await db.$count(promotions, where) };
+}
+
+export function countPromotedProducts(db: Db, promotionIds: string[]) {
+  return db
+    .select({ id: promotionProducts.promotionId, count: sql<number>`count(*)::int` })
+    .from(promotionProducts)
+    .where(inArray(promotionProducts.promotionId, promotionIds))
+    .groupBy(promotionProducts.promotionId);
+}
+
+export function salesOfPromotions(db: Db, promotionIds: string[]) {
+  const { quantity, listPrice, unitPrice, promotionId } = orderLines;
+  return db
+    .select({
+      id: promotionId,
+      orders: sql<number>`count(distinct ${orders.id})::int`,
+      units: sql<number>`sum(${quantity})::int`,
+      revenue: sql`sum(${quantity} * ${unitPrice})`.mapWith(Number),
+      discount: sql`sum(${quantity} * (${listPrice} - ${unitPrice}))`.mapWith(Number),
+    })
+    .from(orderLines)
+    .innerJoin(orders, eq(orders.id, orderLines.orderId))
+    .where(and(inArray(promotionId, promotionIds), isNotNull(orders.paidAt), ne(orders.status, 'cancelled')))
+    .groupBy(promotionId);
+}
+
+export async function findProductIds(db: Db, siteId: string, ids: string[]): Promise<string[]> {
+  const rows = await db
+    .select({ ids: sql<string[] | null>`json_agg(${products.id})` })
+    .from(products)
+    .where(and(eq(products.siteId, siteId), amongIds(products.id, ids)));
+  return onlyRow(rows).ids ?? [];
+}
+
+export function firstStylesOf(db: Db, productIds: string[]) {
+  const { id, productId, styleName, price, compareAtPrice } = variants;
+  return db
+    .selectDistinctOn([productId], { id, productId, styleName, price, compareAtPrice, title: products.title })
+    .from(variants)
+    .innerJoin(products, eq(products.id, productId))
+    .where(and(amongIds(productId, productIds), variants.active))
+    .orderBy(productId, variants.position);
+}
+
+export function overlappingPromotions(
+  db: Db,
+  siteId: string,
+  startsAt: Date,
+  endsAt: Date,
+  productIds: string[],
+) {
+  return db
+    .select({ promotion: promotions, sharedProducts: sql<number>`count(*)::int` })
+    .from(promotions)
+    .innerJoin(promotionProducts, eq(promotionProducts.promotionId, promotions.id))
+    .where(
+      and(
+        eq(promotions.siteId, siteId),
+        stillToRun(startsAt),
+        lt(promotions.startsAt, endsAt),
+        amongIds(promotionProducts.productId, productIds),
+      ),
+    )
+    .groupBy(promotions.id)
+    .orderBy(desc(promotions.percentOff), promotions.startsAt);
+}
+
+/** One that has not started ends at its own start, so it never applies. Answers nothing if it is over already. */
+export async function endPromotionAt(tx: Db, id: string, now: Date) {
+  const rows = await tx
+    .update(promotions)
+    .set({ endsAt: sql`greatest(${promotions.startsAt}, ${now.toISOString()})` })
+    .where(and(eq(promotions.id, id), stillToRun(now)))
+    .returning();
+  return rows[0];
+}
