@@ -4,6 +4,8 @@ import { preloadScreens } from './navigation/lazyScreen';
 import { startOfflineCache } from './services/cache/offlineCache';
 import { watchConnection } from './services/device/network';
 import { keepFilesForOffline } from './services/device/offlineFiles';
+// Read before the first screen, and cleared by a sign-out even if no product has been opened yet.
+import './store/productDrafts';
 import { storesLoaded } from './store/persisted';
 import { loadFonts } from './theme/fonts';
 

@@ -7,7 +7,8 @@ import type { FieldType } from './schemas';
 const WIDTH = 900;
 const ROW = 150;
 
-const motifFamilies: Partial<Record<FieldType, string>> = {
+/** The first word of the id of an option's motif, as in `flower-rose`. */
+export const motifFamilies: Partial<Record<FieldType, string>> = {
   birthFlower: 'flower',
   birthMonth: 'stone',
   zodiac: 'zodiac',

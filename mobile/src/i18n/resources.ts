@@ -5,8 +5,10 @@ import { christmas } from './messages/christmas';
 import { common } from './messages/common';
 import { home } from './messages/home';
 import { media } from './messages/media';
+import { people } from './messages/people';
 import { personalization } from './messages/personalization';
 import { returns } from './messages/returns';
+import { product } from './messages/product';
 import { sites } from './messages/sites';
 import { support } from './messages/support';
 import { vocabulary } from './messages/vocabulary';
@@ -21,8 +23,10 @@ export const features = {
   common,
   home,
   media,
+  people,
   personalization,
   returns,
+  product,
   sites,
   support,
   vocabulary,

@@ -19,6 +19,7 @@ export const tabScreens: { [Name in keyof TabParams]?: ComponentType } = {
 
 export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> } = {
   // Product
+  Product: lazyScreen(async () => (await import('../screens/product/Product')).Product),
 
   // Browsing
   Results: lazyScreen(async () => (await import('../screens/catalog/Results')).Results),

@@ -7,7 +7,7 @@ import { rememberCard } from '../../hooks/catalog';
 import { useFormat } from '../../hooks/format';
 import { navigationRef } from '../../navigation/root';
 import { hairline, makeStyles } from '../../theme/theme';
-import { Picture } from '../primitives/Picture';
+import { CardPicture } from '../personalization/CardPicture';
 import { Price } from '../primitives/Price';
 import { Skeleton } from '../primitives/Skeleton';
 import { Tappable } from '../primitives/Tappable';
@@ -54,7 +54,7 @@ export const ProductCard = memo(function ProductCard({ card, badge, note }: Prop
         style={styles.body}
       >
         <View>
-          <Picture url={card.imageUrl} style={styles.picture} />
+          <CardPicture card={card} style={styles.picture} />
           {!!reduction && (
             <Text
               variant="caption"

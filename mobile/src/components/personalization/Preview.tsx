@@ -1,25 +1,32 @@
 import type { Design } from '@giftshop/contract/personalization/design';
 import { CANVAS } from '@giftshop/contract/personalization/limits';
 import type { Box } from '@giftshop/contract/personalization/engine/shapes';
-import { layerUrl, type PictureWidth } from '@giftshop/contract/personalization/picture-urls';
+import { blankLayers, layerUrl, type PictureWidth } from '@giftshop/contract/personalization/picture-urls';
 import type { DesignValues } from '@giftshop/contract/personalization/values';
 import { wholeCanvas } from '@giftshop/contract/personalization/views';
 import { palettes } from '@giftshop/contract/tokens/palette';
-import { memo, useMemo, type ReactNode } from 'react';
+import { Image } from 'expo-image';
+import { memo, useMemo, useReducer, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { absoluteUrl } from '../../config/server';
 import { useDrawing } from '../../hooks/drawing';
 import { usePhotos } from '../../hooks/media';
 import { Picture } from '../primitives/Picture';
 import { Drawing } from './Drawing';
 
-const Layer = memo(function Layer({ url, x, y, width, height }: Box & { url: string }) {
+export const prefetchBlank = (blank: string) =>
+  void Image.prefetch(blankLayers.map((layer) => absoluteUrl(layerUrl(blank, layer)))).catch(() => undefined);
+
+type LayerProps = Box & { url: string; onLoad?: () => void };
+
+const Layer = memo(function Layer({ url, onLoad, x, y, width, height }: LayerProps) {
   const place = {
     left: `${((width / 2 - x) / width) * 100}%`,
     top: `${((height / 2 - y) / height) * 100}%`,
     width: `${(CANVAS / width) * 100}%`,
     height: `${(CANVAS / height) * 100}%`,
   } as const;
-  return <Picture url={url} style={[styles.layer, place]} />;
+  return <Picture url={url} onLoad={onLoad} style={[styles.layer, place]} />;
 });
 
 const withoutExamplePhotos = ({ areas }: Design): Design => ({
@@ -43,8 +50,10 @@ export interface PreviewProps {
   label: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
-  /** Lies over the preview for as long as a part of it is missing. */
-  whileIncomplete?: ReactNode;
+  /** Lies over the preview until it has first been drawn in full. */
+  cover?: ReactNode;
+  /** Lies over the preview from then on. */
+  children?: ReactNode;
 }
 
 /** The product as it will be made: the blank, the shapes that the workshop gets, and the light on them. */
@@ -59,7 +68,8 @@ export function Preview({
   label,
   style,
   testID,
-  whileIncomplete,
+  cover,
+  children,
 }: PreviewProps) {
   const drawn = useMemo(
     () => (design && !examplePhotos ? withoutExamplePhotos(design) : design),
@@ -67,7 +77,11 @@ export function Preview({
   );
   const photos = usePhotos(photoKeys, pictureWidth);
   const drawing = useDrawing(drawn, values, photos);
-  const complete = drawing.complete && photoKeys.every((key) => photos[key]);
+  const [blankArrived, onBlankLoad] = useReducer(() => true, false);
+  const lettered = drawing.complete && (blankArrived || !blank);
+  const complete = lettered && photoKeys.every((key) => photos[key]);
+  const [revealed, setRevealed] = useState(false);
+  if (lettered && !revealed) setRevealed(true);
   return (
     <View
       accessible
@@ -77,10 +91,10 @@ export function Preview({
       testID={testID}
       style={[styles.frame, { aspectRatio: view.width / view.height }, !blank && styles.paper, style]}
     >
-      {!!blank && <Layer url={layerUrl(blank, 'blank', pictureWidth)} {...view} />}
+      {!!blank && <Layer url={layerUrl(blank, 'blank', pictureWidth)} onLoad={onBlankLoad} {...view} />}
       <Drawing shapes={drawing.shapes} view={view} />
       {!!blank && <Layer url={layerUrl(blank, 'lighting', pictureWidth)} {...view} />}
-      {!complete && whileIncomplete}
+      {revealed || !cover ? children : cover}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { absoluteUrl } from '../../config/server';
 import { makeStyles } from '../../theme/theme';
 
-export interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+export interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius' | 'onLoad'> {
   url: string | null | undefined;
   /** Leave out where the text or control around the picture already says it. */
   label?: string;
@@ -10,7 +10,7 @@ export interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   headers?: Record<string, string>;
 }
 
-export function Picture({ url, label = '', headers, style, contentFit = 'cover' }: PictureProps) {
+export function Picture({ url, label = '', headers, style, contentFit = 'cover', ...rest }: PictureProps) {
   return (
     <Image
       source={url ? { uri: absoluteUrl(url), headers } : null}
@@ -21,6 +21,7 @@ export function Picture({ url, label = '', headers, style, contentFit = 'cover' 
       accessibilityLabel={label}
       contentFit={contentFit}
       style={[useStyles().picture, style]}
+      {...rest}
     />
   );
 }

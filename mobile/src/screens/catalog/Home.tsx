@@ -12,6 +12,7 @@ import { SectionTitle } from '../../components/catalog/SectionTitle';
 import { Shelf } from '../../components/catalog/Shelf';
 import { SuggestionShelf } from '../../components/catalog/Suggestions';
 import { Screen } from '../../components/layout/Screen';
+import { ShopForBar } from '../../components/personalization/ShopForBar';
 import { Button } from '../../components/primitives/Button';
 import { Icon } from '../../components/primitives/Icon';
 import { Tappable } from '../../components/primitives/Tappable';
@@ -113,6 +114,7 @@ export function Home() {
     <Screen wide header={<HomeHeader />} scrollRef={scroller}>
       <SeasonBanner />
       <CategoryTiles />
+      <ShopForBar />
       <SuggestionShelf title={t('home.trending')} onSeeAll={browseAll} />
       <FinderInvitation />
       <DealsShelf />

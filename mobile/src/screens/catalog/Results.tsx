@@ -11,6 +11,7 @@ import { SearchPill } from '../../components/catalog/SearchPill';
 import { SuggestionShelf } from '../../components/catalog/Suggestions';
 import { BackButton } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { ShopForBar } from '../../components/personalization/ShopForBar';
 import { Button } from '../../components/primitives/Button';
 import { Chip } from '../../components/primitives/Chip';
 import { EmptyState } from '../../components/primitives/EmptyState';
@@ -64,6 +65,7 @@ export function Results({ route: { params = {} }, navigation }: ScreenProps<'Res
   );
   const summary = (
     <>
+      <ShopForBar />
       {applied.length > 0 && (
         <Strip>
           {applied.map(({ label, rest }, index) => (

@@ -1,0 +1,41 @@
+import type { ProductCard } from '@giftshop/contract/catalog/schemas';
+import { canLetter, cardValuesFor, type Person } from '@giftshop/contract/personalization/person';
+import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
+import type { Artwork } from '@giftshop/contract/personalization/schemas';
+import { personPart } from '@giftshop/contract/personalization/template';
+import { wholeCanvas } from '@giftshop/contract/personalization/views';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useDrawing } from '../../hooks/drawing';
+import { useDesign } from '../../hooks/personalization';
+import { Picture, type PictureProps } from '../primitives/Picture';
+import { Drawing } from './Drawing';
+
+interface Props {
+  card: ProductCard;
+  artwork: Artwork;
+  person: Person;
+  style: PictureProps['style'];
+}
+
+/**
+ * The server's picture without a name, which is the same for every shopper, and the name drawn over it
+ * here. A name that this product cannot make leaves the ordinary picture.
+ */
+export function NamedPicture({ card, artwork, person, style }: Props) {
+  const [values, applies] = useMemo(() => {
+    const theirs = cardValuesFor(person, card.personalizationTypes, artwork.preset);
+    return [{ ...artwork.preset, ...theirs }, Object.keys(theirs).length > 0];
+  }, [person, card, artwork]);
+  const query = useDesign(applies ? artwork.designId : undefined);
+  const { data } = query;
+  const design = useMemo(() => data && personPart(data), [data]);
+  const { shapes, fonts, complete } = useDrawing(design, values);
+  const named = applies && (design ? !complete || canLetter(design, values, fonts) : query.isFetching);
+  return (
+    <View testID={named && complete ? 'named-picture' : undefined}>
+      <Picture url={named ? pictureUrl(artwork, 'base') : card.imageUrl} style={style} />
+      <Drawing shapes={named ? shapes : []} view={wholeCanvas} />
+    </View>
+  );
+}

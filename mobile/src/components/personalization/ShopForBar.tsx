@@ -1,0 +1,83 @@
+import { radius, space, touchTarget } from '@giftshop/contract/tokens/scale';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { lazyPart } from '../../hooks/lazyPart';
+import { choosePerson, usePeople } from '../../store/people';
+import { hairline, makeStyles } from '../../theme/theme';
+import { Chip } from '../primitives/Chip';
+import { Icon } from '../primitives/Icon';
+import { Strip } from '../primitives/Strip';
+import { Tappable } from '../primitives/Tappable';
+import { Text } from '../primitives/Text';
+
+const usePeopleSheet = lazyPart(() => import('./PeopleSheet'));
+
+/** Invites a name, then switches between the saved people. Place it in the standard padding. */
+export function ShopForBar() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { people, chosenId } = usePeople();
+  const [open, setOpen] = useState(false);
+  const PeopleSheet = usePeopleSheet(open)?.PeopleSheet;
+  return (
+    <View>
+      {people.length === 0 ? (
+        <Tappable
+          label={t('people.title')}
+          accessibilityHint={t('people.pitch')}
+          onPress={() => setOpen(true)}
+          style={styles.invitation}
+        >
+          <Icon icon={PenLine} color="goldText" />
+          <View style={styles.words}>
+            <Text weight="semibold">{t('people.title')}</Text>
+            <Text variant="caption" color="mutedOnGrey">
+              {t('people.pitch')}
+            </Text>
+          </View>
+          <Icon icon={ChevronRight} size={18} color="muted" />
+        </Tappable>
+      ) : (
+        <Strip>
+          <Chip
+            outlined
+            icon={UsersRound}
+            label={t('people.shoppingFor')}
+            aria-label={t('people.manage')}
+            onPress={() => setOpen(true)}
+          />
+          {people.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              aria-label={t('people.show', { name })}
+              selected={id === chosenId}
+              onPress={() => choosePerson(id === chosenId ? null : id)}
+            />
+          ))}
+        </Strip>
+      )}
+      {open && PeopleSheet && <PeopleSheet onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  invitation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: touchTarget,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    borderWidth: hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,123 @@
+import { maxQuantity } from '@giftshop/contract/cart/limits';
+import type { Product, Variant } from '@giftshop/contract/catalog/schemas';
+import type { FieldType } from '@giftshop/contract/personalization/schemas';
+import { space } from '@giftshop/contract/tokens/scale';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/primitives/Button';
+import { Icon } from '../../components/primitives/Icon';
+import { Stepper } from '../../components/primitives/Stepper';
+import { Text } from '../../components/primitives/Text';
+import { addToCart } from '../../hooks/cartChanges';
+import { openTab } from '../../navigation/root';
+import { haptics } from '../../services/device/haptics';
+import { toast } from '../../store/overlays';
+import { useForm } from './form/context';
+import { enter } from './form/state';
+import { SubmitError, useSubmit } from './form/submit';
+import { styleOfLine } from './lines';
+
+const names = new Set<FieldType>(['name', 'petName', 'initials']);
+/** These belong to the person, so the next gift must not inherit them. */
+const ofOnePerson = new Set<FieldType>([...names, 'birthMonth', 'birthFlower', 'zodiac']);
+
+function Added({ onAnother }: { onAnother: () => void }) {
+  const { t } = useTranslation();
+  const { store, fields, inputs, show } = useForm();
+  const name = fields.find(({ type }) => names.has(type));
+
+  function addAnother() {
+    onAnother();
+    if (!name) return;
+    const theirs = fields.filter(({ type }) => ofOnePerson.has(type));
+    enter(store, Object.fromEntries(theirs.map(({ id }) => [id, ''])));
+    inputs.get(name.id)?.focus();
+    show(name.id);
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Icon icon={CircleCheck} color="success" active />
+        <Text role="alert" variant="lead" weight="semibold" style={styles.grow}>
+          {t('product.added')}
+        </Text>
+        <Button label={t('product.viewCart')} onPress={() => openTab('Cart')} />
+      </View>
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t(name ? 'product.anotherName' : 'product.another')}
+        onPress={addAnother}
+      />
+    </>
+  );
+}
+
+interface Props {
+  product: Product;
+  variant: Variant;
+  onAdded: () => void;
+}
+
+/** Quantity and Add to cart; then the next steps, until the form or the style changes. */
+export function BuyBar({ product, variant, onAdded }: Props) {
+  const { t } = useTranslation();
+  const { store } = useForm();
+  const [wanted, setWanted] = useState(1);
+  const [addedStyleId, setAddedStyleId] = useState<string>();
+  const most = Math.min(maxQuantity, variant.stock ?? maxQuantity);
+  const quantity = Math.min(wanted, most);
+
+  const submission = useSubmit(async (personalization) => {
+    const { id: productId, title, fields } = product;
+    const outcome = await addToCart({
+      productId,
+      title,
+      fields,
+      personalization,
+      quantity,
+      ...styleOfLine(variant),
+    });
+    haptics.success();
+    if (outcome === 'queued') toast(t('product.queued'));
+    AccessibilityInfo.announceForAccessibility(t('product.added'));
+    store.setState({ submitted: false });
+    setAddedStyleId(variant.id);
+    setWanted(1);
+    onAdded();
+  });
+
+  useEffect(() => {
+    if (!addedStyleId) return;
+    return store.subscribe((now, before) => now.values === before.values || setAddedStyleId(undefined));
+  }, [store, addedStyleId]);
+
+  if (addedStyleId === variant.id) return <Added onAnother={() => setAddedStyleId(undefined)} />;
+  if (most === 0) return <Button size="large" label={t('catalog.card.soldOut')} disabled />;
+  return (
+    <>
+      <SubmitError submission={submission} />
+      <View style={styles.row}>
+        <View>
+          <Stepper value={quantity} max={most} onChange={setWanted} />
+        </View>
+        <Button
+          size="large"
+          label={t('product.addToCart')}
+          busy={submission.busy}
+          onPress={submission.start}
+          style={styles.grow}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,138 @@
+import { radius, space } from '@giftshop/contract/tokens/scale';
+import { useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  Animated,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { Screen } from '../../components/layout/Screen';
+import { columnWidth, hairline, makeStyles } from '../../theme/theme';
+import { closeUpHeight } from './preview/CloseUp';
+import { ProductActions, TopBar, topBarHeight, type Shown } from './TopBar';
+
+const twoColumnsFrom = 820;
+
+/** How the page is laid out in this window. */
+export function useMeasures() {
+  const { width, height } = useWindowDimensions();
+  const wide = width >= twoColumnsFrom;
+  const besideDetails = Math.min(Math.min(width, columnWidth.wide) * 0.52, Math.max(240, height - 100));
+  return {
+    wide,
+    gallerySize: Math.floor(wide ? besideDetails : Math.min(width, columnWidth.narrow)),
+    /** By the bar and the close-up, once the gallery has scrolled away. */
+    covered: wide ? 0 : topBarHeight + closeUpHeight(height),
+  };
+}
+
+interface Props {
+  shown: Shown;
+  gallery: ReactNode;
+  /** Down to the end of the form. */
+  children: ReactNode;
+  below?: ReactNode;
+  /** Takes over from the gallery for as long as the form is in sight. */
+  closeUp?: ReactNode;
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  contentRef?: Ref<View>;
+}
+
+function OneColumn({ shown, gallery, children, below, closeUp, footer, scrollRef, contentRef }: Props) {
+  const styles = useStyles();
+  const { gallerySize, covered } = useMeasures();
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const [docked, setDocked] = useState(false);
+  const formEnd = useRef(Infinity);
+  const dockAt = Math.max(1, gallerySize - covered);
+
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+        listener: ({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) =>
+          setDocked(contentOffset.y >= dockAt && contentOffset.y + covered < formEnd.current),
+      }),
+    [scrolled, dockAt, covered],
+  );
+  const opacity = useMemo(
+    () =>
+      scrolled.interpolate({ inputRange: [dockAt / 2, dockAt], outputRange: [0, 1], extrapolate: 'clamp' }),
+    [scrolled, dockAt],
+  );
+
+  return (
+    <Screen header={null} scroll={false} footer={footer}>
+      {/* First in the reading order, though it lies on top. */}
+      <View style={styles.overlay}>
+        <TopBar opacity={opacity} {...shown} />
+        {docked && <View style={styles.dock}>{closeUp}</View>}
+      </View>
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          onLayout={({ nativeEvent }) => (formEnd.current = nativeEvent.layout.height)}
+        >
+          {gallery}
+          {children}
+        </View>
+        {below}
+      </Animated.ScrollView>
+    </Screen>
+  );
+}
+
+function TwoColumns({ shown, gallery, children, below, footer, scrollRef, contentRef }: Props) {
+  const styles = useStyles();
+  return (
+    <Screen wide scroll={false} actions={<ProductActions {...shown} />}>
+      <View style={styles.columns}>
+        <View style={styles.gallery}>{gallery}</View>
+        <View style={styles.details}>
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+            <View ref={contentRef} collapsable={false}>
+              {children}
+            </View>
+            {below}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+export function ProductLayout(props: Props) {
+  return useMeasures().wide ? <TwoColumns {...props} /> : <OneColumn {...props} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  overlay: { zIndex: 1 },
+  dock: { position: 'absolute', top: topBarHeight, left: 0, right: 0 },
+  columns: { flex: 1, flexDirection: 'row', gap: space.lg, padding: space.md },
+  gallery: { alignSelf: 'flex-start', overflow: 'hidden', borderRadius: radius.lg },
+  details: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    borderWidth: hairline,
+    borderColor: colors.border,
+  },
+  footer: {
+    gap: space.xs,
+    padding: space.md,
+    borderTopWidth: hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

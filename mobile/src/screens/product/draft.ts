@@ -1,0 +1,35 @@
+import type { Product, Variant } from '@giftshop/contract/catalog/schemas';
+import { formValuesFor } from '@giftshop/contract/personalization/person';
+import type { Personalization } from '@giftshop/contract/personalization/schemas';
+import { useEffect } from 'react';
+import { draftOf, saveDraft } from '../../store/productDrafts';
+import { chosenPerson } from '../../store/people';
+import type { EntriesStore } from './form/state';
+
+/** The style of the draft, else the one that was linked to, else the first that can be had. */
+export function openingStyleId({ id, variants }: Product, linkedId: string | undefined): string | undefined {
+  const available = (variantId: string | undefined) =>
+    variants.find((variant) => variant.id === variantId && variant.stock !== 0)?.id;
+  return available(draftOf(id)?.variantId) ?? linkedId ?? variants.find(({ stock }) => stock !== 0)?.id;
+}
+
+/** The draft. If the shopper has turned to another person since, that person's name replaces its own. */
+export function openingValues({ id, fields }: Product, { artwork }: Variant): Personalization {
+  const draft = draftOf(id);
+  const person = chosenPerson();
+  if (!person || draft?.personId === person.id) return draft?.values ?? {};
+  const theirs = formValuesFor(person, fields, artwork?.preset);
+  const born: Personalization =
+    theirs.name || theirs.initials ? { birthMonth: '', birthFlower: '', zodiac: '' } : {};
+  return { ...draft?.values, ...born, ...theirs };
+}
+
+/** Saves each change as it is made, so that nothing depends on how the screen is left. */
+export function useKeepDraft(store: EntriesStore, { productId, id: variantId }: Variant): void {
+  useEffect(() => {
+    const save = () =>
+      saveDraft({ productId, variantId, values: store.getState().values, personId: chosenPerson()?.id });
+    if (draftOf(productId)) save();
+    return store.subscribe((now, before) => now.values === before.values || save());
+  }, [store, productId, variantId]);
+}

@@ -1,0 +1,48 @@
+import { plainDesign } from '@giftshop/contract/personalization/plain-design';
+import type { Personalization } from '@giftshop/contract/personalization/schemas';
+import { space } from '@giftshop/contract/tokens/scale';
+import { useMemo, useRef, useState } from 'react';
+import type { ScrollView, View } from 'react-native';
+import { useDesign } from '../../../hooks/personalization';
+import type { Form } from './context';
+import { createEntries, rulesOf, type Subject } from './state';
+
+interface Options extends Omit<Subject, 'design'> {
+  initialValues: () => Personalization;
+  /** The height of whatever lies over the top of the scrolling page. */
+  covered?: number;
+  /** False where the form has a column to itself and no keyboard gets in the way. */
+  followFocus?: boolean;
+}
+
+/** Put `scrollRef` on the page's ScrollView and `contentRef` on a view around all of its content. */
+export function useFormFor({
+  fields,
+  artwork,
+  locale,
+  initialValues,
+  covered = 0,
+  followFocus = true,
+}: Options) {
+  const [held] = useState((): Pick<Form, 'store' | 'places' | 'inputs'> => ({
+    store: createEntries(initialValues()),
+    places: new Map(),
+    inputs: new Map(),
+  }));
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const fetched = useDesign(artwork?.designId).data;
+
+  const form = useMemo((): Form => {
+    const subject = { fields, artwork, locale, design: artwork ? fetched : plainDesign(fields) };
+    function show(fieldId: string) {
+      if (!contentRef.current) return;
+      held.places.get(fieldId)?.measureLayout(contentRef.current, (_left, top) => {
+        scrollRef.current?.scrollTo({ y: Math.max(0, top - covered - space.sm) });
+      });
+    }
+    return { ...held, ...subject, ...rulesOf(subject), show, onFocus: followFocus ? show : () => undefined };
+  }, [held, fields, artwork, locale, fetched, covered, followFocus]);
+
+  return { form, scrollRef, contentRef };
+}
