@@ -6,7 +6,7 @@ import { queryRows } from '../src/db/database';
 import { products, variants } from '../src/modules/catalog/tables';
 import { refundOrder } from '../src/modules/orders/refunds';
 import { addProduct, addPromotion } from './support/fixtures';
-import { addresses, addToCart, makeOrder, openPaymentPage, placeOrder } from './support/orders';
+import { addresses, addToCart, makeOrder, openPaymentPage, placeOrder, refundedAtGateway } from './support/orders';
 import { startTestShop } from './support/test-shop';
 import { createLog } from '../src/config/log';
 
@@ -28,15 +28,6 @@ const kinds = ({ timeline }) => timeline.map(({ kind }) => kind);
 const act = ({ id }, action, details = {}) =>
   staff.post(`/admin/orders/${id}/actions`, { action, ...details });
 const cartOf = async (shopper) => (await shopper.get('/cart?site=us')).body;
-
-/** What the gateway's own books say was sent back. */
-async function refundedAtGateway({ id }) {
-  await t.runJobs();
-  const [payment] = await queryRows<any>(t.shop.db, 'select refunded from stand_in.payments where key = $1', [
-    id,
-  ]);
-  return payment.refunded;
-}
 
 function callBack(
   order,
@@ -283,7 +274,7 @@ describe('payment', () => {
     t.advance(61 * minute);
     await Promise.all([submit(), submit()]);
     expect(kinds(await reread(order))).toEqual(['pendingPayment', 'cancelled', 'refund']);
-    expect(await refundedAtGateway(order)).toBe(order.total);
+    expect(await refundedAtGateway(t, order)).toBe(order.total);
     expect((await cartOf(shopper)).lines).toHaveLength(1);
   });
 
@@ -338,7 +329,7 @@ describe('cancelling and refunds', () => {
     const answers = await Promise.all([1, 2].map(() => shopper.post(`/orders/${order.id}/cancel`)));
     expect(answers.map(({ body }) => body.refunded)).toEqual([10_000, 10_000]);
     await callBack(order, 'payment.succeeded', { paymentId: order.paymentRef });
-    expect([await refundedAtGateway(order), await stockOf(product)]).toEqual([10_000, 3]);
+    expect([await refundedAtGateway(t, order), await stockOf(product)]).toEqual([10_000, 3]);
   });
 
   test('giving up on a payment does not cancel an order that has just been paid', async () => {
@@ -356,7 +347,7 @@ describe('cancelling and refunds', () => {
       refundPending: 5595,
       actions: [],
     });
-    expect(await refundedAtGateway(order)).toBe(5595);
+    expect(await refundedAtGateway(t, order)).toBe(5595);
   });
 
   test('a cause is refunded once, and all causes together never exceed what was paid', async () => {
@@ -365,7 +356,7 @@ describe('cancelling and refunds', () => {
       t.shop.db.transaction((tx) => refundOrder(t.shop, tx, order.id, { cause, amount }));
     expect((await Promise.all([refund('a', 2000), refund('a', 2000)])).sort()).toEqual([0, 2000]);
     expect([await refund('b', 5000), await refund('c', 1)]).toEqual([3595, 0]);
-    expect(await refundedAtGateway(order)).toBe(5595);
+    expect(await refundedAtGateway(t, order)).toBe(5595);
   });
 
   test('a refund whose answer was lost is sent again and made once', async () => {
@@ -378,7 +369,7 @@ describe('cancelling and refunds', () => {
     await expect(t.runJobs()).rejects.toThrow('timed out');
     t.advance(61 * minute);
     await t.runSweeps('retry-old-refunds');
-    expect([(await reread(order)).refundPending, await refundedAtGateway(order)]).toEqual([0, 5595]);
+    expect([(await reread(order)).refundPending, await refundedAtGateway(t, order)]).toEqual([0, 5595]);
   });
 });
 

@@ -26,7 +26,7 @@ export async function describeApi(app: FastifyInstance) {
       const access = input.route.config?.access;
       const schema = {
         ...input.schema,
-        hide: !input.url.startsWith(apiPrefix),
+        hide: !input.url.startsWith(apiPrefix) || input.route.method === 'OPTIONS',
         response: { ...(input.schema?.response as object | undefined), '4xx': errorBodySchema },
         security: securityOf(access),
         'x-access': access,

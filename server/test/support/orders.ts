@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { queryRows } from '../../src/db/database';
 import { addProduct } from './fixtures';
 
 export const addresses = {
@@ -101,4 +102,13 @@ export async function makeOrder(
   const staff = staffSteps[status] && (given.staff ?? (await t.staff()));
   for (const step of staffSteps[status] ?? []) bodyOf(await staff.post(`/admin/orders/${id}/actions`, step));
   return { order: bodyOf(await shopper.get(`/orders/${id}`)), shopper, product };
+}
+
+/** What the gateway's own books say was sent back. */
+export async function refundedAtGateway(t, { id }) {
+  await t.runJobs();
+  const [payment] = await queryRows<any>(t.shop.db, 'select refunded from stand_in.payments where key = $1', [
+    id,
+  ]);
+  return payment.refunded;
 }
