@@ -40,17 +40,19 @@ const needsNoSignIn = {
     'GET /pictures/{view}/{width}',
     'GET /uploads/{key}',
     'GET /shared/{token}',
-    'POST /payments/callback',
     'GET /payments/return/{id}',
     'GET /stand-in/pay/{id}',
     'POST /stand-in/pay/{id}',
   ],
+  /** A signature opens it, and no sign-in does. */
+  gateway: ['POST /payments/callback'],
   guestsAndShoppers: ['GET /cart', 'PUT /cart', 'POST /events', 'DELETE /events'],
   ownersAndStaff: ['POST /media', 'GET /media/{key}', 'GET /media/{key}/size'],
 };
 
 function expectedCallers({ name, path }) {
   if (needsNoSignIn.everyone.includes(name)) return ['nobody', 'guest', 'shopper', 'staff'];
+  if (needsNoSignIn.gateway.includes(name)) return [];
   if (needsNoSignIn.guestsAndShoppers.includes(name)) return ['guest', 'shopper'];
   if (needsNoSignIn.ownersAndStaff.includes(name)) return ['guest', 'shopper', 'staff'];
   return path.startsWith('/admin/') ? ['staff'] : ['shopper'];
