@@ -9,6 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Giftshop</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/touch-icon.png" />
     <style>
       html,
       body,

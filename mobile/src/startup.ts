@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { startTranslations } from './i18n/setup';
 import { preloadScreens } from './navigation/lazyScreen';
 import { startOfflineCache } from './services/cache/offlineCache';
+import { startCrashReports } from './services/device/crashReports';
 import { watchConnection } from './services/device/network';
 import { keepFilesForOffline } from './services/device/offlineFiles';
 // Read before the first screen, and cleared by a sign-out even if no product has been opened yet.
@@ -20,6 +21,8 @@ async function restore(): Promise<void> {
 
 /** Everything that the first screen needs. None of it waits for the network. */
 export async function startUp(): Promise<void> {
+  // A browser that is offline cannot fetch the SDK, and the app works without it.
+  startCrashReports().catch(() => undefined);
   watchConnection();
   keepFilesForOffline();
   await Promise.all([loadFonts(), restore()]);

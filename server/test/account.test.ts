@@ -15,7 +15,8 @@ import { startTestShop } from './support/test-shop';
 const logged: string[] = [];
 const t = await startTestShop({ log: createLog('error', { write: (line) => logged.push(line) }) });
 
-const eventsOf = ({ userId }) => queryRows(t.shop.db, 'select kind from interaction_events where user_id = $1', [userId]);
+const eventsOf = ({ userId }) =>
+  queryRows(t.shop.db, 'select kind from interaction_events where user_id = $1', [userId]);
 
 describe('sign-in by emailed code', async () => {
   const mail = await startMailServer();
@@ -34,7 +35,7 @@ describe('sign-in by emailed code', async () => {
 
   test('an address however typed and a code however pasted open the same account, once', async () => {
     expect((await t.anonymous.get('/auth/method')).body).toEqual({ kind: 'emailCode' });
-    const first = await askForCode(' Mia.O\'Hara@Example.com ');
+    const first = await askForCode(" Mia.O'Hara@Example.com ");
     expect(mail.inbox.at(-1)!.to).toEqual(["mia.o'hara@example.com"]);
     const answers = await Promise.all([redeem(first), redeem(first)]);
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 400]);
@@ -66,7 +67,9 @@ describe('sign-in by emailed code', async () => {
 
   test('five wrong tries, or ten minutes, end a code', async () => {
     const guessed = await askForCode('guessed@example.com');
-    const tries = await Promise.all(Array.from({ length: 7 }, () => redeem({ ...guessed, code: wrong(guessed.code) })));
+    const tries = await Promise.all(
+      Array.from({ length: 7 }, () => redeem({ ...guessed, code: wrong(guessed.code) })),
+    );
     expect(tries.filter(({ body }) => body.code === 'wrongCode')).toHaveLength(4);
     expect((await redeem(guessed)).body.code).toBe('codeExpired');
 
@@ -91,17 +94,23 @@ describe('sign-in by emailed code', async () => {
     expect((await redeem(asked)).status).toBe(200);
   });
 
-  test.each(['', 'mia', 'mia@example', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com', 'Mia <a@example.com>'])(
-    '%j is no address, and gets no mail',
-    async (email) => {
-      const sent = mail.inbox.length;
-      expect((await t.anonymous.post('/auth/code', { email })).status).toBe(400);
-      expect(mail.inbox).toHaveLength(sent);
-    },
-  );
+  test.each([
+    '',
+    'mia',
+    'mia@example',
+    'a@example.com, b@example.com',
+    'a@example.com\r\nBcc: b@example.com',
+    'Mia <a@example.com>',
+  ])('%j is no address, and gets no mail', async (email) => {
+    const sent = mail.inbox.length;
+    expect((await t.anonymous.post('/auth/code', { email })).status).toBe(400);
+    expect(mail.inbox).toHaveLength(sent);
+  });
 
   test('a mail server’s refusal is told, and its failure logged without the address', async () => {
-    expect((await t.anonymous.post('/auth/code', { email: 'nobody@example.com' })).body.code).toBe('recipientRefused');
+    expect((await t.anonymous.post('/auth/code', { email: 'nobody@example.com' })).body.code).toBe(
+      'recipientRefused',
+    );
     expect((await t.anonymous.post('/auth/code', { email: 'later@example.com' })).status).toBe(500);
     expect(logged.join()).toContain('451');
     expect(logged.join()).not.toContain('later@');
@@ -125,9 +134,15 @@ describe('the profile', () => {
     const shopper = await t.shopper();
     await shopper.patch('/me', { siteId: 'de', notifyPrefs: { promos: true } });
     const { body } = await shopper.patch('/me', { notifyPrefs: { offers: true } });
-    expect(body).toMatchObject({ siteId: 'de', personalizeSuggestions: true, notifyPrefs: { offers: true, promos: true, newProducts: false } });
+    expect(body).toMatchObject({
+      siteId: 'de',
+      personalizeSuggestions: true,
+      notifyPrefs: { offers: true, promos: true, newProducts: false },
+    });
     for (const change of [{ siteId: 'xx' }, { email: 'a@example.com' }, { notifyPrefs: { offer: false } }]) {
-      expect((await shopper.patch('/me', { personalizeSuggestions: false, ...change })).status).toBeGreaterThanOrEqual(400);
+      expect(
+        (await shopper.patch('/me', { personalizeSuggestions: false, ...change })).status,
+      ).toBeGreaterThanOrEqual(400);
     }
     expect((await shopper.patch('/me', {})).body).toEqual(body);
   });
@@ -156,12 +171,17 @@ describe('the wishlist', () => {
 
   test('keeps the style that was saved, newest first, and saving again does nothing', async () => {
     const shopper = await t.shopper();
-    const plain = await addProduct(t.shop, { variants: styles, fields: [{ type: 'message', required: false }] });
+    const plain = await addProduct(t.shop, {
+      variants: styles,
+      fields: [{ type: 'message', required: false }],
+    });
     const named = await addProduct(t.shop, { siteId: 'de', fields: [{ type: 'name' }] });
     const saved = await shopper.put(`/wishlist/${plain.id}`, { variantId: plain.variants[1].id });
     await shopper.put(`/wishlist/${named.id}`);
     t.advance(minuteMs);
-    expect((await shopper.put(`/wishlist/${plain.id}`, { variantId: plain.variantId })).body).toEqual(saved.body);
+    expect((await shopper.put(`/wishlist/${plain.id}`, { variantId: plain.variantId })).body).toEqual(
+      saved.body,
+    );
     expect((await shopper.get('/wishlist')).body.items).toMatchObject([
       { productId: named.id, siteId: 'de', variantId: null, needsPersonalization: true },
       { productId: plain.id, offer: { price: 4000 }, needsPersonalization: false },
@@ -180,14 +200,23 @@ describe('the wishlist', () => {
     await shopper.put(`/wishlist/${product.id}`);
     await t.shop.db.update(products).set({ active: false }).where(eq(products.id, product.id));
     await addProduct(t.shop);
-    expect((await shopper.get('/wishlist')).body.items).toMatchObject([{ title: 'Knit Stocking', offer: null }]);
+    expect((await shopper.get('/wishlist')).body.items).toMatchObject([
+      { title: 'Knit Stocking', offer: null },
+    ]);
   });
 
   test('holds 500, also when the last two come at once', async () => {
     const [shopper, a, b] = [await t.shopper(), await addProduct(t.shop), await addProduct(t.shop)];
-    const filler = Array.from({ length: 499 }, (_, n) => ({ ...a, id: `us-filler-${n}`, handle: `filler-${n}`, active: false }));
+    const filler = Array.from({ length: 499 }, (_, n) => ({
+      ...a,
+      id: `us-filler-${n}`,
+      handle: `filler-${n}`,
+      active: false,
+    }));
     await t.shop.db.insert(products).values(filler);
-    await t.shop.db.insert(wishlistItems).values(filler.map(({ id }) => ({ userId: shopper.userId, productId: id, addedAt: new Date() })));
+    await t.shop.db
+      .insert(wishlistItems)
+      .values(filler.map(({ id }) => ({ userId: shopper.userId, productId: id, addedAt: new Date() })));
     const answers = await Promise.all([a, b].map(({ id }) => shopper.put(`/wishlist/${id}`)));
     expect(answers.map(({ body }) => body.code).sort()).toEqual(['wishlistFull', undefined]);
     const { items } = (await shopper.get('/wishlist')).body;
@@ -204,7 +233,13 @@ describe('the wishlist', () => {
     expect((await shopper.post('/wishlist/share')).body.token).toBe(token);
     expect((await shopper.put(`/wishlist/${product.id}`)).body.offer.price).toBe(4000);
 
-    const offer = { variantId: product.variantId, imageUrl: null, price: 5000, wasPrice: null, soldOut: false };
+    const offer = {
+      variantId: product.variantId,
+      imageUrl: null,
+      price: 5000,
+      wasPrice: null,
+      soldOut: false,
+    };
     expect((await t.anonymous.get(`/shared/${token}`)).body).toEqual({
       items: [{ productId: product.id, siteId: 'us', title: product.title, offer }],
     });

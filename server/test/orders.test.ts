@@ -6,7 +6,14 @@ import { queryRows } from '../src/db/database';
 import { products, variants } from '../src/modules/catalog/tables';
 import { refundOrder } from '../src/modules/orders/refunds';
 import { addProduct, addPromotion } from './support/fixtures';
-import { addresses, addToCart, makeOrder, openPaymentPage, placeOrder, refundedAtGateway } from './support/orders';
+import {
+  addresses,
+  addToCart,
+  makeOrder,
+  openPaymentPage,
+  placeOrder,
+  refundedAtGateway,
+} from './support/orders';
 import { startTestShop } from './support/test-shop';
 import { createLog } from '../src/config/log';
 

@@ -11,10 +11,14 @@ import { startTestShop } from './support/test-shop';
 
 const t = await startTestShop();
 const photo = await quartersPhoto().jpeg().toBuffer();
-const product = await addProduct(t.shop, { variants: [{}, {}], fields: [{ type: 'name' }, { type: 'photo' }] });
+const product = await addProduct(t.shop, {
+  variants: [{}, {}],
+  fields: [{ type: 'name' }, { type: 'photo' }],
+});
 
-const routes = Object.entries<any>((await t.anonymous.get('/openapi.json')).body.paths).flatMap(([path, methods]) =>
-  Object.keys(methods).map((method) => ({ name: `${method.toUpperCase()} ${path}`, method, path })),
+const routes = Object.entries<any>((await t.anonymous.get('/openapi.json')).body.paths).flatMap(
+  ([path, methods]) =>
+    Object.keys(methods).map((method) => ({ name: `${method.toUpperCase()} ${path}`, method, path })),
 );
 
 /** A route that is not listed here must be for signed-in shoppers only or, under /admin, for staff only. */
@@ -59,7 +63,12 @@ function expectedCallers({ name, path }) {
 }
 
 test('every route admits exactly whom it should', async () => {
-  const callers = { nobody: t.anonymous, guest: t.guest(), shopper: await t.shopper(), staff: await t.staff() };
+  const callers = {
+    nobody: t.anonymous,
+    guest: t.guest(),
+    shopper: await t.shopper(),
+    staff: await t.staff(),
+  };
   const admitted = {};
   for (const { name, method, path } of routes) {
     admitted[name] = [];
@@ -90,16 +99,29 @@ async function livedInAccount(word: string) {
     return order;
   }
 
-  await shopper.patch('/me', { siteId: 'us', notifyPrefs: { offers: true, promos: true, newProducts: true, orderUpdates: true } });
+  await shopper.patch('/me', {
+    siteId: 'us',
+    notifyPrefs: { offers: true, promos: true, newProducts: true, orderUpdates: true },
+  });
   await shopper.post('/events', { productId: product.id, kind: 'view' });
   await shopper.put(`/wishlist/${product.id}`);
   const share = (await shopper.post('/wishlist/share')).body;
 
-  const [delivered, paid, unmade, unpaid] = [await buy(), await buy(), await buy(), await buy({ pay: false })];
+  const [delivered, paid, unmade, unpaid] = [
+    await buy(),
+    await buy(),
+    await buy(),
+    await buy({ pay: false }),
+  ];
   await act(delivered, { action: 'ship', carrier: 'UPS', trackingNo: `${word}1` });
   await act(delivered, { action: 'track', note: `Left with the ${word} family` });
   await act(delivered, { action: 'deliver' });
-  const returned = { orderId: delivered.id, lineIds: [delivered.lines[0].id], kind: 'exchange', exchangeVariantId: product.variants[1].id };
+  const returned = {
+    orderId: delivered.id,
+    lineIds: [delivered.lines[0].id],
+    kind: 'exchange',
+    exchangeVariantId: product.variants[1].id,
+  };
   const request = (await shopper.post('/returns', { ...returned, reason: `For ${word}`, note: word })).body;
   await staff.post(`/admin/returns/${request.id}/actions`, { action: 'approve', reply: `Dear ${word}` });
 
@@ -111,11 +133,33 @@ async function livedInAccount(word: string) {
   await addToCart(guest, product.variantId, { personalization: await values(guest) });
   await shopper.post('/cart/merge', { deviceId: guest.deviceId });
   await t.runJobs();
-  return { shopper, staff, guest, act, share, delivered, paid, unmade, unpaid, returned, request, message, thread };
+  return {
+    shopper,
+    staff,
+    guest,
+    act,
+    share,
+    delivered,
+    paid,
+    unmade,
+    unpaid,
+    returned,
+    request,
+    message,
+    thread,
+  };
 }
 
 describe('another shopper', async () => {
-  const ownLists = ['/me', '/orders', '/addresses', '/returns', '/support/threads', '/wishlist', '/cart?site=us'];
+  const ownLists = [
+    '/me',
+    '/orders',
+    '/addresses',
+    '/returns',
+    '/support/threads',
+    '/wishlist',
+    '/cart?site=us',
+  ];
   const snapshot = ({ get }) => Promise.all(ownLists.map(async (path) => (await get(path)).body));
 
   test('can neither read nor change anything of an account', async () => {
@@ -129,7 +173,10 @@ describe('another shopper', async () => {
       'GET /orders/{id}': [`/orders/${paid.id}`],
       'POST /orders/{id}/cancel': [`/orders/${paid.id}/cancel`, {}],
       'POST /orders/{id}/pay': [`/orders/${unpaid.id}/pay`],
-      'PATCH /orders/{id}/lines/{lineId}': [`/orders/${paid.id}/lines/${paid.lines[0].id}`, { personalization: { name: 'Eve' } }],
+      'PATCH /orders/{id}/lines/{lineId}': [
+        `/orders/${paid.id}/lines/${paid.lines[0].id}`,
+        { personalization: { name: 'Eve' } },
+      ],
       'PUT /addresses/{id}': [`/addresses/${savedAddresses[0].id}`, addresses.us],
       'DELETE /addresses/{id}': [`/addresses/${savedAddresses[0].id}`],
       'GET /media/{key}': [`/media/${message.photoKey}`],
@@ -139,7 +186,12 @@ describe('another shopper', async () => {
       'DELETE /wishlist/{productId}': [`/wishlist/${product.id}`],
       'PUT /wishlist/{productId}': [`/wishlist/${product.id}`, { variantId: product.variants[1].id }],
     };
-    const takingAnId = routes.filter((route) => route.path.includes('{') && !expectedCallers(route).includes('nobody') && expectedCallers(route).includes('shopper'));
+    const takingAnId = routes.filter(
+      (route) =>
+        route.path.includes('{') &&
+        !expectedCallers(route).includes('nobody') &&
+        expectedCallers(route).includes('shopper'),
+    );
     expect(Object.keys(attempts).sort()).toEqual(takingAnId.map(({ name }) => name).sort());
     for (const { name, method } of takingAnId) {
       const { status } = await stranger[method](...attempts[name]);
@@ -155,7 +207,9 @@ describe('another shopper', async () => {
       await stranger.post('/support/threads', { body: 'Hello', photoKey: message.photoKey }),
       await stranger.post('/support/threads', { body: 'Hello', messageId: message.messageId }),
       await stranger.patch(`/orders/${own.order.id}/lines/${paid.lines[0].id}`, { personalization: {} }),
-      await addToCart(stranger, product.variantId, { personalization: { name: 'Eve', photo: message.photoKey } }),
+      await addToCart(stranger, product.variantId, {
+        personalization: { name: 'Eve', photo: message.photoKey },
+      }),
       await t.guest().get(`/media/${message.photoKey}`),
       await owner.guest.get(`/media/${cart.lines.at(-1).personalization.photo}`),
     ];
@@ -167,7 +221,10 @@ describe('another shopper', async () => {
       await t.guest(owner.shopper.userId).get('/cart?site=us'),
       await stranger.get(`/returns?orderId=${owner.delivered.id}`),
       await stranger.get(`/orders?cursor=${unpaid.id}`),
-      await stranger.post('/support/threads', { body: 'Hello', design: { productId: product.id, personalization: { photo: message.photoKey } } }),
+      await stranger.post('/support/threads', {
+        body: 'Hello',
+        design: { productId: product.id, personalization: { photo: message.photoKey } },
+      }),
     ];
     const shown = JSON.stringify([seen.map(({ body }) => body), await snapshot(stranger)]);
     expect(shown).not.toMatch(new RegExp(`Quillon|${message.photoKey}`, 'i'));
@@ -178,7 +235,8 @@ describe('another shopper', async () => {
 test('after deletion, once the open orders have closed, nothing personal is left anywhere', async () => {
   const storedFiles = () => readdirSync(join(t.shop.settings.DATA_DIR, 'media'));
   const othersFiles = storedFiles();
-  const { shopper, staff, guest, act, share, delivered, paid, unmade, unpaid, request } = await livedInAccount('Zephyrine');
+  const { shopper, staff, guest, act, share, delivered, paid, unmade, unpaid, request } =
+    await livedInAccount('Zephyrine');
   const photoKeys = storedFiles().filter((file) => !othersFiles.includes(file));
   const traces = ['Zephyrine', shopper.userId, guest.deviceId, share.token, ...photoKeys];
   expect(photoKeys).toHaveLength(7);

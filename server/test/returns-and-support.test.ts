@@ -14,10 +14,17 @@ beforeEach(() => t.setTime(start));
 
 const delivered = (order = {}) => makeOrder(t, { status: 'delivered', staff, ...order });
 const ask = ({ shopper, order }, request = {}) =>
-  shopper.post('/returns', { orderId: order.id, lineIds: [order.lines[0].id], kind: 'return', reason: 'damaged', ...request });
+  shopper.post('/returns', {
+    orderId: order.id,
+    lineIds: [order.lines[0].id],
+    kind: 'return',
+    reason: 'damaged',
+    ...request,
+  });
 const decide = ({ id }, action, details = {}) =>
   staff.post(`/admin/returns/${id}/actions`, { action, reply: 'Send it to our workshop.', ...details });
-const stockOf = async ({ id }) => (await queryRows<any>(t.shop.db, 'select stock from variants where id = $1', [id]))[0].stock;
+const stockOf = async ({ id }) =>
+  (await queryRows<any>(t.shop.db, 'select stock from variants where id = $1', [id]))[0].stock;
 
 describe('returns', () => {
   test('2 x 5000 at 20%, returned after the promotion: 8000 is refunded, once', async () => {
@@ -45,7 +52,10 @@ describe('returns', () => {
     t.advance(99 * dayMs);
     expect((await ask(inTime)).status).toBe(200);
     t.advance(dayMs);
-    expect((await ask(late)).body).toMatchObject({ code: 'returnWindowClosed', details: { lastDay: '2028-02-17' } });
+    expect((await ask(late)).body).toMatchObject({
+      code: 'returnWindowClosed',
+      details: { lastDay: '2028-02-17' },
+    });
   });
 
   test('a line has one open request, and may be asked for again after a rejection', async () => {
@@ -91,7 +101,9 @@ describe('returns', () => {
     const workshopFile = async ({ id }) => (await staff.get(`/admin/order-lines/${id}/workshop/0/svg`)).body;
     expect(await workshopFile(replacement)).toContain('<path');
     expect(await workshopFile(replacement)).toBe(await workshopFile(order.lines[0]));
-    expect((await decide(request, 'shipExchange', { carrier: 'DHL', trackingNo: 'JD01' })).body).toMatchObject({
+    expect(
+      (await decide(request, 'shipExchange', { carrier: 'DHL', trackingNo: 'JD01' })).body,
+    ).toMatchObject({
       status: 'exchangeShipped',
       exchangeStyleName: 'Style 2',
       trackingNo: 'JD01',
@@ -109,7 +121,11 @@ describe('returns', () => {
   test('deleting the account turns an open exchange into a refund', async () => {
     const { shopper, order, style, request } = await approvedExchange();
     await shopper.delete('/account');
-    expect((await decide(request, 'receive')).body).toMatchObject({ kind: 'return', email: null, actions: ['refund'] });
+    expect((await decide(request, 'receive')).body).toMatchObject({
+      kind: 'return',
+      email: null,
+      actions: ['refund'],
+    });
     await decide(request, 'refund');
     expect([await stockOf(style), await refundedAtGateway(t, order)]).toEqual([5, 10_000]);
   });
@@ -137,9 +153,13 @@ describe('support', async () => {
       items: [{ id, orderNumber: order.number, preview: body }],
     });
     await staff.post(`/admin/support/threads/${id}/messages`, { body: 'Unterwegs.' });
-    expect((await shopper.get('/support/threads')).body.items).toMatchObject([{ status: 'answered', preview: 'Unterwegs.' }]);
+    expect((await shopper.get('/support/threads')).body.items).toMatchObject([
+      { status: 'answered', preview: 'Unterwegs.' },
+    ]);
     expect((await staff.post(`/admin/support/threads/${id}/close`)).body.status).toBe('closed');
-    expect((await shopper.post(`/support/threads/${id}/messages`, { body: 'Noch nicht da.' })).body).toMatchObject({
+    expect(
+      (await shopper.post(`/support/threads/${id}/messages`, { body: 'Noch nicht da.' })).body,
+    ).toMatchObject({
       status: 'open',
       messages: [{ fromStaff: false, body }, { fromStaff: true }, { body: 'Noch nicht da.' }],
     });
@@ -179,7 +199,12 @@ describe('support', async () => {
   test('an empty, overlong or 21st thread is refused and leaves nothing', async () => {
     const shopper = await t.shopper();
     const open = (message) => shopper.post('/support/threads', { body: 'Hello', ...message });
-    for (const message of [{ body: ' ' }, { body: 'x'.repeat(2001) }, { body: 'a\0' }, { photoKey: 'none' }]) {
+    for (const message of [
+      { body: ' ' },
+      { body: 'x'.repeat(2001) },
+      { body: 'a\0' },
+      { photoKey: 'none' },
+    ]) {
       expect((await open(message)).status).toBe(400);
     }
     for (let n = 0; n < 20; n++) await open({});

@@ -1,4 +1,5 @@
 import type {
+  Offer,
   SharedWishlist,
   Wishlist,
   WishlistItem,
@@ -10,6 +11,7 @@ import { api } from '../services/api/client';
 import { queryClient } from '../services/cache/queryClient';
 import { useHearts } from '../store/hearts';
 import { useSession, useSignedIn } from '../store/session';
+import { addToCart } from './cartChanges';
 import { toastError } from './errors';
 import { expireSuggestions } from './suggestions';
 
@@ -88,6 +90,28 @@ function changeWishlist(productId: string, wanted: boolean, variantId?: string |
 export const addToWishlist = (productId: string, variantId?: string | null) =>
   changeWishlist(productId, true, variantId);
 export const removeFromWishlist = (productId: string) => changeWishlist(productId, false);
+
+/** For a gift with no required field. It stays on the list unless the cart has really taken it. */
+export const useMoveToCart = () =>
+  useMutation({
+    async mutationFn({ productId, title, offer }: WishlistItem & { offer: Offer }) {
+      const outcome = await addToCart({
+        productId,
+        variantId: offer.variantId,
+        title,
+        styleName: '',
+        imageUrl: offer.imageUrl,
+        artwork: null,
+        fields: [],
+        personalization: {},
+        quantity: 1,
+        listPrice: offer.price,
+        unitPrice: offer.price,
+      });
+      if (outcome === 'saved') void removeFromWishlist(productId);
+      return outcome;
+    },
+  });
 
 export const useShareWishlist = () =>
   useMutation({

@@ -31,6 +31,12 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   // Checkout and orders
 
   // Account, returns and support
+  ReturnRequest: lazyScreen(async () => (await import('../screens/returns/ReturnRequest')).ReturnRequest),
+  Support: lazyScreen(async () => (await import('../screens/support/Support')).Support),
+  NewSupportThread: lazyScreen(
+    async () => (await import('../screens/support/NewSupportThread')).NewSupportThread,
+  ),
+  SupportThread: lazyScreen(async () => (await import('../screens/support/SupportThread')).SupportThread),
   SignIn: lazyScreen(async () => (await import('../screens/account/SignIn')).SignIn),
   SharedWishlist: lazyScreen(async () => (await import('../screens/wishlist/SharedWishlist')).SharedWishlist),
 

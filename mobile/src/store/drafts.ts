@@ -1,26 +1,16 @@
 import { create } from 'zustand';
-import { useSession } from './session';
+import { onShopperLeft } from './session';
 
-const useDrafts = create<{ author: string | null; drafts: Record<string, object | undefined> }>(() => ({
-  author: null,
-  drafts: {},
-}));
+const useDrafts = create<Record<string, object | undefined>>(() => ({}));
 
-useSession.subscribe(({ userId }) => {
-  if (userId && userId !== useDrafts.getState().author) useDrafts.setState({ author: userId, drafts: {} });
-});
+onShopperLeft(() => useDrafts.setState({}, true));
 
-/** What an account has typed and not sent. It outlives going back and an expired sign-in, but never meets another account. */
+/** What was typed and not sent. It outlives going back and an expired sign-in, but never meets another account. */
 export function useDraft<Draft extends object>(key: string, blank: Draft) {
-  const draft = (useDrafts(({ drafts }) => drafts[key]) ?? blank) as Draft;
-  const store = (next: (current: object) => object | undefined) =>
-    useDrafts.setState(({ author, drafts }) => ({
-      author: useSession.getState().userId ?? author,
-      drafts: { ...drafts, [key]: next(drafts[key] ?? blank) },
-    }));
   return {
-    draft,
-    edit: (change: Partial<Draft>) => store((current) => ({ ...current, ...change })),
-    discard: () => store(() => undefined),
+    draft: (useDrafts((drafts) => drafts[key]) ?? blank) as Draft,
+    edit: (change: Partial<Draft>) =>
+      useDrafts.setState((drafts) => ({ [key]: { ...(drafts[key] ?? blank), ...change } })),
+    discard: () => useDrafts.setState({ [key]: undefined }),
   };
 }

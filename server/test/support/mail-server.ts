@@ -23,7 +23,10 @@ export async function startMailServer() {
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
   return {
     inbox,
-    settings: { smtpUrl: `smtp://127.0.0.1:${server.server.address().port}`, from: 'Giftshop <hello@shop.example>' },
+    settings: {
+      smtpUrl: `smtp://127.0.0.1:${server.server.address().port}`,
+      from: 'Giftshop <hello@shop.example>',
+    },
     close: () => new Promise((closed) => server.close(closed)),
   };
 }

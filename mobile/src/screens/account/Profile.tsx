@@ -6,7 +6,7 @@ import Package from 'lucide-react-native/icons/package';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
@@ -19,11 +19,13 @@ import { Text } from '../../components/primitives/Text';
 import { signOut, useDeleteAccount, useMe, useSuggestionsChoice } from '../../hooks/account';
 import { errorText, toastError } from '../../hooks/errors';
 import { useFormat } from '../../hooks/format';
+import { refreshOrders, useOrders } from '../../hooks/orders';
 import { openSignIn } from '../../navigation/root';
 import { confirm, toast } from '../../store/overlays';
 import { useSignedIn } from '../../store/session';
 import { useSite } from '../../store/site';
 import { makeStyles } from '../../theme/theme';
+import { LatestOrder } from './LatestOrder';
 
 function Identity() {
   const { t } = useTranslation();
@@ -103,12 +105,16 @@ export function Profile() {
   const navigation = useNavigation();
   const site = useSite();
   const signedIn = useSignedIn();
+  const orders = useOrders();
+  // A tab stays mounted, so nothing else would move the order on when it is opened again.
+  useFocusEffect(refreshOrders);
   const suggestions = useSuggestionsChoice();
   const open = (screen: 'Orders' | 'Support') => () =>
     signedIn ? navigation.navigate(screen) : openSignIn({ next: screen });
   return (
     <Screen title={t('common.tabs.Profile')}>
       <Identity />
+      <LatestOrder orders={orders.data?.pages[0]?.items ?? []} />
       {!signedIn && <Button label={t('account.signIn')} size="large" onPress={() => openSignIn()} />}
       <RowGroup>
         <Row icon={Package} label={t('account.orders')} onPress={open('Orders')} />

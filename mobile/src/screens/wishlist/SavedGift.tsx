@@ -3,8 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
+import { toastError } from '../../hooks/errors';
 import { useSites } from '../../hooks/sites';
-import { addToWishlist, removeFromWishlist } from '../../hooks/wishlist';
+import { addToWishlist, removeFromWishlist, useMoveToCart } from '../../hooks/wishlist';
+import { openTab } from '../../navigation/root';
 import { toast } from '../../store/overlays';
 import { useSite } from '../../store/site';
 import { GiftRow } from './GiftRow';
@@ -15,6 +17,7 @@ export const SavedGift = memo(function SavedGift({ item }: { item: WishlistItem 
   const { productId, title, offer } = item;
   const ownSite = useSite();
   const site = [ownSite, ...(useSites().data ?? [])].find(({ id }) => id === item.siteId);
+  const move = useMoveToCart();
   const product = { productId, variantId: offer?.variantId };
 
   async function remove() {
@@ -24,7 +27,12 @@ export const SavedGift = memo(function SavedGift({ item }: { item: WishlistItem 
   }
 
   function moveToCart() {
-    void openGift(site, { ...product, fromWishlist: true });
+    if (!offer || item.needsPersonalization || site !== ownSite)
+      return void openGift(site, { ...product, fromWishlist: true });
+    const action = { label: t('wishlist.viewCart'), onPress: () => openTab('Cart') };
+    move
+      .mutateAsync({ ...item, offer })
+      .then((outcome) => toast(t(`wishlist.moved.${outcome}`), { action }), toastError);
   }
 
   return (
@@ -49,6 +57,8 @@ export const SavedGift = memo(function SavedGift({ item }: { item: WishlistItem 
             aria-label={`${t('wishlist.moveToCart')}: ${title}`}
             variant="secondary"
             size="small"
+            // The list recycles rows, and this one may be showing another gift by now.
+            busy={move.isPending && move.variables.productId === productId}
             onPress={moveToCart}
           />
         )}
