@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { inBritishSpelling } from '../src/i18n/spelling';
+import { stateOfPath } from '../src/navigation/links';
 import { api, onSessionExpired } from '../src/services/api/client';
 import { startOfflineCache } from '../src/services/cache/offlineCache';
 import { queryClient } from '../src/services/cache/queryClient';
@@ -66,6 +67,19 @@ test('a 401 clears the token and asks for sign-in once', async () => {
   expect(requests[0].headers.Authorization).toBe('Bearer old');
   expect(useSession.getState().token).toBeNull();
   expect(expired).toHaveBeenCalledTimes(1);
+});
+
+test('a link’s params reach the screen in their types, however it is written', () => {
+  const paramsOf = (path: string) => stateOfPath(path)?.routes.at(-1)?.params;
+  expect(paramsOf('/search?q=mum+%26+me&recipients=her&recipients=mom&maxPrice=2500')).toEqual({
+    q: 'mum & me',
+    recipients: ['her', 'mom'],
+    maxPrice: 2500,
+  });
+  expect(paramsOf('/search?q=a&q=b&occasions&minPrice=-1&arrivesBy=2027-02-30')).toEqual({
+    q: 'a,b',
+    occasions: [],
+  });
 });
 
 test('British spelling leaves placeholders and other words alone', () => {

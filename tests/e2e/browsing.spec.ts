@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expectAccessible, openApp, test } from './support/fixtures';
 
 const cards = (scope: Pick<Page, 'getByTestId'>) =>
   scope.getByTestId('product-card').filter({ visible: true });

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { serverOrigin } from '../config/server';
 import type { StackParams } from './routes';
@@ -7,6 +7,14 @@ const flag = (text: string) => text === 'true';
 const amount = (text: string) => (/^\d{1,9}$/.test(text) ? Number(text) : undefined);
 const day = (text: string) => (new Date(text).toJSON()?.slice(0, 10) === text ? text : undefined);
 const list = (text: string) => text.split(',').filter(Boolean);
+
+const forEachList = <Convert>(convert: Convert) => ({
+  categories: convert,
+  occasions: convert,
+  recipients: convert,
+  collections: convert,
+  personalizationTypes: convert,
+});
 
 /** The same paths serve the web, `giftshop://` links and notifications. */
 export const linkConfig: NonNullable<LinkingOptions<StackParams>['config']> = {
@@ -26,12 +34,9 @@ export const linkConfig: NonNullable<LinkingOptions<StackParams>['config']> = {
         arrivesBy: day,
         discountOnly: flag,
         familySet: flag,
-        categories: list,
-        occasions: list,
-        recipients: list,
-        collections: list,
-        personalizationTypes: list,
+        ...forEachList(list),
       },
+      stringify: forEachList(String),
     },
     Deals: 'deals',
     GiftFinder: 'gift-finder',
@@ -51,7 +56,16 @@ export const linkConfig: NonNullable<LinkingOptions<StackParams>['config']> = {
   },
 };
 
+/** A param that is repeated, or has no value, would skip its parser and reach a screen in the wrong type. */
+export function stateOfPath(path: string) {
+  const [route = '', ...query] = path.split('?');
+  const params = new URLSearchParams(query.join('?'));
+  for (const name of new Set(params.keys())) params.set(name, params.getAll(name).join(','));
+  return getStateFromPath(query.length > 0 ? `${route}?${params}` : route, linkConfig);
+}
+
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/'), 'giftshop://', serverOrigin],
   config: linkConfig,
+  getStateFromPath: stateOfPath,
 };

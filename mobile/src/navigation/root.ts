@@ -1,5 +1,5 @@
-import { createNavigationContainerRef, getActionFromState, getStateFromPath } from '@react-navigation/native';
-import { linkConfig } from './links';
+import { createNavigationContainerRef, getActionFromState } from '@react-navigation/native';
+import { linkConfig, stateOfPath } from './links';
 import type { StackParams, TabParams } from './routes';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
@@ -34,7 +34,7 @@ export function goBack(): void {
 
 /** Opens a path of the app, such as `/orders/42`, over the current screen. */
 export function openPath(path: string): void {
-  const state = getStateFromPath(path, linkConfig);
+  const state = stateOfPath(path);
   const action = state && getActionFromState(state, linkConfig);
   if (action) whenReady(() => navigationRef.dispatch(action));
 }
