@@ -21,8 +21,7 @@ function findPrograms(): string | undefined {
 export async function ensurePostgres(): Promise<string> {
   if (!findPrograms() && canInstallPackages()) await installPackage('postgresql');
   const programs = findPrograms();
-  if (!programs)
-    throw new Error('PostgreSQL is needed: install it and put initdb on PATH, or set TEST_DATABASE_URL.');
+  if (!programs) throw new Error('PostgreSQL is needed: install it and put initdb on PATH.');
   return programs;
 }
 

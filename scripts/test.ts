@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { ensureChromium } from './chromium';
 import { runStep, secondsSince } from './commands';
 import { ensurePostgres, startPostgres } from './postgres';
+import { ensureSeaweed } from './seaweedfs';
 import { ensureBuilt, shopTargets } from './targets';
 
 const plain = { NO_COLOR: '1', FORCE_COLOR: '0' };
@@ -27,15 +28,16 @@ async function checkSideBySide(works: (() => Promise<unknown>)[]) {
 }
 
 async function apiTestsOnPostgres() {
-  const given = process.env.TEST_DATABASE_URL;
-  const server = given ? undefined : await startPostgres({ durable: false });
-  const env = { ...plain, TEST_DATABASE_URL: given ?? server?.url };
-  return runStep('API tests on PostgreSQL', 'vitest run server/test', env).finally(() => server?.stop());
+  const server = await startPostgres({ durable: false });
+  const env = { ...plain, TEST_DATABASE_URL: server.url };
+  return runStep('API tests on PostgreSQL', 'vitest run server/test', env).finally(server.stop);
 }
 
 const start = performance.now();
 await ensureChromium();
-if (!process.env.TEST_DATABASE_URL) await check(() => ensurePostgres().then(() => undefined));
+await ensurePostgres();
+if (!(await ensureSeaweed()))
+  console.log('Neither weed nor micromamba is on PATH: the S3 store is not tested.');
 await checkSideBySide([
   ...[...shopTargets, 'ios', 'android'].map((target) => () => ensureBuilt(target)),
   () => runStep('Lint', 'eslint --max-warnings 0 .'),

@@ -1,11 +1,14 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
+import { minuteMs } from '@giftshop/contract/calendar/dates';
 import { apiPrefix, shopTimeHeader } from '@giftshop/contract/http/protocol';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { enforceAccess } from './http/access';
 import { answerError } from './http/errors';
+import { exposeMetrics } from './http/metrics';
 import { describeApi } from './http/openapi';
+import { apiHeaders } from './http/security-headers';
 import { serveWebPages } from './http/web-pages';
 import { notFound } from './shop/refusal';
 import type { Shop } from './shop/shop';
@@ -20,11 +23,13 @@ async function mountApi(api: FastifyInstance, shop: Shop) {
     });
   }
   if (shop.settings.RATE_LIMIT > 0) await api.register(rateLimit, { max: shop.settings.RATE_LIMIT });
+  const headers = apiHeaders(shop);
   api.addHook('onRequest', (_request, reply, done) => {
-    reply.header(shopTimeHeader, shop.clock.now().toISOString()).header('cache-control', 'no-store');
+    reply.header(shopTimeHeader, shop.clock.now().toISOString()).headers(headers);
     done();
   });
   enforceAccess(api, shop);
+  exposeMetrics(api, shop);
   api.setNotFoundHandler(() => {
     throw notFound('That route');
   });
@@ -39,6 +44,9 @@ export async function buildApp(shop: Shop): Promise<FastifyInstance> {
     // A request's URL and address are personal data.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: answerError,
+    trustProxy: shop.settings.TRUSTED_PROXIES,
+    // Long enough for a large upload on a slow line; without it a stalled request is held for ever.
+    requestTimeout: 10 * minuteMs,
     routerOptions: { maxParamLength: 1000 },
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -46,6 +54,6 @@ export async function buildApp(shop: Shop): Promise<FastifyInstance> {
   app.setErrorHandler(answerError);
   await describeApi(app);
   await app.register((api) => mountApi(api, shop), { prefix: apiPrefix });
-  await serveWebPages(app);
+  await serveWebPages(app, shop);
   return app;
 }

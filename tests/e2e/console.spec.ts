@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { addStaff } from '../../server/src/modules/staff/service';
+import { addStaff } from '../../server/src/modules/staff/accounts';
 import { addProduct } from '../../server/test/support/fixtures';
 import { openConsole, test } from './support/fixtures';
 

@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+export const usernameSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z0-9][a-z0-9._@-]{0,99}$/, 'A username has letters, digits and . _ @ - only');
+
 export const staffSignInSchema = z.object({
   username: z.string().trim().toLowerCase().min(1).max(100),
   password: z.string().min(1).max(200),

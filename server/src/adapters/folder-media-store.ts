@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, opendir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { MediaStore } from './media-store';
 
@@ -13,5 +13,8 @@ export async function folderMediaStore(folder: string): Promise<MediaStore> {
         throw error;
       }),
     remove: (key) => rm(fileOf(key), { force: true }),
+    async *keys() {
+      for await (const { name } of await opendir(folder)) yield decodeURIComponent(name);
+    },
   };
 }

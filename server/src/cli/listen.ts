@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { buildApp } from '../app';
 import type { Settings } from '../config/settings';
 import { StartupError } from '../config/startup-error';
-import { addFirstStaff } from '../modules/staff/service';
+import { addFirstStaff } from '../modules/staff/accounts';
 import type { OpenShop } from '../shop/open-shop';
 
 /** Fails before the slow work of a first start, not after it. */

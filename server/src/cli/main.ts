@@ -9,6 +9,39 @@ program
   .command('demo')
   .description('serve the demo shop, with stand-ins and a generated catalogue')
   .action(async () => (await import('./demo')).runDemo());
+program
+  .command('serve')
+  .description('serve a real shop')
+  .action(async () => (await import('./serve')).runServe());
+program
+  .command('migrate')
+  .description('bring the database up to date; serving does this too')
+  .action(async () => (await import('./migrate')).runMigrate());
+program
+  .command('backup <folder>')
+  .description('save the PostgreSQL database and the pictures in a new folder')
+  .action(async (folder: string) => (await import('./backup')).runBackup(folder));
+program
+  .command('restore <folder>')
+  .description('load a backup into an empty PostgreSQL database')
+  .action(async (folder: string) => (await import('./backup')).runRestore(folder));
+
+const staff = program.command('staff').description('manage staff accounts');
+staff
+  .command('list')
+  .description('list the accounts')
+  .action(async () => (await import('./staff')).runStaff('list'));
+for (const [action, description] of [
+  ['add', 'add an account and print its password'],
+  ['reset', 'print a new password and end every sign-in'],
+  ['remove', 'remove an account'],
+  ['metrics-token', 'print a token that can read the metrics only'],
+] as const) {
+  staff
+    .command(`${action} <username>`)
+    .description(description)
+    .action(async (username: string) => (await import('./staff')).runStaff(action, username));
+}
 
 try {
   await program.parseAsync();

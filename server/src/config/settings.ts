@@ -6,14 +6,40 @@ const wholeNumber = (max: number) => {
   return z.string().regex(/^\d+$/, expected).transform(Number).pipe(z.number().max(max, expected));
 };
 
+/** The message for a value that is there but wrong. `readSettings` words a missing one. */
+export const ifGiven = (message: string) => (issue: { input?: unknown }) =>
+  issue.input === undefined ? undefined : message;
+
+export const databaseUrl = z.url({
+  protocol: /^postgres(ql)?$/,
+  error: ifGiven('must be a postgres:// address'),
+});
+
+const addressRange = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'uniquelocal']),
+]);
+
 export const commonSettings = z.object({
   PORT: wholeNumber(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  DATABASE_URL: databaseUrl.optional(),
   /** Where shoppers reach the shop. Without it, links use the address of the request. */
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
   RATE_LIMIT: wholeNumber(10_000_000).default(3000),
+  /** Only these may name the shopper's address in X-Forwarded-For; anyone else could dodge the rate limit with it. */
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((range) => range.trim()))
+    .refine(
+      (ranges) => z.array(addressRange).safeParse(ranges).success,
+      'must be addresses or ranges, such as 10.0.0.0/24',
+    )
+    .default(['loopback']),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });
 export type Settings = z.infer<typeof commonSettings>;

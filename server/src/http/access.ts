@@ -34,10 +34,12 @@ export function enforceAccess(api: FastifyInstance, shop: Shop) {
     if (!config?.access) throw new Error(`${String(method)} ${url} has no access rule`);
   });
   api.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
+    const { access, openToMonitors } = request.routeOptions.config;
     if (!access || access === 'open') return;
-    const { kind } = (request.caller = await identify(shop, request));
-    if (admitted[access].includes(kind)) return;
+    const caller = (request.caller = await identify(shop, request));
+    const { kind } = caller;
+    const isMonitor = kind === 'staff' && caller.monitor;
+    if (isMonitor ? openToMonitors : admitted[access].includes(kind)) return;
     if (kind === 'shopper' || kind === 'staff')
       throw new Refusal(403, 'forbidden', 'This account may not do that.');
     throw unauthorized(

@@ -18,6 +18,7 @@ export const admitted: Record<Rule, Caller['kind'][]> = {
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    openToMonitors?: boolean;
   }
   interface FastifyRequest {
     caller: Caller;

@@ -4,11 +4,13 @@ import { apiPrefix } from '@giftshop/contract/http/protocol';
 import type { FastifyInstance } from 'fastify';
 import { paths } from '../config/paths';
 import { notFound } from '../shop/refusal';
+import type { Shop } from '../shop/shop';
+import { protectPages } from './security-headers';
 
 const hashedName = /[.-][\w-]{8,}\.(js|css|ttf|png)$/;
 
 /** Serves the app's web build and the console. Each is one page that handles its own paths. */
-export async function serveWebPages(app: FastifyInstance) {
+export async function serveWebPages(app: FastifyInstance, shop: Shop) {
   for (const [prefix, root] of [
     ['/admin', paths.console],
     ['', paths.webApp],
@@ -16,6 +18,7 @@ export async function serveWebPages(app: FastifyInstance) {
     if (!existsSync(root)) continue;
     await app.register(
       async (pages) => {
+        await protectPages(pages, shop);
         await pages.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
         pages.addHook('onSend', async (request, reply) => {
           const lasting = reply.statusCode < 400 && hashedName.test(request.url);

@@ -10,4 +10,6 @@ export interface Queue<Data extends object> {
 export interface Jobs {
   /** Queues in the caller's transaction, so a job exists exactly when its cause does. It may run more than once. */
   send<Data extends object>(tx: Db, queue: Queue<Data>, ...jobs: Data[]): Promise<void>;
+  /** How many jobs wait in each queue. */
+  backlog(): Promise<[queue: string, count: number][]>;
 }

@@ -89,6 +89,10 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
           { db },
         );
     },
+    backlog: () =>
+      Promise.all(
+        known.map(async ({ name }): Promise<[string, number]> => [name, await boss.getQueueSize(name)]),
+      ),
     async startWorking() {
       working = true;
       for (const task of known) {

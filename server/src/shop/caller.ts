@@ -17,6 +17,8 @@ export interface StaffMember {
   kind: 'staff';
   staffId: string;
   username: string;
+  /** The token is a monitoring system's, good for the metrics alone. */
+  monitor: boolean;
 }
 
 /** Someone who can own a cart, photos and events. */

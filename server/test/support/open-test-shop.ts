@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { buildApp } from '../../src/app';
 import { createLog } from '../../src/config/log';
 import { demoSettings, readSettings } from '../../src/config/settings';
-import { addStaff } from '../../src/modules/staff/service';
+import { addStaff } from '../../src/modules/staff/accounts';
 import { openDemoShop } from '../../src/shop/open-demo-shop';
 import { openTestDatabase } from './databases';
 

@@ -2,7 +2,20 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { staff, staffSessions } from './tables';
 
-export const countStaff = (db: Db) => db.$count(staff);
+export const listStaff = (db: Db) =>
+  db.select({ username: staff.username, createdAt: staff.createdAt }).from(staff).orderBy(staff.username);
+
+export const lockAllStaff = (tx: Db) =>
+  tx.select({ id: staff.id }).from(staff).orderBy(staff.id).for('update');
+
+export async function deleteStaff(db: Db, id: string) {
+  await db.delete(staff).where(eq(staff.id, id));
+}
+
+export async function replacePassword(tx: Db, id: string, passwordHash: string) {
+  await tx.update(staff).set({ passwordHash }).where(eq(staff.id, id));
+  await tx.delete(staffSessions).where(eq(staffSessions.staffId, id));
+}
 
 export async function findStaff(db: Db, username: string) {
   return (await db.select().from(staff).where(eq(staff.username, username)))[0];
@@ -18,13 +31,15 @@ export async function insertStaffSession(db: Db, session: typeof staffSessions.$
   await db.insert(staffSessions).values(session);
 }
 
-export async function deleteStaffSessions(db: Db, staffId: string) {
-  await db.delete(staffSessions).where(eq(staffSessions.staffId, staffId));
+export async function deleteConsoleSessions(db: Db, staffId: string) {
+  await db
+    .delete(staffSessions)
+    .where(and(eq(staffSessions.staffId, staffId), eq(staffSessions.monitor, false)));
 }
 
 export async function findStaffSession(db: Db, tokenHash: string, now: Date) {
   const rows = await db
-    .select({ staffId: staff.id, username: staff.username })
+    .select({ staffId: staff.id, username: staff.username, monitor: staffSessions.monitor })
     .from(staffSessions)
     .innerJoin(staff, eq(staff.id, staffSessions.staffId))
     .where(and(eq(staffSessions.tokenHash, tokenHash), gt(staffSessions.expiresAt, now)));

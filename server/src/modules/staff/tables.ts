@@ -1,4 +1,4 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 
 export const staff = pgTable('staff', {
@@ -13,5 +13,6 @@ export const staffSessions = pgTable('staff_sessions', {
   staffId: uuid()
     .notNull()
     .references(() => staff.id, { onDelete: 'cascade' }),
+  monitor: boolean().notNull(),
   expiresAt: instant().notNull(),
 });

@@ -1,0 +1,23 @@
+import {
+  addStaff,
+  issueMonitorToken,
+  removeStaff,
+  resetPassword,
+  staffAccounts,
+} from '../modules/staff/accounts';
+import type { Shop } from '../shop/shop';
+import { withShop } from './with-shop';
+
+const passwordLine = ({ username, password }: { username: string; password: string }) =>
+  `Shown only now: username ${username}, password ${password}`;
+
+const actions = {
+  list: async (shop: Shop) => (await staffAccounts(shop)).map(({ username }) => username).join('\n'),
+  add: async (shop: Shop, username: string) => passwordLine(await addStaff(shop, username)),
+  reset: async (shop: Shop, username: string) => passwordLine(await resetPassword(shop, username)),
+  remove: (shop: Shop, username: string) => removeStaff(shop, username).then(() => `Removed ${username}.`),
+  'metrics-token': issueMonitorToken,
+};
+
+export const runStaff = (action: keyof typeof actions, username = '') =>
+  withShop(async (shop) => console.log(await actions[action](shop, username)));
