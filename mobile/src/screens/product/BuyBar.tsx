@@ -60,7 +60,7 @@ function Added({ onAnother }: { onAnother: () => void }) {
 interface Props {
   product: Product;
   variant: Variant;
-  onAdded: () => void;
+  onAdded: (outcome: 'saved' | 'queued') => void;
 }
 
 /** Quantity and Add to cart; then the next steps, until the form or the style changes. */
@@ -88,7 +88,7 @@ export function BuyBar({ product, variant, onAdded }: Props) {
     store.setState({ submitted: false });
     setAddedStyleId(variant.id);
     setWanted(1);
-    onAdded();
+    onAdded(outcome);
   });
 
   useEffect(() => {

@@ -49,9 +49,9 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
   useKeepDraft(form.store, variant);
   useRecordView(productId);
 
-  function onAdded() {
+  function onAdded(outcome: 'saved' | 'queued') {
     dropDraft(productId);
-    if (fromWishlist) void removeFromWishlist(productId);
+    if (fromWishlist && outcome === 'saved') void removeFromWishlist(productId);
   }
 
   const soldOut = variants.every(({ stock }) => stock === 0);
