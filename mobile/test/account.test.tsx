@@ -101,6 +101,8 @@ test('Acceptance check 11: started in airplane mode, Wishlist shows its 3 items 
 });
 
 test('a crash report leaves only with a DSN, and carries the user id and nothing personal', async () => {
+  // The SDK starts timers of its own, which would keep Jest from exiting.
+  jest.useFakeTimers({ advanceTimers: true });
   const sent: string[] = [];
   global.fetch = jest.fn(async (_url, { body }: any) => {
     sent.push(String(body));

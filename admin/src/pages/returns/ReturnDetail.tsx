@@ -48,6 +48,7 @@ function Request({ request }: { request: StaffReturn }) {
             <Flex vertical gap={space.xs}>
               <strong>{`${line.quantity} × ${line.title}, ${line.styleName}`}</strong>
               <PersonalizationValues line={line} />
+              {toMake && <strong>Make again in {request.exchangeStyleName}</strong>}
               {toMake && <WorkshopFiles lineId={toMake.id} name={`${orderNumber}-exchange-${index + 1}`} />}
             </Flex>
           </Card>

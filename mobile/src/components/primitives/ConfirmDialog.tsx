@@ -1,6 +1,6 @@
 import { space } from '@giftshop/contract/tokens/scale';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useOverlays } from '../../store/overlays';
 import { makeStyles } from '../../theme/theme';
 import { Button } from './Button';
@@ -27,9 +27,9 @@ export function ConfirmDialog() {
             {question.title}
           </Text>
           {!!question.message && (
-            <Text color="muted" center>
+            <ScrollView alwaysBounceVertical={false}><Text color="muted" center>
               {question.message}
-            </Text>
+            </Text></ScrollView>
           )}
           <View style={styles.buttons}>
             <Button
@@ -60,6 +60,7 @@ const useStyles = makeStyles((colors) => ({
   dialog: {
     width: '100%',
     maxWidth: 360,
+    maxHeight: '90%',
     gap: space.xs,
     padding: space.lg,
     borderRadius: space.lg,

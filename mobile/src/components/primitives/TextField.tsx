@@ -107,7 +107,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   pill: {
-    borderRadius: radius.pill,
+    // A pill at one line, which stays a rounded box as it grows.
+    borderRadius: space.lg,
     borderColor: colors.inset,
     backgroundColor: colors.inset,
     paddingRight: 0,

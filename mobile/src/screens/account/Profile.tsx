@@ -56,7 +56,7 @@ function Identity() {
           <Skeleton width="70%" />
         ) : (
           <>
-            <Text variant="section">{me ? me.email : t('account.guest')}</Text>
+            <Text variant="section" numberOfLines={1} ellipsizeMode="middle">{me ? me.email : t('account.guest')}</Text>
             <Text color="mutedOnGrey">
               {me ? t('account.memberSince', { date: dayOf(me.createdAt, 'full') }) : t('account.guestHint')}
             </Text>
@@ -112,7 +112,8 @@ export function Profile() {
   const open = (screen: 'Orders' | 'Support') => () =>
     signedIn ? navigation.navigate(screen) : openSignIn({ next: screen });
   return (
-    <Screen title={t('common.tabs.Profile')}>
+    // Signing out, at the foot of the page, starts again from the top.
+    <Screen key={String(signedIn)} title={t('common.tabs.Profile')}>
       <Identity />
       <LatestOrder orders={orders.data?.pages[0]?.items ?? []} />
       {!signedIn && <Button label={t('account.signIn')} size="large" onPress={() => openSignIn()} />}

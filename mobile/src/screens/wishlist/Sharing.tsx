@@ -1,3 +1,4 @@
+import { space } from '@giftshop/contract/tokens/scale';
 import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -9,6 +10,8 @@ import { TextField } from '../../components/primitives/TextField';
 import { useShareWishlist, useStopSharing } from '../../hooks/wishlist';
 import { shareLink } from '../../services/device/sharing';
 import { confirm, toast } from '../../store/overlays';
+
+const inLineWithCards = { marginRight: space.xs };
 
 export function ShareButton() {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function ShareButton() {
         variant="secondary"
         size="small"
         busy={link.isPending}
+        style={inLineWithCards}
         onPress={() => link.mutate(undefined, { onSuccess: offer })}
       />
       <Sheet visible={!!toCopyByHand} title={t('wishlist.share')} onClose={() => setToCopyByHand('')}>
