@@ -51,12 +51,19 @@ test('Acceptance check 12: the share sheet has the link in its message, and the 
   expect(name).toBe('SharedWishlist');
   await renderScreen(SharedWishlist, { params });
   await screen.findByText('Gift 1');
-  expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual(['Back', 'Gift 1, $19.95', 'Gift 2, $19.95']);
+  expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Back',
+    'Gift 1, $19.95',
+    'Gift 2, $19.95',
+  ]);
 });
 
 test('a heart fills at once, stays with its product in a recycled card, and empties if refused', async () => {
   let answer;
-  serve({ 'GET /wishlist': { items: [], shared: false }, 'PUT /wishlist/us-1': () => new Promise((resolve) => (answer = resolve)) });
+  serve({
+    'GET /wishlist': { items: [], shared: false },
+    'PUT /wishlist/us-1': () => new Promise((resolve) => (answer = resolve)),
+  });
   let recycle;
   function Card() {
     useHeartsFromWishlist();
@@ -82,11 +89,14 @@ test('Acceptance check 11: started in airplane mode, Wishlist shows its 3 items 
   await startOfflineCache();
   await renderScreen(Wishlist);
   await screen.findByText('Gift 3');
-  const stored = await waitFor(async () => {
-    const text = await AsyncStorage.getItem('giftshop.cache');
-    expect(text).toContain('Gift 3');
-    return text!;
-  }, { timeout: 5000 });
+  const stored = await waitFor(
+    async () => {
+      const text = await AsyncStorage.getItem('giftshop.cache');
+      expect(text).toContain('Gift 3');
+      return text!;
+    },
+    { timeout: 5000 },
+  );
   screen.unmount();
 
   onlineManager.setOnline(false);
@@ -113,11 +123,19 @@ test('a crash report leaves only with a DSN, and carries the user id and nothing
   expect(Sentry.getClient()).toBeUndefined();
 
   await startCrashReports('https://key@crashes.test/1');
-  Sentry.addBreadcrumb({ category: 'xhr', message: 'GET /media/photo-key', data: { token: 'shopper_secret' } });
+  Sentry.addBreadcrumb({
+    category: 'xhr',
+    message: 'GET /media/photo-key',
+    data: { token: 'shopper_secret' },
+  });
   Sentry.setUser({ id: 'user-1', email: 'ava@example.com' });
   Sentry.setExtra('address', '12 Holly Lane');
-  Sentry.captureException(new ApiError('invalidPersonalization', '“Ava” cannot be made', 400, { name: 'Ava' }));
-  Sentry.captureException(new Error('No line for 12 Holly Lane', { cause: new SyntaxError('Unexpected "Ava"') }));
+  Sentry.captureException(
+    new ApiError('invalidPersonalization', '“Ava” cannot be made', 400, { name: 'Ava' }),
+  );
+  Sentry.captureException(
+    new Error('No line for 12 Holly Lane', { cause: new SyntaxError('Unexpected "Ava"') }),
+  );
   await Sentry.flush();
   await Sentry.close();
 

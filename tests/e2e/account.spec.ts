@@ -46,7 +46,11 @@ test('Acceptance check 8: 100 days after delivery the return button is hidden', 
   await expect(button(page, 'Return or exchange')).toBeHidden();
 });
 
-test('Acceptance check 9: an exchange is requested 10 days after delivery, and staff decide it', async ({ page, context, t }) => {
+test('Acceptance check 9: an exchange is requested 10 days after delivery, and staff decide it', async ({
+  page,
+  context,
+  t,
+}) => {
   const { shopper, order, product } = await orderDeliveredDaysAgo(t, 10);
   await openApp(page, t, `/orders/${order.id}`, { shopper });
   await button(page, 'Return or exchange').click();
@@ -66,7 +70,12 @@ test('Acceptance check 9: an exchange is requested 10 days after delivery, and s
   await expect(page.getByText('Requested', { exact: true })).toBeVisible();
   await expect(button(page, 'Return or exchange')).toBeHidden();
   const [request] = (await shopper.get('/returns')).body.items;
-  expect(request).toMatchObject({ status: 'requested', kind: 'exchange', exchangeVariantId: product.variants[1].id, note: 'Green suits the room.' });
+  expect(request).toMatchObject({
+    status: 'requested',
+    kind: 'exchange',
+    exchangeVariantId: product.variants[1].id,
+    note: 'Green suits the room.',
+  });
 
   const staffPage = await context.newPage();
   await openConsole(staffPage, t, '/returns');
@@ -79,7 +88,11 @@ test('Acceptance check 9: an exchange is requested 10 days after delivery, and s
   await expect(page.getByText('Use the label in the box.')).toBeVisible();
 });
 
-test('Acceptance check 11: in airplane mode the wishlist shows its 3 items and the banner', async ({ page, context, t }) => {
+test('Acceptance check 11: in airplane mode the wishlist shows its 3 items and the banner', async ({
+  page,
+  context,
+  t,
+}) => {
   const { shopper, items } = await shopperWithWishlist(t, 3);
   await openApp(page, t, '/wishlist', { shopper });
   await expect(gifts(page)).toHaveCount(3);
@@ -99,7 +112,12 @@ test('Acceptance check 11: in airplane mode the wishlist shows its 3 items and t
   await expect(gifts(page)).toHaveCount(3);
 });
 
-test('Acceptance check 12: a shared link opens a read-only list of 2 items on another device', async ({ page, context, browser, t }) => {
+test('Acceptance check 12: a shared link opens a read-only list of 2 items on another device', async ({
+  page,
+  context,
+  browser,
+  t,
+}) => {
   const { shopper, items } = await shopperWithWishlist(t, 2);
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openApp(page, t, '/wishlist', { shopper });
@@ -111,7 +129,9 @@ test('Acceptance check 12: a shared link opens a read-only list of 2 items on an
   const friend = await browser.newPage();
   await friend.goto(link);
   await expect(gifts(friend)).toHaveCount(2);
-  await expect(friend.getByRole('button')).toHaveText([items[1], items[0]].map(({ title }) => new RegExp(title)));
+  await expect(friend.getByRole('button')).toHaveText(
+    [items[1], items[0]].map(({ title }) => new RegExp(title)),
+  );
   await expect(friend.locator('body')).not.toContainText('@');
   await friend.getByRole('button').first().click();
   await expect(button(friend, 'Add to cart')).toBeVisible();
@@ -124,7 +144,10 @@ test('Acceptance check 12: a shared link opens a read-only list of 2 items on an
   await friend.close();
 });
 
-test('a guest’s heart is applied after signing in by emailed code, and the gift moves to the cart', async ({ page, t }) => {
+test('a guest’s heart is applied after signing in by emailed code, and the gift moves to the cart', async ({
+  page,
+  t,
+}) => {
   const product = await addProduct(t.shop, { title: 'Plain Bauble' });
   const mail = await startMailServer();
   t.shop.signIn = smtpSignIn(mail.settings);
@@ -157,7 +180,10 @@ test('a guest’s heart is applied after signing in by emailed code, and the gif
 });
 
 test('A signs out offline; B signs in and restarts offline, and sees nothing of A’s', async ({ page, t }) => {
-  const [a, product] = [await t.shopper('anna'), await addProduct(t.shop, { title: 'Secret Present', trendScore: 0 })];
+  const [a, product] = [
+    await t.shopper('anna'),
+    await addProduct(t.shop, { title: 'Secret Present', trendScore: 0 }),
+  ];
   const { order } = await makeOrder(t, { shopper: a, product });
   await a.put(`/wishlist/${product.id}`);
   await openApp(page, t, '/wishlist', { shopper: a });
@@ -180,7 +206,10 @@ test('A signs out offline; B signs in and restarts offline, and sees nothing of 
   await cutOffShop(page);
   await page.addInitScript(() => {
     const seen = (window['seen'] = [] as string[]);
-    new MutationObserver(() => seen.push(document.body?.textContent ?? '')).observe(document, { childList: true, subtree: true });
+    new MutationObserver(() => seen.push(document.body?.textContent ?? '')).observe(document, {
+      childList: true,
+      subtree: true,
+    });
   });
   await page.reload();
   await expect(page.getByText('shopper@example.com')).toBeVisible();
@@ -200,7 +229,9 @@ test('a custom design request survives a 401, and staff answer it', async ({ pag
   await message.fill('Can you fit <b>four</b> letters?');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add photo').click();
-  await (await chooser).setFiles({ name: 'idea.jpg', mimeType: 'image/jpeg', buffer: await quartersPhoto().jpeg().toBuffer() });
+  await (
+    await chooser
+  ).setFiles({ name: 'idea.jpg', mimeType: 'image/jpeg', buffer: await quartersPhoto().jpeg().toBuffer() });
   await expect(button(page, 'Remove photo')).toBeVisible();
 
   await shopper.delete('/auth/session');
@@ -226,7 +257,10 @@ test('a custom design request survives a 401, and staff answer it', async ({ pag
   await expect(page.getByText('Yes, in a smaller font.')).toBeVisible();
 });
 
-test('a guest’s no to suggestions passes to the account, and deleting it says what is kept', async ({ page, t }) => {
+test('a guest’s no to suggestions passes to the account, and deleting it says what is kept', async ({
+  page,
+  t,
+}) => {
   await (await t.shopper('shopper')).delete('/account');
   await openApp(page, t, '/profile');
   const suggestions = page.getByRole('switch', { name: 'Personalized suggestions' });
@@ -238,7 +272,9 @@ test('a guest’s no to suggestions passes to the account, and deleting it says 
   await expect(suggestions).not.toBeChecked();
   await expectAccessible(page);
   const elsewhere = await t.shopper('shopper');
-  await expect.poll(async () => (await elsewhere.get('/me')).body).toMatchObject({ personalizeSuggestions: false, siteId: 'us' });
+  await expect
+    .poll(async () => (await elsewhere.get('/me')).body)
+    .toMatchObject({ personalizeSuggestions: false, siteId: 'us' });
 
   await button(page, 'Delete account').click();
   await expect(page.getByText('until it’s delivered')).toBeVisible();

@@ -27,9 +27,11 @@ export function ConfirmDialog() {
             {question.title}
           </Text>
           {!!question.message && (
-            <ScrollView alwaysBounceVertical={false}><Text color="muted" center>
-              {question.message}
-            </Text></ScrollView>
+            <ScrollView alwaysBounceVertical={false}>
+              <Text color="muted" center>
+                {question.message}
+              </Text>
+            </ScrollView>
           )}
           <View style={styles.buttons}>
             <Button

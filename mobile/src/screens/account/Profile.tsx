@@ -56,7 +56,9 @@ function Identity() {
           <Skeleton width="70%" />
         ) : (
           <>
-            <Text variant="section" numberOfLines={1} ellipsizeMode="middle">{me ? me.email : t('account.guest')}</Text>
+            <Text variant="section" numberOfLines={1} ellipsizeMode="middle">
+              {me ? me.email : t('account.guest')}
+            </Text>
             <Text color="mutedOnGrey">
               {me ? t('account.memberSince', { date: dayOf(me.createdAt, 'full') }) : t('account.guestHint')}
             </Text>

@@ -1,5 +1,6 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
+import { given, prepared } from '../../db/prepared';
 import { sessions, signInCodes, users, type UserRow } from './tables';
 
 export async function upsertUser(db: Db, user: typeof users.$inferInsert) {
@@ -39,8 +40,8 @@ export async function insertSession(db: Db, session: typeof sessions.$inferInser
   await db.insert(sessions).values(session);
 }
 
-export async function findSession(db: Db, tokenHash: string, now: Date) {
-  const rows = await db
+const selectSession = prepared((db) =>
+  db
     .select({
       sessionId: sessions.id,
       userId: users.id,
@@ -49,9 +50,11 @@ export async function findSession(db: Db, tokenHash: string, now: Date) {
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
-  return rows[0];
-}
+    .where(and(eq(sessions.tokenHash, given('tokenHash')), gt(sessions.expiresAt, given('now')))),
+);
+
+export const findSession = async (db: Db, tokenHash: string, now: Date) =>
+  (await selectSession(db, { tokenHash, now: now.toISOString() }))[0];
 
 export async function deleteSession(db: Db, id: string) {
   await db.delete(sessions).where(eq(sessions.id, id));

@@ -17,9 +17,9 @@ import * as repository from './repository';
 async function itemsOf(
   shop: Shop,
   { userId, hasOffers }: Pick<Shopper, 'userId' | 'hasOffers'>,
-  only: { productId?: string; siteId?: string } = {},
+  productId?: string,
 ): Promise<WishlistItem[]> {
-  const rows = await repository.listItems(shop.db, userId, only);
+  const rows = await repository.listItems(shop.db, userId, productId);
   const cards = new Map((await cardsOf(shop, rows, hasOffers)).map((card) => [card.id, card]));
   return rows.map((row) => ({
     ...row,
@@ -31,7 +31,8 @@ async function itemsOf(
 export async function readWishlist(shop: Shop, shopper: Shopper, site?: string): Promise<Wishlist> {
   const siteId = site === undefined ? undefined : siteOf(shop, site).id;
   const share = await repository.findShareOf(shop.db, shopper.userId);
-  return { items: await itemsOf(shop, shopper, { siteId }), shared: share !== undefined };
+  const items = (await itemsOf(shop, shopper)).filter((item) => item.siteId === (siteId ?? item.siteId));
+  return { items, shared: share !== undefined };
 }
 
 /** A product that is on the list already stays as it is, and counts as no new interest. */
@@ -56,7 +57,7 @@ export async function addToWishlist(
     await repository.insertItem(tx, { userId, productId, variantId, addedAt: shop.clock.now() });
     await recordEvents(shop, tx, shopper, 'wishlist', [productId]);
   });
-  const [item] = await itemsOf(shop, shopper, { productId });
+  const [item] = await itemsOf(shop, shopper, productId);
   if (!item) throw conflict('removedMeanwhile', 'The item was removed again.');
   return item;
 }
