@@ -11,6 +11,8 @@ const hashedName = /[.-][\w-]{8,}\.(js|css|ttf|png)$/;
 
 /** Serves the app's web build and the console. Each is one page that handles its own paths. */
 export async function serveWebPages(app: FastifyInstance, shop: Shop) {
+  // Without its slash the path would fall to the app.
+  app.get('/admin', (_request, reply) => reply.redirect('/admin/'));
   for (const [prefix, root] of [
     ['/admin', paths.console],
     ['', paths.webApp],
