@@ -13,8 +13,13 @@ export type BlankLayer = (typeof blankLayers)[number];
 /** Marks the preset's entries in a picture's query string. */
 export const PRESET_PREFIX = '_';
 
-const parameter = (name: string, value: string) =>
-  `${encodeURIComponent(name)}=${encodeURIComponent(value).replaceAll('%20', '+').replaceAll('%2F', '/')}`;
+// A page of cards has hundreds of these, and most need no escape.
+const encode = (text: string) =>
+  /^[\w/-]*$/.test(text)
+    ? text
+    : encodeURIComponent(text).replace(/%20|%2F/g, (escape) => (escape === '%20' ? '+' : '/'));
+
+const parameter = (name: string, value: string) => `${encode(name)}=${encode(value)}`;
 
 /** The address says all that the picture shows, so a list needs no query to give it and it never changes. */
 export function pictureUrl(artwork: Artwork, view: PictureView = 'front', width: PictureWidth = 400): string {

@@ -1,99 +1,97 @@
-import type { ChristmasCollection } from '@giftshop/contract/catalog/vocabulary';
-import { eq, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { onlyRow, queryRows, type Db } from '../../db/database';
-import { categories, productInterest, variants } from './tables';
+import { categories, personalizationFields, productInterest, products, variants } from './tables';
 
-/** Lists and documents stay JSON text, so that equal ones are parsed and held once. */
-type Json = string;
+/** Rows turned on their side. Times are ISO text. */
+type Columns<Row> = { [Key in keyof Row]: (Row[Key] extends Date ? string : Row[Key])[] };
 
-export type ProductRecord = [
-  id: string,
-  title: string,
-  description: string,
-  shape: string,
-  categoryIds: Json,
-  occasionTags: Json,
-  recipientTags: Json,
-  tags: Json,
-  christmasCollection: ChristmasCollection | null,
-  familySet: boolean,
-  trendScore: number,
-  createdAt: number,
-];
-
-export type VariantRecord = [
-  productId: string,
-  id: string,
-  position: number,
-  styleName: string,
-  imageUrls: Json,
-  designId: string | null,
-  blank: string,
-  preset: Json,
-  price: number,
-  compareAtPrice: number | null,
-  isCounted: boolean,
-  productionDays: number,
-];
-
-export type FieldsRecord = [productId: string, fields: Json];
-
-/** One JSON value for all rows: the drivers decode that several times faster than the rows themselves. */
-async function selectAll<Row>(db: Db, aggregate: string, from: string, values: unknown[]): Promise<Row[]> {
-  const rows = await queryRows<{ rows: Row[] | null }>(
-    db,
-    `select ${aggregate} as rows from ${from}`,
-    values,
-  );
-  return onlyRow(rows).rows ?? [];
+/** One JSON array for each column: both databases write that, and the drivers read it, far faster than rows. */
+async function selectColumns<Table extends PgTable, Key extends keyof Table['$inferSelect'] & string>(
+  db: Db,
+  table: Table,
+  keys: Key[],
+  where?: SQL,
+) {
+  const columns: Record<string, unknown> = getTableColumns(table);
+  const lists = Object.fromEntries(keys.map((key) => [key, sql`coalesce(json_agg(${columns[key]}), '[]')`]));
+  return onlyRow(
+    await db
+      .select(lists)
+      .from(table as PgTable)
+      .where(where),
+  ) as Columns<Pick<Table['$inferSelect'], Key>>;
 }
 
 /** In the database's order, so that a run of them is a range of its indexes. */
-export const activeProductIds = (db: Db, siteId: string) =>
-  selectAll<string>(db, 'json_agg(id order by id)', 'products where site_id = $1 and active', [siteId]);
+export async function activeProductIds(db: Db, siteId: string): Promise<string[]> {
+  const rows = await db
+    .select({ ids: sql<string[] | null>`json_agg(${products.id} order by ${products.id})` })
+    .from(products)
+    .where(and(eq(products.siteId, siteId), products.active));
+  return onlyRow(rows).ids ?? [];
+}
 
 /** The first and last product id of a batch. It may also span products that were not asked for. */
-type IdRange = [first: string, last: string];
+export type IdRange = [first: string, last: string];
 
 export const productsIn = (db: Db, range: IdRange) =>
-  selectAll<ProductRecord>(
+  selectColumns(
     db,
-    `json_agg(json_build_array(id, title, description, shape, to_json(category_ids)::text,
-      to_json(occasion_tags)::text, to_json(recipient_tags)::text, to_json(tags)::text, christmas_collection,
-      family_set, trend_score, round(date_part('epoch', created_at) * 1000)))`,
-    'products where id between $1 and $2',
-    range,
+    products,
+    [
+      'id',
+      'title',
+      'description',
+      'shape',
+      'categoryIds',
+      'occasionTags',
+      'recipientTags',
+      'tags',
+      'christmasCollection',
+      'familySet',
+      'trendScore',
+      'createdAt',
+    ],
+    between(products.id, ...range),
   );
 
 export const variantsIn = (db: Db, range: IdRange) =>
-  selectAll<VariantRecord>(
+  selectColumns(
     db,
-    `json_agg(json_build_array(product_id, id, position, style_name, to_json(image_urls)::text,
-      artwork->>'designId', artwork->>'blank', artwork->>'preset', price, compare_at_price, stock is not null,
-      production_days))`,
-    'variants where product_id between $1 and $2 and active',
-    range,
+    variants,
+    [
+      'productId',
+      'id',
+      'position',
+      'styleName',
+      'imageUrls',
+      'artwork',
+      'price',
+      'compareAtPrice',
+      'stock',
+      'productionDays',
+    ],
+    and(between(variants.productId, ...range), variants.active),
   );
 
 export const fieldsIn = (db: Db, range: IdRange) =>
-  selectAll<FieldsRecord>(
+  selectColumns(
     db,
-    'json_agg(json_build_array(product_id, fields))',
-    `(select product_id,
-        json_agg(json_build_array(position, id, type, label, required, max_length, options, allow_emoji))::text as fields
-      from personalization_fields where product_id between $1 and $2 group by product_id) as grouped`,
-    range,
+    personalizationFields,
+    ['productId', 'position', 'id', 'type', 'label', 'required', 'maxLength', 'options', 'allowEmoji'],
+    between(personalizationFields.productId, ...range),
   );
 
 export const categoriesOf = (db: Db, siteId: string) =>
   db.select().from(categories).where(eq(categories.siteId, siteId)).orderBy(categories.sort, categories.id);
 
 export const soldOutVariants = (db: Db, siteId: string) =>
-  selectAll<[productId: string, id: string]>(
+  selectColumns(
     db,
-    'json_agg(json_build_array(product_id, id))',
-    'variants where stock = 0 and starts_with(id, $1)',
-    [`${siteId}-`],
+    variants,
+    ['productId', 'id'],
+    sql`${variants.stock} = 0 and starts_with(${variants.id}, ${`${siteId}-`})`,
   );
 
 export const stockOfProduct = (db: Db, productId: string) =>

@@ -10,10 +10,13 @@ import {
 } from '@giftshop/contract/catalog/schemas';
 import { idParamsSchema, listOf } from '@giftshop/contract/http/schemas';
 import { siteQuerySchema } from '@giftshop/contract/sites/schemas';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { hasOffers } from '../../shop/caller';
 import type { Api, Shop } from '../../shop/shop';
 import { cardsOf, listCategories, listProducts, productDetail, searchHints } from './service';
+
+const sendJson = (reply: FastifyReply, json: string) => reply.type('application/json').send(json);
 
 export function catalogRoutes(api: Api, shop: Shop) {
   // These answers are built field by field from their types. Parsing them again would cost more than finding them.
@@ -43,7 +46,7 @@ export function catalogRoutes(api: Api, shop: Shop) {
         response: { 200: productPageSchema },
       },
     },
-    ({ query, caller }) => listProducts(shop, query, hasOffers(caller)),
+    async ({ query, caller }, reply) => sendJson(reply, await listProducts(shop, query, hasOffers(caller))),
   );
 
   api.get(

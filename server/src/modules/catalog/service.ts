@@ -4,7 +4,6 @@ import type {
   Filters,
   Product,
   ProductCard,
-  ProductPage,
   ProductsQuery,
   SearchHints,
 } from '@giftshop/contract/catalog/schemas';
@@ -15,7 +14,7 @@ import type { Shop } from '../../shop/shop';
 import { allSites, siteOf } from '../sites/service';
 import type { SiteRow } from '../sites/tables';
 import { cardOf, detailOf } from './listing/cards';
-import { pageOf } from './listing/page';
+import { writePage } from './listing/page';
 import { firstPlaces, rankingOf } from './listing/ranking';
 import { select, type Criteria } from './listing/selection';
 import { anyStyle, shownStyle } from './listing/styles';
@@ -78,16 +77,19 @@ export async function locateProduct(shop: Shop, id: string, hasOffers: boolean) 
   return product === undefined ? undefined : { siteId, shelf, product };
 }
 
-export async function listProducts(
-  shop: Shop,
-  query: ProductsQuery,
-  hasOffers: boolean,
-): Promise<ProductPage> {
+/** Answers a `ProductPage` as JSON. */
+export async function listProducts(shop: Shop, query: ProductsQuery, hasOffers: boolean): Promise<string> {
   const { site, category, q, filters, cursor, limit } = query;
   const shelf = await shelfOf(shop, site, hasOffers);
   const found = await searchShelf(shelf, q);
   const sort = query.sort ?? (found ? 'relevance' : 'trending');
-  return pageOf(shelf, { criteria: criteriaOf(shop, site, filters, category), found, sort, cursor, limit });
+  return writePage(shelf, {
+    criteria: criteriaOf(shop, site, filters, category),
+    found,
+    sort,
+    cursor,
+    limit,
+  });
 }
 
 export async function productDetail(shop: Shop, id: string, hasOffers: boolean): Promise<Product> {

@@ -1,7 +1,7 @@
 import { dayMs } from '@giftshop/contract/calendar/dates';
 import { eventWeights } from './history';
 
-export const interestMs = 7 * dayMs;
+export const interestMs = 14 * dayMs;
 
 /** Sums of event weights on one product, with each visitor counted once. */
 export interface Interest {

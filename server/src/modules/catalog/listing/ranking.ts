@@ -64,7 +64,9 @@ function walkOrder(
 function pickBest({ keyOf }: Ranking, matches: Bitset, count: number, from: Place) {
   const places: Place[] = [];
   let worst = Infinity;
-  for (const product of membersOf(matches)) {
+  const members = membersOf(matches);
+  for (let index = 0; index < members.length; index++) {
+    const product = members[index] ?? 0;
     const key = keyOf(product);
     if (key >= worst || isBefore(key, product, from)) continue;
     let at = Math.min(places.length, count - 1);
@@ -76,11 +78,12 @@ function pickBest({ keyOf }: Ranking, matches: Bitset, count: number, from: Plac
   return places;
 }
 
+const manyShare = 0.08;
 const start: Place = { key: -Infinity, product: 0 };
 
 /** The first `count` matches from a place on. Many are soon met along a sorted order; few are quicker ranked. */
 export function firstPlaces(ranking: Ranking, matches: Bitset, count: number, from = start): Place[] {
-  const areMany = sizeOf(matches) > matches.length;
+  const areMany = sizeOf(matches) > matches.length * 32 * manyShare;
   return ranking.order && areMany
     ? walkOrder(ranking.order(), ranking, matches, count, from)
     : pickBest(ranking, matches, count, from);

@@ -1,6 +1,6 @@
 import type { Facets, Filters } from '@giftshop/contract/catalog/schemas';
 import { invalid } from '../../../shop/refusal';
-import { addAll, countCommon, emptySet, intersection, overlaps, type Bitset } from '../snapshot/bitset';
+import { addAll, counterWithin, emptySet, intersection, overlaps, type Bitset } from '../snapshot/bitset';
 import { facetNames, type Catalogue, type FacetName } from '../snapshot/catalogue';
 import type { Shelf } from '../snapshot/shelf';
 import { firstPlaces, rankingOf } from './ranking';
@@ -83,23 +83,23 @@ function daysRange({ stock }: Shelf, matches: Bitset): Facets['productionDays'] 
 }
 
 export function countFacets(shelf: Shelf, { wish, matches, without }: Selection): Facets {
+  const countMatches = counterWithin(matches);
   const countValues = (facet: FacetName) => {
     const others = without(facet);
+    const count = others === matches ? countMatches : counterWithin(others);
     const counts: Record<string, number> = {};
-    for (const [value, members] of shelf.catalogue.facets[facet])
-      counts[value] = countCommon(others, members);
+    for (const [value, members] of shelf.catalogue.facets[facet]) counts[value] = count(members);
     return counts;
   };
-  const ofAnyStyle = without('style');
   return {
     categories: countValues('categories'),
     occasions: countValues('occasions'),
     recipients: countValues('recipients'),
     collections: countValues('collections'),
     personalizationTypes: countValues('personalizationTypes'),
-    discountOnly: countCommon(ofAnyStyle, productsMeeting(shelf, { ...wish, discountOnly: true })),
-    familySet: countCommon(matches, shelf.catalogue.familySets),
-    price: priceRange(shelf, ofAnyStyle, { ...wish, ...anyPrice }),
+    discountOnly: countMatches(productsMeeting(shelf, { ...wish, discountOnly: true })),
+    familySet: countMatches(shelf.catalogue.familySets),
+    price: priceRange(shelf, without('style'), { ...wish, ...anyPrice }),
     productionDays: daysRange(shelf, matches),
   };
 }

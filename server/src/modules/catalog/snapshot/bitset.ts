@@ -42,18 +42,33 @@ export function overlaps(a: Bitset, b: Bitset): boolean {
   return false;
 }
 
-export function countCommon(a: Bitset, b: Bitset): number {
+function bitCount(word: number): number {
+  const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+export function sizeOf(set: Bitset): number {
+  let size = 0;
+  for (let at = 0; at < set.length; at++) size += bitCount(set[at] ?? 0);
+  return size;
+}
+
+/** Counts what other sets share with this one, looking only where it has members. */
+export function counterWithin(set: Bitset): (other: Bitset) => number {
+  const occupied: number[] = [];
+  for (let at = 0; at < set.length; at++) if (set[at] !== 0) occupied.push(at);
+  return (other) => countAt(occupied, set, other);
+}
+
+function countAt(places: number[], a: Bitset, b: Bitset): number {
   let count = 0;
-  for (let at = 0; at < a.length; at++) {
-    let bits = (a[at] ?? 0) & (b[at] ?? 0);
-    bits -= (bits >>> 1) & 0x55555555;
-    bits = (bits & 0x33333333) + ((bits >>> 2) & 0x33333333);
-    count += Math.imul((bits + (bits >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+  for (let index = 0; index < places.length; index++) {
+    const at = places[index] ?? 0;
+    count += bitCount((a[at] ?? 0) & (b[at] ?? 0));
   }
   return count;
 }
-
-export const sizeOf = (set: Bitset) => countCommon(set, set);
 
 /** In rising order, and at most `limit` of them. */
 export function membersOf(set: Bitset, limit = Infinity): Int32Array {

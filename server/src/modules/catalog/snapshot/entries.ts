@@ -5,7 +5,6 @@ import type { Artwork, FieldType, PersonalizationField } from '@giftshop/contrac
 export interface Style {
   id: string;
   productId: string;
-  position: number;
   styleName: string;
   imageUrls: string[];
   artwork: Artwork | null;

@@ -12,13 +12,13 @@ export interface Stock {
   productsByDays: [days: number, products: Bitset][];
 }
 
-export function buildStock(catalogue: Catalogue, soldOut: [productId: string, variantId: string][]): Stock {
+export function buildStock(catalogue: Catalogue, soldOut: Record<'productId' | 'id', string[]>): Stock {
   const { entries, firstStyle, owners } = catalogue;
   const days = catalogue.productionDays.slice();
-  for (const [productId, variantId] of soldOut) {
+  for (const [row, productId] of soldOut.productId.entries()) {
     const product = findProduct(catalogue, productId);
     if (product === undefined) continue;
-    const style = findStyle(catalogue, product, variantId);
+    const style = findStyle(catalogue, product, soldOut.id[row] ?? '');
     if (style !== undefined) days[style] = hiddenDays;
     const siblings = days.subarray(firstStyle[product], firstStyle[product + 1]);
     if (siblings.every((value) => value === hiddenDays)) siblings.fill(soldOutDays);
