@@ -5,6 +5,7 @@ import { cartModule } from './cart/module';
 import { deliveryModule } from './delivery/module';
 import { healthModule } from './health/module';
 import { mediaModule } from './media/module';
+import { notificationsModule } from './notifications/module';
 import { ordersModule } from './orders/module';
 import { paymentsModule } from './payments/module';
 import { personalizationModule } from './personalization/module';
@@ -36,4 +37,5 @@ export const modules: ShopModule[] = [
   returnsModule,
   wishlistModule,
   supportModule,
+  notificationsModule,
 ];

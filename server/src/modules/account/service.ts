@@ -3,6 +3,7 @@ import type { Db } from '../../db/database';
 import { unauthorized } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { hashToken } from '../../shop/tokens';
+import { followAccountChange } from '../notifications/consent';
 import { siteOf } from '../sites/service';
 import { forgetEvents } from '../suggestions/events';
 import { deleteCodesOf, deleteUser, findUser, lockUser, updateUser } from './repository';
@@ -56,7 +57,9 @@ export function changeUser(
     const before = describeUser(await lockAccount(tx, userId));
     if (notifyPrefs) await changeNotifyPrefs(tx, before, notifyPrefs);
     if (change.personalizeSuggestions === false) await forgetEvents(tx, { userId });
-    return describeUser(await updateUser(tx, userId, change));
+    const after = describeUser(await updateUser(tx, userId, change));
+    await followAccountChange(shop, tx, before, after);
+    return after;
   });
 }
 

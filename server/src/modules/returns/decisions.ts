@@ -9,6 +9,7 @@ import type {
 import type { Db } from '../../db/database';
 import { conflict, notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
+import { queueUpdate } from '../notifications/updates';
 import { refundOrder } from '../orders/refunds';
 import { linesOfOrders, lockOrder, lockOrdersOf } from '../orders/repository';
 import { releaseStock, takeStock } from '../orders/stock';
@@ -22,6 +23,14 @@ import {
 } from './repository';
 import { describeRequest } from './service';
 import type { ReturnRow } from './tables';
+
+const newsOf = {
+  approve: 'returnApproved',
+  reject: 'returnRejected',
+  receive: 'returnReceived',
+  shipExchange: 'exchangeShipped',
+  refund: 'returnRefunded',
+} as const;
 
 const linesOf = async (db: Db, { orderId, lineIds }: ReturnRow) =>
   (await linesOfOrders(db, [orderId])).filter(({ id }) => lineIds.includes(id));
@@ -92,6 +101,7 @@ export function decideReturn(
       holdsStock,
       updatedAt: shop.clock.now(),
     });
+    if (order.userId) await queueUpdate(shop, tx, { userId: order.userId, subjectId: order.id, update: newsOf[action] });
     return readForStaff(tx, id);
   });
 }

@@ -18,6 +18,7 @@ import type { Shop } from '../../shop/shop';
 import { lockAccount } from '../account/service';
 import { productDetail } from '../catalog/service';
 import { claimPhotos } from '../media/service';
+import { queueUpdate } from '../notifications/updates';
 import { allSites, siteOf } from '../sites/service';
 import * as repository from './repository';
 
@@ -141,10 +142,10 @@ export const writeAsShopper = (shop: Shop, shopper: Shopper, threadId: string, m
 export function replyAsStaff(shop: Shop, threadId: string, body: string): Promise<SupportThread> {
   return shop.db.transaction(async (tx) => {
     const at = shop.clock.now();
-    if (!(await repository.updateThread(tx, threadId, { status: 'answered', updatedAt: at }))) {
-      throw notFound('That thread');
-    }
+    const thread = await repository.updateThread(tx, threadId, { status: 'answered', updatedAt: at });
+    if (!thread) throw notFound('That thread');
     await repository.insertMessage(tx, { threadId, fromStaff: true, body, at });
+    await queueUpdate(shop, tx, { userId: thread.userId, subjectId: threadId, update: 'supportReplied' });
     return readThread(tx, threadId);
   });
 }
