@@ -133,6 +133,60 @@ CREATE TABLE "photos" (
 	"keep_until" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "campaigns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text NOT NULL,
+	"source" text NOT NULL,
+	"kind" text NOT NULL,
+	"topic" text NOT NULL,
+	"content" jsonb,
+	"promotion_id" uuid,
+	"occasion" text,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"round_day" date,
+	"round_cursor" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "consents" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "consents_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"granted" boolean NOT NULL,
+	"wording" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbox_signals" (
+	"user_id" uuid NOT NULL,
+	"written_by" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "muted_occasions" (
+	"user_id" uuid NOT NULL,
+	"occasion" text NOT NULL,
+	CONSTRAINT "muted_occasions_user_id_occasion_pk" PRIMARY KEY("user_id","occasion")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notifications_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"reason" text NOT NULL,
+	"topic" text NOT NULL,
+	"campaign_id" uuid,
+	"content" jsonb,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"day" date,
+	"ends_at" timestamp (3) with time zone,
+	"read" boolean DEFAULT false NOT NULL,
+	"opened_at" timestamp (3) with time zone,
+	"opted_out" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "addresses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -376,6 +430,11 @@ ALTER TABLE "categories" ADD CONSTRAINT "categories_site_id_sites_id_fk" FOREIGN
 ALTER TABLE "product_interest" ADD CONSTRAINT "product_interest_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_promotion_id_promotions_id_fk" FOREIGN KEY ("promotion_id") REFERENCES "public"."promotions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_occasions" ADD CONSTRAINT "muted_occasions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_timeline" ADD CONSTRAINT "order_timeline_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -407,6 +466,14 @@ CREATE INDEX "variants_sold_out" ON "variants" USING btree ("id") WHERE "variant
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_device_id_index" ON "photos" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "photos_keep_until_index" ON "photos" USING btree ("keep_until");--> statement-breakpoint
+CREATE INDEX "campaigns_site_id_ends_at_index" ON "campaigns" USING btree ("site_id","ends_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "planned_once" ON "campaigns" USING btree ("site_id","source","topic") WHERE "campaigns"."source" <> 'staff';--> statement-breakpoint
+CREATE INDEX "consents_user_id_index" ON "consents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "inbox_signals_written_by_index" ON "inbox_signals" USING btree ("written_by");--> statement-breakpoint
+CREATE INDEX "inbox_signals_at_index" ON "inbox_signals" USING btree ("at");--> statement-breakpoint
+CREATE UNIQUE INDEX "never_twice" ON "notifications" USING btree ("user_id","topic");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_a_day" ON "notifications" USING btree ("user_id","day");--> statement-breakpoint
+CREATE INDEX "notifications_campaign_id_sent_at_index" ON "notifications" USING btree ("campaign_id","sent_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "addresses_user_id_fingerprint_index" ON "addresses" USING btree ("user_id","fingerprint");--> statement-breakpoint
 CREATE INDEX "order_lines_order_id_index" ON "order_lines" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_promotion_id_index" ON "order_lines" USING btree ("promotion_id");--> statement-breakpoint

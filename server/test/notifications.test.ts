@@ -38,7 +38,8 @@ const titles = async (shopper) => (await inbox(shopper)).map(({ title }) => titl
 const scheduled = async (shopper) => (await shopper.post('/notifications/schedule')).body.items;
 const sweep = () => t.runSweeps('plan-digests', 'send-campaigns');
 const draft = (change = {}) => ({ siteId: 'us', title: 'Sale', body: randomUUID(), ...change });
-const audience = async (change) => (await staff.post('/admin/campaigns/preview', draft(change))).body.audience;
+const audience = async (change) =>
+  (await staff.post('/admin/campaigns/preview', draft(change))).body.audience;
 
 async function subscriber(notifyPrefs: object = { offers: true }, siteId = 'us') {
   const shopper = await t.shopper();
@@ -68,7 +69,12 @@ describe('consent', () => {
     t.advance(hourMs);
     await choose(shopper, { offers: true });
     expect((await shopper.get('/notifications/settings')).body.consents).toEqual([
-      { kind: 'offers', granted: true, wording: `Angebote: ${consentWording.de.offers.hint}`, at: '2027-11-10T15:00:00.000Z' },
+      {
+        kind: 'offers',
+        granted: true,
+        wording: `Angebote: ${consentWording.de.offers.hint}`,
+        at: '2027-11-10T15:00:00.000Z',
+      },
     ]);
   });
 
@@ -89,9 +95,14 @@ describe('consent', () => {
 
   test('switching Offers on brings the live exclusive offer and its price, once', async () => {
     const product = await addProduct(t.shop, { variants: [{ imageUrls: ['/stocking.jpg'] }] });
-    const promotion = await addPromotion(t.shop, [product.id], { name: 'Insider', audience: 'offers', percentOff: 25 });
+    const promotion = await addPromotion(t.shop, [product.id], {
+      name: 'Insider',
+      audience: 'offers',
+      percentOff: 25,
+    });
     const [member, other] = [await subscriber(), await subscriber({ newProducts: true })];
-    const price = async (shopper) => (await shopper.get(`/products/${product.id}`)).body.variants[0].salePrice;
+    const price = async (shopper) =>
+      (await shopper.get(`/products/${product.id}`)).body.variants[0].salePrice;
     expect([await price(member), await price(other)]).toEqual([3750, 5000]);
     expect(await inbox(other)).toEqual([]);
 
@@ -197,9 +208,12 @@ describe('restraint', () => {
        select 'crowd' || n, 'crowd@example.com', 'us', true, now() from generate_series(1, 2100) n`,
     );
     const ids = [];
-    for (const title of ['One', 'Two']) ids.push((await staff.post('/admin/campaigns', draft({ title }))).body.id);
+    for (const title of ['One', 'Two'])
+      ids.push((await staff.post('/admin/campaigns', draft({ title }))).body.id);
     await Promise.all([...ids, ...ids].map((campaignId) => sendCampaign(t.shop, { campaignId })));
-    const counts = await sql('select count(*)::int as sent, count(distinct user_id)::int as reached from notifications');
+    const counts = await sql(
+      'select count(*)::int as sent, count(distinct user_id)::int as reached from notifications',
+    );
     expect(counts).toEqual([{ sent: 2100, reached: 2100 }]);
     await sql(`update users set notify_offers = false, site_id = 'au' where email = 'crowd@example.com'`);
   });
@@ -212,48 +226,98 @@ describe('restraint', () => {
     for (const shopper of shoppers) await shopper.put(`/wishlist/${product.id}`, {});
     const who = fc.nat(1);
     const step = fc.oneof(
-      { weight: 3, arbitrary: fc.record({ do: fc.constant('switch'), who, kind: fc.constantFrom(...kinds), on: fc.boolean() }) },
-      { weight: 4, arbitrary: fc.record({ do: fc.constant('campaign'), kind: fc.constantFrom('offers', 'newProducts'), words: fc.nat(7), inHours: fc.constantFrom(0, 0, 3, 11, 22) }) },
-      { weight: 5, arbitrary: fc.record({ do: fc.constant('wait'), minutes: fc.constantFrom(1, 59, 300, 660, 1440, 1500) }) },
+      {
+        weight: 3,
+        arbitrary: fc.record({
+          do: fc.constant('switch'),
+          who,
+          kind: fc.constantFrom(...kinds),
+          on: fc.boolean(),
+        }),
+      },
+      {
+        weight: 4,
+        arbitrary: fc.record({
+          do: fc.constant('campaign'),
+          kind: fc.constantFrom('offers', 'newProducts'),
+          words: fc.nat(7),
+          inHours: fc.constantFrom(0, 0, 3, 11, 22),
+        }),
+      },
+      {
+        weight: 5,
+        arbitrary: fc.record({
+          do: fc.constant('wait'),
+          minutes: fc.constantFrom(1, 59, 300, 660, 1440, 1500),
+        }),
+      },
       { weight: 2, arbitrary: fc.record({ do: fc.constant('schedule'), who }) },
-      { weight: 1, arbitrary: fc.record({ do: fc.constant('promotion'), audience: fc.constantFrom('offers', 'everyone') }) },
+      {
+        weight: 1,
+        arbitrary: fc.record({
+          do: fc.constant('promotion'),
+          audience: fc.constantFrom('offers', 'everyone'),
+        }),
+      },
     );
     let [sends, fullWeeks] = [0, 0];
 
-    const property = fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 40 }), async (steps: any[]) => {
-      await reset();
-      const prefs = shoppers.map(() => ({ offers: true, newProducts: true, promos: true }));
-      const seen = shoppers.map(() => new Map());
-      for (const shopper of shoppers) await choose(shopper, prefs[0]);
-      for (const [index, it] of steps.entries()) {
-        if (it.do === 'switch') await choose(shoppers[it.who], { [it.kind]: (prefs[it.who][it.kind] = it.on) });
-        if (it.do === 'schedule') await scheduled(shoppers[it.who]);
-        if (it.do === 'promotion') await addPromotion(t.shop, [product.id], { name: `Promotion ${index}`, audience: it.audience });
-        if (it.do === 'campaign') {
-          const at = new Date(t.shop.clock.now().getTime() + (it.inHours - 5) * hourMs);
-          await campaign({ kind: it.kind, body: `Words ${it.words}`, sendAt: at.toISOString().slice(0, 16) });
-        }
-        if (it.do === 'wait') t.advance(it.minutes * 60_000);
-        await (it.do === 'wait' ? sweep() : t.runJobs());
-        for (const [who, shopper] of shoppers.entries()) {
-          for (const item of await inbox(shopper)) {
-            if (!seen[who].has(item.id)) expect(prefs[who][item.kind], 'consent').toBe(true);
-            seen[who].set(item.id, item);
+    const property = fc.asyncProperty(
+      fc.array(step, { minLength: 40, maxLength: 40 }),
+      async (steps: any[]) => {
+        await reset();
+        const prefs = shoppers.map(() => ({ offers: true, newProducts: true, promos: true }));
+        const seen = shoppers.map(() => new Map());
+        for (const shopper of shoppers) await choose(shopper, prefs[0]);
+        for (const [index, it] of steps.entries()) {
+          if (it.do === 'switch')
+            await choose(shoppers[it.who], { [it.kind]: (prefs[it.who][it.kind] = it.on) });
+          if (it.do === 'schedule') await scheduled(shoppers[it.who]);
+          if (it.do === 'promotion')
+            await addPromotion(t.shop, [product.id], { name: `Promotion ${index}`, audience: it.audience });
+          if (it.do === 'campaign') {
+            const at = new Date(t.shop.clock.now().getTime() + (it.inHours - 5) * hourMs);
+            await campaign({
+              kind: it.kind,
+              body: `Words ${it.words}`,
+              sendAt: at.toISOString().slice(0, 16),
+            });
+          }
+          if (it.do === 'wait') t.advance(it.minutes * 60_000);
+          await (it.do === 'wait' ? sweep() : t.runJobs());
+          for (const [who, shopper] of shoppers.entries()) {
+            for (const item of await inbox(shopper)) {
+              if (!seen[who].has(item.id)) expect(prefs[who][item.kind], 'consent').toBe(true);
+              seen[who].set(item.id, item);
+            }
           }
         }
-      }
-      for (const items of seen.map((byId) => [...byId.values()])) {
-        const days = items.map(({ sentAt }) => Date.parse(siteDate(new Date(sentAt), zone)));
-        const busiestWeek = Math.max(0, ...days.map((from) => days.filter((day) => day >= from && day < from + 7 * dayMs).length));
-        expect(items.map(({ sentAt }) => siteHour(new Date(sentAt), zone)).filter((hour) => hour < 8 || hour >= 21)).toEqual([]);
-        expect(new Set(days).size, 'one a day').toBe(items.length);
-        expect(busiestWeek).toBeLessThanOrEqual(3);
-        expect(new Set(items.map(({ title, body, endsAt }) => title + body + endsAt)).size, 'twice').toBe(items.length);
-        sends += items.length;
-        fullWeeks += Number(busiestWeek === 3);
-      }
+        for (const items of seen.map((byId) => [...byId.values()])) {
+          const days = items.map(({ sentAt }) => Date.parse(siteDate(new Date(sentAt), zone)));
+          const busiestWeek = Math.max(
+            0,
+            ...days.map((from) => days.filter((day) => day >= from && day < from + 7 * dayMs).length),
+          );
+          expect(
+            items
+              .map(({ sentAt }) => siteHour(new Date(sentAt), zone))
+              .filter((hour) => hour < 8 || hour >= 21),
+          ).toEqual([]);
+          expect(new Set(days).size, 'one a day').toBe(items.length);
+          expect(busiestWeek).toBeLessThanOrEqual(3);
+          expect(new Set(items.map(({ title, body, endsAt }) => title + body + endsAt)).size, 'twice').toBe(
+            items.length,
+          );
+          sends += items.length;
+          fullWeeks += Number(busiestWeek === 3);
+        }
+      },
+    );
+    await fc.assert(property, {
+      seed: 2412,
+      numRuns: Number(process.env.PROPERTY_RUNS ?? 5),
+      endOnFailure: true,
     });
-    await fc.assert(property, { seed: 2412, numRuns: Number(process.env.PROPERTY_RUNS ?? 5), endOnFailure: true });
     // A shop that sent nothing would keep every rule.
     expect(sends).toBeGreaterThan(20);
     expect(fullWeeks).toBeGreaterThan(3);
@@ -307,7 +371,8 @@ describe('what the shop sends by itself', () => {
     for (const saver of [shopper, buyer]) await saver.put(`/wishlist/${product.id}`, {});
     await choose(buyer, { orderUpdates: false });
     await makeOrder(t, { shopper: buyer, product });
-    const [{ christmasOrderBy }] = (await shopper.get(`/delivery?variantId=${product.variantId}`)).body.methods;
+    const [{ christmasOrderBy }] = (await shopper.get(`/delivery?variantId=${product.variantId}`)).body
+      .methods;
     const counts = [];
     for (const daysBefore of [7, 6, 5]) {
       t.setTime(new Date(Date.parse(`${christmasOrderBy}T15:00:00Z`) - daysBefore * dayMs));
@@ -315,20 +380,26 @@ describe('what the shop sends by itself', () => {
       counts.push((await inbox(shopper)).length);
     }
     expect(counts).toEqual([0, 1, 1]);
-    expect(await titles(shopper)).toEqual([`Order by December ${Number(christmasOrderBy.slice(8))} for Christmas`]);
+    expect(await titles(shopper)).toEqual([
+      `Order by December ${Number(christmasOrderBy.slice(8))} for Christmas`,
+    ]);
     expect(await inbox(buyer)).toEqual([]);
   });
 
   test('new products come as one digest a week, in the site’s language', async () => {
     const shopper = await subscriber({ newProducts: true }, 'de');
-    for (const trendScore of [0.1, 0.2, 0.9]) await addProduct(t.shop, { siteId: 'de', title: `Kugel ${trendScore}`, trendScore });
+    for (const trendScore of [0.1, 0.2, 0.9])
+      await addProduct(t.shop, { siteId: 'de', title: `Kugel ${trendScore}`, trendScore });
     await sweep();
     t.advance(dayMs);
     await addProduct(t.shop, { siteId: 'de', title: 'Stern' });
     await sweep();
     t.advance(6 * dayMs);
     await sweep();
-    expect((await inbox(shopper)).map(({ body }) => body)).toEqual(['Gerade eingetroffen: Stern.', 'Kugel 0.9 und 2 weitere Neuheiten.']);
+    expect((await inbox(shopper)).map(({ body }) => body)).toEqual([
+      'Gerade eingetroffen: Stern.',
+      'Kugel 0.9 und 2 weitere Neuheiten.',
+    ]);
   });
 });
 
@@ -338,15 +409,27 @@ describe('order updates', () => {
     await campaign();
     atNewYork('2027-11-10T23:30');
     const product = await addProduct(t.shop, { fields: [{ type: 'name' }] });
-    const { order } = await makeOrder(t, { shopper, product, status: 'shipped', personalization: { name: 'Wilhelmina' } });
-    const silent = await makeOrder(t, { shopper: await subscriber({ orderUpdates: false }), status: 'shipped' });
+    const { order } = await makeOrder(t, {
+      shopper,
+      product,
+      status: 'shipped',
+      personalization: { name: 'Wilhelmina' },
+    });
+    const silent = await makeOrder(t, {
+      shopper: await subscriber({ orderUpdates: false }),
+      status: 'shipped',
+    });
     const jobs = await sql(`select data from pgboss.job where name = 'send-update'`);
     await t.runJobs();
     // A job may run twice.
     for (const { data } of jobs) await sendUpdate(t.shop, data);
 
     const items = await inbox(shopper);
-    expect(items.map(({ title }) => title).sort()).toEqual([`Order ${order.number} has shipped`, `Order ${order.number} is confirmed`, 'Sale']);
+    expect(items.map(({ title }) => title).sort()).toEqual([
+      `Order ${order.number} has shipped`,
+      `Order ${order.number} is confirmed`,
+      'Sale',
+    ]);
     expect(items[0]).toMatchObject({ kind: 'orderUpdates', link: `/orders/${order.id}` });
     expect(JSON.stringify([items, jobs])).not.toMatch(/Wilhelmina|Holly|Ava/);
     expect(await inbox(silent.shopper)).toEqual([]);
@@ -358,15 +441,28 @@ describe('order updates', () => {
     t.advance(61 * 60_000);
     await pay();
     await t.runJobs();
-    expect((await titles(shopper)).sort()).toEqual([`A refund for order ${order.number}`, `Order ${order.number} has expired`]);
+    expect((await titles(shopper)).sort()).toEqual([
+      `A refund for order ${order.number}`,
+      `Order ${order.number} has expired`,
+    ]);
   });
 });
 
 describe('campaigns and the inbox', () => {
   test('a bad draft is refused with the reason', async () => {
-    const ended = await addPromotion(t.shop, [], { endsAt: new Date(morning), startsAt: new Date('2027-11-01') });
+    const ended = await addPromotion(t.shop, [], {
+      endsAt: new Date(morning),
+      startsAt: new Date('2027-11-01'),
+    });
     const live = await addPromotion(t.shop, [(await addProduct(t.shop)).id]);
-    const outside = ['https://example.com', '//example.com', '/\\example.com', 'javascript:void(0)', '/admin', '/deals/../admin'];
+    const outside = [
+      'https://example.com',
+      '//example.com',
+      '/\\example.com',
+      'javascript:void(0)',
+      '/admin',
+      '/deals/../admin',
+    ];
     const refusals = [
       [{ title: '  ' }, 'Write a title'],
       [{ body: '\u200b' }, 'Write a message'],
@@ -406,8 +502,11 @@ describe('campaigns and the inbox', () => {
   test('a test needs the switch, and uses up nothing; the inbox pages and counts what is unread', async () => {
     const shopper = await subscriber();
     const { email } = (await shopper.get('/me')).body;
-    const sendTest = (change) => staff.post('/admin/campaigns/test', { email: email.toUpperCase(), draft: draft(change) });
-    expect((await sendTest({ kind: 'newProducts' })).body.message).toBe('That account has New products switched off.');
+    const sendTest = (change) =>
+      staff.post('/admin/campaigns/test', { email: email.toUpperCase(), draft: draft(change) });
+    expect((await sendTest({ kind: 'newProducts' })).body.message).toBe(
+      'That account has New products switched off.',
+    );
     for (let count = 0; count < 31; count++) await sendTest({ title: `Test ${count}` });
     await campaign();
     const first = (await shopper.get('/notifications')).body;
@@ -419,7 +518,11 @@ describe('campaigns and the inbox', () => {
     await shopper.post('/notifications/read', {});
     expect((await shopper.get('/notifications')).body.unread).toBe(0);
     await shopper.delete('/account');
-    expect(await sql('select from notifications union all select from consents where user_id = $1', [shopper.userId])).toEqual([]);
+    expect(
+      await sql('select from notifications union all select from consents where user_id = $1', [
+        shopper.userId,
+      ]),
+    ).toEqual([]);
   });
 });
 
@@ -451,7 +554,11 @@ describe('the live channel', () => {
   });
 
   test('says nothing without a shopper’s token', async () => {
-    const lines = [await connect('hello'), await connectAs({ token: 'shopper_wrong' }), await connectAs(staff)];
+    const lines = [
+      await connect('hello'),
+      await connectAs({ token: 'shopper_wrong' }),
+      await connectAs(staff),
+    ];
     expect(await Promise.all(lines.map(({ closed }) => closed))).toEqual([1008, 4401, 4401]);
     expect(lines.flatMap(({ heard }) => heard)).toEqual([]);
   });

@@ -8,7 +8,8 @@ import { contentSchema } from './schemas';
 export const maxTitleLength = 60;
 export const maxBodyLength = 180;
 
-const shopPath = /^\/(christmas|deals|gift-finder|wishlist|(search|product\/[\w.%-]+)(\?[\w.,%&=+*~!'()-]*)?)?$/;
+const shopPath =
+  /^\/(christmas|deals|gift-finder|wishlist|(search|product\/[\w.%-]+)(\?[\w.,%&=+*~!'()-]*)?)?$/;
 
 const textSchema = (name: string, max: number) =>
   z
@@ -50,7 +51,14 @@ export const campaignTestSchema = z.strictObject({
 });
 
 /** In the order in which they may take a shopper's one notification of the day. */
-export const campaignSources = ['lastOrderDay', 'staff', 'savedOnSale', 'exclusiveOffer', 'taste', 'digest'] as const;
+export const campaignSources = [
+  'lastOrderDay',
+  'staff',
+  'savedOnSale',
+  'exclusiveOffer',
+  'taste',
+  'digest',
+] as const;
 export type CampaignSource = (typeof campaignSources)[number];
 
 export const campaignPreviewSchema = z.object({

@@ -13,7 +13,10 @@ export const consentWording: Record<Language, Record<NotificationKind, { label: 
     orderUpdates: { label: 'Order updates', hint: 'Payment, production and delivery of your orders.' },
   },
   de: {
-    offers: { label: 'Angebote', hint: 'Erhalte exklusive Preise und erfahre von ihnen und unseren Aktionen.' },
+    offers: {
+      label: 'Angebote',
+      hint: 'Erhalte exklusive Preise und erfahre von ihnen und unseren Aktionen.',
+    },
     newProducts: { label: 'Neue Produkte', hint: 'Erfahre, was es Neues im Shop gibt.' },
     promos: {
       label: 'Persönliche Aktionen',

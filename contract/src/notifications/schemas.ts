@@ -47,7 +47,12 @@ export const notificationSettingsSchema = z.object({
   mutedOccasions: z.array(z.enum(occasions)),
   /** The latest choice for each switch that the shopper has ever changed. */
   consents: z.array(
-    z.object({ kind: z.enum(notificationKinds), granted: z.boolean(), wording: z.string(), at: instantSchema }),
+    z.object({
+      kind: z.enum(notificationKinds),
+      granted: z.boolean(),
+      wording: z.string(),
+      at: instantSchema,
+    }),
   ),
 });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;

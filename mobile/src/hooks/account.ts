@@ -11,7 +11,7 @@ import { useSite } from '../store/site';
 import { toastError } from './errors';
 import { useOnline } from './network';
 
-const meKey = ['me'];
+export const meKey = ['me'];
 
 export const useMe = () =>
   useQuery({
@@ -21,7 +21,7 @@ export const useMe = () =>
     meta: { persist: 'always' },
   });
 
-async function changeMe(change: UserChange): Promise<User> {
+export async function changeMe(change: UserChange): Promise<User> {
   const user = await api.patch<User>('/me', change);
   await queryClient.cancelQueries({ queryKey: meKey });
   queryClient.setQueryData(meKey, user);

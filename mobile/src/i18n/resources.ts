@@ -5,6 +5,7 @@ import { christmas } from './messages/christmas';
 import { common } from './messages/common';
 import { home } from './messages/home';
 import { media } from './messages/media';
+import { notifications } from './messages/notifications';
 import { people } from './messages/people';
 import { personalization } from './messages/personalization';
 import { returns } from './messages/returns';
@@ -23,6 +24,7 @@ export const features = {
   common,
   home,
   media,
+  notifications,
   people,
   personalization,
   returns,

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useEffect, useMemo, type ComponentType } from 'react';
 import { useAccountUpkeep } from '../hooks/account';
 import { useCartSync } from '../hooks/cartChanges';
+import { useNotificationUpkeep } from '../hooks/notificationUpkeep';
 import { useSiteRefresh } from '../hooks/sites';
 import { useHeartsFromWishlist } from '../hooks/wishlist';
 import { onSessionExpired } from '../services/api/client';
@@ -24,6 +25,7 @@ function Background() {
   useSiteRefresh();
   useCartSync();
   useAccountUpkeep();
+  useNotificationUpkeep();
   useHeartsFromWishlist();
   useEffect(() => onSessionExpired(() => openSignIn({ expired: true })), []);
   return null;

@@ -1,4 +1,4 @@
-import { radius, space } from '@giftshop/contract/tokens/scale';
+import { space } from '@giftshop/contract/tokens/scale';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
@@ -7,6 +7,7 @@ import TreePine from 'lucide-react-native/icons/tree-pine';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CountBadge } from '../components/primitives/CountBadge';
 import { Icon } from '../components/primitives/Icon';
 import { Tappable } from '../components/primitives/Tappable';
 import { Text } from '../components/primitives/Text';
@@ -47,19 +48,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <View>
                 <Icon icon={icons[name]} color={color} active={active} />
-                {!!count && (
-                  <View style={styles.badge}>
-                    <Text
-                      weight="semibold"
-                      color="onNight"
-                      center
-                      maxFontSizeMultiplier={1}
-                      style={styles.label}
-                    >
-                      {count}
-                    </Text>
-                  </View>
-                )}
+                <CountBadge count={count} />
               </View>
               <Text
                 weight={active ? 'semibold' : 'medium'}
@@ -117,13 +106,4 @@ const useStyles = makeStyles((colors) => ({
     paddingBottom: 6,
   },
   label: { fontSize: 10, lineHeight: 16 },
-  badge: {
-    position: 'absolute',
-    top: -4,
-    left: 14,
-    minWidth: 16,
-    paddingHorizontal: 4,
-    borderRadius: radius.pill,
-    backgroundColor: colors.saleBadge,
-  },
 }));

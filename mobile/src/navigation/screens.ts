@@ -41,4 +41,8 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   SharedWishlist: lazyScreen(async () => (await import('../screens/wishlist/SharedWishlist')).SharedWishlist),
 
   // Notifications
+  Inbox: lazyScreen(async () => (await import('../screens/notifications/Inbox')).Inbox),
+  NotificationSettings: lazyScreen(
+    async () => (await import('../screens/notifications/NotificationSettings')).NotificationSettings,
+  ),
 };

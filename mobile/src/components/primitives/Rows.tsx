@@ -45,12 +45,14 @@ export function RowGroup({ title, footnote, children }: GroupProps) {
 interface LabelProps {
   label: string;
   hint?: string;
+  /** What keeps the row's setting from working. */
+  warning?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
   danger?: boolean;
 }
 
-function RowLabel({ label, hint, icon, leading, danger }: LabelProps) {
+function RowLabel({ label, hint, warning, icon, leading, danger }: LabelProps) {
   const color = danger ? 'danger' : 'ink';
   return (
     <>
@@ -63,6 +65,11 @@ function RowLabel({ label, hint, icon, leading, danger }: LabelProps) {
         {!!hint && (
           <Text variant="caption" color="muted">
             {hint}
+          </Text>
+        )}
+        {!!warning && (
+          <Text variant="caption" weight="medium" color="warning">
+            {warning}
           </Text>
         )}
       </View>
@@ -121,7 +128,7 @@ export function SwitchRow({ value, disabled, onChange, ...label }: SwitchProps) 
     <Tappable
       role="switch"
       label={label.label}
-      accessibilityHint={label.hint}
+      accessibilityHint={label.warning ?? label.hint}
       selected={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

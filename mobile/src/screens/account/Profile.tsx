@@ -1,4 +1,6 @@
 import { radius, space } from '@giftshop/contract/tokens/scale';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Globe from 'lucide-react-native/icons/globe';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -10,6 +12,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
+import { NotifySwitches } from '../../components/notifications/NotifySwitches';
 import { Button } from '../../components/primitives/Button';
 import { Icon } from '../../components/primitives/Icon';
 import { Notice } from '../../components/primitives/Notice';
@@ -111,7 +114,7 @@ export function Profile() {
   // A tab stays mounted, so nothing else would move the order on when it is opened again.
   useFocusEffect(refreshOrders);
   const suggestions = useSuggestionsChoice();
-  const open = (screen: 'Orders' | 'Support') => () =>
+  const open = (screen: 'Orders' | 'Support' | 'NotificationSettings') => () =>
     signedIn ? navigation.navigate(screen) : openSignIn({ next: screen });
   return (
     // Signing out, at the foot of the page, starts again from the top.
@@ -130,7 +133,15 @@ export function Profile() {
           value={site.region}
           onPress={() => navigation.navigate('SitePicker')}
         />
+        {!signedIn && (
+          <Row icon={Bell} label={t('notifications.title')} onPress={open('NotificationSettings')} />
+        )}
       </RowGroup>
+      {signedIn && (
+        <NotifySwitches title={t('notifications.title')}>
+          <Row icon={BellOff} label={t('notifications.more')} onPress={open('NotificationSettings')} />
+        </NotifySwitches>
+      )}
       <RowGroup title={t('account.privacy')} footnote={t('account.suggestionsNote')}>
         <SwitchRow
           icon={Sparkles}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProductGrid } from '../../components/catalog/ProductGrid';
 import { Screen } from '../../components/layout/Screen';
+import { Invitation } from '../../components/notifications/Invitation';
 import { Chip } from '../../components/primitives/Chip';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Strip } from '../../components/primitives/Strip';
@@ -55,6 +56,7 @@ export function Deals({ navigation }: ScreenProps<'Deals'>) {
           {t('catalog.deals.euRule')}
         </Text>
       )}
+      <Invitation kind="offers" style={styles.invitation} />
     </View>
   );
   const empty = (
@@ -73,5 +75,6 @@ export function Deals({ navigation }: ScreenProps<'Deals'>) {
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: space.md, paddingBottom: space.xxs },
+  invitation: { marginTop: space.sm },
   header: { gap: 2, paddingVertical: space.xxs },
 });

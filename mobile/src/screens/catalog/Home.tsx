@@ -13,6 +13,7 @@ import { Shelf } from '../../components/catalog/Shelf';
 import { SuggestionShelf } from '../../components/catalog/Suggestions';
 import { Screen } from '../../components/layout/Screen';
 import { ShopForBar } from '../../components/personalization/ShopForBar';
+import { InboxBell } from '../../components/notifications/InboxBell';
 import { Button } from '../../components/primitives/Button';
 import { Icon } from '../../components/primitives/Icon';
 import { Tappable } from '../../components/primitives/Tappable';
@@ -42,6 +43,7 @@ function HomeHeader() {
         <Text weight="semibold">{site.id.toUpperCase()}</Text>
       </Tappable>
       <SearchPill onPress={() => navigation.navigate('Search')} />
+      <InboxBell />
     </View>
   );
 }

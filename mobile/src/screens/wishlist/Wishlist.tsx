@@ -4,6 +4,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { Screen } from '../../components/layout/Screen';
+import { Invitation } from '../../components/notifications/Invitation';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { QueryState } from '../../components/primitives/QueryState';
 import { refreshWishlist, useWishlist } from '../../hooks/wishlist';
@@ -35,6 +36,7 @@ function SavedGifts({ items, shared }: List) {
       notice={
         <>
           {shared && <SharedNotice />}
+          {!empty && <Invitation kind="promos" />}
           {empty}
         </>
       }

@@ -22,7 +22,13 @@ export async function followAccountChange(shop: Shop, tx: Db, before: User, afte
   const language = (await siteOfShopper(shop, tx, userId))?.language ?? 'en';
   for (const kind of flipped) {
     const { label, hint } = consentWording[language][kind];
-    await insertConsent(tx, { userId, kind, granted: notifyPrefs[kind], wording: `${label}: ${hint}`, at: now });
+    await insertConsent(tx, {
+      userId,
+      kind,
+      granted: notifyPrefs[kind],
+      wording: `${label}: ${hint}`,
+      at: now,
+    });
     if (notifyPrefs[kind]) continue;
     await withdrawScheduled(tx, now, { userId, kind });
     await markOptedOut(tx, userId, kind, new Date(now.getTime() - optOutWindowMs), now);

@@ -1,6 +1,10 @@
 import { addDays, type CalendarDate } from '@giftshop/contract/calendar/dates';
 import type { CampaignPreview } from '@giftshop/contract/notifications/campaigns';
-import type { MarketingKind, NotificationKind, NotificationReason } from '@giftshop/contract/notifications/kinds';
+import type {
+  MarketingKind,
+  NotificationKind,
+  NotificationReason,
+} from '@giftshop/contract/notifications/kinds';
 import type { Content } from '@giftshop/contract/notifications/schemas';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
@@ -44,7 +48,10 @@ const siteOfUser = (defaultSiteId: string) => sql<string>`coalesce(
   ${defaultSiteId})`;
 
 export async function findSiteOfUser(db: Db, userId: string, defaultSiteId: string) {
-  const rows = await db.select({ id: siteOfUser(defaultSiteId) }).from(users).where(eq(users.id, userId));
+  const rows = await db
+    .select({ id: siteOfUser(defaultSiteId) })
+    .from(users)
+    .where(eq(users.id, userId));
   return rows[0]?.id;
 }
 
@@ -57,7 +64,8 @@ const consents = ({ kind, exclusive, siteId, defaultSiteId }: Rules) =>
   );
 
 // Counts, because PostgreSQL answers each from an index. It may turn `exists` into a scan of every inbox per batch.
-const sentCount = (which: SQL) => sql`(select count(*) from notifications where user_id = users.id and ${which})`;
+const sentCount = (which: SQL) =>
+  sql`(select count(*) from notifications where user_id = users.id and ${which})`;
 
 const wasTold = ({ topic }: Rules) => sql`${sentCount(sql`topic = ${topic}`)} > 0`;
 
@@ -69,7 +77,8 @@ const isCapped = ({ day, weeklyAllowance }: Rules) => sql`(
 const hasMuted = (occasions: SQL) =>
   sql`(select count(*) from muted_occasions where user_id = users.id and occasion = any(${occasions})) > 0`;
 
-const mutesOccasion = ({ occasion }: Rules) => (occasion ? hasMuted(sql`array[${occasion}::text]`) : sql`false`);
+const mutesOccasion = ({ occasion }: Rules) =>
+  occasion ? hasMuted(sql`array[${occasion}::text]`) : sql`false`;
 
 const admits = (rules: Rules) =>
   sql`${consents(rules)} and not (${wasTold(rules)} or ${isCapped(rules)} or ${mutesOccasion(rules)})`;
@@ -98,7 +107,13 @@ export async function countAudience(db: Db, rules: Rules): Promise<CampaignPrevi
 }
 
 /** Answers how many of the letters passed the rules. */
-export async function insertAdmitted(tx: Db, campaignId: string, rules: Rules, sentAt: Date, letters: Letter[]) {
+export async function insertAdmitted(
+  tx: Db,
+  campaignId: string,
+  rules: Rules,
+  sentAt: Date,
+  letters: Letter[],
+) {
   // A switch changes under the same lock, so the next statement sees every choice and every other sender's rows.
   const userIds = sql.param(letters.map(({ userId }) => userId));
   await tx.execute(sql`select count(*) from (

@@ -19,7 +19,11 @@ export async function siteOfShopper(shop: Shop, db: Db, userId: string) {
 
 type Subject = Pick<JoinedCampaign, 'siteId' | 'source' | 'kind' | 'topic' | 'occasion' | 'promotion'>;
 
-export function rulesOf(shop: Shop, { siteId, source, kind, topic, occasion, promotion }: Subject, at: Date): Rules {
+export function rulesOf(
+  shop: Shop,
+  { siteId, source, kind, topic, occasion, promotion }: Subject,
+  at: Date,
+): Rules {
   // What can wait leaves the week's last place to what cannot.
   const canWait = source === 'taste' || source === 'digest';
   return {
@@ -49,7 +53,13 @@ export function maySendAt(shop: Shop, campaign: JoinedCampaign, at: Date): boole
  * each topic and for no muted occasion. Answers how many letters passed, or null if the campaign may not send.
  * `scheduledFor` holds a place in the future for a phone that will show it by itself.
  */
-export async function sendMarketing(shop: Shop, tx: Db, campaignId: string, letters: Letter[], scheduledFor?: Date) {
+export async function sendMarketing(
+  shop: Shop,
+  tx: Db,
+  campaignId: string,
+  letters: Letter[],
+  scheduledFor?: Date,
+) {
   const campaign = await lockCampaign(tx, campaignId, 'share');
   const at = scheduledFor ?? shop.clock.now();
   if (!campaign || !maySendAt(shop, campaign, at)) return null;

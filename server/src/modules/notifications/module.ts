@@ -1,6 +1,12 @@
 import { worker, type ShopModule } from '../../shop/shop';
 import { campaignRoutes } from './campaigns/routes';
-import { planDigests, resumeCampaigns, sendCampaign, sendDueCampaigns, welcomeSubscriber } from './campaigns/sending';
+import {
+  planDigests,
+  resumeCampaigns,
+  sendCampaign,
+  sendDueCampaigns,
+  welcomeSubscriber,
+} from './campaigns/sending';
 import { startHub } from './live/hub';
 import { liveRoutes } from './live/routes';
 import { campaignQueue, updateQueue, welcomeQueue } from './queues';
@@ -14,7 +20,11 @@ export const notificationsModule: ShopModule = {
     campaignRoutes(api, shop);
     await liveRoutes(api, shop);
   },
-  workers: [worker(updateQueue, sendUpdate), worker(campaignQueue, sendCampaign), worker(welcomeQueue, welcomeSubscriber)],
+  workers: [
+    worker(updateQueue, sendUpdate),
+    worker(campaignQueue, sendCampaign),
+    worker(welcomeQueue, welcomeSubscriber),
+  ],
   sweeps: [
     { name: 'plan-digests', cron: '5 * * * *', run: planDigests },
     { name: 'send-campaigns', cron: '* * * * *', run: sendDueCampaigns },

@@ -19,7 +19,9 @@ function selectItems(db: Db, userId: string, which: SQL | undefined) {
       occasion: campaigns.occasion,
       content: sql<Content>`coalesce(${notifications.content}, ${campaigns.content})`,
       sentAt,
-      endsAt: sql<Date | null>`coalesce(${notifications.endsAt}, ${promotions.endsAt})`.mapWith(notifications.endsAt),
+      endsAt: sql<Date | null>`coalesce(${notifications.endsAt}, ${promotions.endsAt})`.mapWith(
+        notifications.endsAt,
+      ),
       read: notifications.read,
       unread: sql<number>`(count(*) filter (where not ${notifications.read}) over ())::int`,
     })
@@ -59,7 +61,15 @@ export async function markOptedOut(tx: Db, userId: string, kind: NotificationKin
   const latest = tx
     .select({ id })
     .from(notifications)
-    .where(and(eq(owner, userId), eq(notifications.kind, kind), gt(sentAt, since), lte(sentAt, now), sql`day is not null`))
+    .where(
+      and(
+        eq(owner, userId),
+        eq(notifications.kind, kind),
+        gt(sentAt, since),
+        lte(sentAt, now),
+        sql`day is not null`,
+      ),
+    )
     .orderBy(desc(sentAt))
     .limit(1);
   await tx.update(notifications).set({ optedOut: true }).where(inArray(id, latest));
@@ -73,7 +83,11 @@ interface Withdrawal {
 }
 
 /** Takes back what is scheduled after `now`, which frees its place under the cap. Answers whose it was. */
-export async function withdrawScheduled(tx: Db, now: Date, { userId, kind, occasion, campaignId }: Withdrawal) {
+export async function withdrawScheduled(
+  tx: Db,
+  now: Date,
+  { userId, kind, occasion, campaignId }: Withdrawal,
+) {
   const rows = await tx
     .delete(notifications)
     .where(

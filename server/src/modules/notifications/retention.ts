@@ -15,4 +15,5 @@ export async function forgetOldNotifications(shop: Shop): Promise<void> {
   await deleteCampaignsEndedBefore(shop.db, before);
 }
 
-export const forgetOldSignals = (shop: Shop) => deleteSignalsBefore(shop.db, later(shop.clock.now(), -10 * minuteMs));
+export const forgetOldSignals = (shop: Shop) =>
+  deleteSignalsBefore(shop.db, later(shop.clock.now(), -10 * minuteMs));

@@ -17,13 +17,27 @@ const config = { access: 'shopper' } as const;
 export function inboxRoutes(api: Api, shop: Shop) {
   api.get(
     '/notifications',
-    { config, schema: { summary: 'The inbox, newest first', querystring: inboxQuerySchema, response: { 200: inboxSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'The inbox, newest first',
+        querystring: inboxQuerySchema,
+        response: { 200: inboxSchema },
+      },
+    },
     (request) => readInbox(shop, shopperOf(request).userId, request.query.cursor),
   );
 
   api.post(
     '/notifications/read',
-    { config, schema: { summary: 'Mark some or all as read', body: markReadSchema, response: { 204: noContentSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'Mark some or all as read',
+        body: markReadSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async (request, reply) => {
       await markRead(shop, shopperOf(request).userId, request.body.ids);
       return reply.code(204).send(null);
@@ -32,7 +46,14 @@ export function inboxRoutes(api: Api, shop: Shop) {
 
   api.post(
     '/notifications/:id/open',
-    { config, schema: { summary: 'Say that a notification was opened', params: itemParamsSchema, response: { 204: noContentSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'Say that a notification was opened',
+        params: itemParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async (request, reply) => {
       await markOpened(shop, shopperOf(request).userId, request.params.id);
       return reply.code(204).send(null);
@@ -53,17 +74,27 @@ export function inboxRoutes(api: Api, shop: Shop) {
 
   api.get(
     '/notifications/settings',
-    { config, schema: { summary: 'Muted occasions and the record of consent', response: { 200: notificationSettingsSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'Muted occasions and the record of consent',
+        response: { 200: notificationSettingsSchema },
+      },
+    },
     (request) => readSettings(shop, shopperOf(request).userId),
   );
 
-  for (const [method, summary] of [['PUT', 'Mute an occasion'], ['DELETE', 'Unmute an occasion']] as const) {
+  for (const [method, summary] of [
+    ['PUT', 'Mute an occasion'],
+    ['DELETE', 'Unmute an occasion'],
+  ] as const) {
     api.route({
       method,
       url: '/notifications/muted/:occasion',
       config,
       schema: { summary, params: occasionParamsSchema, response: { 200: notificationSettingsSchema } },
-      handler: (request) => muteOccasion(shop, shopperOf(request).userId, request.params.occasion, method === 'PUT'),
+      handler: (request) =>
+        muteOccasion(shop, shopperOf(request).userId, request.params.occasion, method === 'PUT'),
     });
   }
 }

@@ -9,7 +9,14 @@ import * as repository from './repository';
 
 const pageSize = 30;
 
-const describe = ({ id, content, sentAt, endsAt, unread: _unread, ...row }: repository.ItemRow): InboxItem => ({
+const describe = ({
+  id,
+  content,
+  sentAt,
+  endsAt,
+  unread: _unread,
+  ...row
+}: repository.ItemRow): InboxItem => ({
   ...row,
   ...content,
   id: String(id),
@@ -36,7 +43,8 @@ export async function scheduleOnPhone(shop: Shop, userId: string): Promise<Inbox
 
 export async function markRead(shop: Shop, userId: string, ids?: string[]): Promise<void> {
   const now = shop.clock.now();
-  if ((await repository.markRead(shop.db, userId, now, ids?.map(Number))) > 0) await signalInboxes(shop.db, [userId], now);
+  if ((await repository.markRead(shop.db, userId, now, ids?.map(Number))) > 0)
+    await signalInboxes(shop.db, [userId], now);
 }
 
 export async function markOpened(shop: Shop, userId: string, id: string): Promise<void> {
@@ -58,7 +66,8 @@ export async function muteOccasion(shop: Shop, userId: string, occasion: Occasio
     await lockAccount(tx, userId);
     await repository.setMuted(tx, userId, occasion, muted);
     const now = shop.clock.now();
-    if (muted) await signalInboxes(tx, await repository.withdrawScheduled(tx, now, { userId, occasion }), now);
+    if (muted)
+      await signalInboxes(tx, await repository.withdrawScheduled(tx, now, { userId, occasion }), now);
   });
   return readSettings(shop, userId);
 }

@@ -1,9 +1,25 @@
 import type { Occasion } from '@giftshop/contract/catalog/vocabulary';
 import type { CampaignSource } from '@giftshop/contract/notifications/campaigns';
-import type { MarketingKind, NotificationKind, NotificationReason } from '@giftshop/contract/notifications/kinds';
+import type {
+  MarketingKind,
+  NotificationKind,
+  NotificationReason,
+} from '@giftshop/contract/notifications/kinds';
 import type { Content } from '@giftshop/contract/notifications/schemas';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, customType, date, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  customType,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { userReference } from '../account/tables';
 import { promotions } from '../promotions/tables';
@@ -56,7 +72,9 @@ export const campaigns = pgTable(
   },
   (table) => [
     index().on(table.siteId, table.endsAt),
-    uniqueIndex('planned_once').on(table.siteId, table.source, table.topic).where(sql`${table.source} <> 'staff'`),
+    uniqueIndex('planned_once')
+      .on(table.siteId, table.source, table.topic)
+      .where(sql`${table.source} <> 'staff'`),
   ],
 );
 export type CampaignRow = typeof campaigns.$inferSelect;
@@ -99,7 +117,9 @@ export const inboxSignals = pgTable(
   'inbox_signals',
   {
     userId: uuid().notNull(),
-    writtenBy: transactionId().notNull().default(sql`pg_current_xact_id()`),
+    writtenBy: transactionId()
+      .notNull()
+      .default(sql`pg_current_xact_id()`),
     /** A signal for the future is given again when its time comes. */
     at: instant().notNull(),
   },

@@ -10,7 +10,11 @@ import { wordOrderUpdate, wordSupportReply } from './wording/updates';
 
 /** Tells a shopper of their order, return or support thread, if the caller's transaction commits. */
 export function queueUpdate(shop: Shop, tx: Db, job: Omit<UpdateJob, 'eventId' | 'at'>): Promise<void> {
-  return shop.jobs.send(tx, updateQueue, { ...job, eventId: randomUUID(), at: shop.clock.now().toISOString() });
+  return shop.jobs.send(tx, updateQueue, {
+    ...job,
+    eventId: randomUUID(),
+    at: shop.clock.now().toISOString(),
+  });
 }
 
 async function contentOf(shop: Shop, { userId, update, subjectId }: UpdateJob): Promise<Content | undefined> {

@@ -101,7 +101,8 @@ export function decideReturn(
       holdsStock,
       updatedAt: shop.clock.now(),
     });
-    if (order.userId) await queueUpdate(shop, tx, { userId: order.userId, subjectId: order.id, update: newsOf[action] });
+    if (order.userId)
+      await queueUpdate(shop, tx, { userId: order.userId, subjectId: order.id, update: newsOf[action] });
     return readForStaff(tx, id);
   });
 }

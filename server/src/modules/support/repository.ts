@@ -54,7 +54,9 @@ export async function insertThread(db: Db, thread: typeof threads.$inferInsert) 
 
 /** Answers whether there is such a thread. */
 export async function updateThread(db: Db, id: string, change: Partial<typeof threads.$inferSelect>) {
-  return (await db.update(threads).set(change).where(eq(threads.id, id)).returning({ userId: threads.userId }))[0];
+  return (
+    await db.update(threads).set(change).where(eq(threads.id, id)).returning({ userId: threads.userId })
+  )[0];
 }
 
 export const messagesOf = (db: Db, threadId: string) =>

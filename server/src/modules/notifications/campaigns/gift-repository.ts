@@ -11,12 +11,20 @@ export interface Showcase {
 }
 
 const promoted = (db: Db, promotionId: string) =>
-  db.select({ id: promotionProducts.productId }).from(promotionProducts).where(eq(promotionProducts.promotionId, promotionId));
+  db
+    .select({ id: promotionProducts.productId })
+    .from(promotionProducts)
+    .where(eq(promotionProducts.promotionId, promotionId));
 
-export const promotedProductIds = async (db: Db, promotionId: string) => (await promoted(db, promotionId)).map(({ id }) => id);
+export const promotedProductIds = async (db: Db, promotionId: string) =>
+  (await promoted(db, promotionId)).map(({ id }) => id);
 
 /** The product to picture, and how many there are to choose from. */
-export async function leadingProduct(db: Db, siteId: string, { productId, promotionId, occasion, added }: Showcase) {
+export async function leadingProduct(
+  db: Db,
+  siteId: string,
+  { productId, promotionId, occasion, added }: Showcase,
+) {
   // A message for everyone does not open on an occasion that some would rather not be reminded of.
   const suits: SQL = occasion
     ? sql`${occasion} = any(${products.occasionTags})`

@@ -27,8 +27,11 @@ const pitchReduction =
   (site: SiteRow, promotion: PromotionRow): Pitcher =>
   (card, { reason }) => {
     // Where a better promotion sets the price, that one's campaign tells of it.
-    const setsPrice = card.promotionEndsAt === promotion.endsAt.toISOString() && card.shownPercent <= promotion.percentOff;
-    return setsPrice && card.shownPercent > 0 ? { reason, ...wordReduction(site, reason, card, promotion) } : undefined;
+    const setsPrice =
+      card.promotionEndsAt === promotion.endsAt.toISOString() && card.shownPercent <= promotion.percentOff;
+    return setsPrice && card.shownPercent > 0
+      ? { reason, ...wordReduction(site, reason, card, promotion) }
+      : undefined;
   };
 
 const pitchLastOrderDay =
@@ -43,10 +46,24 @@ const pitchLastOrderDay =
     return { reason: 'lastOrderDay', endsAt, ...wordLastOrderDay(site, card, orderBy, usual.name) };
   };
 
-async function giftsOf(shop: Shop, { siteId, source, promotionId }: JoinedCampaign, userIds: string[]): Promise<Gift[]> {
+async function giftsOf(
+  shop: Shop,
+  { siteId, source, promotionId }: JoinedCampaign,
+  userIds: string[],
+): Promise<Gift[]> {
   if (source === 'taste' && promotionId) {
-    const matches = await bestMatchesFor(shop, siteId, userIds, await promotedProductIds(shop.db, promotionId));
-    return [...matches].map(([userId, { productId }]) => ({ userId, productId, variantId: null, reason: 'taste' }));
+    const matches = await bestMatchesFor(
+      shop,
+      siteId,
+      userIds,
+      await promotedProductIds(shop.db, promotionId),
+    );
+    return [...matches].map(([userId, { productId }]) => ({
+      userId,
+      productId,
+      variantId: null,
+      reason: 'taste',
+    }));
   }
   const gifts = await wantedGifts(shop.db, siteId, userIds, promotionId);
   return source === 'lastOrderDay' ? gifts.filter(({ reason }) => reason === 'saved') : gifts;
@@ -67,10 +84,18 @@ async function personalLetters(shop: Shop, campaign: JoinedCampaign, userIds: st
     if (!pitched) continue;
     const { title, body, ...letter } = pitched;
     const link = `/product/${encodeURIComponent(card.id)}?variantId=${encodeURIComponent(card.variantId)}`;
-    chosen.set(gift.userId, { ...letter, userId: gift.userId, productId: card.id, content: { title, body, link, imageUrl: card.imageUrl } });
+    chosen.set(gift.userId, {
+      ...letter,
+      userId: gift.userId,
+      productId: card.id,
+      content: { title, body, link, imageUrl: card.imageUrl },
+    });
   }
   const letters = [...chosen.values()];
-  const occasions = await occasionsOf(shop.db, letters.map(({ productId }) => productId));
+  const occasions = await occasionsOf(
+    shop.db,
+    letters.map(({ productId }) => productId),
+  );
   return letters.map(({ productId, ...letter }) => ({ ...letter, occasions: occasions.get(productId) }));
 }
 

@@ -31,16 +31,35 @@ export async function showcaseOf(shop: Shop, siteId: string, showcase: Showcase)
   return product && { ...product, imageUrl: imageUrls[0] ?? (artwork && pictureUrl(artwork)) };
 }
 
-async function campaignsFor(shop: Shop, site: SiteRow, promotion: PromotionRow, now: Date): Promise<NewCampaign[]> {
+async function campaignsFor(
+  shop: Shop,
+  site: SiteRow,
+  promotion: PromotionRow,
+  now: Date,
+): Promise<NewCampaign[]> {
   const { id, startsAt, endsAt, createdAt } = promotion;
-  const terms = { siteId: site.id, topic: promotionTopic(id), promotionId: id, sendAt: startsAt, endsAt, createdAt: now };
+  const terms = {
+    siteId: site.id,
+    topic: promotionTopic(id),
+    promotionId: id,
+    sendAt: startsAt,
+    endsAt,
+    createdAt: now,
+  };
   const savedOnSale: NewCampaign = { ...terms, source: 'savedOnSale', kind: 'promos' };
   if (promotion.audience === 'everyone') {
-    return [savedOnSale, { ...terms, source: 'taste', kind: 'promos', endsAt: later(startsAt, campaignLifeMs) }];
+    return [
+      savedOnSale,
+      { ...terms, source: 'taste', kind: 'promos', endsAt: later(startsAt, campaignLifeMs) },
+    ];
   }
   const showcase = await showcaseOf(shop, site.id, { promotionId: id });
   if (!showcase) return [];
-  const content = { ...wordExclusiveOffer(site, promotion), link: promotionLink(id), imageUrl: showcase.imageUrl };
+  const content = {
+    ...wordExclusiveOffer(site, promotion),
+    link: promotionLink(id),
+    imageUrl: showcase.imageUrl,
+  };
   const sendAt = latest(startsAt, later(createdAt, headStartMs));
   return [savedOnSale, { ...terms, source: 'exclusiveOffer', kind: 'offers', content, sendAt }];
 }
@@ -64,11 +83,16 @@ export async function planCampaigns(shop: Shop, site: SiteRow): Promise<void> {
   const now = shop.clock.now();
   const running = await unfinishedCampaigns(shop.db, site.id, now);
   const planned = new Set(running.filter(({ source }) => source !== 'staff').map(({ topic }) => topic));
-  const wanted = takesOrders(shop, site) && christmasPhase(site, now) === 'inSeason' ? [christmasReminder(site, now)] : [];
+  const wanted =
+    takesOrders(shop, site) && christmasPhase(site, now) === 'inSeason' ? [christmasReminder(site, now)] : [];
   for (const promotion of await promotionsBetween(shop.db, site.id, now, later(now, scheduleAheadMs))) {
-    if (!planned.has(promotionTopic(promotion.id))) wanted.push(...(await campaignsFor(shop, site, promotion, now)));
+    if (!planned.has(promotionTopic(promotion.id)))
+      wanted.push(...(await campaignsFor(shop, site, promotion, now)));
   }
-  await insertPlanned(shop.db, wanted.filter(({ topic }) => !planned.has(topic)));
+  await insertPlanned(
+    shop.db,
+    wanted.filter(({ topic }) => !planned.has(topic)),
+  );
 }
 
 /** One digest of all that was added since the last, at most once a week. */
@@ -78,9 +102,22 @@ export async function planDigest(shop: Shop, site: SiteRow): Promise<void> {
   const after = (await lastDigestAt(shop.db, site.id)) ?? weekAgo;
   const showcase = after <= weekAgo && (await showcaseOf(shop, site.id, { added: { after, until: now } }));
   if (!showcase) return;
-  const content = { ...wordDigest(site, showcase.title, showcase.total - 1), link: newestLink, imageUrl: showcase.imageUrl };
+  const content = {
+    ...wordDigest(site, showcase.title, showcase.total - 1),
+    link: newestLink,
+    imageUrl: showcase.imageUrl,
+  };
   const topic = `digest:${site.id}:${siteDate(now, site.timeZone)}`;
   await insertPlanned(shop.db, [
-    { siteId: site.id, source: 'digest', kind: 'newProducts', topic, content, sendAt: now, endsAt: later(now, digestPauseMs), createdAt: now },
+    {
+      siteId: site.id,
+      source: 'digest',
+      kind: 'newProducts',
+      topic,
+      content,
+      sendAt: now,
+      endsAt: later(now, digestPauseMs),
+      createdAt: now,
+    },
   ]);
 }

@@ -22,7 +22,11 @@ export const lockCampaign = async (tx: Db, id: string, strength: 'share' | 'upda
 
 /** Running and scheduled ones, earliest first. */
 export async function unfinishedCampaigns(db: Db, siteId: string, now: Date) {
-  const unfinished = and(eq(campaigns.siteId, siteId), gt(campaigns.endsAt, now), isNull(campaigns.cancelledAt));
+  const unfinished = and(
+    eq(campaigns.siteId, siteId),
+    gt(campaigns.endsAt, now),
+    isNull(campaigns.cancelledAt),
+  );
   return joined(await select(db, unfinished).orderBy(campaigns.sendAt, campaigns.createdAt));
 }
 
@@ -45,7 +49,8 @@ export async function saveCancelled(tx: Db, id: string, cancelledAt: Date) {
 
 export async function lastDigestAt(db: Db, siteId: string): Promise<Date | undefined> {
   const digests = and(eq(campaigns.siteId, siteId), eq(campaigns.source, 'digest'));
-  return (await db.select().from(campaigns).where(digests).orderBy(desc(campaigns.createdAt)).limit(1))[0]?.createdAt;
+  return (await db.select().from(campaigns).where(digests).orderBy(desc(campaigns.createdAt)).limit(1))[0]
+    ?.createdAt;
 }
 
 /** A sweep's list: campaigns of promotions that staff have ended early and lately. */
@@ -82,7 +87,12 @@ export async function figuresOf(db: Db, campaignId: string, now: Date) {
 }
 
 export async function findPromotion(db: Db, siteId: string, id: string): Promise<PromotionRow | undefined> {
-  return (await db.select().from(promotions).where(and(eq(promotions.id, id), eq(promotions.siteId, siteId))))[0];
+  return (
+    await db
+      .select()
+      .from(promotions)
+      .where(and(eq(promotions.id, id), eq(promotions.siteId, siteId)))
+  )[0];
 }
 
 /** Live ones and those that start by `until`. */
@@ -100,5 +110,11 @@ export const promotionsBetween = (db: Db, siteId: string, now: Date, until: Date
     );
 
 export async function findUserIdByEmail(db: Db, email: string): Promise<string | undefined> {
-  return (await db.select({ id: users.id }).from(users).where(sql`lower(${users.email}) = ${email}`).limit(1))[0]?.id;
+  return (
+    await db
+      .select({ id: users.id })
+      .from(users)
+      .where(sql`lower(${users.email}) = ${email}`)
+      .limit(1)
+  )[0]?.id;
 }

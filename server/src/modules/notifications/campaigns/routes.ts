@@ -7,7 +7,14 @@ import {
   campaignTestSchema,
 } from '@giftshop/contract/notifications/campaigns';
 import type { Api, Shop } from '../../../shop/shop';
-import { cancelCampaign, listCampaigns, previewCampaign, readCampaign, scheduleCampaign, sendTest } from './service';
+import {
+  cancelCampaign,
+  listCampaigns,
+  previewCampaign,
+  readCampaign,
+  scheduleCampaign,
+  sendTest,
+} from './service';
 
 const config = { access: 'staff' } as const;
 const response = { 200: campaignSchema };
@@ -15,7 +22,14 @@ const response = { 200: campaignSchema };
 export function campaignRoutes(api: Api, shop: Shop) {
   api.get(
     '/admin/campaigns',
-    { config, schema: { summary: 'Campaigns and their figures', querystring: campaignQuerySchema, response: { 200: pageOf(campaignSchema) } } },
+    {
+      config,
+      schema: {
+        summary: 'Campaigns and their figures',
+        querystring: campaignQuerySchema,
+        response: { 200: pageOf(campaignSchema) },
+      },
+    },
     ({ query }) => listCampaigns(shop, query),
   );
 
@@ -27,13 +41,27 @@ export function campaignRoutes(api: Api, shop: Shop) {
 
   api.post(
     '/admin/campaigns/preview',
-    { config, schema: { summary: 'Check a draft and count its audience', body: campaignDraftSchema, response: { 200: campaignPreviewSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'Check a draft and count its audience',
+        body: campaignDraftSchema,
+        response: { 200: campaignPreviewSchema },
+      },
+    },
     ({ body }) => previewCampaign(shop, body),
   );
 
   api.post(
     '/admin/campaigns/test',
-    { config, schema: { summary: 'Send a draft to one shopper account', body: campaignTestSchema, response: { 204: noContentSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'Send a draft to one shopper account',
+        body: campaignTestSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async ({ body }, reply) => {
       await sendTest(shop, body.draft, body.email);
       return reply.code(204).send(null);

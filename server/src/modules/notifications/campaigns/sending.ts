@@ -12,7 +12,14 @@ import { campaignQueue } from '../queues';
 import { withdrawScheduled } from '../repository';
 import { lettersFor } from './letters';
 import { later, latest, planCampaigns, planDigest } from './planning';
-import { campaignsCutShort, findCampaign, lockCampaign, saveRound, unfinishedCampaigns, type JoinedCampaign } from './repository';
+import {
+  campaignsCutShort,
+  findCampaign,
+  lockCampaign,
+  saveRound,
+  unfinishedCampaigns,
+  type JoinedCampaign,
+} from './repository';
 
 /** Shoppers in one transaction. Their switches wait for it, so it stays short. */
 const batchSize = 2000;
@@ -79,7 +86,9 @@ export async function sendDueCampaigns(shop: Shop): Promise<void> {
 /** A process that starts takes up at once what a crash has left half sent. */
 export async function resumeCampaigns(shop: Shop): Promise<void> {
   for (const site of allSites(shop)) {
-    const halfSent = (await unfinishedCampaigns(shop.db, site.id, shop.clock.now())).filter(({ roundCursor }) => roundCursor);
+    const halfSent = (await unfinishedCampaigns(shop.db, site.id, shop.clock.now())).filter(
+      ({ roundCursor }) => roundCursor,
+    );
     await shop.jobs.send(shop.db, campaignQueue, ...halfSent.map(({ id }) => ({ campaignId: id })));
   }
 }
@@ -95,9 +104,13 @@ export async function welcomeSubscriber(shop: Shop, { userId }: { userId: string
   if (!site) return;
   await planCampaigns(shop, site);
   const now = shop.clock.now();
-  const isExclusive = ({ kind, promotion }: JoinedCampaign) => Number(kind === 'offers' && promotion?.audience === 'offers');
+  const isExclusive = ({ kind, promotion }: JoinedCampaign) =>
+    Number(kind === 'offers' && promotion?.audience === 'offers');
   const open = (await campaignsInLine(shop, site))
-    .filter((campaign) => (campaign.sendAt <= now || campaign.source === 'exclusiveOffer') && maySendAt(shop, campaign, now))
+    .filter(
+      (campaign) =>
+        (campaign.sendAt <= now || campaign.source === 'exclusiveOffer') && maySendAt(shop, campaign, now),
+    )
     .sort((a, b) => isExclusive(b) - isExclusive(a));
   for (const campaign of open) if (await sendToOne(shop, campaign, userId)) return;
 }
@@ -109,7 +122,8 @@ export async function reserveUpcoming(shop: Shop, userId: string): Promise<void>
   const now = shop.clock.now();
   for (const campaign of await campaignsInLine(shop, site)) {
     const at = afterQuietHours(latest(campaign.sendAt, now), site.timeZone);
-    if (campaign.content && at > now && at <= later(now, scheduleAheadMs)) await sendToOne(shop, campaign, userId, at);
+    if (campaign.content && at > now && at <= later(now, scheduleAheadMs))
+      await sendToOne(shop, campaign, userId, at);
   }
 }
 

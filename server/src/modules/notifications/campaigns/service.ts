@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@giftshop/contract/http/schemas';
-import type { Campaign, CampaignDraft, CampaignPreview, CampaignQuery } from '@giftshop/contract/notifications/campaigns';
+import type {
+  Campaign,
+  CampaignDraft,
+  CampaignPreview,
+  CampaignQuery,
+} from '@giftshop/contract/notifications/campaigns';
 import { consentWording } from '@giftshop/contract/notifications/consent';
 import { conflict, notFound } from '../../../shop/refusal';
 import type { Shop } from '../../../shop/shop';
@@ -40,7 +45,10 @@ export async function readCampaign(shop: Shop, id: string): Promise<Campaign> {
 }
 
 export async function listCampaigns(shop: Shop, query: CampaignQuery): Promise<Page<Campaign>> {
-  const { rows, total } = await repository.listCampaigns(shop.db, { ...query, site: siteOf(shop, query.site).id });
+  const { rows, total } = await repository.listCampaigns(shop.db, {
+    ...query,
+    site: siteOf(shop, query.site).id,
+  });
   return { items: await Promise.all(rows.map((row) => describe(shop, row))), total };
 }
 
@@ -78,7 +86,8 @@ export async function cancelCampaign(shop: Shop, id: string): Promise<Campaign> 
     if (!campaign) throw notFound('That campaign');
     const now = shop.clock.now();
     const state = stateOf(campaign, now);
-    if (state === 'cancelled' || state === 'finished') throw conflict('notRunning', `That campaign is already ${state}.`);
+    if (state === 'cancelled' || state === 'finished')
+      throw conflict('notRunning', `That campaign is already ${state}.`);
     await repository.saveCancelled(tx, id, now);
     await signalInboxes(tx, await withdrawScheduled(tx, now, { campaignId: id }), now);
   });

@@ -56,7 +56,11 @@ async function passOnSignals(shop: Shop) {
 async function closeSignedOut(shop: Shop) {
   const lines = allLines(shop);
   if (lines.length === 0) return;
-  const ended = await endedSessions(shop.db, lines.map(({ sessionId }) => sessionId), shop.clock.now());
+  const ended = await endedSessions(
+    shop.db,
+    lines.map(({ sessionId }) => sessionId),
+    shop.clock.now(),
+  );
   for (const { socket, sessionId } of lines) if (ended.has(sessionId)) socket.close(signedOutCode);
 }
 

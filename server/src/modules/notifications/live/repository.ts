@@ -15,7 +15,10 @@ export interface Position {
 }
 
 export async function currentPosition(db: Db, at: Date): Promise<Position> {
-  return { ...onlyRow(await queryRows<{ snapshot: string }>(db, 'select pg_current_snapshot()::text as snapshot')), at };
+  return {
+    ...onlyRow(await queryRows<{ snapshot: string }>(db, 'select pg_current_snapshot()::text as snapshot')),
+    at,
+  };
 }
 
 /**

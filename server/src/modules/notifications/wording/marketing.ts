@@ -11,13 +11,16 @@ const english = {
     `${percent ? `${percent}% off` : 'Exclusive prices on'} selected gifts until ${day}, only with Offers on.`,
   digestTitle: 'New in the shop',
   digest: (title: string, others: number, amount: string) =>
-    others === 0 ? `Just in: ${title}.` : `${title} and ${amount} more new ${others === 1 ? 'gift' : 'gifts'}.`,
+    others === 0
+      ? `Just in: ${title}.`
+      : `${title} and ${amount} more new ${others === 1 ? 'gift' : 'gifts'}.`,
   saved: (percent: number) => `A gift you saved is ${percent}% off`,
   carted: (percent: number) => `A gift in your cart is ${percent}% off`,
   taste: (percent: number) => `${percent}% off a gift you may like`,
   reduced: (title: string, price: string, day: string) => `${title} is ${price} until ${day}.`,
   lastDayTitle: (day: string) => `Order by ${day} for Christmas`,
-  lastDay: (title: string, method: string) => `${title} from your wishlist can still arrive in time (${method}).`,
+  lastDay: (title: string, method: string) =>
+    `${title} from your wishlist can still arrive in time (${method}).`,
 };
 
 const german: typeof english = {
@@ -25,7 +28,9 @@ const german: typeof english = {
     `${percent ? `${percent} % auf` : 'Exklusive Preise für'} ausgewählte Geschenke bis ${day}, nur mit eingeschalteten Angeboten.`,
   digestTitle: 'Neu im Shop',
   digest: (title, others, amount) =>
-    others === 0 ? `Gerade eingetroffen: ${title}.` : `${title} und ${others === 1 ? 'eine weitere Neuheit' : `${amount} weitere Neuheiten`}.`,
+    others === 0
+      ? `Gerade eingetroffen: ${title}.`
+      : `${title} und ${others === 1 ? 'eine weitere Neuheit' : `${amount} weitere Neuheiten`}.`,
   saved: (percent) => `${percent} % auf ein Geschenk deiner Wunschliste`,
   carted: (percent) => `${percent} % auf ein Geschenk in deinem Warenkorb`,
   taste: (percent) => `${percent} % auf ein Geschenk, das zu dir passt`,
@@ -50,12 +55,24 @@ export function wordDigest({ language, locale }: Site, title: string, others: nu
   return { title: digestTitle, body: digest(title, others, others.toLocaleString(locale)) };
 }
 
-export function wordReduction(site: Site, reason: 'saved' | 'carted' | 'taste', card: ProductCard, promotion: PromotionRow) {
-  const body = words[site.language].reduced(card.title, formatMoney(card.price, site), lastDayOf(promotion, site));
+export function wordReduction(
+  site: Site,
+  reason: 'saved' | 'carted' | 'taste',
+  card: ProductCard,
+  promotion: PromotionRow,
+) {
+  const body = words[site.language].reduced(
+    card.title,
+    formatMoney(card.price, site),
+    lastDayOf(promotion, site),
+  );
   return { title: words[site.language][reason](card.shownPercent), body };
 }
 
 export function wordLastOrderDay(site: Site, card: ProductCard, orderBy: CalendarDate, methodName: string) {
   const { lastDayTitle, lastDay } = words[site.language];
-  return { title: lastDayTitle(formatCalendarDate(orderBy, site.locale, 'long')), body: lastDay(card.title, methodName) };
+  return {
+    title: lastDayTitle(formatCalendarDate(orderBy, site.locale, 'long')),
+    body: lastDay(card.title, methodName),
+  };
 }
