@@ -1,4 +1,4 @@
-import { MessageCircle, Percent, Truck, Undo2 } from 'lucide-react';
+import { Megaphone, MessageCircle, Percent, Truck, Undo2 } from 'lucide-react';
 import type { ConsolePage } from './console-page';
 
 /** In menu order within each group. */
@@ -17,6 +17,11 @@ export const pages: ConsolePage[] = [
     path: '/promotions',
     load: () => import('./promotions/Promotions'),
     menu: { label: 'Promotions', icon: Percent, group: 'Shop' },
+  },
+  {
+    path: '/campaigns',
+    load: () => import('./notifications/Campaigns'),
+    menu: { label: 'Campaigns', icon: Megaphone, group: 'Shop' },
   },
   {
     path: '/delivery',
