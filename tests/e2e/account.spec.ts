@@ -100,7 +100,7 @@ test('Acceptance check 11: in airplane mode the wishlist shows its 3 items and t
   await tab(page, 'Home').click();
   await context.setOffline(true);
   await tab(page, 'Wishlist').click();
-  await expect(page.getByText('Offline', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
   await expect(gifts(page)).toHaveCount(3);
 
   await cutOffShop(page);

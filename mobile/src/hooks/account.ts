@@ -12,6 +12,7 @@ import { toastError } from './errors';
 import { useOnline } from './network';
 
 export const meKey = ['me'];
+const resendMs = 5000;
 
 export const useMe = () =>
   useQuery({
@@ -58,7 +59,6 @@ export function signOut(): void {
   const { token } = useSession.getState();
   if (token) useRevocations.setState(({ tokens }) => ({ tokens: [...tokens, token] }));
   endSession();
-  void revokeSignedOutTokens();
 }
 
 export const useDeleteAccount = () =>
@@ -75,10 +75,14 @@ export function useAccountUpkeep(): void {
   const siteId = useSite().id;
   const me = useMe().data;
   const { mutate } = useChangeMe();
+  const hasSignOuts = useRevocations(({ tokens }) => tokens.length > 0);
   const onOtherSite = me !== undefined && me.siteId !== siteId;
   useEffect(() => {
-    if (online) void revokeSignedOutTokens();
-  }, [online]);
+    if (!online || !hasSignOuts) return;
+    void revokeSignedOutTokens();
+    const timer = setInterval(revokeSignedOutTokens, resendMs);
+    return () => clearInterval(timer);
+  }, [online, hasSignOuts]);
   useEffect(() => {
     if (online && onOtherSite) mutate({ siteId });
   }, [online, onOtherSite, siteId, mutate]);

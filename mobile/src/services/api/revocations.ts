@@ -10,7 +10,7 @@ export async function revokeSignedOutTokens(): Promise<void> {
         validateStatus: (status) => status === 204 || status === 401,
       });
     } catch {
-      // The token stays listed for the next connection or launch.
+      // The token stays listed for the next try.
       return;
     }
     useRevocations.setState(({ tokens }) => ({ tokens: tokens.filter((other) => other !== token) }));
