@@ -21,7 +21,8 @@ export interface JobRunner extends Jobs {
 const batchSize = 25;
 
 export function createJobRunner(database: RawSql, log: Logger): JobRunner {
-  const boss = new PgBoss({ db: database });
+  // Maintenance is what hands a killed process's jobs to another.
+  const boss = new PgBoss({ db: database, maintenanceIntervalSeconds: 20 });
   boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
   let known: Task[] = [];
   let working = false;
@@ -73,7 +74,7 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
         // A sweep is not retried or piled up: its next turn does the same work.
         const options = cron
           ? { policy: 'short' as const, retryLimit: 0, expireInSeconds: 900 }
-          : { retryLimit: 12, retryDelay: 2, retryBackoff: true, expireInSeconds: 120 };
+          : { retryLimit: 12, retryDelay: 2, retryBackoff: true, expireInSeconds: 60 };
         await boss.createQueue(name, { name, ...options });
       }
     },
