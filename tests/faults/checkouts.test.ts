@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, expect, it } from 'vitest';
-import { queryRows } from '../../server/src/db/database';
+import { driverOf, queryRows } from '../../server/src/db/database';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { addToCart, changeCart, placeOrder } from '../../server/test/support/orders';
 import { startCluster } from './cluster';
@@ -131,4 +131,11 @@ it('2,000 checkouts through kill -9, a database crash and unruly callbacks lose 
       retries: cluster.retries(),
     }),
   );
+});
+
+it('gives back every connection that dies as its transaction begins', async () => {
+  const pool = driverOf<any>(shop.db);
+  pool.once('acquire', (client) => client.connection.stream.destroy());
+  await expect(shop.db.transaction(async () => undefined)).rejects.toThrow();
+  await expect.poll(() => pool.totalCount - pool.idleCount).toBe(0);
 });

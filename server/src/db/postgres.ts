@@ -6,7 +6,21 @@ import { from as copyFrom } from 'pg-copy-streams';
 import type { Logger } from 'pino';
 import { paths } from '../config/paths';
 import { StartupError } from '../config/startup-error';
-import { driverOf, type Database } from './database';
+import { driverOf, type Database, type Db } from './database';
+
+/** Drizzle never returns a connection whose BEGIN fails, so a few database restarts would empty the pool. */
+function drizzleOnPool(pool: pg.Pool): Db {
+  const on = (client: pg.Pool | pg.PoolClient): Db => drizzle({ client, casing: 'snake_case' });
+  const byClient = new WeakMap<pg.PoolClient, Db>();
+  const db = on(pool);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const own = byClient.get(client) ?? on(client);
+    byClient.set(client, own);
+    return own.transaction(work, config).finally(() => client.release());
+  };
+  return db;
+}
 
 export async function openPostgres(url: string, log: Logger): Promise<Database> {
   const pool = new pg.Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 10_000 });
@@ -19,7 +33,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     throw new StartupError(`Cannot reach the database at DATABASE_URL: ${error.message || error.code}.`);
   });
   return {
-    db: drizzle({ client: pool, casing: 'snake_case' }),
+    db: drizzleOnPool(pool),
     executeSql: (text, values) => pool.query(text, values),
     copy: (tx, target, text) =>
       pipeline([text], driverOf<pg.PoolClient>(tx).query(copyFrom(`COPY ${target} FROM STDIN`))),
