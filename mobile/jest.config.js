@@ -10,6 +10,9 @@ const esModules = [
   'standard-navigation',
   'uuid',
   'fontkit',
+  'unicode-',
+  'restructure',
+  'dfa',
 ];
 
 const project = (platform) => ({

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { Product } from '../src/screens/product/Product';
+import { queryClient } from '../src/services/cache/queryClient';
 import { draftOf, dropDraft } from '../src/store/productDrafts';
 import { endSession, startSession } from '../src/store/session';
 import { Refusal, renderScreen, serve } from './support';
@@ -41,12 +42,15 @@ const cart = { siteId: 'us', lines: [], notices: [], methods: [] };
 
 async function openProduct(fields, routes = {}) {
   const product = { id: 'p', siteId: 'us', title: 'Bauble', description: '', occasionTags: [], variants: [variant], fields };
-  const requests = serve({ 'GET /products/p': product, 'GET /designs/d': design, 'PUT /cart': cart, ...routes });
+  const requests = serve({ 'GET /products/p': product, 'GET /designs/d': design, 'GET /suggestions': { items: [] }, 'PUT /cart': cart, ...routes });
   dropDraft('p');
   await renderScreen(Product, { params: { productId: 'p' } });
   await screen.findByRole('button', { name: 'Add to cart' });
   return (name) => requests.filter(({ method, url }) => `${method!.toUpperCase()} ${url}` === name);
 }
+
+// Dates and photos leave the cache by timers of their own, which would keep Jest waiting.
+afterAll(() => queryClient.clear());
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 

@@ -27,6 +27,7 @@ export const personalization = defineMessages({
     preview: {
       example: 'Example',
       partly: 'Partly an example',
+      text: 'Your words, as you type them',
       yours: 'As it will be made',
       problem: 'Can’t be made yet',
       zoom: 'Zoom in on the preview',
@@ -87,6 +88,7 @@ export const personalization = defineMessages({
     preview: {
       example: 'Beispiel',
       partly: 'Teilweise Beispiel',
+      text: 'Dein Text, wie du ihn eingibst',
       yours: 'So wird es gefertigt',
       problem: 'So noch nicht machbar',
       zoom: 'Vorschau vergrößern',

@@ -31,7 +31,7 @@ export function ZoomSheet({ onClose }: { onClose: () => void }) {
         }
         onZoom={zoom}
       >
-        <LivePreview view={view} testID="zoomed-preview" />
+        <LivePreview captioned view={view} testID="zoomed-preview" />
       </Stage>
     </Sheet>
   );

@@ -152,7 +152,7 @@ export function FamilyFields({ members }: { members: Field[][] }) {
 
 const useStyles = makeStyles((colors) => ({
   family: { gap: space.sm },
-  member: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  member: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   grow: { flex: 1 },
   choice: { flex: 1, gap: 6 },
   select: {
@@ -166,6 +166,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
   },
   invalid: { borderColor: colors.danger },
-  remove: { marginTop: 27, marginLeft: -space.xs, marginRight: -space.sm },
+  remove: { marginTop: 27, marginLeft: -space.sm, marginRight: -space.sm },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 }));

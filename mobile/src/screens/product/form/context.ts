@@ -33,7 +33,7 @@ export function useValue(field: Field): string {
 }
 
 /** These describe an entry that is not finished yet, so they wait until the shopper submits. */
-const unfinished = new Set<FieldError['code']>(['required', 'invalidDate']);
+export const isUnfinished = ({ code }: FieldError) => code === 'required' || code === 'invalidDate';
 
 export function useFieldError({ id }: Field, finished = false): string | undefined {
   const { t, i18n } = useTranslation();
@@ -42,7 +42,7 @@ export function useFieldError({ id }: Field, finished = false): string | undefin
   return useStore(store, ({ values, submitted, uploading, refused }) => {
     if (uploading.includes(id)) return submitted ? t('personalization.stillUploading') : undefined;
     const error = check(values, fonts).errors[id] ?? refused[id];
-    if (!error?.code || (unfinished.has(error.code) && !submitted && !finished)) return undefined;
+    if (!error?.code || (isUnfinished(error) && !submitted && !finished)) return undefined;
     return errorMessage(error, i18n.language);
   });
 }

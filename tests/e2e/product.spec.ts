@@ -1,0 +1,206 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { addProduct, addPromotion } from '../../server/test/support/fixtures';
+import { makeOrder } from '../../server/test/support/orders';
+import { expect, expectAccessible, openApp, test } from './support/fixtures';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const textbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const drawn = (page: Page) => page.locator('[data-testid=live-preview][aria-busy=false]');
+const linesOf = async (shopper) => (await shopper.get('/cart?site=us')).body.lines;
+
+/** Sample gifts that have this type of field and show an example for `key`. */
+async function sampleCards(t, type: string, key = type) {
+  const filters = encodeURIComponent(JSON.stringify({ personalizationTypes: [type] }));
+  const { items } = (await t.anonymous.get(`/products?site=us&limit=100&filters=${filters}`)).body;
+  return items.filter(({ artwork, soldOut }) => artwork?.preset[key] && !soldOut);
+}
+
+const name = { type: 'name', label: 'Name', maxLength: 14 };
+
+test('Acceptance check 2: four initials get "Up to 3 letters", and nothing is added', async ({ page, t }) => {
+  const shopper = await t.shopper();
+  const { id } = await addProduct(t.shop, { fields: [{ type: 'initials', label: 'Initials' }] });
+  await openApp(page, t, `/product/${id}`, { shopper });
+  await textbox(page, 'Initials').pressSequentially('ABCD');
+  await button(page, 'Add to cart').click();
+  await expect(page.getByText('Up to 3 letters')).toBeInViewport();
+  await expect(textbox(page, 'Initials')).toHaveValue('ABCD');
+  await expect(textbox(page, 'Initials')).toBeFocused();
+  expect(await linesOf(shopper)).toEqual([]);
+
+  // A product without a design still shows the text as it is typed.
+  await textbox(page, 'Initials').fill('AB');
+  await expect(drawn(page)).toHaveAccessibleName(/AB$/);
+  await expect(drawn(page).locator('svg path[fill]')).toHaveCount(1);
+});
+
+test('Acceptance check 3: another style changes the pictures and the price, and keeps the entries', async ({ page, t }) => {
+  const [first, ...others] = (await sampleCards(t, 'name')).map(({ artwork }) => artwork);
+  const second = others.find(({ blank }) => blank !== first.blank);
+  const variants = [
+    { styleName: 'Red', artwork: first, price: 2000 },
+    { styleName: 'Green', artwork: second, price: 2500 },
+    { styleName: 'Gold', artwork: second, stock: 0 },
+  ];
+  const { id } = await addProduct(t.shop, { variants, fields: [name] });
+  await addPromotion(t.shop, [id]);
+  await openApp(page, t, `/product/${id}`);
+  await expect(drawn(page)).toContainText('Example');
+  await textbox(page, 'Name').fill('Zoë');
+  await expect(drawn(page)).toHaveAccessibleName('As it will be made, Zoë');
+  await expect(page.getByTestId('product-price')).toHaveText('$16.00$20.0020% off');
+  const blank = drawn(page).locator('img').first();
+  const before = await blank.getAttribute('src');
+
+  await page.getByRole('radio', { name: 'Green' }).click();
+  await expect(page.getByTestId('product-price')).toHaveText('$20.00$25.0020% off');
+  await expect(page.getByText('You save $5.00 · Offer ends Wed, Nov 17')).toBeVisible();
+  await expect(blank).not.toHaveAttribute('src', before!);
+  await expect(textbox(page, 'Name')).toHaveValue('Zoë');
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(textbox(page, 'Name')).toHaveValue('Zoë');
+  await expect(page.getByRole('radio', { name: 'Green' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Gold' }).click();
+  await expect(button(page, 'Sold out')).toBeDisabled();
+});
+
+test('Acceptance check 10: when the browser refuses its file picker, Add photo shows the Settings prompt', async ({ page, t }) => {
+  // A browser has no photo permission to deny. This is how it refuses a picker; the phones' check is in mobile/test.
+  await page.addInitScript(() => {
+    HTMLInputElement.prototype.showPicker = () => {
+      throw new DOMException('Not allowed', 'NotAllowedError');
+    };
+  });
+  const { id } = await addProduct(t.shop, { fields: [{ type: 'photo' }] });
+  await openApp(page, t, `/product/${id}`);
+  await button(page, 'Add photo').click();
+  await expect(page.getByText('Allow photo access in Settings to add a photo')).toBeVisible();
+  await button(page, 'Open Settings').click();
+  await expect(page.getByText(/In your browser’s or device’s settings/)).toBeVisible();
+});
+
+test('a photo is checked, retried, turned upright and cropped, with a verdict for that crop', async ({ page, t }) => {
+  const shopper = await t.shopper();
+  const { id } = await addProduct(t.shop, { fields: [{ type: 'photo' }] });
+  await openApp(page, t, `/product/${id}`, { shopper });
+  async function choose(mimeType: string, buffer: Buffer) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Add photo').click();
+    await (await chooser).setFiles({ name: 'photo', mimeType, buffer });
+  }
+  await choose('image/gif', Buffer.from('GIF89a'));
+  await expect(page.getByText('Choose a JPEG or PNG photo')).toBeVisible();
+
+  await page.route('**/api/v1/media', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  const sideways = sharp({ create: { width: 1500, height: 900, channels: 3, background: 'teal' } });
+  await choose('image/jpeg', await sideways.withMetadata({ orientation: 6 }).jpeg().toBuffer());
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Good print quality')).toBeVisible();
+
+  await button(page, 'Adjust').click();
+  await button(page, 'Zoom in').click();
+  await expect(page.getByText(/Low print quality at this crop/)).toBeVisible();
+  const photo = page.getByTestId('stage').locator('image').first();
+  const top = await photo.getAttribute('y');
+  await expect(async () => {
+    await page.getByTestId('stage').dragTo(page.getByTestId('stage'), { targetPosition: { x: 179, y: 300 }, steps: 5 });
+    expect(await photo.getAttribute('y')).not.toBe(top);
+  }).toPass();
+  await button(page, 'Rotate a quarter turn').click();
+  await expectAccessible(page);
+  await button(page, 'Done').click();
+  await button(page, 'Add to cart').click();
+  await expect(page.getByText('Added to cart')).toBeVisible();
+
+  const [key, crop] = (await linesOf(shopper))[0].personalization.photo.split('#');
+  const [, y, zoom, rotation] = crop.split(',').map(Number);
+  expect([y < 0.5, zoom, rotation]).toEqual([true, 1.25, 90]);
+  expect((await shopper.get(`/media/${key}/size`)).body).toEqual({ width: 900, height: 1500 });
+});
+
+test('a family grows and shrinks, each member with a flower, under a preview that stays in view', async ({ page, t }) => {
+  const shopper = await t.shopper();
+  const [{ artwork }] = await sampleCards(t, 'birthFlower', 'flower1');
+  const fields = [1, 2, 3, 4].flatMap((n) => [
+    { ...name, id: `name${n}`, label: `Name ${n}`, required: n <= 2 },
+    { type: 'birthFlower', id: `flower${n}`, label: `Flower ${n}`, required: n <= 2 },
+  ]);
+  const { id } = await addProduct(t.shop, { variants: [{ artwork }], fields });
+  await openApp(page, t, `/product/${id}`, { shopper });
+  await button(page, 'Add a name').click();
+  for (const [index, [member, flower]] of [['Mia', 'Rose'], ['Leo', 'Holly'], ['Ava', 'Daisy']].entries()) {
+    await textbox(page, `Name ${index + 1}`).fill(member);
+    await page.getByRole('button', { name: `Flower ${index + 1}` }).click();
+    await page.getByRole('radio', { name: flower }).click();
+  }
+  await expect(page.getByTestId('close-up')).toBeInViewport({ ratio: 0.95 });
+  await button(page, 'Remove number 2').click();
+  await expectAccessible(page);
+  await button(page, 'Add to cart').click();
+  await expect(page.getByText('Added to cart')).toBeVisible();
+  expect((await linesOf(shopper))[0].personalization).toEqual({ name1: 'Mia', flower1: 'Rose', name2: 'Ava', flower2: 'Daisy' });
+});
+
+test('a saved name shows on the cards and fills the form, and no request carries it before the cart', async ({ page, t }) => {
+  const shopper = await t.shopper();
+  const [{ artwork }] = await sampleCards(t, 'name');
+  await addProduct(t.shop, { title: 'Quokka Keepsake', variants: [{ artwork }], fields: [name] });
+  const sent: string[] = [];
+  page.on('request', (request) => sent.push(request.url() + request.postData()));
+  await openApp(page, t, '/search?q=quokka', { shopper });
+  async function shopFor(opener: string, person: string) {
+    await button(page, opener).click();
+    await textbox(page, 'Their name').fill(person);
+    await button(page, 'Show it on the gifts').click();
+  }
+  await shopFor('Shop for someone', 'Wren');
+  const card = page.getByTestId('product-card').first();
+  await expect(card.getByTestId('named-picture').locator('svg path[fill]').first()).toBeVisible();
+  await shopFor('Add or remove people', '李明');
+  await expect(card.getByTestId('named-picture')).toHaveCount(0);
+
+  await page.getByRole('checkbox', { name: 'Shop for Wren' }).click();
+  await card.click();
+  await expect(textbox(page, 'Name')).toHaveValue('Wren');
+  await expect(drawn(page)).toBeVisible();
+  expect(sent.filter((request) => request.includes('Wren'))).toEqual([]);
+
+  await button(page, 'Add to cart').click();
+  await button(page, 'Add another with a different name').click();
+  await page.keyboard.type('Leo');
+  await button(page, 'Add to cart').click();
+  await expect.poll(async () => (await linesOf(shopper)).map((line) => line.personalization.name).sort()).toEqual(['Leo', 'Wren']);
+});
+
+test('Christmas is promised by the method that makes it, and never from the offline cache', async ({ page, context, t }) => {
+  const { id } = await addProduct(t.shop);
+  await openApp(page, t, `/product/${id}`);
+  for (const [day, promise] of [
+    ['10', /^Order by Dec \d+ for Christmas$/],
+    ['16', /for Christmas, with Express only$/],
+    ['22', 'This won’t arrive in time for Christmas'],
+  ] as const) {
+    t.setTime(`2027-12-${day}T15:00:00Z`);
+    await page.reload();
+    await expect(page.getByText(promise)).toBeVisible();
+  }
+  await context.setOffline(true);
+  await expect(page.getByText('Connect to see when it arrives')).toBeVisible();
+  await expect(page.getByText(/Dec \d/)).toHaveCount(0);
+});
+
+test('a paid order’s line is corrected, and leaving unsaved asks first', async ({ page, t }) => {
+  const product = await addProduct(t.shop, { fields: [name] });
+  const { order, shopper } = await makeOrder(t, { status: 'paid', product, personalization: { name: 'Olivai' } });
+  await openApp(page, t, `/product/${product.id}?orderId=${order.id}&orderLineId=${order.lines[0].id}`, { shopper });
+  await expect(textbox(page, 'Name')).toHaveValue('Olivai');
+  await textbox(page, 'Name').fill('Olivia');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save changes').click();
+  await expect(page.getByText('Changes saved')).toBeVisible();
+  expect((await shopper.get(`/orders/${order.id}`)).body.lines[0].personalization).toEqual({ name: 'Olivia' });
+});
