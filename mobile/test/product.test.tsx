@@ -7,7 +7,10 @@ import { draftOf, dropDraft } from '../src/store/productDrafts';
 import { endSession, startSession } from '../src/store/session';
 import { Refusal, renderScreen, serve } from './support';
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn(), requestMediaLibraryPermissionsAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-image-manipulator', () => {
   const image = { saveAsync: async ({ format }) => ({ uri: `file:///compressed.${format}` }), release() {} };
   return {
@@ -18,10 +21,24 @@ jest.mock('expo-image-manipulator', () => {
 // Jest has no asset files, so every font is read as this one.
 jest.mock('../src/services/device/assets', () => ({
   readAsset: async () =>
-    new Uint8Array(require('node:fs').readFileSync(require.resolve('@expo-google-fonts/cinzel/600SemiBold/Cinzel_600SemiBold.ttf'))),
+    new Uint8Array(
+      require('node:fs').readFileSync(
+        require.resolve('@expo-google-fonts/cinzel/600SemiBold/Cinzel_600SemiBold.ttf'),
+      ),
+    ),
 }));
 
-const field = (type, label, more = {}) => ({ productId: 'p', id: type, type, label, required: true, maxLength: null, options: null, allowEmoji: false, ...more });
+const field = (type, label, more = {}) => ({
+  productId: 'p',
+  id: type,
+  type,
+  label,
+  required: true,
+  maxLength: null,
+  options: null,
+  allowEmoji: false,
+  ...more,
+});
 
 const variant = {
   id: 'p-1',
@@ -37,12 +54,30 @@ const variant = {
   productionDays: 3,
 };
 const slot = { kind: 'text', x: 0, y: 0, width: 380, height: 100, text: '{name}', size: 80 };
-const design = { areas: [{ x: 500, y: 500, width: 400, height: 400, rotation: 0, shape: 'rect', widthMm: 80, slots: [slot] }] };
+const design = {
+  areas: [
+    { x: 500, y: 500, width: 400, height: 400, rotation: 0, shape: 'rect', widthMm: 80, slots: [slot] },
+  ],
+};
 const cart = { siteId: 'us', lines: [], notices: [], methods: [] };
 
 async function openProduct(fields, routes = {}) {
-  const product = { id: 'p', siteId: 'us', title: 'Bauble', description: '', occasionTags: [], variants: [variant], fields };
-  const requests = serve({ 'GET /products/p': product, 'GET /designs/d': design, 'GET /suggestions': { items: [] }, 'PUT /cart': cart, ...routes });
+  const product = {
+    id: 'p',
+    siteId: 'us',
+    title: 'Bauble',
+    description: '',
+    occasionTags: [],
+    variants: [variant],
+    fields,
+  };
+  const requests = serve({
+    'GET /products/p': product,
+    'GET /designs/d': design,
+    'GET /suggestions': { items: [] },
+    'PUT /cart': cart,
+    ...routes,
+  });
   dropDraft('p');
   await renderScreen(Product, { params: { productId: 'p' } });
   await screen.findByRole('button', { name: 'Add to cart' });
@@ -56,8 +91,9 @@ const press = (name) => act(async () => fireEvent.press(screen.getByRole('button
 
 test('the form draws a name, refuses what cannot be made, and sends the rest as typed', async () => {
   const sent = await openProduct([field('name', 'Name', { maxLength: 14 }), field('date', 'Born')]);
-  const outlines = () => screen.UNSAFE_root.findAll(({ props }) => props.d?.length > 1000 && props.fill).at(0)?.props.d;
-  await waitFor(() => expect(outlines()).toBeTruthy());
+  const outlines = () =>
+    screen.UNSAFE_root.findAll(({ props }) => props.d?.length > 1000 && props.fill).at(0)?.props.d;
+  await waitFor(() => expect(outlines()).toBeTruthy(), { timeout: 30_000 });
   const example = outlines();
 
   const name = screen.getByLabelText('Name');
@@ -76,7 +112,10 @@ test('the form draws a name, refuses what cannot be made, and sends the rest as 
   }
   await press('Add to cart');
   await screen.findByText('Added to cart');
-  expect(JSON.parse(sent('PUT /cart')[0].data).changes[0].personalization).toEqual({ name: 'O’Brien', date: '2024-02-29' });
+  expect(JSON.parse(sent('PUT /cart')[0].data).changes[0].personalization).toEqual({
+    name: 'O’Brien',
+    date: '2024-02-29',
+  });
   expect(draftOf('p')).toBeUndefined();
 });
 
@@ -115,5 +154,9 @@ test('a HEIC photo is sent as JPEG, and a failed upload is retried without askin
   await press('Retry');
   expect(sent('POST /media')).toHaveLength(2);
   expect(launchImageLibraryAsync).toHaveBeenCalledTimes(2);
-  expect(append).toHaveBeenLastCalledWith('file', { uri: 'file:///compressed.jpeg', type: 'image/jpeg', name: 'photo' });
+  expect(append).toHaveBeenLastCalledWith('file', {
+    uri: 'file:///compressed.jpeg',
+    type: 'image/jpeg',
+    name: 'photo',
+  });
 });

@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { makeOrder } from '../../server/test/support/orders';
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expectAccessible, openApp, test } from './support/fixtures';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const textbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -35,7 +35,10 @@ test('Acceptance check 2: four initials get "Up to 3 letters", and nothing is ad
   await expect(drawn(page).locator('svg path[fill]')).toHaveCount(1);
 });
 
-test('Acceptance check 3: another style changes the pictures and the price, and keeps the entries', async ({ page, t }) => {
+test('Acceptance check 3: another style changes the pictures and the price, and keeps the entries', async ({
+  page,
+  t,
+}) => {
   const [first, ...others] = (await sampleCards(t, 'name')).map(({ artwork }) => artwork);
   const second = others.find(({ blank }) => blank !== first.blank);
   const variants = [
@@ -67,7 +70,10 @@ test('Acceptance check 3: another style changes the pictures and the price, and 
   await expect(button(page, 'Sold out')).toBeDisabled();
 });
 
-test('Acceptance check 10: when the browser refuses its file picker, Add photo shows the Settings prompt', async ({ page, t }) => {
+test('Acceptance check 10: when the browser refuses its file picker, Add photo shows the Settings prompt', async ({
+  page,
+  t,
+}) => {
   // A browser has no photo permission to deny. This is how it refuses a picker; the phones' check is in mobile/test.
   await page.addInitScript(() => {
     HTMLInputElement.prototype.showPicker = () => {
@@ -82,7 +88,10 @@ test('Acceptance check 10: when the browser refuses its file picker, Add photo s
   await expect(page.getByText(/In your browser’s or device’s settings/)).toBeVisible();
 });
 
-test('a photo is checked, retried, turned upright and cropped, with a verdict for that crop', async ({ page, t }) => {
+test('a photo is checked, retried, turned upright and cropped, with a verdict for that crop', async ({
+  page,
+  t,
+}) => {
   const shopper = await t.shopper();
   const { id } = await addProduct(t.shop, { fields: [{ type: 'photo' }] });
   await openApp(page, t, `/product/${id}`, { shopper });
@@ -106,7 +115,9 @@ test('a photo is checked, retried, turned upright and cropped, with a verdict fo
   const photo = page.getByTestId('stage').locator('image').first();
   const top = await photo.getAttribute('y');
   await expect(async () => {
-    await page.getByTestId('stage').dragTo(page.getByTestId('stage'), { targetPosition: { x: 179, y: 300 }, steps: 5 });
+    await page
+      .getByTestId('stage')
+      .dragTo(page.getByTestId('stage'), { targetPosition: { x: 179, y: 300 }, steps: 5 });
     expect(await photo.getAttribute('y')).not.toBe(top);
   }).toPass();
   await button(page, 'Rotate a quarter turn').click();
@@ -121,7 +132,10 @@ test('a photo is checked, retried, turned upright and cropped, with a verdict fo
   expect((await shopper.get(`/media/${key}/size`)).body).toEqual({ width: 900, height: 1500 });
 });
 
-test('a family grows and shrinks, each member with a flower, under a preview that stays in view', async ({ page, t }) => {
+test('a family grows and shrinks, each member with a flower, under a preview that stays in view', async ({
+  page,
+  t,
+}) => {
   const shopper = await t.shopper();
   const [{ artwork }] = await sampleCards(t, 'birthFlower', 'flower1');
   const fields = [1, 2, 3, 4].flatMap((n) => [
@@ -131,7 +145,11 @@ test('a family grows and shrinks, each member with a flower, under a preview tha
   const { id } = await addProduct(t.shop, { variants: [{ artwork }], fields });
   await openApp(page, t, `/product/${id}`, { shopper });
   await button(page, 'Add a name').click();
-  for (const [index, [member, flower]] of [['Mia', 'Rose'], ['Leo', 'Holly'], ['Ava', 'Daisy']].entries()) {
+  for (const [index, [member, flower]] of [
+    ['Mia', 'Rose'],
+    ['Leo', 'Holly'],
+    ['Ava', 'Daisy'],
+  ].entries()) {
     await textbox(page, `Name ${index + 1}`).fill(member);
     await page.getByRole('button', { name: `Flower ${index + 1}` }).click();
     await page.getByRole('radio', { name: flower }).click();
@@ -141,10 +159,18 @@ test('a family grows and shrinks, each member with a flower, under a preview tha
   await expectAccessible(page);
   await button(page, 'Add to cart').click();
   await expect(page.getByText('Added to cart')).toBeVisible();
-  expect((await linesOf(shopper))[0].personalization).toEqual({ name1: 'Mia', flower1: 'Rose', name2: 'Ava', flower2: 'Daisy' });
+  expect((await linesOf(shopper))[0].personalization).toEqual({
+    name1: 'Mia',
+    flower1: 'Rose',
+    name2: 'Ava',
+    flower2: 'Daisy',
+  });
 });
 
-test('a saved name shows on the cards and fills the form, and no request carries it before the cart', async ({ page, t }) => {
+test('a saved name shows on the cards and fills the form, and no request carries it before the cart', async ({
+  page,
+  t,
+}) => {
   const shopper = await t.shopper();
   const [{ artwork }] = await sampleCards(t, 'name');
   await addProduct(t.shop, { title: 'Quokka Keepsake', variants: [{ artwork }], fields: [name] });
@@ -172,10 +198,16 @@ test('a saved name shows on the cards and fills the form, and no request carries
   await button(page, 'Add another with a different name').click();
   await page.keyboard.type('Leo');
   await button(page, 'Add to cart').click();
-  await expect.poll(async () => (await linesOf(shopper)).map((line) => line.personalization.name).sort()).toEqual(['Leo', 'Wren']);
+  await expect
+    .poll(async () => (await linesOf(shopper)).map((line) => line.personalization.name).sort())
+    .toEqual(['Leo', 'Wren']);
 });
 
-test('Christmas is promised by the method that makes it, and never from the offline cache', async ({ page, context, t }) => {
+test('Christmas is promised by the method that makes it, and never from the offline cache', async ({
+  page,
+  context,
+  t,
+}) => {
   const { id } = await addProduct(t.shop);
   await openApp(page, t, `/product/${id}`);
   for (const [day, promise] of [
@@ -194,13 +226,21 @@ test('Christmas is promised by the method that makes it, and never from the offl
 
 test('a paid order’s line is corrected, and leaving unsaved asks first', async ({ page, t }) => {
   const product = await addProduct(t.shop, { fields: [name] });
-  const { order, shopper } = await makeOrder(t, { status: 'paid', product, personalization: { name: 'Olivai' } });
-  await openApp(page, t, `/product/${product.id}?orderId=${order.id}&orderLineId=${order.lines[0].id}`, { shopper });
+  const { order, shopper } = await makeOrder(t, {
+    status: 'paid',
+    product,
+    personalization: { name: 'Olivai' },
+  });
+  await openApp(page, t, `/product/${product.id}?orderId=${order.id}&orderLineId=${order.lines[0].id}`, {
+    shopper,
+  });
   await expect(textbox(page, 'Name')).toHaveValue('Olivai');
   await textbox(page, 'Name').fill('Olivia');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save changes').click();
   await expect(page.getByText('Changes saved')).toBeVisible();
-  expect((await shopper.get(`/orders/${order.id}`)).body.lines[0].personalization).toEqual({ name: 'Olivia' });
+  expect((await shopper.get(`/orders/${order.id}`)).body.lines[0].personalization).toEqual({
+    name: 'Olivia',
+  });
 });

@@ -6,7 +6,13 @@ import { closeUpOf } from './views';
 const between = (min, max) => fc.integer({ min, max });
 
 test('a close-up holds every corner of the print area and stays on the canvas', () => {
-  const area = fc.record({ x: between(400, 600), y: between(400, 600), width: between(20, 560), height: between(20, 560), rotation: between(-180, 180) });
+  const area = fc.record({
+    x: between(400, 600),
+    y: between(400, 600),
+    width: between(20, 560),
+    height: between(20, 560),
+    rotation: between(-180, 180),
+  });
   const property = fc.property(area, between(10, 50), (area, tenths) => {
     const view = closeUpOf({ areas: [{ ...area, shape: 'rect', widthMm: 50, slots: [] }] }, tenths / 10);
     const angle = (area.rotation * Math.PI) / 180;
