@@ -11,6 +11,8 @@ export interface Database extends RawSql {
   db: Db;
   /** Loads rows in COPY's text format, inside the given transaction. */
   copy(tx: Db, target: string, text: string): Promise<void>;
+  /** For changes to the schema, which deadlock if two processes that start together both make them. */
+  alone(work: () => Promise<void>): Promise<void>;
   migrate(): Promise<void>;
   close(): Promise<void>;
 }

@@ -32,21 +32,25 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
   await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Cannot reach the database at DATABASE_URL: ${error.message || error.code}.`);
   });
+
+  async function alone(work: () => Promise<void>) {
+    const holder = await pool.connect();
+    try {
+      await holder.query(`select pg_advisory_lock(hashtext('giftshop schema'))`);
+      await work();
+    } finally {
+      // Closing the connection frees the lock.
+      holder.release(true);
+    }
+  }
+
   return {
     db: drizzleOnPool(pool),
     executeSql: (text, values) => pool.query(text, values),
     copy: (tx, target, text) =>
       pipeline([text], driverOf<pg.PoolClient>(tx).query(copyFrom(`COPY ${target} FROM STDIN`))),
-    async migrate() {
-      const client = await pool.connect();
-      try {
-        // Several processes may start at once; closing the connection frees the lock.
-        await client.query(`select pg_advisory_lock(hashtext('giftshop migrations'))`);
-        await migrate(drizzle({ client }), { migrationsFolder: paths.migrations });
-      } finally {
-        client.release(true);
-      }
-    },
+    alone,
+    migrate: () => alone(() => migrate(drizzle({ client: pool }), { migrationsFolder: paths.migrations })),
     close: () => pool.end(),
   };
 }

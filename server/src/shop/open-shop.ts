@@ -27,12 +27,11 @@ export async function openShop(parts: Parts, extraModules: ShopModule[] = []): P
     );
   }
 
-  await runner.open(
-    shop.modules.flatMap(({ workers = [], sweeps = [] }) => [
-      ...workers.map(({ name, run }) => ({ name, run: (data: object) => run(shop, data) })),
-      ...sweeps.map(({ name, cron, run }) => ({ name, cron, run: () => run(shop) })),
-    ]),
-  );
+  const tasks = shop.modules.flatMap(({ workers = [], sweeps = [] }) => [
+    ...workers.map(({ name, run }) => ({ name, run: (data: object) => run(shop, data) })),
+    ...sweeps.map(({ name, cron, run }) => ({ name, cron, run: () => run(shop) })),
+  ]);
+  await database.alone(() => runner.open(tasks));
   const stops: (() => unknown)[] = [];
   for (const module of shop.modules) if (module.start) stops.unshift(await module.start(shop));
 
