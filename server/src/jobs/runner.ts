@@ -42,7 +42,8 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
         onError(error);
       }
     }
-    if (done.length > 0) await boss.complete(task.name, done);
+    // Deleted, where pg-boss would archive it for a week: its data can name an account that is gone by then.
+    if (done.length > 0) await boss.deleteJob(task.name, done);
     return jobs.length;
   }
 

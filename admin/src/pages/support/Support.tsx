@@ -1,47 +1,23 @@
 import type { ThreadSummary } from '@giftshop/contract/support/schemas';
-import { Card, Drawer, Select, Typography } from 'antd';
-import { useState } from 'react';
-import { Link, useSearchParams } from 'react-router';
+import { Typography } from 'antd';
 import { Page } from '../../components/Page';
-import { PagedTable } from '../../components/PagedTable';
+import { WorkQueue } from '../../components/WorkQueue';
 import { formatSiteTime, useSite } from '../../services/site';
 import { statuses, ThreadStatusLabel, topics } from './labels';
 import { ThreadDetail } from './ThreadDetail';
 
-const filters = Object.entries(statuses).map(([value, { label }]) => ({ value, label }));
-
 export default function Support() {
   const site = useSite();
-  const [status, setStatus] = useState<string | undefined>('open');
-  const [search, setSearch] = useSearchParams();
-  const openId = search.get('id');
   return (
     <Page title="Support" hint="Threads that need a reply are listed longest-waiting first.">
-      <Card size="small">
-        <Select
-          aria-label="Status"
-          placeholder="Any status"
-          allowClear
-          style={{ width: 220 }}
-          options={filters}
-          value={status}
-          onChange={setStatus}
-        />
-      </Card>
-      <PagedTable<ThreadSummary>
+      <WorkQueue<ThreadSummary>
         path="/admin/support/threads"
-        filters={{ site: site.id, status }}
+        statuses={statuses}
         emptyText="No threads here"
-        onOpen={({ id }) => setSearch({ id })}
+        drawerTitle="Support thread"
+        Detail={ThreadDetail}
+        link={{ title: 'Topic', text: (row) => topics[row.topic] }}
         columns={[
-          {
-            title: 'Topic',
-            render: (_, row) => (
-              <Link to={`?id=${row.id}`} onClick={(event) => event.stopPropagation()}>
-                {topics[row.topic]}
-              </Link>
-            ),
-          },
           { title: 'Shopper', dataIndex: 'email' },
           { title: 'Order', dataIndex: 'orderNumber' },
           {
@@ -56,9 +32,6 @@ export default function Support() {
           { title: 'Status', render: (_, row) => <ThreadStatusLabel status={row.status} /> },
         ]}
       />
-      <Drawer title="Support thread" size={560} open={!!openId} onClose={() => setSearch({})}>
-        {openId && <ThreadDetail key={openId} id={openId} />}
-      </Drawer>
     </Page>
   );
 }

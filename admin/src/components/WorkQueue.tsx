@@ -1,0 +1,62 @@
+import { Card, Drawer, Select, type TableColumnsType } from 'antd';
+import { useState, type ComponentType } from 'react';
+import { Link, useSearchParams } from 'react-router';
+import { useSite } from '../services/site';
+import { PagedTable } from './PagedTable';
+
+interface Props<Row> {
+  /** Answers pages for `site` and `status`. The list starts on the status `open`. */
+  path: string;
+  statuses: Record<string, { label: string }>;
+  /** The first column, a link that also opens a row from the keyboard. */
+  link: { title: string; text(row: Row): string };
+  columns: TableColumnsType<Row>;
+  emptyText: string;
+  drawerTitle: string;
+  Detail: ComponentType<{ id: string }>;
+}
+
+/** What waits for staff on the chosen site: a status filter, a table, and a drawer whose address is `?id=`. */
+export function WorkQueue<Row extends { id: string }>({
+  statuses,
+  link,
+  columns,
+  drawerTitle,
+  Detail,
+  ...table
+}: Props<Row>) {
+  const site = useSite();
+  const [status, setStatus] = useState<string | undefined>('open');
+  const [search, setSearch] = useSearchParams();
+  const openId = search.get('id');
+  const options = Object.entries(statuses).map(([value, { label }]) => ({ value, label }));
+  const renderLink = (_: unknown, row: Row) => (
+    <Link to={`?id=${row.id}`} onClick={(event) => event.stopPropagation()}>
+      {link.text(row)}
+    </Link>
+  );
+  return (
+    <>
+      <Card size="small">
+        <Select
+          aria-label="Status"
+          placeholder="Any status"
+          allowClear
+          style={{ width: 220 }}
+          options={options}
+          value={status}
+          onChange={setStatus}
+        />
+      </Card>
+      <PagedTable<Row>
+        {...table}
+        filters={{ site: site.id, status }}
+        onOpen={({ id }) => setSearch({ id })}
+        columns={[{ title: link.title, render: renderLink }, ...columns]}
+      />
+      <Drawer title={drawerTitle} size={560} open={!!openId} onClose={() => setSearch({})}>
+        {openId && <Detail key={openId} id={openId} />}
+      </Drawer>
+    </>
+  );
+}
