@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { addStaff } from '../../server/src/modules/staff/accounts';
 import { addProduct } from '../../server/test/support/fixtures';
+import { makeOrder } from '../../server/test/support/orders';
 import { openConsole, test } from './support/fixtures';
 
 test('staff sign in with their generated password, and with no other', async ({ page, t }) => {
@@ -56,4 +57,33 @@ test('staff check a promotion, schedule it and end it early', async ({ page, t }
     .click();
   await page.getByRole('button', { name: 'Stop it' }).click();
   await expect.poll(priceToPay).toBe(5000);
+});
+
+test('staff take an order from the production queue to its delivery', async ({ page, t }) => {
+  const product = await addProduct(t.shop, { siteId: 'de', fields: [{ type: 'name', label: 'Name', maxLength: 20 }] });
+  const { order, shopper } = await makeOrder(t, { product, personalization: { name: '<b>Zoë</b>' } });
+  async function act(label, details = {}) {
+    await page.getByRole('button', { name: label }).click();
+    const dialog = page.getByRole('dialog', { name: label });
+    for (const [field, value] of Object.entries(details)) await dialog.getByLabel(field).fill(value);
+    await dialog.getByRole('button', { name: 'Confirm' }).click();
+    await expect(dialog).toBeHidden();
+  }
+
+  await openConsole(page, t, '/production', 'de');
+  await page.getByRole('link', { name: order.number }).click();
+  await expect(page.getByText('<b>Zoë</b>')).toBeVisible();
+  await act('Start production');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'SVG' }).click();
+  expect((await download).suggestedFilename()).toBe(`${order.number}-1.svg`);
+  await act('Add tracking number', { Carrier: 'DHL', 'Tracking number': 'JJD0001' });
+  await act('Record tracking event', { 'Message to the shopper': 'Im Depot', 'Arrives by': '2027-11-30' });
+  await act('Mark as delivered');
+  expect((await shopper.get(`/orders/${order.id}`)).body).toMatchObject({ status: 'delivered', etaTo: '2027-11-30', promisedTo: order.etaTo });
+
+  await page.goto('/admin/orders');
+  await page.getByLabel('Search', { exact: true }).first().fill('JJD0001');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('row', { name: order.number })).toContainText('Delivered');
 });

@@ -1,8 +1,10 @@
-import { Megaphone, MessageCircle, Percent, Truck, Undo2 } from 'lucide-react';
+import { Hammer, Package, Megaphone, MessageCircle, Percent, Truck, Undo2 } from 'lucide-react';
 import type { ConsolePage } from './console-page';
 
 /** In menu order within each group. */
 export const pages: ConsolePage[] = [
+  { path: '/orders', load: () => import('./orders/Orders'), menu: { label: 'Orders', icon: Package, group: 'Work' } },
+  { path: '/production', load: () => import('./production/Production'), menu: { label: 'Production', icon: Hammer, group: 'Work' } },
   {
     path: '/returns',
     load: () => import('./returns/Returns'),

@@ -3,7 +3,7 @@ import { lineItemSchema, totalsSchema } from '../cart/schemas';
 import { calendarDateSchema, idSchema, instantSchema, pageQuerySchema } from '../http/schemas';
 import { siteIdSchema } from '../sites/schemas';
 import { addressSchema, heldAddressSchema } from './address';
-import { orderStatuses } from './status';
+import { maxOrderNoteLength, orderStatuses } from './status';
 
 export const orderStatusSchema = z.enum(orderStatuses);
 
@@ -119,7 +119,7 @@ export const staffOrderQuerySchema = pageQuerySchema.extend({
 });
 export type StaffOrderQuery = z.infer<typeof staffOrderQuerySchema>;
 
-const noteSchema = z.string().trim().min(1, 'Write a few words for the shopper').max(300);
+const noteSchema = z.string().trim().min(1, 'Write a few words for the shopper').max(maxOrderNoteLength);
 
 export const staffCommandSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('startProduction') }),

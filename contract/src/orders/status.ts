@@ -11,6 +11,7 @@ export const orderStatuses = [
 ] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
+export const maxOrderNoteLength = 300;
 export const paymentWindowMs = 60 * minuteMs;
 
 /** Every way in which an order's status can change. */

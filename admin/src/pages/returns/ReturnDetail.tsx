@@ -2,7 +2,8 @@ import { formatMoney } from '@giftshop/contract/money/format';
 import { addressLines } from '@giftshop/contract/orders/address';
 import type { StaffReturn } from '@giftshop/contract/returns/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
-import { Card, Descriptions, Flex } from 'antd';
+import { Card, Flex } from 'antd';
+import { Facts } from '../../components/Facts';
 import { Loaded } from '../../components/Loaded';
 import { PersonalizationValues } from '../../components/PersonalizationValues';
 import { useRead } from '../../services/hooks';
@@ -31,14 +32,7 @@ function Request({ request }: { request: StaffReturn }) {
   };
   return (
     <Flex vertical gap={space.md}>
-      <Descriptions
-        column={1}
-        size="small"
-        styles={{ label: { width: 90 }, content: { whiteSpace: 'pre-wrap' } }}
-        items={Object.entries(facts).flatMap(([label, children]) =>
-          children ? { key: label, label, children } : [],
-        )}
-      />
+      <Facts facts={facts} />
       <ReturnActions request={request} amount={amount} />
       {request.lines.map((line, index) => {
         const toMake =
