@@ -60,7 +60,10 @@ test('staff check a promotion, schedule it and end it early', async ({ page, t }
 });
 
 test('staff take an order from the production queue to its delivery', async ({ page, t }) => {
-  const product = await addProduct(t.shop, { siteId: 'de', fields: [{ type: 'name', label: 'Name', maxLength: 20 }] });
+  const product = await addProduct(t.shop, {
+    siteId: 'de',
+    fields: [{ type: 'name', label: 'Name', maxLength: 20 }],
+  });
   const { order, shopper } = await makeOrder(t, { product, personalization: { name: '<b>Zoë</b>' } });
   async function act(label, details = {}) {
     await page.getByRole('button', { name: label }).click();
@@ -80,7 +83,11 @@ test('staff take an order from the production queue to its delivery', async ({ p
   await act('Add tracking number', { Carrier: 'DHL', 'Tracking number': 'JJD0001' });
   await act('Record tracking event', { 'Message to the shopper': 'Im Depot', 'Arrives by': '2027-11-30' });
   await act('Mark as delivered');
-  expect((await shopper.get(`/orders/${order.id}`)).body).toMatchObject({ status: 'delivered', etaTo: '2027-11-30', promisedTo: order.etaTo });
+  expect((await shopper.get(`/orders/${order.id}`)).body).toMatchObject({
+    status: 'delivered',
+    etaTo: '2027-11-30',
+    promisedTo: order.etaTo,
+  });
 
   await page.goto('/admin/orders');
   await page.getByLabel('Search', { exact: true }).first().fill('JJD0001');

@@ -45,19 +45,32 @@ export function Actions<Action extends string>({ path, offered, forms }: Props<A
   const form: ActionForm | undefined = action && forms[action];
   const close = () => setAction(undefined);
   const act = useChange(
-    (values: Record<string, string>) => api.post(path, { ...(form?.toCommand?.(values) ?? values), action }).then(close),
+    (values: Record<string, string>) =>
+      api.post(path, { ...(form?.toCommand?.(values) ?? values), action }).then(close),
     'Saved',
   );
   const main = offered.find((name) => !forms[name].danger);
   return (
     <Flex gap={space.xs} wrap>
       {offered.map((name) => (
-        <Button key={name} type={name === main ? 'primary' : 'default'} danger={forms[name].danger} onClick={() => setAction(name)}>
+        <Button
+          key={name}
+          type={name === main ? 'primary' : 'default'}
+          danger={forms[name].danger}
+          onClick={() => setAction(name)}
+        >
           {forms[name].label}
         </Button>
       ))}
       {form && (
-        <Modal open title={form.label} okText="Confirm" okButtonProps={{ htmlType: 'submit', form: 'action' }} confirmLoading={act.isPending} onCancel={close}>
+        <Modal
+          open
+          title={form.label}
+          okText="Confirm"
+          okButtonProps={{ htmlType: 'submit', form: 'action' }}
+          confirmLoading={act.isPending}
+          onCancel={close}
+        >
           <Form name="action" layout="vertical" onFinish={act.mutate}>
             {form.details}
           </Form>

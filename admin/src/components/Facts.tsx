@@ -8,7 +8,9 @@ export function Facts({ facts }: { facts: Record<string, ReactNode> }) {
       column={1}
       size="small"
       styles={{ label: { width: 90 }, content: { whiteSpace: 'pre-wrap' } }}
-      items={Object.entries(facts).flatMap(([label, children]) => (children ? { key: label, label, children } : []))}
+      items={Object.entries(facts).flatMap(([label, children]) =>
+        children ? { key: label, label, children } : [],
+      )}
     />
   );
 }

@@ -4,7 +4,11 @@ import { Link, useSearchParams } from 'react-router';
 /** The row that a page shows in its drawer. It is kept in the address, so that it can be linked to. */
 export function useOpenRow() {
   const [search, setSearch] = useSearchParams();
-  return { openId: search.get('id'), open: ({ id }: { id: string }) => setSearch({ id }), close: () => setSearch({}) };
+  return {
+    openId: search.get('id'),
+    open: ({ id }: { id: string }) => setSearch({ id }),
+    close: () => setSearch({}),
+  };
 }
 
 /** Lets the keyboard open a row, as a click on it does. */

@@ -9,7 +9,7 @@ interface Props<Row> extends Pick<TableProps<Row>, 'columns' | 'rowKey' | 'rowSe
   path: string;
   filters?: object;
   emptyText: string;
-  onOpen?(row: Row): void;
+  onOpen?(row: NoInfer<Row>): void;
 }
 
 const pageSize = 20;

@@ -1,7 +1,7 @@
 import { Card, Drawer, Select, type TableColumnsType } from 'antd';
 import { useState, type ComponentType } from 'react';
-import { Link, useSearchParams } from 'react-router';
 import { useSite } from '../services/site';
+import { OpenLink, useOpenRow } from './OpenLink';
 import { PagedTable } from './PagedTable';
 
 interface Props<Row> {
@@ -27,14 +27,9 @@ export function WorkQueue<Row extends { id: string }>({
 }: Props<Row>) {
   const site = useSite();
   const [status, setStatus] = useState<string | undefined>('open');
-  const [search, setSearch] = useSearchParams();
-  const openId = search.get('id');
+  const { openId, open, close } = useOpenRow();
   const options = Object.entries(statuses).map(([value, { label }]) => ({ value, label }));
-  const renderLink = (_: unknown, row: Row) => (
-    <Link to={`?id=${row.id}`} onClick={(event) => event.stopPropagation()}>
-      {link.text(row)}
-    </Link>
-  );
+  const renderLink = (_: unknown, row: Row) => <OpenLink id={row.id}>{link.text(row)}</OpenLink>;
   return (
     <>
       <Card size="small">
@@ -51,10 +46,10 @@ export function WorkQueue<Row extends { id: string }>({
       <PagedTable<Row>
         {...table}
         filters={{ site: site.id, status }}
-        onOpen={({ id }) => setSearch({ id })}
+        onOpen={open}
         columns={[{ title: link.title, render: renderLink }, ...columns]}
       />
-      <Drawer title={drawerTitle} size={560} open={!!openId} onClose={() => setSearch({})}>
+      <Drawer title={drawerTitle} size={560} open={!!openId} onClose={close}>
         {openId && <Detail key={openId} id={openId} />}
       </Drawer>
     </>

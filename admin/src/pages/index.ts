@@ -3,8 +3,16 @@ import type { ConsolePage } from './console-page';
 
 /** In menu order within each group. */
 export const pages: ConsolePage[] = [
-  { path: '/orders', load: () => import('./orders/Orders'), menu: { label: 'Orders', icon: Package, group: 'Work' } },
-  { path: '/production', load: () => import('./production/Production'), menu: { label: 'Production', icon: Hammer, group: 'Work' } },
+  {
+    path: '/orders',
+    load: () => import('./orders/Orders'),
+    menu: { label: 'Orders', icon: Package, group: 'Work' },
+  },
+  {
+    path: '/production',
+    load: () => import('./production/Production'),
+    menu: { label: 'Production', icon: Hammer, group: 'Work' },
+  },
   {
     path: '/returns',
     load: () => import('./returns/Returns'),

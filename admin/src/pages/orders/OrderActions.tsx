@@ -17,16 +17,26 @@ export function OrderActions({ order }: { order: StaffOrder }) {
       forms={{
         startProduction: {
           label: 'Start production',
-          details: <p>The shopper can then no longer change or cancel the order. Download the files after this step.</p>,
+          details: (
+            <p>
+              The shopper can then no longer change or cancel the order. Download the files after this step.
+            </p>
+          ),
         },
         ship: { label: 'Add tracking number', details: carrierFields },
+        correctTracking: { label: 'Correct tracking number', details: carrierFields },
         track: {
           label: 'Record tracking event',
           details: (
             <>
               {note('Such as “Held at the depot”. Change the dates if the arrival has moved.')}
               <Flex gap={space.md}>
-                <Form.Item name="etaFrom" label="Arrives from" initialValue={order.etaFrom} rules={requiredText}>
+                <Form.Item
+                  name="etaFrom"
+                  label="Arrives from"
+                  initialValue={order.etaFrom}
+                  rules={requiredText}
+                >
                   <Input type="date" />
                 </Form.Item>
                 <Form.Item name="etaTo" label="Arrives by" initialValue={order.etaTo} rules={requiredText}>
@@ -43,13 +53,21 @@ export function OrderActions({ order }: { order: StaffOrder }) {
         deliver: {
           label: 'Mark as delivered',
           details: (
-            <Form.Item name="at" label="Time of the delivery scan" extra={`${order.timeZone}. Leave it empty for now.`}>
+            <Form.Item
+              name="at"
+              label="Time of the delivery scan"
+              extra={`${order.timeZone}. Leave it empty for now.`}
+            >
               <Input type="datetime-local" max="9999-12-31T23:59" />
             </Form.Item>
           ),
           toCommand: ({ at }) => ({ deliveredAt: at ? instantOfWallClock(at, order.timeZone) : undefined }),
         },
-        refund: { label: 'Cancel and refund', danger: true, details: note(`Say why it cannot be made. ${owed} goes back to the original payment.`) },
+        refund: {
+          label: 'Cancel and refund',
+          danger: true,
+          details: note(`Say why it cannot be made. ${owed} goes back to the original payment.`),
+        },
       }}
     />
   );

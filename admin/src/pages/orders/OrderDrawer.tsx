@@ -37,8 +37,16 @@ function OrderDetails({ order }: { order: StaffOrder }) {
           Payment: order.paymentRef,
         }}
       />
-      {order.refundPending > 0 && <Alert type="warning" showIcon title={`The gateway has not yet confirmed a refund of ${money(order.refundPending)}.`} />}
-      {status === 'paid' && <Alert type="info" showIcon title="The shopper can change the text until production starts." />}
+      {order.refundPending > 0 && (
+        <Alert
+          type="warning"
+          showIcon
+          title={`The gateway has not yet confirmed a refund of ${money(order.refundPending)}.`}
+        />
+      )}
+      {status === 'paid' && (
+        <Alert type="info" showIcon title="The shopper can change the text until production starts." />
+      )}
       <OrderActions order={order} />
       {order.lines.map((line, index) => (
         <Card key={line.id} size="small">
@@ -54,7 +62,9 @@ function OrderDetails({ order }: { order: StaffOrder }) {
       ))}
       <Timeline
         items={order.timeline.map(({ kind, at, note, amount }) => ({
-          content: [formatSiteTime(at, order), eventNames[kind], amount && money(amount), note].filter(Boolean).join(' · '),
+          content: [formatSiteTime(at, order), eventNames[kind], amount && money(amount), note]
+            .filter(Boolean)
+            .join(' · '),
         }))}
       />
     </Flex>

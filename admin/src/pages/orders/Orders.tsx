@@ -15,7 +15,10 @@ const columns: TableColumnsType<OrderSummary> = [
   { title: 'Order', render: (_, { id, number }) => <OpenLink id={id}>{number}</OpenLink> },
   { title: 'Placed', render: (_, order) => formatSiteTime(order.createdAt, order) },
   { title: 'For', render: (_, { address }) => address?.name ?? 'Deleted account' },
-  { title: 'Gifts', render: (_, { lines }) => `${lines[0]?.title}${lines.length > 1 ? ` and ${lines.length - 1} more` : ''}` },
+  {
+    title: 'Gifts',
+    render: (_, { lines }) => `${lines[0]?.title}${lines.length > 1 ? ` and ${lines.length - 1} more` : ''}`,
+  },
   { title: 'Total', align: 'right', render: (_, order) => formatMoney(order.total, order) },
   { title: 'Promised by', dataIndex: 'promisedTo', render: formatDay },
   { title: 'Status', render: (_, { status }) => <OrderStatusLabel status={status} /> },
@@ -29,7 +32,13 @@ export default function Orders() {
     <Page title="Orders">
       <Card size="small">
         <Flex gap={space.sm} wrap>
-          <Input.Search aria-label="Search" placeholder="Order number, tracking number or email" allowClear style={{ width: 360 }} onSearch={setQuery} />
+          <Input.Search
+            aria-label="Search"
+            placeholder="Order number, tracking number or email"
+            allowClear
+            style={{ width: 360 }}
+            onSearch={setQuery}
+          />
           <Select
             aria-label="Status"
             placeholder="Any status"
@@ -40,7 +49,13 @@ export default function Orders() {
           />
         </Flex>
       </Card>
-      <PagedTable path="/admin/orders" filters={{ site: useSite().id, status, q: q || undefined }} columns={columns} emptyText="No orders here" onOpen={open} />
+      <PagedTable
+        path="/admin/orders"
+        filters={{ site: useSite().id, status, q: q || undefined }}
+        columns={columns}
+        emptyText="No orders here"
+        onOpen={open}
+      />
       <OrderDrawer orderId={openId} onClose={close} />
     </Page>
   );

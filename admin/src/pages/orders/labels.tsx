@@ -24,4 +24,6 @@ const colours: Partial<Record<OrderStatus, string>> = {
   paymentFailed: 'red',
 };
 
-export const OrderStatusLabel = ({ status }: { status: OrderStatus }) => <Tag color={colours[status]}>{eventNames[status]}</Tag>;
+export const OrderStatusLabel = ({ status }: { status: OrderStatus }) => (
+  <Tag color={colours[status]}>{eventNames[status]}</Tag>
+);

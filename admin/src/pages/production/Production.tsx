@@ -1,4 +1,9 @@
-import { promiseRecordDays, type ProductionSummary, type QueuedOrder, type Risk } from '@giftshop/contract/production/schemas';
+import {
+  promiseRecordDays,
+  type ProductionSummary,
+  type QueuedOrder,
+  type Risk,
+} from '@giftshop/contract/production/schemas';
 import { Tag, type TableColumnsType } from 'antd';
 import { Figures } from '../../components/Figures';
 import { Loaded } from '../../components/Loaded';
@@ -43,9 +48,18 @@ export default function Production() {
   const summary = useRead<ProductionSummary>('/admin/production/summary', filters);
   const { openId, open, close } = useOpenRow();
   return (
-    <Page title="Production" hint="Paid orders by the day that each must ship, with late and at-risk ones on top.">
+    <Page
+      title="Production"
+      hint="Paid orders by the day that each must ship, with late and at-risk ones on top."
+    >
       <Loaded query={summary}>{(figures) => <Figures figures={figuresOf(figures)} />}</Loaded>
-      <PagedTable path="/admin/production/queue" filters={filters} columns={columns} emptyText="Nothing to make" onOpen={open} />
+      <PagedTable
+        path="/admin/production/queue"
+        filters={filters}
+        columns={columns}
+        emptyText="Nothing to make"
+        onOpen={open}
+      />
       <OrderDrawer orderId={openId} onClose={close} />
     </Page>
   );

@@ -14,7 +14,10 @@ export function ReturnActions({ request, amount }: { request: StaffReturn; amoun
         reject: { label: 'Reject', danger: true, details: reply('Say why.') },
         receive: { label: 'Mark as received', details: <p>The goods are back with us.</p> },
         shipExchange: { label: 'Ship replacement', details: carrierFields },
-        refund: { label: `Refund ${amount}`, details: <p>{amount} goes back to the original payment. This cannot be undone.</p> },
+        refund: {
+          label: `Refund ${amount}`,
+          details: <p>{amount} goes back to the original payment. This cannot be undone.</p>,
+        },
       }}
     />
   );
