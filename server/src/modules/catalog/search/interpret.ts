@@ -71,7 +71,13 @@ function correctionOf(index: WordIndex, text: string): { word: Word; slips: numb
     const slips = slipsBetween(typed, word.spelling);
     const sameSound = soundAlikes.has(word);
     const sameStart = typed[0] === word.spelling[0];
-    if (slips > allowed + (typed.length >= 6 && (sameSound || (sameStart && allowed === 1)) ? 1 : 0))
+    if (slips > allowed + (sameSound && typed.length >= 6 ? 1 : 0)) continue;
+    // "king" is no slip for "ring": in so short a word a wrong letter usually makes another word.
+    if (
+      typed.length === 4 &&
+      !sameSound &&
+      (!sameStart || ![...typed].every((letter) => word.spelling.includes(letter)))
+    )
       continue;
     const { title, labels, description } = word.term;
     const commonness = Math.log1p(title.count * 10 + labels.count + description.count / 10) / 100;

@@ -1,6 +1,6 @@
 import { wordsStartingWith } from './interpret';
 import type { WordIndex } from './word-index';
-import { wordsOf } from './words';
+import { wordsOf, type Reader } from './words';
 
 // Phrases come from titles alone. Nothing that a shopper types is kept, so none can show what someone else typed.
 
@@ -9,8 +9,8 @@ const phraseCount = 8;
 /** Runs of words that no punctuation parts. */
 const clausesOf = (title: string) =>
   title
-    .split(/[,:;|()“”„"]|\s[-–—&]\s/)
-    .map((clause) => clause.toLowerCase().match(/\S*[\p{L}\p{N}]/gu) ?? []);
+    .split(/[,:;|()“”„"]|\s[-–—]\s/)
+    .map((clause) => clause.toLowerCase().match(/\S*[\p{L}\p{N}]|&/gu) ?? []);
 
 function mostFrequent(phrases: string[]): string[] {
   const counts = new Map<string, number>();
@@ -18,17 +18,24 @@ function mostFrequent(phrases: string[]): string[] {
   return [...counts].sort(([, a], [, b]) => b - a).map(([phrase]) => phrase);
 }
 
+/** The words from `start` up to the next one that only joins, such as "for". */
+function runFrom(reader: Reader, words: string[], start: number): string[] {
+  const length = words.slice(start).findIndex(reader.isFiller);
+  return words.slice(start, length < 0 ? undefined : start + length);
+}
+
 /** What the given titles, those of the most wanted products, call things most often. No word comes twice. */
 export function popularPhrases({ reader }: WordIndex, titles: string[]): string[] {
-  const isPlain = (word: string) => word.length > 2 && !reader.isFiller(word);
-  const candidates = titles.flatMap(clausesOf).flatMap((words) => {
-    // The object's name ends a run of describing words: "Engraved Name Necklace for Her".
-    const start = words.findIndex(isPlain);
-    const length = words.slice(start).findIndex((word) => !isPlain(word));
-    const name = words
-      .slice(start, length < 0 ? undefined : start + length)
-      .slice(reader.compounds ? -1 : -2);
-    return start >= 0 && name.join(' ').length > 4 ? [name.join(' ')] : [];
+  const candidates = titles.flatMap((title) => {
+    const [words = []] = clausesOf(title);
+    const run = runFrom(
+      reader,
+      words,
+      words.findIndex((word) => !reader.isFiller(word)),
+    );
+    // The object's name ends the first run, in one compound or two words: "Engraved Name Necklace for Her".
+    const length = reader.compounds ? 1 : 2;
+    return run.length >= length ? [run.slice(-length).join(' ')] : [];
   });
   const seen = new Set<string>();
   const isNew = (phrase: string) => {
@@ -46,20 +53,24 @@ export function completions(index: WordIndex, query: string, titles: string[]): 
   const typed = wordsOf(query);
   const last = typed.pop() ?? '';
   const termOf = (word: string) => index.terms.get(reader.termOf(word));
-  const wanted = new Set([termOf(last), ...wordsStartingWith(index, last).map(({ term }) => term)]);
-  const said = new Set(typed.map(termOf));
-  const isPlain = (word: string | undefined): word is string =>
-    word !== undefined && word.length > 2 && !reader.isFiller(word) && !said.has(termOf(word));
-  const phrases = titles.flatMap(clausesOf).flatMap((words) =>
-    words.flatMap((word, at) => {
-      if (!wanted.has(termOf(word)) || !termOf(word) || said.has(termOf(word))) return [];
-      const [before, after] = [words[at - 1], words[at + 1]];
-      const endings = [
-        [word],
-        ...(isPlain(after) ? [[word, after]] : isPlain(before) ? [[before, word]] : []),
-      ];
-      return endings.map((ending) => [...typed, ...ending].join(' '));
-    }),
-  );
+  const starting = wordsStartingWith(index, last).filter(({ isUsed }) => isUsed && !query.endsWith(' '));
+  const wanted = new Set([termOf(last), ...starting.map(({ term }) => term)]);
+  for (const said of [undefined, ...typed.map(termOf)]) wanted.delete(said);
+
+  const endingsAt = (word: string, at: number, words: string[]): string[][] => {
+    if (!wanted.has(termOf(word))) return [];
+    const rest = runFrom(reader, words, at + 1);
+    const before = words[at - 1];
+    const endings = reader.isFiller(word) ? [] : [[word]];
+    // Of a long run only the last word is sure to name something.
+    if (rest.length > 0) endings.push([word, ...rest.slice(rest.length > 2 ? -1 : 0)]);
+    else if (typed.length === 0 && before && before !== '&' && !reader.isFiller(before))
+      endings.push([before, word]);
+    return endings;
+  };
+  const phrases = titles
+    .flatMap(clausesOf)
+    .flatMap((words) => words.flatMap(endingsAt))
+    .map((ending) => [...new Set([...typed, ...ending])].join(' '));
   return mostFrequent(phrases).slice(0, phraseCount);
 }

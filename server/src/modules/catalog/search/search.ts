@@ -17,7 +17,7 @@ import { wordsOf } from './words';
 const maxWords = 12;
 
 /** A word counts for the best place that has it. Steps are wider than any trend score, which only breaks ties. */
-const points = { title: 16, nearTitle: 12, label: 6, description: 2 };
+const points = { title: 16, label: 10, nearTitle: 8, anywhere: 2 };
 
 export interface Found {
   products: Bitset;
@@ -25,7 +25,7 @@ export interface Found {
   rewrite: Rewrite | null;
 }
 
-/** Each set takes in the one before. */
+/** `nearTitle` takes in `title`, and `anywhere` all the others. */
 type Hits = Record<keyof typeof points, Bitset> & { isRequired: boolean };
 
 interface Match extends Reading {
@@ -33,26 +33,25 @@ interface Match extends Reading {
 }
 
 function hitsOf(index: WordIndex, { text, exact, near }: Meaning): Hits {
-  const terms = exact ? [exact, ...near] : near;
-  const title = emptySet(index.entries.length);
-  exact?.title.addTo(title);
+  const none = () => emptySet(index.entries.length);
+  const title = exact?.title.addTo(none()) ?? none();
+  const label = exact?.labels.addTo(none()) ?? none();
   const nearTitle = near.reduce(
     (set, term) => term.title.addTo(set),
     near.length > 0 ? title.slice() : title,
   );
-  const label = terms.reduce((set, term) => term.labels.addTo(set), nearTitle.slice());
-  const description = (exact ? [exact] : near).reduce(
-    (set, term) => term.description.addTo(set),
-    label.slice(),
+  const anywhere = (exact ? [exact] : near).reduce(
+    (set, term) => term.description.addTo(term.labels.addTo(set)),
+    nearTitle.slice(),
   );
-  return { title, nearTitle, label, description, isRequired: !index.reader.isFiller(text) };
+  return { title, label, nearTitle, anywhere, isRequired: !index.reader.isFiller(text) };
 }
 
 function pointsOf(hits: Hits, product: number): number {
+  if (!hits.isRequired) return has(hits.title, product) ? points.anywhere : 0;
   if (has(hits.title, product)) return points.title;
-  if (has(hits.nearTitle, product)) return points.nearTitle;
   if (has(hits.label, product)) return points.label;
-  return has(hits.description, product) ? points.description : 0;
+  return has(hits.nearTitle, product) ? points.nearTitle : points.anywhere;
 }
 
 /** "key ring" is "keyring", unless some title really has the two words. */
@@ -76,7 +75,7 @@ function joinNeighbours(index: WordIndex, words: string[]): string[] {
 function vagueness(index: WordIndex, { hits }: Match): number {
   const titles = hits.reduce((set, { nearTitle }) => addAll(set, nearTitle), emptySet(index.entries.length));
   const sample = Array.from(membersOf(titles, 100), (product) => index.entries[product]?.shape);
-  return sample.length === 0 ? 2 : new Set(sample).size / sample.length;
+  return new Set(sample).size || Number.MAX_SAFE_INTEGER;
 }
 
 /** Narrows word by word, passing over any word that would leave nothing. */
@@ -84,7 +83,7 @@ function narrow(index: WordIndex, matches: Match[]) {
   let products = fullSet(index.entries.length);
   const kept = matches.filter(({ hits }) => {
     const narrowed = hits.reduce(
-      (set, { description, isRequired }) => (isRequired ? intersection(set, description) : set),
+      (set, { anywhere, isRequired }) => (isRequired ? intersection(set, anywhere) : set),
       products,
     );
     if (!overlaps(narrowed, narrowed)) return false;
@@ -131,8 +130,7 @@ export function search(index: WordIndex, query: string, isTyping = false): Found
     products,
     relevanceOf(product) {
       let sum = 0;
-      for (const hit of hits)
-        sum += hit.isRequired ? pointsOf(hit, product) : has(hit.nearTitle, product) ? points.description : 0;
+      for (const hit of hits) sum += pointsOf(hit, product);
       return sum;
     },
     rewrite:

@@ -20,7 +20,7 @@ export interface Word {
   text: string;
   spelling: string;
   term: Term;
-  /** False for a synonym that no product uses. */
+  /** False for a synonym or form that no product uses. */
   isUsed: boolean;
 }
 
@@ -81,6 +81,11 @@ export async function buildWordIndex(
     for (const { styleName } of styles) note('labels', termsInLabel(styleName));
     for (const sentence of entry.description.split('. ')) note('description', sentences.memo(sentence));
   });
+  // A slip in "accessory" is far from "accessories", so the bare form is a spelling too.
+  for (const word of [...words.values()]) {
+    const spelling = reader.stemOf(word.text);
+    if (!reader.compounds && !words.has(spelling)) words.set(spelling, { ...word, spelling, isUsed: false });
+  }
   for (const text of reader.commonWords)
     if (terms.has(reader.termOf(text)) || reader.isFiller(text)) learn(text, false);
 
