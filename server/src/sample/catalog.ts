@@ -49,7 +49,7 @@ const premiums: Partial<Record<Finish['id'], number>> = {
 
 /** Only fresh looks take the lowest and highest tier, so a list by price starts with no two cards alike. */
 const priceTier = ({ freshLook }: Idea, number: number) =>
-  cycle(freshLook ? [1, 1, 1.1, 1.45] : [1.2, 1.25, 1.3], scramble(number, 1));
+  cycle(freshLook ? [1, 1, 1.5] : [1.12, 1.16, 1.2], scramble(number, 1));
 
 function categoriesOf({ shapeId, dedication }: Idea): CategorySlug[] {
   const { category } = goods[shapeId];
