@@ -1,6 +1,6 @@
 import { dayMs } from '@giftshop/contract/calendar/dates';
 import { eq, like } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { products, variants } from '../src/modules/catalog/tables';
 import { loadPriceBook } from '../src/modules/promotions/price-book';
 import { promotions } from '../src/modules/promotions/tables';
@@ -17,11 +17,12 @@ const isLive = ({ startsAt, endsAt }) => startsAt <= clock.now() && clock.now() 
 
 await addProduct(t.shop, { siteId: 'au' });
 // The first start stops in the middle of the second site.
-const copy = (tx, target, text) =>
-  target.startsWith('"variants"') && text.startsWith('gb-')
-    ? Promise.reject(new Error('Interrupted'))
-    : database.copy(tx, target, text);
-const failure = await seedSampleShop({ ...t.shop, database: { ...database, copy } }, 600).catch((error) => error);
+const { copy } = database;
+const interruption = vi.spyOn(database, 'copy').mockImplementation((tx, target, text) =>
+  target.startsWith('"variants"') && text.startsWith('gb-') ? Promise.reject(new Error('Interrupted')) : copy(tx, target, text),
+);
+const failure = await seedSampleShop(t.shop, 600).catch((error) => error);
+interruption.mockRestore();
 const afterInterruption = await counts();
 await seedSampleShop(t.shop, 600);
 

@@ -48,8 +48,8 @@ const premiums: Partial<Record<Finish['id'], number>> = {
 };
 
 /** Only fresh looks take the lowest and highest tier, so a list by price starts with no two cards alike. */
-const priceTier = ({ freshLook }: Idea, number: number) =>
-  cycle(freshLook ? [1, 1, 1.5] : [1.12, 1.16, 1.2], scramble(number, 1));
+const priceTier = ({ freshLook, depth }: Idea, number: number) =>
+  depth < 4 ? 1.06 : cycle(freshLook ? [1, 1, 1.5] : [1.12, 1.16, 1.2], scramble(number, 1));
 
 function categoriesOf({ shapeId, dedication }: Idea): CategorySlug[] {
   const { category } = goods[shapeId];

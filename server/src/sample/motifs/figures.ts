@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { fir, sprig, starrySky, type Drawing } from './foliage';
+import { fir, sprig, starrySky, type Drawing, type Palette } from './foliage';
 import { dot, line, place, put, solid, times, twinkle, type Art } from './pen';
 
 // The silhouettes come from game-icons.net (CC BY 3.0); their settings are drawn here.
@@ -8,100 +8,88 @@ import { dot, line, place, put, solid, times, twinkle, type Art } from './pen';
 let icons: Record<string, { body: string } | undefined> | undefined;
 
 /** The icon as art from -50 to 50. The set is 6 MB, so it is read only when motifs are drawn. */
-function silhouette(name: string): Art {
+function silhouette(name: string, colour: string): Art {
   const file = createRequire(import.meta.url).resolve('@iconify-json/game-icons/icons.json');
   icons ??= (JSON.parse(readFileSync(file, 'utf8')) as { icons: typeof icons }).icons;
   const d = / d="([^"]+)"/.exec(icons?.[name]?.body ?? '')?.[1];
   if (!d) throw new Error(`The icon set has no "${name}"`);
-  return put([solid(d)], { x: -50, y: -50, scale: 0.195 });
+  return put([solid(d, colour)], { x: -50, y: -50, scale: 0.195 });
 }
 
-const alone =
-  (name: string): Drawing =>
-  () =>
-    put(silhouette(name), { scale: 0.96 });
+type Setting = (figure: Art, palette: Palette) => Art;
 
-const underStars =
-  (name: string): Drawing =>
-  ({ gold }) => [...put(silhouette(name), { y: 9, scale: 0.8 }), starrySky(gold)];
+/** Draws the named icon in a setting. `tint` is its colour where there is more than one ink. */
+const set = (setting: Setting) => (name: string, tint: keyof Palette = 'deep'): Drawing => (palette) =>
+  setting(silhouette(name, palette[tint]), palette);
 
-const amongFirs =
-  (name: string): Drawing =>
-  ({ green, gold }) => [
-    solid(
-      place(fir(6), { x: -41, y: 46, scale: 0.4 }) + place(fir(7), { x: 41, y: 46, scale: 0.36 }),
-      green,
-      0.75,
-    ),
-    ...put(silhouette(name), { y: 7, scale: 0.78 }),
-    starrySky(gold),
-  ];
+const alone = set((figure) => put(figure, { scale: 0.96 }));
 
-const inSprigs =
-  (name: string): Drawing =>
-  ({ green, gold }) => [
-    ...put(silhouette(name), { y: -11, scale: 0.76 }),
-    ...put(sprig(green), { x: 2, y: 45, turn: -88, scale: 0.86 }),
-    ...put(sprig(green), { x: -2, y: 45, turn: 88, scale: 0.86, flip: true }),
-    solid(twinkle(-45, -8, 4) + twinkle(45, -14, 4), gold),
-  ];
+const underStars = set((figure, { gold }) => [...put(figure, { y: 9, scale: 0.8 }), starrySky(gold)]);
 
-const overWaves =
-  (name: string): Drawing =>
-  ({ blue, gold }) => [
-    ...put(silhouette(name), { y: -10, scale: 0.8 }),
-    line(
-      times(10, (crest) =>
-        place('M0 0Q7 8 14 0', crest < 6 ? { x: -42 + crest * 14, y: 35 } : { x: -112 + crest * 14, y: 44 }),
-      ),
-      1.8,
-      blue,
-    ),
-    solid(dot(-46, 18, 1.6) + dot(46, 12, 2) + dot(43, 22, 1.2), gold),
-  ];
+const amongFirs = set((figure, { green, gold }) => [
+  solid(place(fir(6), { x: -41, y: 46, scale: 0.4 }) + place(fir(7), { x: 41, y: 46, scale: 0.36 }), green, 0.75),
+  ...put(figure, { y: 7, scale: 0.78 }),
+  starrySky(gold),
+]);
+
+const inSprigs = set((figure, { green, gold }) => [
+  ...put(figure, { y: -11, scale: 0.76 }),
+  ...put(sprig(green), { x: 2, y: 45, turn: -88, scale: 0.86 }),
+  ...put(sprig(green), { x: -2, y: 45, turn: 88, scale: 0.86, flip: true }),
+  solid(twinkle(-45, -8, 4) + twinkle(45, -14, 4), gold),
+]);
+
+const crests = (count: number, y: number) =>
+  times(count, (crest) => place('M0 0Q7 8 14 0', { x: (crest - count / 2) * 14, y }));
+
+const overWaves = set((figure, { blue, gold }) => [
+  ...put(figure, { y: -10, scale: 0.8 }),
+  line(crests(6, 35) + crests(4, 44), 1.8, blue),
+  solid(dot(-46, 18, 1.6) + dot(46, 12, 2) + dot(43, 22, 1.2), gold),
+]);
 
 export const figures = {
-  reindeer: amongFirs('deer'),
-  snowman: underStars('snowman'),
-  gingerbread: underStars('gingerbread-man'),
-  'candy-canes': inSprigs('candy-canes'),
+  reindeer: amongFirs('deer', 'rust'),
+  snowman: underStars('snowman', 'blue'),
+  gingerbread: underStars('gingerbread-man', 'rust'),
+  'candy-canes': inSprigs('candy-canes', 'berry'),
   penguin: amongFirs('penguin'),
-  'polar-bear': underStars('polar-bear'),
-  'ice-skate': underStars('ice-skate'),
-  dove: underStars('peace-dove'),
-  present: underStars('present'),
-  'winter-fox': amongFirs('fox'),
-  'snowy-owl': amongFirs('barn-owl'),
-  fox: inSprigs('fox'),
-  rabbit: inSprigs('rabbit'),
-  squirrel: inSprigs('squirrel'),
-  elephant: underStars('elephant'),
+  'polar-bear': underStars('polar-bear', 'blue'),
+  'ice-skate': underStars('ice-skate', 'berry'),
+  dove: underStars('peace-dove', 'blue'),
+  present: underStars('present', 'berry'),
+  'winter-fox': amongFirs('fox', 'rust'),
+  'snowy-owl': amongFirs('barn-owl', 'rust'),
+  fox: inSprigs('fox', 'rust'),
+  rabbit: inSprigs('rabbit', 'rust'),
+  squirrel: inSprigs('squirrel', 'rust'),
+  elephant: underStars('elephant', 'blue'),
   dinosaur: underStars('diplodocus'),
-  unicorn: underStars('unicorn'),
+  unicorn: underStars('unicorn', 'rose'),
   koala: inSprigs('koala'),
-  balloon: underStars('air-balloon'),
+  balloon: underStars('air-balloon', 'berry'),
   cat: inSprigs('cat'),
-  dog: inSprigs('sitting-dog'),
+  dog: inSprigs('sitting-dog', 'rust'),
   hummingbird: inSprigs('hummingbird'),
-  dragonfly: alone('dragonfly'),
-  swan: underStars('swan'),
-  feather: underStars('feather'),
-  lotus: underStars('lotus'),
+  dragonfly: alone('dragonfly', 'blue'),
+  swan: underStars('swan', 'blue'),
+  feather: underStars('feather', 'blue'),
+  lotus: underStars('lotus', 'rose'),
   'olive-branch': alone('olive'),
-  sunflower: inSprigs('sunflower'),
-  sailboat: overWaves('sailboat'),
+  sunflower: inSprigs('sunflower', 'gold'),
+  sailboat: overWaves('sailboat', 'berry'),
   turtle: overWaves('sea-turtle'),
-  seashell: overWaves('scallop'),
+  seashell: overWaves('scallop', 'rose'),
   anchor: overWaves('anchor'),
   compass: alone('compass'),
-  tent: underStars('camping-tent'),
-  bicycle: alone('dutch-bike'),
-  guitar: underStars('guitar'),
+  tent: underStars('camping-tent', 'rust'),
+  bicycle: alone('dutch-bike', 'berry'),
+  guitar: underStars('guitar', 'rust'),
   golf: inSprigs('golf-flag'),
   book: inSprigs('open-book'),
-  teapot: inSprigs('teapot'),
+  teapot: inSprigs('teapot', 'blue'),
   chef: inSprigs('chef-toque'),
-  cupcake: underStars('cupcake'),
-  rings: inSprigs('linked-rings'),
+  cupcake: underStars('cupcake', 'rose'),
+  rings: inSprigs('linked-rings', 'gold'),
   mortarboard: inSprigs('graduate-cap'),
 } satisfies Record<string, Drawing>;

@@ -9,6 +9,7 @@ export interface Palette {
   rose: string;
   gold: string;
   blue: string;
+  rust: string;
 }
 export const oneInk: Palette = {
   deep: 'ink',
@@ -16,7 +17,7 @@ export const oneInk: Palette = {
   berry: 'ink',
   rose: 'ink',
   gold: 'ink',
-  blue: 'ink',
+  blue: 'ink', rust: 'ink',
 };
 export const muted: Palette = {
   deep: '#35594a',
@@ -24,7 +25,8 @@ export const muted: Palette = {
   berry: '#ab2b35',
   rose: '#d2858c',
   gold: '#c9993f',
-  blue: '#7c86b8',
+  blue: '#6b7fb0',
+  rust: '#a9623a',
 };
 
 export type Drawing = (palette: Palette) => Art;

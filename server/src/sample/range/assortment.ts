@@ -1,8 +1,10 @@
+import type { FinishId } from '../blanks/finishes';
 import { shapes, type ShapeId } from '../blanks/shapes';
 import { cycle, fraction, scramble } from '../chance';
 import { dedications, type Dedication, type Season } from './dedications';
 import { goods } from './goods';
 import { layouts, type Layout } from './layouts';
+import { openers } from './openers';
 import { themes, type Theme } from './themes';
 
 interface Combination {
@@ -50,6 +52,8 @@ function* combinations(
   seed: number,
 ): Generator<Combination> {
   const { wearers } = goods[shapeId];
+  const [openingLayout, openingTheme] = openers[season][shapeId] ?? [];
+  const opens = (theme: Theme) => layout.id === openingLayout && theme.value === openingTheme;
   const suits = (dedication: Dedication, theme: Theme) =>
     wearers.includes(dedication.wearer) &&
     theme.wearers.includes(dedication.wearer) &&
@@ -61,8 +65,8 @@ function* combinations(
     .filter((theme) => theme.kind === layout.themeKind && (theme.onlyOn?.includes(shapeId) ?? true))
     .map((theme, index) => ({
       theme,
-      order: fraction(seed, index) + (theme.showcase ? 0 : 1),
-      start: scramble(seed, index, 1),
+      order: opens(theme) ? -1 : fraction(seed, index) + (theme.showcase ? 0 : 1),
+ start: opens(theme) ? 0 : scramble(seed, index, 1),
       audience: dedications[season].filter((dedication) => suits(dedication, theme)),
     }))
     .sort((a, b) => a.order - b.order);
@@ -74,14 +78,20 @@ function* combinations(
   }
 }
 
+/** Still offered as styles, but not on the card of a gift for a man. */
+const pinks = new Set<FinishId>(['blush', 'rose-gold']);
+
 /** The products of one shape in one season. A theme that comes round again moves on to the next finish. */
 function* range(shapeId: ShapeId, season: Season, seed: number): Generator<Idea> {
   const shape = shapes[shapeId];
+  const { finishes } = shape;
+  const [openingLayout, , openingFinish] = openers[season][shapeId] ?? [];
+  const firstFinish = openingFinish ? finishes.findIndex(({ id }) => id === openingFinish) : seed;
   const streams = layouts.flatMap((layout, index) =>
     (layout.season ?? season) === season && (layout.fits?.(shape, goods[shapeId]) ?? true)
       ? {
           weight: layout.weight,
-          delay: fraction(seed, index, 2) / layout.weight + (layout.showcase ? 0 : 0.15),
+          delay: layout.id === openingLayout ? 0 : fraction(seed, index, 2) / layout.weight + (layout.showcase ? 0 : 0.15),
           items: combinations(shapeId, season, layout, scramble(seed, index)),
         }
       : [],
@@ -89,19 +99,12 @@ function* range(shapeId: ShapeId, season: Season, seed: number): Generator<Idea>
   const seen = new Map<Theme, { first: number; uses: number }>();
   let depth = 0;
   for (const { layout, theme, dedication } of interleave(streams)) {
-    const { first, uses } = seen.get(theme) ?? { first: seed + depth, uses: 0 };
-    seen.set(theme, { first, uses: uses + 1 });
-    const finishAt = (first + uses) % shape.finishes.length;
-    yield {
-      layout,
-      theme,
-      dedication,
-      shapeId,
-      season,
-      depth: depth++,
-      finishAt,
-      freshLook: uses < shape.finishes.length,
-    };
+    const turn = seen.get(theme) ?? { first: firstFinish + depth, uses: 0 };
+    seen.set(theme, turn);
+    if (dedication.wearer === 'man' && pinks.has(cycle(finishes, turn.first + turn.uses).id)) turn.uses++;
+    const finishAt = (turn.first + turn.uses) % finishes.length;
+    const freshLook = turn.uses++ < finishes.length;
+    yield { layout, theme, dedication, shapeId, season, depth: depth++, finishAt, freshLook };
   }
 }
 

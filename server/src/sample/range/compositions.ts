@@ -131,8 +131,8 @@ export function composer(shape: Shape) {
       case 'round':
         return [
           ...at(image, 0, -0.21, 0.62, 0.47),
-          ...at(words, 0, 0.165, 0.76, 0.25),
-          arc(footnote, 'bottom', 0.066, 0.455, 104),
+          ...at(words, 0, 0.155, 0.76, 0.24),
+          arc(footnote, 'bottom', 0.066, 0.46, 92),
         ];
       case 'oval':
         return [

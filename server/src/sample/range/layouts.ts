@@ -151,7 +151,7 @@ export const layouts: Layout[] = [
     arrange: (compose, name) => compose.letter(motif, headline(name)),
   },
   {
-    id: 'family', title: phrase('THEME GOOD with Family Names', 'GOOD „THEME“ mit allen Namen'),
+    id: 'family', title: phrase('THEME GOOD with All Their Names', 'GOOD „THEME“ mit allen Namen'),
     themeKind: 'emblem', questions: ['heading', 'members'], weight: 0.8, surcharge: 4, fits: holdsFamily,
     suits: (dedication, theme) => theme.figure === true && headsFamily(dedication),
     arrange: (compose) => compose.family('{motif}'),

@@ -52,7 +52,7 @@ export function examplesFor(
   const { layout, theme, dedication, season } = idea;
   const { wearer } = dedication;
   const pick = <Item>(items: readonly Item[], salt: number) => cycle(items, scramble(seed, salt));
-  const name = dedication.knownAs?.[dialect] ?? pick(exampleNames[dialect][wearer], 1);
+  const name = dedication.knownAs?.[dialect] ?? cycle(exampleNames[dialect][wearer], seed);
   const lettersOnly = layout.questions.includes('initials');
   const values: DesignValues = { font: pick(lettersOnly ? monogramFonts : fonts[wearer], 2) };
   if (template.hasCaption) values.caption = dedication.caption[dialect];

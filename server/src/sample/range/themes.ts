@@ -85,7 +85,7 @@ const festiveEmblems = drawn('emblem', [
 
 // prettier-ignore
 const petEmblems = drawn('emblem', [
-  ['paw', 'Paw Print', 'Pfote', ['pet'], showcase],
+  ['paw', 'Paw Print', 'Pfote', ['pet']],
   ['cat', 'Cat', 'Katze', ['pet', 'woman', 'child']],
   ['dog', 'Dog', 'Hund', ['pet', ...individuals]],
 ]);
@@ -107,12 +107,12 @@ const everydayEmblems = drawn('emblem', [
   ['daisy', 'Daisy', 'Margerite', [...gentle, 'pet'], figure],
   ['cottage', 'Cottage', 'Häuschen', households, showcase],
   ['stardust', 'Shooting Star', 'Sternschnuppe', [...gentle, 'couple', 'pet']],
-  ['rabbit', 'Bunny', 'Häschen', gentle, showcase],
-  ['squirrel', 'Squirrel', 'Eichhörnchen', gentle],
-  ['elephant', 'Elephant', 'Elefant', gentle, figure],
+  ['rabbit', 'Bunny', 'Häschen', young, showcase],
+  ['squirrel', 'Squirrel', 'Eichhörnchen', young],
+  ['elephant', 'Elephant', 'Elefant', young, figure],
   ['dinosaur', 'Dinosaur', 'Dino', young, figure],
   ['unicorn', 'Unicorn', 'Einhorn', young],
-  ['koala', 'Koala', 'Koala', gentle],
+  ['koala', 'Koala', 'Koala', young],
   ['balloon', 'Hot Air Balloon', 'Heißluftballon', people, figure],
   ['hummingbird', 'Hummingbird', 'Kolibri', floral],
   ['dragonfly', 'Dragonfly', 'Libelle', ['woman', 'child']],
@@ -160,11 +160,11 @@ const everydayWreaths = drawn('wreath', [
 const german = (option: string) => optionName(option, 'de');
 const titleCase = (words: string) => words.replace(/\b(?!of|the)[a-z]/g, (letter) => letter.toUpperCase());
 
+const slender = ['Larkspur', 'Lily of the valley', 'Violet'];
+
 const chosen: Theme[] = [
   ...birthFlowers.map((value): Theme => ({
-    kind: 'birthFlower',
-    value,
-    wearers: gentle,
+    kind: 'birthFlower', value, wearers: gentle, showcase: !slender.includes(value),
     name: phrase(`${titleCase(value)} Birth Flower`, german(value)),
   })),
   ...months.map((value, month): Theme => ({
