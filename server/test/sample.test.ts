@@ -11,16 +11,21 @@ import { startTestShop } from './support/test-shop';
 
 const t = await startTestShop();
 const { db, database, clock } = t.shop;
-const counts = () => Promise.all(['us', 'gb', 'de', 'au'].map((id) => db.$count(products, eq(products.siteId, id))));
+const counts = () =>
+  Promise.all(['us', 'gb', 'de', 'au'].map((id) => db.$count(products, eq(products.siteId, id))));
 const promotionsOn = (siteId) => db.select().from(promotions).where(eq(promotions.siteId, siteId));
 const isLive = ({ startsAt, endsAt }) => startsAt <= clock.now() && clock.now() < endsAt;
 
 await addProduct(t.shop, { siteId: 'au' });
 // The first start stops in the middle of the second site.
 const { copy } = database;
-const interruption = vi.spyOn(database, 'copy').mockImplementation((tx, target, text) =>
-  target.startsWith('"variants"') && text.startsWith('gb-') ? Promise.reject(new Error('Interrupted')) : copy(tx, target, text),
-);
+const interruption = vi
+  .spyOn(database, 'copy')
+  .mockImplementation((tx, target, text) =>
+    target.startsWith('"variants"') && text.startsWith('gb-')
+      ? Promise.reject(new Error('Interrupted'))
+      : copy(tx, target, text),
+  );
 const failure = await seedSampleShop(t.shop, 600).catch((error) => error);
 interruption.mockRestore();
 const afterInterruption = await counts();
@@ -62,15 +67,21 @@ test('for months, deals stay live and show in full under the 30-day rule', async
     const now = clock.now();
     const all = await promotionsOn('de');
     const live = all.filter(isLive).map(({ audience, percentOff }) => `${audience} ${percentOff}`);
-    expect(live.sort()).toEqual([10, 15, 20, 25, 30].map((percent) => `everyone ${percent}`).concat('offers 25'));
+    expect(live.sort()).toEqual(
+      [10, 15, 20, 25, 30].map((percent) => `everyone ${percent}`).concat('offers 25'),
+    );
     expect(all.some(({ startsAt }) => startsAt > now)).toBe(true);
 
     const book = await loadPriceBook(db, siteOf(t.shop, 'de'), now);
     const quotes = styles.map((style) => book.quote(style, now, true));
     const promoted = quotes.filter(({ promotion }) => promotion);
     expect(Math.abs(promoted.length / styles.length - 0.2)).toBeLessThan(0.06);
-    expect(promoted.filter(({ shownPercent, promotion }) => shownPercent !== promotion.percentOff)).toEqual([]);
-    const hidden = styles.filter(({ compareAtPrice }, index) => compareAtPrice && quotes[index].wasPrice !== compareAtPrice);
+    expect(promoted.filter(({ shownPercent, promotion }) => shownPercent !== promotion.percentOff)).toEqual(
+      [],
+    );
+    const hidden = styles.filter(
+      ({ compareAtPrice }, index) => compareAtPrice && quotes[index].wasPrice !== compareAtPrice,
+    );
     expect(hidden).toEqual([]);
     t.advance(9 * dayMs);
   }

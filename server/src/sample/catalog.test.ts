@@ -1,4 +1,9 @@
-import { categorySlugs, christmasCollections, occasions, recipients } from '@giftshop/contract/catalog/vocabulary';
+import {
+  categorySlugs,
+  christmasCollections,
+  occasions,
+  recipients,
+} from '@giftshop/contract/catalog/vocabulary';
 import { designSchema, motifSchema } from '@giftshop/contract/personalization/design';
 import { validateForMaking } from '@giftshop/contract/personalization/engine/makeable';
 import { needsOf } from '@giftshop/contract/personalization/needs';
@@ -28,10 +33,16 @@ describe('the full catalogue', () => {
     expect(shop.length).toBeGreaterThan(36_000);
     expect(count(({ product }) => product.occasionTags.includes('christmas'))).toBeGreaterThan(7300);
     for (const slug of categorySlugs) {
-      expect(count(({ product }) => product.categoryIds.includes(`us-${slug}`)), slug).toBeGreaterThan(3000);
+      expect(
+        count(({ product }) => product.categoryIds.includes(`us-${slug}`)),
+        slug,
+      ).toBeGreaterThan(3000);
     }
     for (const name of christmasCollections) {
-      expect(count(({ product }) => product.christmasCollection === name), name).toBeGreaterThan(1000);
+      expect(
+        count(({ product }) => product.christmasCollection === name),
+        name,
+      ).toBeGreaterThan(1000);
     }
     expect(distinct(shop.flatMap(({ product }) => product.occasionTags))).toEqual(distinct(occasions));
     expect(distinct(shop.flatMap(({ product }) => product.recipientTags))).toEqual(distinct(recipients));
@@ -45,7 +56,9 @@ describe('the full catalogue', () => {
 
   test('has one to six styles, each with its own picture, the first being the cheapest', () => {
     expect(distinct(shop.map(({ variants }) => variants.length))).toEqual([1, 2, 3, 4, 5, 6]);
-    expect(count(({ variants }) => new Set(variants.map((it) => it.artwork.blank)).size < variants.length)).toBe(0);
+    expect(
+      count(({ variants }) => new Set(variants.map((it) => it.artwork.blank)).size < variants.length),
+    ).toBe(0);
     expect(count(({ variants }) => variants.some(({ price }) => price < variants[0].price))).toBe(0);
   });
 
@@ -60,7 +73,9 @@ describe('the full catalogue', () => {
 
   const lists = {
     ...Object.fromEntries(categorySlugs.map((slug) => [slug, (it) => it.categoryIds.includes(`us-${slug}`)])),
-    ...Object.fromEntries(christmasCollections.map((name) => [name, (it) => it.christmasCollection === name])),
+    ...Object.fromEntries(
+      christmasCollections.map((name) => [name, (it) => it.christmasCollection === name]),
+    ),
   };
   const sorts = {
     trending: ({ product }) => -product.trendScore,
@@ -74,7 +89,10 @@ describe('the full catalogue', () => {
   test.each(Object.keys(lists))('shows no theme twice on the same object on a first page of %s', (list) => {
     const listed = shop.filter(({ product }) => lists[list](product));
     for (const [sort, rank] of Object.entries(sorts)) {
-      const looks = [...listed].sort((a, b) => rank(a) - rank(b)).slice(0, 24).map(lookOf);
+      const looks = [...listed]
+        .sort((a, b) => rank(a) - rank(b))
+        .slice(0, 24)
+        .map(lookOf);
       expect(looks.sort(), sort).toEqual(distinct(looks));
     }
   });
@@ -88,14 +106,19 @@ describe('a catalogue of 300', () => {
   });
 
   test('has every shape and type of field, families, and styles that differ in price', () => {
-    expect(distinct(small.map(({ product }) => product.shape))).toEqual(distinct(shop.map(({ product }) => product.shape)));
-    expect(distinct(small.flatMap(({ fields }) => fields.map(({ type }) => type)))).toEqual(distinct(fieldTypes));
+    expect(distinct(small.map(({ product }) => product.shape))).toEqual(
+      distinct(shop.map(({ product }) => product.shape)),
+    );
+    expect(distinct(small.flatMap(({ fields }) => fields.map(({ type }) => type)))).toEqual(
+      distinct(fieldTypes),
+    );
     expect(small.some(({ product }) => product.familySet)).toBe(true);
     expect(small.some(({ variants }) => distinct(variants.map(({ price }) => price)).length > 1)).toBe(true);
   });
 
   test('is spelt as each site spells', () => {
-    const wording = (products) => products.map(({ product }) => `${product.title} ${product.description}`).join();
+    const wording = (products) =>
+      products.map(({ product }) => `${product.title} ${product.description}`).join();
     expect(wording(small)).not.toMatch(/personalised|jewellery|\bmum\b|[{|}*]/i);
     expect(wording(generate(sites.gb, 300))).not.toMatch(/personalized|jewelry|\bmom\b|[{|}*]/i);
     expect(wording(german.slice(0, 300))).not.toMatch(/\b(with|for|and|christmas)\b|[{|}*]/i);
@@ -112,16 +135,24 @@ describe('the designs', () => {
       designSchema.parse(template.design);
       for (const field of fields) fieldSchema.parse(field);
     }
-    const needed = shop.flatMap(({ template, variants }) => needsOf(template.design, variants[0].artwork.preset).motifIds);
+    const needed = shop.flatMap(
+      ({ template, variants }) => needsOf(template.design, variants[0].artwork.preset).motifIds,
+    );
     expect(distinct(needed).filter((id) => !motifs.has(id) && !optionMotif(id))).toEqual([]);
   });
 
   function refusals(valueOf) {
     return oneOfEach.flatMap(({ template, fields, variants: [{ artwork }] }) => {
       const typed = fields.filter(({ type, options }) => !options && type !== 'photo' && type !== 'date');
-      const values = Object.fromEntries(typed.map((field) => [field.id, valueOf(field, artwork.preset) ?? '']));
+      const values = Object.fromEntries(
+        typed.map((field) => [field.id, valueOf(field, artwork.preset) ?? '']),
+      );
       const preset = { ...artwork.preset, font: valueOf({ type: 'font', id: 'font' }, artwork.preset) };
-      const { errors } = validateForMaking({ fields, preset, values, locale: 'de-DE' }, template.design, fonts);
+      const { errors } = validateForMaking(
+        { fields, preset, values, locale: 'de-DE' },
+        template.design,
+        fonts,
+      );
       return typed.flatMap(({ id }) => (errors[id] ? `${template.designId} ${id} ${errors[id].code}` : []));
     });
   }
@@ -131,9 +162,18 @@ describe('the designs', () => {
   });
 
   test('accept ordinary text of the full length in the widest font', () => {
-    const samples = { font: 'Montserrat', initials: 'MWM', number: '2088', message: 'Warm wishes from all of us, at home and away, now and always' };
-    expect(refusals(({ type, maxLength }) => (samples[type] ?? 'Alexandra Rosemarie Bo').slice(0, maxLength))).toEqual([]);
-    const names = oneOfEach.flatMap(({ fields }) => fields.filter(({ type }) => type === 'name' || type === 'petName'));
+    const samples = {
+      font: 'Montserrat',
+      initials: 'MWM',
+      number: '2088',
+      message: 'Warm wishes from all of us, at home and away, now and always',
+    };
+    expect(
+      refusals(({ type, maxLength }) => (samples[type] ?? 'Alexandra Rosemarie Bo').slice(0, maxLength)),
+    ).toEqual([]);
+    const names = oneOfEach.flatMap(({ fields }) =>
+      fields.filter(({ type }) => type === 'name' || type === 'petName'),
+    );
     expect(Math.min(...names.map(({ maxLength }) => maxLength))).toBeGreaterThanOrEqual(10);
   });
 });

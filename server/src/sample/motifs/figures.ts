@@ -19,15 +19,22 @@ function silhouette(name: string, colour: string): Art {
 type Setting = (figure: Art, palette: Palette) => Art;
 
 /** Draws the named icon in a setting. `tint` is its colour where there is more than one ink. */
-const set = (setting: Setting) => (name: string, tint: keyof Palette = 'deep'): Drawing => (palette) =>
-  setting(silhouette(name, palette[tint]), palette);
+const set =
+  (setting: Setting) =>
+  (name: string, tint: keyof Palette = 'deep'): Drawing =>
+  (palette) =>
+    setting(silhouette(name, palette[tint]), palette);
 
 const alone = set((figure) => put(figure, { scale: 0.96 }));
 
 const underStars = set((figure, { gold }) => [...put(figure, { y: 9, scale: 0.8 }), starrySky(gold)]);
 
 const amongFirs = set((figure, { green, gold }) => [
-  solid(place(fir(6), { x: -41, y: 46, scale: 0.4 }) + place(fir(7), { x: 41, y: 46, scale: 0.36 }), green, 0.75),
+  solid(
+    place(fir(6), { x: -41, y: 46, scale: 0.4 }) + place(fir(7), { x: 41, y: 46, scale: 0.36 }),
+    green,
+    0.75,
+  ),
   ...put(figure, { y: 7, scale: 0.78 }),
   starrySky(gold),
 ]);

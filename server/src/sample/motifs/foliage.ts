@@ -17,7 +17,8 @@ export const oneInk: Palette = {
   berry: 'ink',
   rose: 'ink',
   gold: 'ink',
-  blue: 'ink', rust: 'ink',
+  blue: 'ink',
+  rust: 'ink',
 };
 export const muted: Palette = {
   deep: '#35594a',

@@ -66,7 +66,7 @@ function* combinations(
     .map((theme, index) => ({
       theme,
       order: opens(theme) ? -1 : fraction(seed, index) + (theme.showcase ? 0 : 1),
- start: opens(theme) ? 0 : scramble(seed, index, 1),
+      start: opens(theme) ? 0 : scramble(seed, index, 1),
       audience: dedications[season].filter((dedication) => suits(dedication, theme)),
     }))
     .sort((a, b) => a.order - b.order);
@@ -91,7 +91,10 @@ function* range(shapeId: ShapeId, season: Season, seed: number): Generator<Idea>
     (layout.season ?? season) === season && (layout.fits?.(shape, goods[shapeId]) ?? true)
       ? {
           weight: layout.weight,
-          delay: layout.id === openingLayout ? 0 : fraction(seed, index, 2) / layout.weight + (layout.showcase ? 0 : 0.15),
+          delay:
+            layout.id === openingLayout
+              ? 0
+              : fraction(seed, index, 2) / layout.weight + (layout.showcase ? 0 : 0.15),
           items: combinations(shapeId, season, layout, scramble(seed, index)),
         }
       : [],

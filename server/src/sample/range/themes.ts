@@ -164,7 +164,10 @@ const slender = ['Larkspur', 'Lily of the valley', 'Violet'];
 
 const chosen: Theme[] = [
   ...birthFlowers.map((value): Theme => ({
-    kind: 'birthFlower', value, wearers: gentle, showcase: !slender.includes(value),
+    kind: 'birthFlower',
+    value,
+    wearers: gentle,
+    showcase: !slender.includes(value),
     name: phrase(`${titleCase(value)} Birth Flower`, german(value)),
   })),
   ...months.map((value, month): Theme => ({
