@@ -23,6 +23,14 @@ const files: Record<TypefaceName, number> = {
 /** The workshop's fonts that have been opened so far. */
 export const useOpenTypefaces = create<Fonts>(() => ({}));
 
+/** A font reads a letter's outline and kerning when it first meets it, which should not be at a keystroke. */
+const alphabet = [
+  'abcdefghijklm',
+  'nopqrstuvwxyz',
+  'AaBeCiDoEnFrGuHlIsJaKeLiMa',
+  'NoOlPeQuRySaThUmViWiXaYvZo',
+];
+
 const requested = new Set<TypefaceName>();
 let lastTurn = Promise.resolve();
 
@@ -39,7 +47,12 @@ export async function loadTypeface(name: TypefaceName): Promise<void> {
       readAsset(files[name]),
     ]);
     await nextTurn();
-    useOpenTypefaces.setState({ [name]: openTypeface(name, bytes) });
+    const typeface = openTypeface(name, bytes);
+    useOpenTypefaces.setState({ [name]: typeface });
+    for (const letters of alphabet) {
+      await nextTurn();
+      typeface.shape(letters, 0);
+    }
   } catch {
     requested.delete(name);
   }

@@ -2,6 +2,7 @@ import type { Box, Shape } from '@giftshop/contract/personalization/engine/shape
 import { createElement, type ElementType, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { ClipPath, Defs, G, Image, LinearGradient, Path, Stop } from 'react-native-svg';
+import { contained } from '../primitives/Boundary';
 
 const components: Record<Shape['tag'], ElementType> = {
   g: G,
@@ -36,7 +37,7 @@ interface Props {
 }
 
 /** The engine's shapes, on screen. */
-export function Drawing({ shapes, view: { x, y, width, height }, style = StyleSheet.absoluteFill }: Props) {
+export function Drawing({ shapes, view: { x, y, width, height }, style = contained }: Props) {
   const viewBox = `${x - width / 2} ${y - height / 2} ${width} ${height}`;
   return (
     <View aria-hidden style={[style, styles.untouchable]}>

@@ -1,4 +1,5 @@
 import type { ProductCard } from '@giftshop/contract/catalog/schemas';
+import { charactersOf } from '@giftshop/contract/personalization/characters';
 import { canLetter, cardValuesFor, type Person } from '@giftshop/contract/personalization/person';
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import type { Artwork } from '@giftshop/contract/personalization/schemas';
@@ -25,7 +26,8 @@ interface Props {
 export function NamedPicture({ card, artwork, person, style }: Props) {
   const [values, applies] = useMemo(() => {
     const theirs = cardValuesFor(person, card.personalizationTypes, artwork.preset);
-    return [{ ...artwork.preset, ...theirs }, Object.keys(theirs).length > 0];
+    const tooLong = charactersOf(theirs.name ?? '').length > (card.nameMaxLength ?? Infinity);
+    return [{ ...artwork.preset, ...theirs }, Object.keys(theirs).length > 0 && !tooLong];
   }, [person, card, artwork]);
   const query = useDesign(applies ? artwork.designId : undefined);
   const { data } = query;

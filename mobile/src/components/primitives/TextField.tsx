@@ -3,17 +3,22 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { fontFamily } from '../../theme/fonts';
 import { makeStyles, useColors } from '../../theme/theme';
+import { Boundary } from './Boundary';
 import { Text } from './Text';
 
 /** What a `ref` to a field holds: `focus()`, `blur()`. */
 export type TextFieldHandle = TextInput;
 
+const digitWidth = 8;
+
 interface Props extends TextInputProps {
   label: string;
   error?: string;
   hint?: string;
-  /** Across from the label: "Optional", "3/12". */
+  /** Across from the label: "Optional". */
   aside?: string;
+  /** After the aside: "3/12". */
+  counter?: string;
   /** A pill with no visible label, for searching. */
   pill?: boolean;
   leading?: ReactNode;
@@ -27,6 +32,7 @@ export function TextField({
   error,
   hint,
   aside,
+  counter,
   pill,
   leading,
   trailing,
@@ -48,27 +54,36 @@ export function TextField({
               {aside}
             </Text>
           )}
+          {!!counter && (
+            <Boundary style={[styles.counterRoom, { width: counter.length * digitWidth }]}>
+              <Text variant="caption" color="mutedOnGrey" style={styles.counter}>
+                {counter}
+              </Text>
+            </Boundary>
+          )}
         </View>
       )}
       <View style={[styles.box, pill && styles.pill, focused && styles.focused, !!error && styles.invalid]}>
         {leading}
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          accessibilityHint={error ?? hint}
-          placeholderTextColor={pill ? colors.mutedOnGrey : colors.muted}
-          maxFontSizeMultiplier={2}
-          {...input}
-          style={[styles.input, input.multiline && styles.multiline, input.style]}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-        />
+        <Boundary style={[styles.inputRoom, input.multiline && styles.multiline]}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={!!error}
+            accessibilityHint={error ?? hint}
+            placeholderTextColor={pill ? colors.mutedOnGrey : colors.muted}
+            maxFontSizeMultiplier={2}
+            {...input}
+            style={[styles.input, input.multiline && styles.multiline, input.style]}
+            onFocus={(event) => {
+              setFocused(true);
+              input.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFocused(false);
+              input.onBlur?.(event);
+            }}
+          />
+        </Boundary>
         {trailing}
       </View>
       {error ? (
@@ -115,6 +130,9 @@ const useStyles = makeStyles((colors) => ({
   },
   focused: { borderColor: colors.ink },
   invalid: { borderColor: colors.danger },
+  counterRoom: { alignSelf: 'center', height: 16 },
+  counter: { textAlign: 'right' },
+  inputRoom: { flex: 1, minHeight: controlHeight.medium },
   input: {
     flex: 1,
     minWidth: 0,

@@ -12,6 +12,7 @@ import {
 import { Screen } from '../../components/layout/Screen';
 import { columnWidth, hairline, makeStyles } from '../../theme/theme';
 import { closeUpHeight } from './preview/CloseUp';
+import { OutOfSight } from './preview/LivePreview';
 import { ProductActions, TopBar, topBarHeight, type Shown } from './TopBar';
 
 const twoColumnsFrom = 820;
@@ -83,7 +84,7 @@ function OneColumn({ shown, gallery, children, below, closeUp, footer, scrollRef
           collapsable={false}
           onLayout={({ nativeEvent }) => (formEnd.current = nativeEvent.layout.height)}
         >
-          {gallery}
+          <OutOfSight value={docked}>{gallery}</OutOfSight>
           {children}
         </View>
         {below}

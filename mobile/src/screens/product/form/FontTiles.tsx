@@ -2,42 +2,24 @@ import { charactersOf } from '@giftshop/contract/personalization/characters';
 import { firstUnmakeable } from '@giftshop/contract/personalization/engine/run';
 import { isTyped, optionsOf, type Field } from '@giftshop/contract/personalization/fields';
 import { fontNames } from '@giftshop/contract/personalization/options';
-import { useEffect, useState } from 'react';
+import type { Personalization } from '@giftshop/contract/personalization/schemas';
 import { useTranslation } from 'react-i18next';
 import { useOpenTypefaces } from '../../../store/typefaces';
 import { useForm, type Form } from './context';
 import { Lettering } from './Lettering';
 import { Tiles } from './Tiles';
+import { useSettledValues } from './useSettledValues';
 
 const longestSample = 18;
-const pauseMs = 250;
 
-function sampleOf({ fields, preset, store }: Form): string | undefined {
-  const firstIn = (values: Record<string, string>) =>
+function sampleOf({ fields, preset }: Form, entered: Personalization): string | undefined {
+  const firstIn = (values: Personalization) =>
     fields
       .filter((field) => isTyped(field) && !field.options)
       .map(({ id }) => values[id]?.trim())
       .find(Boolean);
-  const text = firstIn(store.getState().values) ?? firstIn(preset);
+  const text = firstIn(entered) ?? firstIn(preset);
   return text && charactersOf(text.normalize('NFC').replace(/\s+/g, ' ')).slice(0, longestSample).join('');
-}
-
-/** Setting the text in every font costs more than a keystroke may, so it follows when typing pauses. */
-function useSample(): string | undefined {
-  const form = useForm();
-  const [sample, setSample] = useState(() => sampleOf(form));
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const unsubscribe = form.store.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(() => setSample(sampleOf(form)), pauseMs);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [form]);
-  return sample;
 }
 
 interface Props {
@@ -50,7 +32,8 @@ interface Props {
 export function FontTiles({ field, chosen, onChoose }: Props) {
   const { t } = useTranslation();
   const fonts = useOpenTypefaces();
-  const sample = useSample();
+  // Setting the text in every font costs more than a keystroke may.
+  const sample = sampleOf(useForm(), useSettledValues());
   const offered = optionsOf(field)?.flatMap((option) => fontNames.filter((font) => font === option)) ?? [];
   const tiles = offered.map((font) => {
     const text = sample ?? font;

@@ -58,13 +58,14 @@ export function TypedField({ field, member, style }: Props) {
   const example = form.preset[field.id];
   const optional = !field.required && !member;
   const limited = field.maxLength !== null || field.type === 'initials';
-  const count = limited && `${charactersOf(value.trim()).length}/${maxLengthOf(field)}`;
+  const count = `${charactersOf(value.trim()).length}/${maxLengthOf(field)}`;
   return (
     <TextField
       ref={(input) => void form.inputs.set(field.id, input)}
       label={field.label}
       aria-required={field.required}
-      aside={[optional && t('common.optional'), count].filter(Boolean).join(' · ')}
+      aside={optional ? t('common.optional') : undefined}
+      counter={limited ? count : undefined}
       placeholder={example && t('personalization.forExample', { example })}
       hint={optional && !value ? t('personalization.leftOff') : undefined}
       error={error}

@@ -1,17 +1,20 @@
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import { displayValue, photoKeysOf, previewValues } from '@giftshop/contract/personalization/values';
-import { memo, useMemo } from 'react';
+import { createContext, memo, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { Preview, type PreviewProps } from '../../../components/personalization/Preview';
 import { Picture } from '../../../components/primitives/Picture';
 import { useOpenTypefaces } from '../../../store/typefaces';
 import { useForm } from '../form/context';
+import { useSettledValues } from '../form/useSettledValues';
 import { StandingLabel, standingOf } from './Standing';
 
 /** No field takes more, and a pasted page would only slow the drawing. */
 const longestDrawn = 600;
+
+/** True around a preview that has been scrolled away, which can then wait for a pause in the typing. */
+export const OutOfSight = createContext(false);
 
 interface Props extends Pick<PreviewProps, 'view' | 'style' | 'testID'> {
   /** A caption says whose words these are, so no badge need cover them. */
@@ -22,8 +25,8 @@ interface Props extends Pick<PreviewProps, 'view' | 'style' | 'testID'> {
 export const LivePreview = memo(function LivePreview({ captioned, ...props }: Props) {
   const { t } = useTranslation();
   const form = useForm();
-  const { store, fields, artwork, design, locale, personalize, check } = form;
-  const entered = useStore(store, ({ values }) => values);
+  const { fields, artwork, design, locale, personalize, check } = form;
+  const entered = useSettledValues(useContext(OutOfSight));
   const validation = check(entered, useOpenTypefaces());
   const drawn = useMemo(() => {
     const bounded = Object.entries(entered).map(([id, value]) => [id, value.slice(0, longestDrawn)]);

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+/** Covers its parent. A browser lays out a change inside such a box by itself, instead of the whole page. */
+export const { contained } = StyleSheet.create({
+  contained: { ...StyleSheet.absoluteFill, ...Platform.select({ web: { contain: 'strict' } }) },
+});
+
+/** For what changes with every keystroke. In a browser `style` must give it its size; on a phone it adds nothing. */
+export function Boundary({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }) {
+  if (Platform.OS !== 'web') return children;
+  return (
+    <View style={style}>
+      <View style={contained}>{children}</View>
+    </View>
+  );
+}
