@@ -365,6 +365,15 @@ CREATE TABLE "staff" (
 	CONSTRAINT "staff_username_unique" UNIQUE("username")
 );
 --> statement-breakpoint
+CREATE TABLE "staff_changes" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "staff_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"username" text NOT NULL,
+	"summary" text NOT NULL,
+	"target" text NOT NULL,
+	"details" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "staff_sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"staff_id" uuid NOT NULL,

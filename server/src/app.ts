@@ -5,6 +5,7 @@ import { apiPrefix, shopTimeHeader } from '@giftshop/contract/http/protocol';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { enforceAccess } from './http/access';
+import { recordStaffChanges } from './http/change-record';
 import { answerError } from './http/errors';
 import { exposeMetrics } from './http/metrics';
 import { describeApi } from './http/openapi';
@@ -29,6 +30,7 @@ async function mountApi(api: FastifyInstance, shop: Shop) {
     done();
   });
   enforceAccess(api, shop);
+  recordStaffChanges(api, shop);
   exposeMetrics(api, shop);
   api.setNotFoundHandler(() => {
     throw notFound('That route');

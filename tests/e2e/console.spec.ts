@@ -94,3 +94,22 @@ test('staff take an order from the production queue to its delivery', async ({ p
   await page.keyboard.press('Enter');
   await expect(page.getByRole('row', { name: order.number })).toContainText('Delivered');
 });
+
+test('staff rename a category, and the record says who did', async ({ page, t }) => {
+  await openConsole(page, t, '/', 'au');
+  await expect(page.getByText('Active products')).toBeVisible();
+  await page.getByRole('link', { name: 'Sites' }).click();
+  await page
+    .getByRole('row', { name: /Australia/ })
+    .getByRole('button', { name: 'Categories' })
+    .click();
+  await page.getByLabel('Name').nth(2).fill('Bits & Bobs');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect
+    .poll(async () => (await t.anonymous.get('/categories?site=au')).body[2].name)
+    .toBe('Bits & Bobs');
+  await page.getByRole('link', { name: 'Changes' }).click();
+  await expect(page.getByRole('row', { name: /sites\/au\/categories/ })).toContainText(
+    "Set a site's categories",
+  );
+});

@@ -1,8 +1,8 @@
 import { space } from '@giftshop/contract/tokens/scale';
-import { Button, Flex, Form, Input, Modal } from 'antd';
+import { Button, Flex, Form, Input } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { api } from '../services/api';
-import { useChange } from '../services/hooks';
+import { FormDialog, requiredText } from './FormDialog';
 
 export interface ActionForm {
   label: string;
@@ -19,8 +19,6 @@ interface Props<Action extends string> {
   offered: Action[];
   forms: Record<Action, ActionForm>;
 }
-
-export const requiredText = [{ required: true, whitespace: true }];
 
 export const carrierFields = (
   <>
@@ -43,12 +41,6 @@ export const messageField = (name: string, hint: string, max: number) => (
 export function Actions<Action extends string>({ path, offered, forms }: Props<Action>) {
   const [action, setAction] = useState<Action>();
   const form: ActionForm | undefined = action && forms[action];
-  const close = () => setAction(undefined);
-  const act = useChange(
-    (values: Record<string, string>) =>
-      api.post(path, { ...(form?.toCommand?.(values) ?? values), action }).then(close),
-    'Saved',
-  );
   const main = offered.find((name) => !forms[name].danger);
   return (
     <Flex gap={space.xs} wrap>
@@ -63,18 +55,14 @@ export function Actions<Action extends string>({ path, offered, forms }: Props<A
         </Button>
       ))}
       {form && (
-        <Modal
-          open
+        <FormDialog<Record<string, string>>
           title={form.label}
           okText="Confirm"
-          okButtonProps={{ htmlType: 'submit', form: 'action' }}
-          confirmLoading={act.isPending}
-          onCancel={close}
+          save={(values) => api.post(path, { ...(form.toCommand?.(values) ?? values), action })}
+          onClose={() => setAction(undefined)}
         >
-          <Form name="action" layout="vertical" onFinish={act.mutate}>
-            {form.details}
-          </Form>
-        </Modal>
+          {form.details}
+        </FormDialog>
       )}
     </Flex>
   );

@@ -1,8 +1,25 @@
-import { Hammer, Package, Megaphone, MessageCircle, Percent, Truck, Undo2 } from 'lucide-react';
+import {
+  Globe,
+  History,
+  LayoutDashboard,
+  Users,
+  Hammer,
+  Package,
+  Megaphone,
+  MessageCircle,
+  Percent,
+  Truck,
+  Undo2,
+} from 'lucide-react';
 import type { ConsolePage } from './console-page';
 
 /** In menu order within each group. */
 export const pages: ConsolePage[] = [
+  {
+    path: '/dashboard',
+    load: () => import('./dashboard/Dashboard'),
+    menu: { label: 'Dashboard', icon: LayoutDashboard, group: 'Work' },
+  },
   {
     path: '/orders',
     load: () => import('./orders/Orders'),
@@ -39,4 +56,21 @@ export const pages: ConsolePage[] = [
     menu: { label: 'Delivery', icon: Truck, group: 'Settings' },
   },
   { path: '/products/:id/personalization', load: () => import('./personalization/Personalization') },
+  {
+    path: '/sites',
+    load: () => import('./sites/Sites'),
+    menu: { label: 'Sites', icon: Globe, group: 'Settings' },
+    needsNoSite: true,
+  },
+  {
+    path: '/staff',
+    load: () => import('./staff/Staff'),
+    menu: { label: 'Staff', icon: Users, group: 'Settings' },
+    needsNoSite: true,
+  },
+  {
+    path: '/changes',
+    load: () => import('./staff/Changes'),
+    menu: { label: 'Changes', icon: History, group: 'Settings' },
+  },
 ];

@@ -2,6 +2,7 @@ import type { ShopModule } from '../shop/shop';
 import { accountModule } from './account/module';
 import { catalogModule } from './catalog/module';
 import { cartModule } from './cart/module';
+import { dashboardModule } from './dashboard/module';
 import { deliveryModule } from './delivery/module';
 import { healthModule } from './health/module';
 import { mediaModule } from './media/module';
@@ -27,6 +28,7 @@ export const modules: ShopModule[] = [
   deliveryModule,
   promotionsModule,
   productionModule,
+  dashboardModule,
   catalogModule,
   suggestionsModule,
   mediaModule,

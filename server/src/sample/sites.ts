@@ -1,7 +1,6 @@
-import { categorySlugs, type CategorySlug } from '@giftshop/contract/catalog/vocabulary';
 import type { ShippingMethod, Site } from '@giftshop/contract/sites/schemas';
-import { categories } from '../modules/catalog/tables';
 import { refreshSites } from '../modules/sites/service';
+import { addSiteWithCategories } from '../modules/sites/setup';
 import { sites } from '../modules/sites/tables';
 import type { Shop } from '../shop/shop';
 
@@ -74,34 +73,12 @@ const sampleSites = (year: number): Site[] => [
   },
 ];
 
-const categoryNames: Record<CategorySlug, { en: string; de: string }> = {
-  jewelry: { en: 'Jewellery', de: 'Schmuck' },
-  home: { en: 'Home & Living', de: 'Wohnen' },
-  accessories: { en: 'Accessories', de: 'Accessoires' },
-  clothing: { en: 'Clothing', de: 'Kleidung' },
-  occasions: { en: 'Special Occasions', de: 'Besondere Anlässe' },
-  everyone: { en: 'Gifts for Everyone', de: 'Geschenke für alle' },
-};
-
-const categoriesOf = (site: Site) =>
-  categorySlugs.map((slug, sort) => ({
-    id: `${site.id}-${slug}`,
-    siteId: site.id,
-    slug,
-    sort,
-    name: site.id === 'us' && slug === 'jewelry' ? 'Jewelry' : categoryNames[slug][site.language],
-  }));
-
 /** Adds the sample sites to a database that has none. */
 export async function setUpSampleSites(shop: Shop): Promise<void> {
   await shop.db.transaction(async (tx) => {
     if ((await tx.$count(sites)) > 0) return;
     const all = sampleSites(shop.clock.now().getUTCFullYear());
-    await tx
-      .insert(sites)
-      .values(all.map((site, sort) => ({ ...site, sort })))
-      .onConflictDoNothing();
-    await tx.insert(categories).values(all.flatMap(categoriesOf)).onConflictDoNothing();
+    for (const [sort, site] of all.entries()) await addSiteWithCategories(tx, site, sort);
   });
   await refreshSites(shop);
 }

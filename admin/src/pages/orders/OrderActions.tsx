@@ -4,7 +4,8 @@ import type { StaffOrder } from '@giftshop/contract/orders/schemas';
 import { maxOrderNoteLength } from '@giftshop/contract/orders/status';
 import { space } from '@giftshop/contract/tokens/scale';
 import { Flex, Form, Input } from 'antd';
-import { Actions, carrierFields, messageField, requiredText } from '../../components/Actions';
+import { Actions, carrierFields, messageField } from '../../components/Actions';
+import { requiredText } from '../../components/FormDialog';
 
 const note = (hint: string) => messageField('note', hint, maxOrderNoteLength);
 

@@ -22,7 +22,7 @@ export function deliveryRoutes(api: Api, shop: Shop) {
   api.put(
     '/admin/sites/:id/delivery',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff', record: 'body' },
       schema: {
         summary: "Set a site's delivery terms",
         params: idParamsSchema,

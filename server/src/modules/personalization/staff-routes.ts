@@ -33,7 +33,7 @@ export function personalizationStaffRoutes(api: Api, shop: Shop) {
   api.put(
     '/admin/products/:id/personalization',
     {
-      config,
+      config: { ...config, record: 'body' },
       schema: {
         summary: "Replace a product's fields and artwork",
         params: idParamsSchema,

@@ -26,7 +26,7 @@ export function promotionRoutes(api: Api, shop: Shop) {
   api.post(
     '/admin/promotions/preview',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff', record: 'nothing' },
       schema: {
         summary: 'The overlaps and prices that a promotion would have',
         body: promotionDraftSchema,
@@ -39,7 +39,7 @@ export function promotionRoutes(api: Api, shop: Shop) {
   api.post(
     '/admin/promotions',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff', record: 'body' },
       schema: {
         summary: 'Schedule a promotion',
         body: promotionDraftSchema,

@@ -4,8 +4,9 @@ import { sites, type SiteRow } from './tables';
 
 export const listSites = (db: Db) => db.select().from(sites).orderBy(sites.sort, sites.id);
 
-export async function findSite(db: Db, id: string): Promise<SiteRow | undefined> {
-  return (await db.select().from(sites).where(eq(sites.id, id)))[0];
+/** Answers false if the id is taken. */
+export async function insertSite(db: Db, site: typeof sites.$inferInsert): Promise<boolean> {
+  return (await db.insert(sites).values(site).onConflictDoNothing().returning({ id: sites.id })).length > 0;
 }
 
 export async function updateSite(db: Db, id: string, change: Partial<SiteRow>) {

@@ -20,7 +20,11 @@ async function tryToAdd(shop: Shop, username: string): Promise<StaffSignIn | und
   return (await repository.insertStaff(shop.db, member)) ? { username, password } : undefined;
 }
 
-export const staffAccounts = (shop: Shop) => repository.listStaff(shop.db);
+export const staffAccounts = async (shop: Shop) =>
+  (await repository.listStaff(shop.db)).map(({ username, createdAt }) => ({
+    username,
+    createdAt: createdAt.toISOString(),
+  }));
 
 /** Answers the generated password, which is kept only as a hash. */
 export async function addStaff(shop: Shop, username: string): Promise<StaffSignIn> {

@@ -21,7 +21,7 @@ export function staffRoutes(api: Api, shop: Shop) {
   api.delete(
     '/admin/session',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff', record: 'nothing' },
       schema: { summary: 'Sign out of the console everywhere', response: { 204: noContentSchema } },
     },
     async (request, reply) => {

@@ -42,7 +42,7 @@ export function campaignRoutes(api: Api, shop: Shop) {
   api.post(
     '/admin/campaigns/preview',
     {
-      config,
+      config: { access: 'staff', record: 'nothing' },
       schema: {
         summary: 'Check a draft and count its audience',
         body: campaignDraftSchema,
@@ -70,7 +70,10 @@ export function campaignRoutes(api: Api, shop: Shop) {
 
   api.post(
     '/admin/campaigns',
-    { config, schema: { summary: 'Send or schedule a campaign', body: campaignDraftSchema, response } },
+    {
+      config: { ...config, record: 'body' },
+      schema: { summary: 'Send or schedule a campaign', body: campaignDraftSchema, response },
+    },
     ({ body }) => scheduleCampaign(shop, body),
   );
 
