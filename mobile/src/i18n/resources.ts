@@ -1,11 +1,13 @@
 import { account } from './messages/account';
 import { cart } from './messages/cart';
 import { catalog } from './messages/catalog';
+import { checkout } from './messages/checkout';
 import { christmas } from './messages/christmas';
 import { common } from './messages/common';
 import { home } from './messages/home';
 import { media } from './messages/media';
 import { notifications } from './messages/notifications';
+import { orders } from './messages/orders';
 import { people } from './messages/people';
 import { personalization } from './messages/personalization';
 import { returns } from './messages/returns';
@@ -20,11 +22,13 @@ export const features = {
   account,
   cart,
   catalog,
+  checkout,
   christmas,
   common,
   home,
   media,
   notifications,
+  orders,
   people,
   personalization,
   returns,

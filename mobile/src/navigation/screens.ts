@@ -29,6 +29,8 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   SitePicker: lazyScreen(async () => (await import('../screens/sites/SitePicker')).SitePicker),
 
   // Checkout and orders
+  Orders: lazyScreen(async () => (await import('../screens/orders/Orders')).Orders),
+  OrderDetail: lazyScreen(async () => (await import('../screens/orders/OrderDetail')).OrderDetail),
 
   // Account, returns and support
   ReturnRequest: lazyScreen(async () => (await import('../screens/returns/ReturnRequest')).ReturnRequest),

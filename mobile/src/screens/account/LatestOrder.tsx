@@ -1,36 +1,29 @@
 import type { OrderSummary } from '@giftshop/contract/orders/schemas';
-import type { OrderStatus } from '@giftshop/contract/orders/status';
 import { radius, space } from '@giftshop/contract/tokens/scale';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { orderSteps, stepOf, useOrderHeadline } from '../../components/orders/progress';
 import { Icon } from '../../components/primitives/Icon';
 import { Tappable } from '../../components/primitives/Tappable';
 import { Text } from '../../components/primitives/Text';
-import { useFormat } from '../../hooks/format';
 import { makeStyles } from '../../theme/theme';
-
-const steps = ['paid', 'inProduction', 'shipped', 'delivered'] as const;
-const stepOf = (status: OrderStatus) => steps.find((step) => step === status);
 
 /** The latest of the orders that were paid for and not cancelled, if there is one. */
 export function LatestOrder({ orders }: { orders: OrderSummary[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { dateWindow, dayOf } = useFormat();
-  const order = orders.find(({ status }) => stepOf(status));
-  const step = order && stepOf(order.status);
-  if (!order || !step) return null;
+  const headlineOf = useOrderHeadline();
+  const order = orders.find(({ status }) => stepOf(status) >= 0);
+  if (!order) return null;
 
   const heading = t('account.latestOrder', { number: order.number });
-  const status = t(`account.steps.${step}`);
+  const status = t(`orders.statuses.${order.status}`);
   const gifts = order.lines.map(({ title }) => title).join(', ');
-  const when = order.deliveredAt
-    ? t('account.arrived', { date: dayOf(order.deliveredAt) })
-    : t('account.expected', { dates: dateWindow(order.etaFrom, order.etaTo) });
+  const when = headlineOf(order);
   return (
     <Tappable
       label={[heading, status, gifts, when].join(', ')}
@@ -53,8 +46,8 @@ export function LatestOrder({ orders }: { orders: OrderSummary[] }) {
         </Text>
       </View>
       <View style={styles.row}>
-        {steps.map((name, index) => (
-          <View key={name} style={[styles.step, index <= steps.indexOf(step) && styles.reached]} />
+        {orderSteps.map((name, index) => (
+          <View key={name} style={[styles.step, index <= stepOf(order.status) && styles.reached]} />
         ))}
       </View>
       <Text weight="medium" color="onNight">

@@ -123,8 +123,8 @@ export function Profile() {
       <LatestOrder orders={orders.data?.pages[0]?.items ?? []} />
       {!signedIn && <Button label={t('account.signIn')} size="large" onPress={() => openSignIn()} />}
       <RowGroup>
-        <Row icon={Package} label={t('account.orders')} onPress={open('Orders')} />
-        <Row icon={MessageCircle} label={t('account.support')} onPress={open('Support')} />
+        <Row icon={Package} label={t('orders.title')} onPress={open('Orders')} />
+        <Row icon={MessageCircle} label={t('support.title')} onPress={open('Support')} />
       </RowGroup>
       <RowGroup title={t('account.settings')}>
         <Row

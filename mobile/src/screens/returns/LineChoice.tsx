@@ -2,12 +2,10 @@ import type { OrderLine } from '@giftshop/contract/orders/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet, View } from 'react-native';
-import { LinePicture } from '../../components/personalization/LinePicture';
-import { LineValues } from '../../components/personalization/LineValues';
+import { StyleSheet } from 'react-native';
+import { GiftLine } from '../../components/cart/GiftLine';
 import { Icon } from '../../components/primitives/Icon';
 import { Tappable } from '../../components/primitives/Tappable';
-import { Text } from '../../components/primitives/Text';
 
 interface Props {
   line: OrderLine;
@@ -31,17 +29,11 @@ export function LineChoice({ line, locale, selected, onToggle }: Props) {
       style={styles.line}
     >
       <Icon icon={selected ? CircleCheck : Circle} color={selected ? 'ink' : 'muted'} active={selected} />
-      <LinePicture line={line} size={64} locale={locale} />
-      <View style={styles.words}>
-        <Text weight="medium">{line.title}</Text>
-        <Text color="muted">{style}</Text>
-        <LineValues line={line} locale={locale} />
-      </View>
+      <GiftLine line={line} size={64} quantity={line.quantity} locale={locale} />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1, gap: 2 },
 });

@@ -51,7 +51,7 @@ function DraftedDesign({ productId, variantId, personalization }: DesignDraft) {
 function LinkedOrder({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
   const number = useOrder(orderId).data?.number;
-  return number ? <Notice message={t('support.order', { number })} /> : null;
+  return number ? <Notice message={t('orders.number', { number })} /> : null;
 }
 
 function OrderChoice({ chosen, onChoose }: { chosen?: string; onChoose: (orderId?: string) => void }) {
@@ -67,7 +67,7 @@ function OrderChoice({ chosen, onChoose }: { chosen?: string; onChoose: (orderId
           <Chip
             key={id}
             role="radio"
-            label={t('support.order', { number })}
+            label={t('orders.number', { number })}
             selected={id === chosen}
             onPress={() => onChoose(id)}
           />

@@ -21,7 +21,7 @@ function ThreadCard({ thread, onOpen }: { thread: ThreadSummary; onOpen: () => v
   const { t } = useTranslation();
   const { dateTime } = useFormat();
   const topic = t(`support.topics.${thread.topic}`);
-  const order = thread.orderNumber && t('support.order', { number: thread.orderNumber });
+  const order = thread.orderNumber && t('orders.number', { number: thread.orderNumber });
   const detail = [order, dateTime(thread.updatedAt)].filter(Boolean).join(' · ');
   return (
     <Tappable

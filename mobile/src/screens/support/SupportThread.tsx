@@ -54,7 +54,7 @@ function Conversation({ orderId, orderNumber, design, messages, status }: Thread
         <RowGroup>
           <Row
             icon={Package}
-            label={t('support.order', { number: orderNumber })}
+            label={t('orders.number', { number: orderNumber })}
             onPress={() => navigation.navigate('OrderDetail', { orderId })}
           />
         </RowGroup>
