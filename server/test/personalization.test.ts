@@ -115,7 +115,8 @@ describe('uploads', () => {
 
   it('expire unless a cart, an order or a message uses them', async () => {
     const shopper = await t.shopper();
-    const keys = [await keyOf(shopper), await keyOf(shopper), await keyOf(shopper)];
+    const keys = await Promise.all([0, 1, 2, 3].map(() => keyOf(shopper)));
+    await shopper.post('/support/threads', { siteId: 'us', body: 'Like this?', photoKey: keys[2] });
     await makeOrder(t, { shopper, product: frame, personalization: { name: 'Ava', photo: keys[0] } });
     await addToCart(shopper, frame.variantId, { personalization: { name: 'Leo', photo: keys[1] } });
     const kept = async (days) => {
@@ -123,8 +124,8 @@ describe('uploads', () => {
       await t.runSweeps('expire-photos');
       return Promise.all(keys.map(async (key) => Boolean(await t.shop.mediaStore.get(key))));
     };
-    expect(await kept(13)).toEqual([true, true, true]);
-    expect(await kept(2)).toEqual([true, true, false]);
+    expect(await kept(13)).toEqual([true, true, true, true]);
+    expect(await kept(2)).toEqual([true, true, true, false]);
   });
 
   it('go with the account, except while an open order needs them', async () => {

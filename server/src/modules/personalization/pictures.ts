@@ -10,6 +10,7 @@ import {
 } from '@giftshop/contract/personalization/picture-urls';
 import type { Artwork } from '@giftshop/contract/personalization/schemas';
 import { basePart } from '@giftshop/contract/personalization/template';
+import { closeUpOf, onCanvas, wholeCanvas } from '@giftshop/contract/personalization/views';
 import sharp, { type OverlayOptions } from 'sharp';
 import { perShop, type Shop } from '../../shop/shop';
 import { byteCache } from '../media/byte-cache';
@@ -20,14 +21,12 @@ import { designOf, suppliesFor } from './library';
 const cacheOf = perShop(() => byteCache<Buffer>(48, (bytes) => bytes.length));
 
 const webp = { quality: 84, effort: 2 };
-const wholeCanvas: Box = { x: CANVAS / 2, y: CANVAS / 2, width: CANVAS, height: CANVAS };
 
-/** A square around the first print area, close enough to read it and not so close that the blank blurs. */
-function closeUp({ areas: [area] }: Design): Box {
-  if (!area) return wholeCanvas;
-  const half = Math.round(Math.min(Math.max(area.width * 0.62, area.height * 0.62, 270), 400));
-  const within = (centre: number) => Math.round(Math.min(Math.max(centre, half), CANVAS - half));
-  return { x: within(area.x), y: within(area.y), width: half * 2, height: half * 2 };
+/** In whole pixels of the full-size blank, and not so close that it blurs. */
+function closeUp(design: Design): Box {
+  const view = closeUpOf(design, 1);
+  const side = 2 * Math.round(Math.min(Math.max(view.width, 540), 800) / 2);
+  return onCanvas({ x: Math.round(view.x), y: Math.round(view.y), width: side, height: side });
 }
 
 async function renderPicture(
