@@ -1,9 +1,9 @@
 import { radius, space, touchTarget } from '@giftshop/contract/tokens/scale';
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { PhraseChips } from '../../components/catalog/PhraseChips';
@@ -105,7 +105,7 @@ function PopularSearches() {
   );
 }
 
-export function Home() {
+function Shopfront() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
@@ -125,6 +125,14 @@ export function Home() {
       <Button variant="secondary" label={t('home.browseAll')} onPress={browseAll} />
     </Screen>
   );
+}
+
+/** Home lies under every link. Until the shopper comes back to it, it would only slow down what they opened. */
+export function Home() {
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  return seen && <Shopfront />;
 }
 
 const useStyles = makeStyles((colors) => ({
