@@ -1,6 +1,6 @@
 import type { ProductCard as Card } from '@giftshop/contract/catalog/schemas';
 import { radius, space } from '@giftshop/contract/tokens/scale';
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { rememberCard } from '../../hooks/catalog';
@@ -17,6 +17,17 @@ import { HeartButton } from '../wishlist/HeartButton';
 export function openProduct(card: Card): void {
   rememberCard(card);
   navigationRef.navigate('Product', { productId: card.id, variantId: card.variantId });
+}
+
+/**
+ * The picture, and above all a name drawn on it, is most of a card's work. A recycled card therefore changes
+ * its words at once and its picture between frames, and is blank meanwhile.
+ */
+function LatePicture({ card }: { card: Card }) {
+  const styles = useStyles();
+  const pictured = useDeferredValue(card);
+  const picture = useMemo(() => <CardPicture card={pictured} style={styles.picture} />, [pictured, styles]);
+  return <View style={pictured.id !== card.id && styles.hidden}>{picture}</View>;
 }
 
 interface Props {
@@ -53,8 +64,8 @@ export const ProductCard = memo(function ProductCard({ card, badge, note }: Prop
         onPress={() => openProduct(card)}
         style={styles.body}
       >
-        <View>
-          <CardPicture card={card} style={styles.picture} />
+        <View style={styles.blank}>
+          <LatePicture card={card} />
           {!!reduction && (
             <Text
               variant="caption"
@@ -124,6 +135,7 @@ const useStyles = makeStyles((colors) => ({
   },
   body: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 1 },
+  hidden: { opacity: 0 },
   blank: { backgroundColor: colors.inset },
   line: { marginBottom: 3 },
   tag: {

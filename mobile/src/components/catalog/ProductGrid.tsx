@@ -104,6 +104,7 @@ export function ProductGrid({ query, header, empty, interlude, noteOf }: Props) 
       keyExtractor={keyOf}
       maintainVisibleContentPosition={noAnchoring}
       onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadMore : undefined}
+      drawDistance={500}
       onEndReachedThreshold={3}
       refreshing={pulled && !query.isPaused}
       onRefresh={refresh}

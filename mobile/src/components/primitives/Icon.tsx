@@ -1,5 +1,6 @@
 import { iconStyle } from '@giftshop/contract/tokens/scale';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { useColors, type Colour } from '../../theme/theme';
 
 interface Props {
@@ -11,7 +12,7 @@ interface Props {
 }
 
 /** Decoration only: the control or the text beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = iconStyle.size, color = 'ink', active, filled }: Props) {
+export const Icon = memo(function Icon({ icon: Glyph, size = iconStyle.size, color = 'ink', active, filled }: Props) {
   const ink = useColors()[color];
   const stroke = active || size < 18 ? iconStyle.activeStroke : iconStyle.stroke;
   return (
@@ -24,6 +25,6 @@ export function Icon({ icon: Glyph, size = iconStyle.size, color = 'ink', active
       style={fixed}
     />
   );
-}
+});
 
 const fixed = { flexShrink: 0 };

@@ -3,7 +3,7 @@ import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/n
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { PhraseChips } from '../../components/catalog/PhraseChips';
@@ -20,7 +20,7 @@ import { Tappable } from '../../components/primitives/Tappable';
 import { Text } from '../../components/primitives/Text';
 import { useProductSample, useSearchHints } from '../../hooks/catalog';
 import { dealsListing, useDealEnd } from '../../hooks/deals';
-import { useCards } from '../../hooks/suggestions';
+import { useCards, useSuggestions } from '../../hooks/suggestions';
 import { useRecent } from '../../store/history';
 import { useSite } from '../../store/site';
 import { makeStyles } from '../../theme/theme';
@@ -105,24 +105,35 @@ function PopularSearches() {
   );
 }
 
+function FurtherDown() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const viewed = useRecent('viewed', useSite().id);
+  return (
+    <>
+      <FinderInvitation />
+      <DealsShelf />
+      {viewed.length > 0 && <RecentlyViewed ids={viewed} />}
+      <PopularSearches />
+      <Button variant="secondary" label={t('home.browseAll')} onPress={() => navigation.navigate('Results')} />
+    </>
+  );
+}
+
 function Shopfront() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
-  const viewed = useRecent('viewed', useSite().id);
-  const browseAll = () => navigation.navigate('Results');
+  // What is out of sight waits for the first products.
+  const trendingShown = useDeferredValue(!useSuggestions().isLoading, false);
   return (
     <Screen wide header={<HomeHeader />} scrollRef={scroller}>
       <SeasonBanner />
       <CategoryTiles />
       <ShopForBar />
-      <SuggestionShelf title={t('home.trending')} onSeeAll={browseAll} />
-      <FinderInvitation />
-      <DealsShelf />
-      {viewed.length > 0 && <RecentlyViewed ids={viewed} />}
-      <PopularSearches />
-      <Button variant="secondary" label={t('home.browseAll')} onPress={browseAll} />
+      <SuggestionShelf title={t('home.trending')} onSeeAll={() => navigation.navigate('Results')} />
+      {trendingShown && <FurtherDown />}
     </Screen>
   );
 }
