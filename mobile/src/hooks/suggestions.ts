@@ -14,11 +14,15 @@ export type SuggestionContext = Partial<Omit<SuggestionsQuery, 'site'>>;
 const untilFirstDealEnds = (cards: ProductCard[] = []) =>
   untilPricesChange(cards.flatMap((card) => card.promotionEndsAt ?? []).sort()[0]);
 
-export function useSuggestions(context: SuggestionContext = {}) {
-  const params = { site: useSite().id, ...context };
+const rowLength = 12;
+
+/** `shown` are cards that the shopper sees beside the row, and that it should not repeat. */
+export function useSuggestions(context: SuggestionContext = {}, shown: ProductCard[] = []) {
+  const params = { site: useSite().id, limit: rowLength + shown.length, ...context };
   return useQuery({
     queryKey: ['suggestions', params],
     queryFn: ({ signal }) => api.get<Suggestions>('/suggestions', { params, signal }),
+    select: ({ items }) => ({ items: items.filter(({ id }) => !shown.some((card) => card.id === id)).slice(0, rowLength) }),
     // Coming back to a screen fetches what the shopper's last steps have changed.
     enabled: useIsFocused(),
     refetchInterval: ({ state }) => untilFirstDealEnds(state.data?.items),
