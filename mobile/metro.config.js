@@ -14,7 +14,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
 // because its stores begin to load, and to listen for a sign-out, as they are imported.
 const ownFiles = new Proxy({}, { has: (_, path) => !String(path).includes('node_modules') });
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' && { blockList: ownFiles } },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web' && { blockList: ownFiles },
+  },
 });
 
 module.exports = config;

@@ -81,7 +81,9 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
         .sort((a, b) => a.label.localeCompare(b.label)),
     );
   await expect
-    .poll(() => grid(page).evaluate((list) => (list.scrollTo(0, 9500), list.scrollTop)), { intervals: [100] })
+    .poll(() => grid(page).evaluate((list) => ((list.scrollTop = 9500), list.scrollTop)), {
+      intervals: [100],
+    })
     .toBe(9500);
   await expect.poll(async () => (await onScreen()).length).toBeGreaterThan(1);
   const before = await onScreen();
@@ -96,7 +98,7 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
   await expect(page).toHaveURL(/\/product\//);
   await page.goBack();
   await expect.poll(onScreen).toEqual(before);
-  await grid(page).evaluate((list) => list.scrollTo(0, 0));
+  await grid(page).evaluate((list) => (list.scrollTop = 0));
   await expect(hearts.first()).toBeInViewport();
 });
 

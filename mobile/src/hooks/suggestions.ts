@@ -22,7 +22,9 @@ export function useSuggestions(context: SuggestionContext = {}, shown: ProductCa
   return useQuery({
     queryKey: ['suggestions', params],
     queryFn: ({ signal }) => api.get<Suggestions>('/suggestions', { params, signal }),
-    select: ({ items }) => ({ items: items.filter(({ id }) => !shown.some((card) => card.id === id)).slice(0, rowLength) }),
+    select: ({ items }) => ({
+      items: items.filter(({ id }) => !shown.some((card) => card.id === id)).slice(0, rowLength),
+    }),
     // Coming back to a screen fetches what the shopper's last steps have changed.
     enabled: useIsFocused(),
     refetchInterval: ({ state }) => untilFirstDealEnds(state.data?.items),

@@ -5,7 +5,11 @@ import { useSuggestions, type SuggestionContext } from '../../hooks/suggestions'
 import type { SectionTitleProps } from './SectionTitle';
 import { Shelf } from './Shelf';
 
-export function SuggestionShelf({ context, shown, ...title }: SectionTitleProps & { context?: SuggestionContext; shown?: ProductCard[] }) {
+export function SuggestionShelf({
+  context,
+  shown,
+  ...title
+}: SectionTitleProps & { context?: SuggestionContext; shown?: ProductCard[] }) {
   const { t } = useTranslation();
   const reasonOf = ({ reason }: Suggestion) => t(`catalog.reasons.${reason.kind}`, { title: reason.title });
   return <Shelf query={useSuggestions(context, shown)} noteOf={reasonOf} {...title} />;

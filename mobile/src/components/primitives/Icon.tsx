@@ -12,7 +12,13 @@ interface Props {
 }
 
 /** Decoration only: the control or the text beside it carries the meaning. */
-export const Icon = memo(function Icon({ icon: Glyph, size = iconStyle.size, color = 'ink', active, filled }: Props) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = iconStyle.size,
+  color = 'ink',
+  active,
+  filled,
+}: Props) {
   const ink = useColors()[color];
   const stroke = active || size < 18 ? iconStyle.activeStroke : iconStyle.stroke;
   return (

@@ -115,7 +115,11 @@ function FurtherDown() {
       <DealsShelf />
       {viewed.length > 0 && <RecentlyViewed ids={viewed} />}
       <PopularSearches />
-      <Button variant="secondary" label={t('home.browseAll')} onPress={() => navigation.navigate('Results')} />
+      <Button
+        variant="secondary"
+        label={t('home.browseAll')}
+        onPress={() => navigation.navigate('Results')}
+      />
     </>
   );
 }

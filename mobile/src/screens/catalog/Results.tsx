@@ -53,7 +53,9 @@ export function Results({ route: { params = {} }, navigation }: ScreenProps<'Res
   const category = filters.categories?.[0];
   const { arrivesBy } = filters;
   const ideas = useMemo(
-    () => <SuggestionShelf title={t('catalog.ideas')} context={{ category, q, arrivesBy }} shown={first?.items} />,
+    () => (
+      <SuggestionShelf title={t('catalog.ideas')} context={{ category, q, arrivesBy }} shown={first?.items} />
+    ),
     [t, category, q, arrivesBy, first],
   );
 
