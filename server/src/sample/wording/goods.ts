@@ -43,7 +43,7 @@ const washable = (english: string, german: string): Words => [
 // prettier-ignore
 export const goodWording: Record<ShapeId, GoodWording> = {
   bauble: wording('*{Bauble|Ball Ornament}', 'Weihnachtskugel',
-    'A glass ornament for the tree: an {8 cm|3 in} bauble with a ribbon. Dust with a dry cloth.',
+    'A glass ornament for the tree: {an 8 cm|a 3 in} bauble with a ribbon. Dust with a dry cloth.',
     'Christbaumkugel aus Glas, 8 cm, als Baumschmuck mit Schleife. Trocken abstauben.'),
   'wood-slice': wording('Wood Slice *Ornament', 'Baumscheiben-Anhänger',
     'A rustic wooden tree decoration with its natural bark, about {9 cm|3.5 in} across, on a ribbon. Keep dry.',
@@ -83,8 +83,8 @@ export const goodWording: Record<ShapeId, GoodWording> = {
   coaster: wording('*Coaster', 'Untersetzer/Weihnachtsuntersetzer',
     'One round wooden drinks coaster with a cork back, {10 cm|4 in}. Wipe clean.',
     'Ein runder Untersetzer aus Holz mit Korkboden, 10 cm. Feucht abwischen.'),
-  'disc-necklace': wording('*Disc Necklace', 'Plättchenkette/Weihnachtskette', ...steel('a {20 mm|0.8 in} pendant on a {45 cm|18 in} chain', 'Halskette, 45 cm, mit rundem Anhänger, 20 mm')),
-  'bar-necklace': wording('*Bar Necklace', 'Namenskette/Winter-Namenskette', ...steel('a {38 mm|1.5 in} bar pendant on a {45 cm|18 in} chain', 'Halskette, 45 cm, mit Stabanhänger, 38 mm')),
+  'disc-necklace': wording('*Disc Necklace', 'Plättchenkette/Weihnachtskette', ...steel('a {20 mm|0.8 in} pendant on {a 45 cm|an 18 in} chain', 'Halskette, 45 cm, mit rundem Anhänger, 20 mm')),
+  'bar-necklace': wording('*Bar Necklace', 'Namenskette/Winter-Namenskette', ...steel('a {38 mm|1.5 in} bar pendant on {a 45 cm|an 18 in} chain', 'Halskette, 45 cm, mit Stabanhänger, 38 mm')),
   'heart-locket': wording('*Heart Locket', 'Herzmedaillon/Winter-Herzmedaillon', ...steel('a necklace with a {25 mm|1 in} hinged pendant on a {50 cm|20 in} chain', 'Halskette, 50 cm, mit Herzanhänger zum Öffnen, 25 mm')),
   'bar-bracelet': wording('*Bracelet', 'Armband/Weihnachtsarmband', ...steel('a slim bar on a chain that adjusts from {15 to 21 cm|6 to 8 in}', 'Armkette mit Gravurplatte, verstellbar von 15 bis 21 cm')),
   'signet-ring': wording('*Signet Ring', 'Siegelring', ...steel('a ring with a {15 mm|0.6 in} oval face', 'Ring mit ovaler Platte, 15 mm')),
