@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useEffect, useMemo, type ComponentType } from 'react';
 import { useAccountUpkeep } from '../hooks/account';
 import { useCartSync } from '../hooks/cartChanges';
+import { useCheckoutOutcome } from '../hooks/checkout';
 import { useNotificationUpkeep } from '../hooks/notificationUpkeep';
 import { useSiteRefresh } from '../hooks/sites';
 import { useHeartsFromWishlist } from '../hooks/wishlist';
@@ -24,6 +25,7 @@ const documentTitle = {
 function Background() {
   useSiteRefresh();
   useCartSync();
+  useCheckoutOutcome();
   useAccountUpkeep();
   useNotificationUpkeep();
   useHeartsFromWishlist();

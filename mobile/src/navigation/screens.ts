@@ -12,6 +12,7 @@ export const tabScreens: { [Name in keyof TabParams]?: ComponentType } = {
   Wishlist: lazyScreen(async () => (await import('../screens/wishlist/Wishlist')).Wishlist),
 
   // Buying
+  Cart: lazyScreen(async () => (await import('../screens/cart/Cart')).Cart),
 
   // Account
   Profile: lazyScreen(async () => (await import('../screens/account/Profile')).Profile),
@@ -29,6 +30,10 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   SitePicker: lazyScreen(async () => (await import('../screens/sites/SitePicker')).SitePicker),
 
   // Checkout and orders
+  Checkout: lazyScreen(async () => (await import('../screens/checkout/Checkout')).Checkout),
+  OrderConfirmation: lazyScreen(
+    async () => (await import('../screens/checkout/OrderConfirmation')).OrderConfirmation,
+  ),
   Orders: lazyScreen(async () => (await import('../screens/orders/Orders')).Orders),
   OrderDetail: lazyScreen(async () => (await import('../screens/orders/OrderDetail')).OrderDetail),
 

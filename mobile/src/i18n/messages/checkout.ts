@@ -6,7 +6,6 @@ export const checkout = defineMessages({
     guestTitle: 'Sign in to check out',
     newAddress: 'Use a new address',
     editAddress: 'Edit address',
-    removeAddress: 'Remove address',
     fields: {
       name: 'Full name',
       street: 'Street address',
@@ -62,7 +61,6 @@ export const checkout = defineMessages({
     guestTitle: 'Melde dich an, um zu bestellen',
     newAddress: 'Neue Adresse verwenden',
     editAddress: 'Adresse bearbeiten',
-    removeAddress: 'Adresse entfernen',
     fields: {
       name: 'Vor- und Nachname',
       street: 'Straße und Hausnummer',
