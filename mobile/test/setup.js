@@ -34,3 +34,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(195, 280),
   };
 });
+jest.mock('expo-notifications', () => require('./systemNotifications').expoNotifications);

@@ -167,6 +167,7 @@ export function NewCampaign({ onClose }: { onClose(created?: Campaign): void }) 
               <Select
                 allowClear
                 placeholder="None"
+                showSearch={{ optionFilterProp: 'label' }}
                 notFoundContent={promotions.error?.message}
                 options={promotions.data?.items.map(({ id, name, percentOff, audience, state }) => ({
                   value: id,

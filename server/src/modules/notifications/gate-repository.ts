@@ -6,7 +6,7 @@ import type {
   NotificationReason,
 } from '@giftshop/contract/notifications/kinds';
 import type { Content } from '@giftshop/contract/notifications/schemas';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
 import { users } from '../account/tables';
 import { notifications } from './tables';
@@ -83,15 +83,30 @@ const mutesOccasion = ({ occasion }: Rules) =>
 const admits = (rules: Rules) =>
   sql`${consents(rules)} and not (${wasTold(rules)} or ${isCapped(rules)} or ${mutesOccasion(rules)})`;
 
-/** A forecast only: `insertAdmitted` decides. */
-export async function admittedAfter(db: Db, rules: Rules, cursor: string | null, limit: number) {
-  const rows = await db
+/** The next stretch of shoppers in id order, and who of them would pass. A forecast only: `insertAdmitted` decides. */
+export async function nextAdmitted(db: Db, rules: Rules, cursor: string | null, size: number) {
+  // Given all the rules at once, PostgreSQL expects few to pass and checks every remaining shopper for each batch.
+  const stretch = db
     .select({ id: users.id })
     .from(users)
-    .where(and(cursor ? gt(users.id, cursor) : undefined, admits(rules)))
+    .where(
+      and(
+        cursor ? gt(users.id, cursor) : undefined,
+        switches[rules.kind],
+        or(eq(users.siteId, rules.siteId), isNull(users.siteId)),
+      ),
+    )
     .orderBy(users.id)
-    .limit(limit);
-  return rows.map(({ id }) => id);
+    .limit(size);
+  const rows = await db
+    .select({ id: users.id, admitted: sql<boolean>`${admits(rules)}` })
+    .from(users)
+    .where(sql`users.id = any(array${stretch})`)
+    .orderBy(users.id);
+  return {
+    userIds: rows.filter(({ admitted }) => admitted).map(({ id }) => id),
+    nextCursor: rows[size - 1]?.id ?? null,
+  };
 }
 
 export async function countAudience(db: Db, rules: Rules): Promise<CampaignPreview['audience']> {

@@ -6,7 +6,7 @@ import type { Shop } from '../../../shop/shop';
 import { allSites } from '../../sites/service';
 import type { SiteRow } from '../../sites/tables';
 import { maySendAt, rulesOf, sendMarketing, siteOfShopper } from '../gate';
-import { admittedAfter } from '../gate-repository';
+import { nextAdmitted } from '../gate-repository';
 import { signalInboxes } from '../live/repository';
 import { campaignQueue } from '../queues';
 import { withdrawScheduled } from '../repository';
@@ -44,16 +44,20 @@ async function sendBatch(shop: Shop, id: string): Promise<boolean> {
   const { roundDay, roundCursor } = campaign;
   if (roundDay === rules.day && !roundCursor) return false;
 
-  const userIds = await admittedAfter(shop.db, rules, roundDay === rules.day ? roundCursor : null, batchSize);
+  const { userIds, nextCursor } = await nextAdmitted(
+    shop.db,
+    rules,
+    roundDay === rules.day ? roundCursor : null,
+    batchSize,
+  );
   const letters = await lettersFor(shop, campaign, userIds);
   return shop.db.transaction(async (tx) => {
     const locked = await lockCampaign(tx, id, 'update');
     // Another process has sent this batch, and carries on from there. If it dies, the next sweep does.
     if (locked?.roundDay !== roundDay || locked.roundCursor !== roundCursor) return false;
     if ((await sendMarketing(shop, tx, id, letters)) === null) return false;
-    const cursor = userIds[batchSize - 1] ?? null;
-    await saveRound(tx, id, rules.day, cursor);
-    return cursor !== null;
+    await saveRound(tx, id, rules.day, nextCursor);
+    return nextCursor !== null;
   });
 }
 
