@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { driverOf, type Db } from './database';
 
 interface Statement<Result> {
@@ -7,6 +7,21 @@ interface Statement<Result> {
 
 /** A value that is given when a prepared statement runs. It reaches the driver as it is: pass JSON as text. */
 export const given = <Value>(name: string) => sql<Value>`${sql.placeholder(name)}`;
+
+/** `given` for whole columns: `placeholders` goes into the statement, and `valuesOf` a row is what it runs with. */
+export function givenColumns<Key extends string>(columns: Record<Key, Column>) {
+  const entries = Object.entries<Column>(columns) as [Key, Column][];
+  return {
+    placeholders: Object.fromEntries(entries.map(([key]) => [key, given(key)])) as Record<Key, SQL>,
+    valuesOf: (row: Partial<Record<Key, unknown>>) =>
+      Object.fromEntries(
+        entries.map(([key, column]) => [
+          key,
+          (row[key] ?? null) === null ? null : column.mapToDriverValue(row[key]),
+        ]),
+      ),
+  };
+}
 
 let count = 0;
 

@@ -27,7 +27,10 @@ export async function adoptGuestCarts(shop: Shop, tx: Db, deviceId: string, user
       { site: siteOf(shop, siteId), now, hasOffers: false },
       variantIdsOf(guest),
     );
-    let merged: StoredCart = { lines: own.lines, notices: [...own.notices, ...guest.notices] };
+    let merged: StoredCart = {
+      lines: own.lines,
+      notices: guest.notices.length > 0 ? [...own.notices, ...guest.notices] : own.notices,
+    };
     for (const line of guest.lines) {
       const { lines, overflow } = addLine(merged.lines, { ...line, position: nextPosition(merged) });
       merged = { lines, notices: withOverflow(merged.notices, overflow, line, styleOfLine(styles, line)) };

@@ -13,19 +13,36 @@ export interface StoredCart {
 
 export interface LockedCart extends StoredCart {
   id: string;
+  /** Those of the given changes that the cart had not seen. */
+  newChangeIds: string[];
 }
 
 const { cartId: _cartId, ...lineColumns } = getTableColumns(cartLines);
 
 function statementsFor(key: 'userId' | 'deviceId') {
   return {
-    lock: prepared((db) =>
-      db
-        .insert(carts)
-        .values({ [key]: given('owner'), siteId: given('siteId'), updatedAt: given('now') })
-        .onConflictDoUpdate({ target: [carts[key], carts.siteId], set: { updatedAt: given('now') } })
-        .returning({ id: carts.id, notices: carts.notices }),
-    ),
+    lock: prepared((db) => {
+      const cart = db.$with('cart').as(
+        db
+          .insert(carts)
+          .values({ [key]: given('owner'), siteId: given('siteId'), updatedAt: given('now') })
+          .onConflictDoUpdate({ target: [carts[key], carts.siteId], set: { updatedAt: given('now') } })
+          // A row that was inserted, not updated, has no xmax.
+          .returning({ id: carts.id, notices: carts.notices, isNew: sql<boolean>`xmax = 0`.as('is_new') }),
+      );
+      const claimed = db.$with('claimed').as(
+        db
+          .insert(cartChanges)
+          .select(sql`select id, unnest(${given('changeIds')}::text[]) from cart`)
+          .onConflictDoNothing()
+          .returning({ id: cartChanges.id }),
+      );
+      const newChangeIds = sql<string[]>`to_json(array(select id from claimed))`;
+      return db
+        .with(cart, claimed)
+        .select({ id: cart.id, notices: cart.notices, isNew: cart.isNew, newChangeIds })
+        .from(cart);
+    }),
     read: prepared((db) =>
       db
         .select({ notices: carts.notices, line: lineColumns })
@@ -57,24 +74,20 @@ const linesOfCart = prepared((db) =>
     .orderBy(cartLines.position),
 );
 
-/** Makes the cart if there is none. Its lines are read once the lock is held, so they are the latest. */
-export async function lockCart(tx: Db, of: Owner, siteId: string, now: Date): Promise<LockedCart> {
+/**
+ * Makes the cart if there is none, and marks the given changes as applied. Its lines are read once the lock is held,
+ * so they are the latest.
+ */
+export async function lockCart(
+  tx: Db,
+  of: Owner,
+  siteId: string,
+  now: Date,
+  changeIds: string[] = [],
+): Promise<LockedCart> {
   const { lock, owner } = statementsOf(of);
-  const cart = onlyRow(await lock(tx, { owner, siteId, now }));
-  return { ...cart, lines: await linesOfCart(tx, { id: cart.id }) };
-}
-
-const insertChanges = prepared((db) =>
-  db
-    .insert(cartChanges)
-    .select(sql`select ${given('cartId')}::uuid, unnest(${given('ids')}::text[])`)
-    .onConflictDoNothing()
-    .returning({ id: cartChanges.id }),
-);
-
-/** Marks the changes as applied, and answers those that were not before. */
-export async function claimChanges(tx: Db, cartId: string, ids: string[]): Promise<Set<string>> {
-  return new Set((await insertChanges(tx, { cartId, ids })).map(({ id }) => id));
+  const { isNew, ...cart } = onlyRow(await lock(tx, { owner, siteId, now, changeIds }));
+  return { ...cart, lines: isNew ? [] : await linesOfCart(tx, { id: cart.id }) };
 }
 
 const deleteLines = prepared((db) => db.delete(cartLines).where(sql`${cartLines.id} = any(${given('ids')})`));
@@ -110,32 +123,43 @@ export async function saveCart(tx: Db, before: LockedCart, after: StoredCart): P
   }
 }
 
-export async function sitesWithGuestCart(tx: Db, deviceId: string): Promise<string[]> {
-  const rows = await tx
-    .select({ siteId: carts.siteId })
-    .from(carts)
-    .where(eq(carts.deviceId, deviceId))
-    .orderBy(carts.siteId);
-  return rows.map(({ siteId }) => siteId);
-}
+const sitesOfCarts = (key: 'userId' | 'deviceId') =>
+  prepared((db) =>
+    db
+      .select({ siteId: carts.siteId })
+      .from(carts)
+      .where(eq(carts[key], given('owner')))
+      .orderBy(desc(carts.updatedAt)),
+  );
+const sitesOfGuest = sitesOfCarts('deviceId');
+const sitesOfShopper = sitesOfCarts('userId');
 
-export async function latestCartSite(db: Db, userId: string): Promise<string | undefined> {
-  const rows = await db
-    .select()
-    .from(carts)
-    .where(eq(carts.userId, userId))
-    .orderBy(desc(carts.updatedAt))
-    .limit(1);
-  return rows[0]?.siteId;
-}
+/** Sorted, so that two merges lock the carts in the same order. */
+export const sitesWithGuestCart = async (tx: Db, deviceId: string) =>
+  (await sitesOfGuest(tx, { owner: deviceId })).map(({ siteId }) => siteId).sort();
+
+export const latestCartSite = async (db: Db, userId: string): Promise<string | undefined> =>
+  (await sitesOfShopper(db, { owner: userId }))[0]?.siteId;
+
+const deleteCartForHeir = prepared((db) => {
+  const inherited = db.$with('inherited').as(
+    db
+      .insert(cartChanges)
+      .select(
+        sql`select ${given('heirId')}::uuid, id from ${cartChanges} where ${cartChanges.cartId} = ${given('cartId')}`,
+      )
+      .onConflictDoNothing()
+      .returning({ id: cartChanges.id }),
+  );
+  return db
+    .with(inherited)
+    .delete(carts)
+    .where(eq(carts.id, given('cartId')));
+});
 
 /** The heir takes over the applied changes, because a phone may replay them after signing in. */
 export async function retireCart(tx: Db, cartId: string, heirId: string): Promise<void> {
-  await tx
-    .insert(cartChanges)
-    .select(sql`select ${heirId}::uuid, id from ${cartChanges} where ${cartChanges.cartId} = ${cartId}`)
-    .onConflictDoNothing();
-  await tx.delete(carts).where(eq(carts.id, cartId));
+  await deleteCartForHeir(tx, { cartId, heirId });
 }
 
 export async function deleteGuestCartsBefore(db: Db, idleSince: Date): Promise<void> {

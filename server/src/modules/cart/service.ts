@@ -8,14 +8,7 @@ import { checkPersonalization } from '../personalization/service';
 import { siteOf } from '../sites/service';
 import { recordEvents } from '../suggestions/events';
 import { applyChange, type ChangeContext } from './changes';
-import {
-  claimChanges,
-  deleteGuestCartsBefore,
-  findCart,
-  lockCart,
-  saveCart,
-  type StoredCart,
-} from './repository';
+import { deleteGuestCartsBefore, findCart, lockCart, saveCart, type StoredCart } from './repository';
 import { priceStyles, styleOfLine, type Pricing } from './styles';
 import { viewCart } from './view';
 
@@ -44,12 +37,9 @@ export async function changeCart(
 ): Promise<Cart> {
   const pricing = pricingFor(shop, visitor, siteId);
   return shop.db.transaction(async (tx) => {
-    const before = await lockCart(tx, visitor, siteId, pricing.now);
-    const unapplied = await claimChanges(
-      tx,
-      before.id,
-      changes.map(({ id }) => id),
-    );
+    const changeIds = changes.map(({ id }) => id);
+    const before = await lockCart(tx, visitor, siteId, pricing.now, changeIds);
+    const unapplied = new Set(before.newChangeIds);
     const fresh = changes.filter(({ id }) => unapplied.delete(id));
     const requested = fresh.flatMap((change) => ('variantId' in change && change.variantId) || []);
     const styles = await priceStyles(tx, pricing, [...variantIdsOf(before), ...requested]);

@@ -19,7 +19,7 @@ import {
   lockOrder,
   unpaidOrdersUpTo,
   updateStatus,
-  type OrderChange,
+  type MoveDetails,
 } from './repository';
 import { releaseStock } from './stock';
 import type { OrderRow } from './tables';
@@ -54,20 +54,20 @@ export async function moveOrder(
   tx: Db,
   before: OrderRow,
   move: OrderMove,
-  { note, ...change }: OrderChange & { note?: string } = {},
+  { note, ...change }: MoveDetails & { note?: string } = {},
 ): Promise<OrderRow> {
   const status = orderMoves[move].to;
   const now = shop.clock.now();
-  const changed = {
+  const order: OrderRow = {
+    ...before,
     ...change,
     status,
     cancelReason: cancelReasons.find((reason) => reason === move) ?? null,
     paidAt: status === 'paid' ? now : before.paidAt,
   };
-  if (!canMove(before.status, move) || !(await updateStatus(tx, before.id, before.status, changed))) {
+  if (!canMove(before.status, move) || !(await updateStatus(tx, order, before.status))) {
     throw wrongStatus(before);
   }
-  const order = { ...before, ...changed };
   await addToTimeline(tx, order.id, { kind: status, note, at: change.deliveredAt ?? now });
   if (status === 'paid') await afterPayment(shop, tx, order);
   if (status === 'cancelled' || status === 'paymentFailed') await afterCallingOff(shop, tx, before);

@@ -15,7 +15,7 @@ import {
   sql,
 } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
-import { given, prepared } from '../../db/prepared';
+import { given, givenColumns, prepared } from '../../db/prepared';
 import { users } from '../account/tables';
 import { orderLines, orders, orderTimeline, type OrderLineRow, type OrderRow } from './tables';
 
@@ -52,15 +52,25 @@ const selectByKey = prepared((db) =>
 export const findOrderByKey = async (db: Db, userId: string, key: string): Promise<OrderRow | undefined> =>
   (await selectByKey(db, { userId, key }))[0];
 
-/** Answers nothing if the shopper has used the order's key before. */
-export async function insertOrder(tx: Db, values: typeof orders.$inferInsert, newLines: NewOrderLine[]) {
-  const [order] = await tx
+const { id: _orderId, number: _number, ...newOrderColumns } = getTableColumns(orders);
+const newOrder = givenColumns(newOrderColumns);
+const insertOrderRow = prepared((db) =>
+  db
     .insert(orders)
-    .values(values)
+    .values(newOrder.placeholders)
     .onConflictDoNothing({ target: [orders.userId, orders.idempotencyKey] })
-    .returning();
+    .returning(),
+);
+
+const { id: _lineId, ...newLineColumns } = getTableColumns(orderLines);
+const newLine = givenColumns(newLineColumns);
+const insertLine = prepared((db) => db.insert(orderLines).values(newLine.placeholders));
+
+/** Answers nothing if the shopper has used the order's key before. */
+export async function insertOrder(tx: Db, values: typeof orders.$inferInsert, lines: NewOrderLine[]) {
+  const [order] = await insertOrderRow(tx, newOrder.valuesOf(values));
   if (!order) return undefined;
-  await tx.insert(orderLines).values(newLines.map((line) => ({ ...line, orderId: order.id })));
+  for (const line of lines) await insertLine(tx, newLine.valuesOf({ ...line, orderId: order.id }));
   return order;
 }
 
@@ -68,20 +78,28 @@ export async function updateOrder(db: Db, id: string, change: OrderChange): Prom
   await db.update(orders).set(change).where(eq(orders.id, id));
 }
 
-/** Changes nothing, and answers false, unless the order still has the status `from`. */
-export async function updateStatus(
-  tx: Db,
-  id: string,
-  from: OrderStatus,
-  change: OrderChange & { status: OrderStatus },
-) {
-  const rows = await tx
+const moved = givenColumns({
+  status: orders.status,
+  cancelReason: orders.cancelReason,
+  paidAt: orders.paidAt,
+  paymentRef: orders.paymentRef,
+  carrier: orders.carrier,
+  trackingNo: orders.trackingNo,
+  deliveredAt: orders.deliveredAt,
+});
+export type MoveDetails = Partial<Pick<OrderRow, 'paymentRef' | 'carrier' | 'trackingNo' | 'deliveredAt'>>;
+
+const updateMoved = prepared((db) =>
+  db
     .update(orders)
-    .set(change)
-    .where(and(eq(orders.id, id), eq(orders.status, from)))
-    .returning({ id: orders.id });
-  return rows.length > 0;
-}
+    .set(moved.placeholders)
+    .where(and(eq(orders.id, given('id')), eq(orders.status, given('from'))))
+    .returning({ id: orders.id }),
+);
+
+/** Saves what a move can change. It changes nothing, and answers false, unless the stored status is still `from`. */
+export const updateStatus = async (tx: Db, order: OrderRow, from: OrderStatus) =>
+  (await updateMoved(tx, { ...moved.valuesOf(order), id: order.id, from })).length > 0;
 
 const updatePaymentRef = prepared((db) =>
   db

@@ -1,22 +1,25 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
+import { given, prepared } from '../../db/prepared';
 import { formerPrices, promotionProducts, promotions } from './tables';
 
+const selectPromotions = (covering?: SQL) =>
+  prepared((db) =>
+    db
+      .select({ promotion: promotions, productIds: sql<string[]>`json_agg(${promotionProducts.productId})` })
+      .from(promotions)
+      .innerJoin(promotionProducts, eq(promotionProducts.promotionId, promotions.id))
+      .where(and(eq(promotions.siteId, given('siteId')), gt(promotions.endsAt, given('since')), covering))
+      .groupBy(promotions.id),
+  );
+const promotionsOfSite = selectPromotions();
+const promotionsOfProducts = selectPromotions(
+  sql`${promotionProducts.productId} = any(${given('productIds')})`,
+);
+
 /** Promotions that end after `since`, each with its products, or with those of `productIds` that it covers. */
-export function promotionsSince(db: Db, siteId: string, since: Date, productIds?: string[]) {
-  return db
-    .select({ promotion: promotions, productIds: sql<string[]>`json_agg(${promotionProducts.productId})` })
-    .from(promotions)
-    .innerJoin(promotionProducts, eq(promotionProducts.promotionId, promotions.id))
-    .where(
-      and(
-        eq(promotions.siteId, siteId),
-        gt(promotions.endsAt, since),
-        productIds && inArray(promotionProducts.productId, productIds),
-      ),
-    )
-    .groupBy(promotions.id);
-}
+export const promotionsSince = (db: Db, siteId: string, since: Date, productIds?: string[]) =>
+  (productIds ? promotionsOfProducts : promotionsOfSite)(db, { siteId, since, productIds });
 
 export function formerPricesSince(db: Db, siteId: string, since: Date, productIds?: string[]) {
   return db

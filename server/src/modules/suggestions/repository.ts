@@ -1,5 +1,6 @@
-import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lt, ne, sql } from 'drizzle-orm';
 import { queryRows, type Db } from '../../db/database';
+import { given, givenColumns, prepared } from '../../db/prepared';
 import { users } from '../account/tables';
 import type { HistoryEvent } from './history';
 import type { Interest } from './interest';
@@ -10,29 +11,40 @@ const keepLatest = {
   set: { at: sql`greatest(${events.at}, excluded.at)` },
 };
 
+const newEvent = givenColumns(getTableColumns(events));
+const upsertEvent = prepared((db) =>
+  db.insert(events).values(newEvent.placeholders).onConflictDoUpdate(keepLatest),
+);
+
 export async function saveEvents(db: Db, rows: EventRow[]) {
-  if (rows.length > 0) await db.insert(events).values(rows).onConflictDoUpdate(keepLatest);
+  for (const row of rows) await upsertEvent(db, newEvent.valuesOf(row));
 }
+
+const deleteOfVisitor = prepared((db) => db.delete(events).where(eq(events.visitor, given('visitor'))));
 
 export async function deleteEvents(db: Db, visitor: string) {
-  await db.delete(events).where(eq(events.visitor, visitor));
+  await deleteOfVisitor(db, { visitor });
 }
 
-export async function copyEventsToUser(tx: Db, visitor: string, userId: string) {
+const copyToUser = prepared((db) => {
   const { siteId, productId, kind, at } = events;
   const owner = {
-    visitor: sql<string>`${userId}::text`.as('visitor'),
-    userId: sql<string>`${userId}::uuid`.as('user_id'),
+    visitor: sql<string>`${given('userId')}::text`.as('visitor'),
+    userId: sql<string>`${given('userId')}::uuid`.as('user_id'),
   };
-  await tx
+  return db
     .insert(events)
     .select(
-      tx
+      db
         .select({ ...owner, siteId, productId, kind, at })
         .from(events)
-        .where(eq(events.visitor, visitor)),
+        .where(eq(events.visitor, given('visitor'))),
     )
     .onConflictDoUpdate(keepLatest);
+});
+
+export async function copyEventsToUser(tx: Db, visitor: string, userId: string) {
+  await copyToUser(tx, { visitor, userId });
 }
 
 /** Purchases stay, so that a bought product is never suggested. */
@@ -42,14 +54,16 @@ export async function deleteEventsBefore(db: Db, siteId: string, before: Date) {
     .where(and(eq(events.siteId, siteId), lt(events.at, before), ne(events.kind, 'purchase')));
 }
 
-/** Those of the users who have personalized suggestions on. */
-export async function consentingUsers(db: Db, userIds: string[]): Promise<string[]> {
-  const rows = await db
+const selectConsenting = prepared((db) =>
+  db
     .select({ id: users.id })
     .from(users)
-    .where(and(inArray(users.id, userIds), users.personalizeSuggestions));
-  return rows.map(({ id }) => id);
-}
+    .where(and(sql`${users.id} = any(${given('userIds')})`, users.personalizeSuggestions)),
+);
+
+/** Those of the users who have personalized suggestions on. */
+export const consentingUsers = async (db: Db, userIds: string[]) =>
+  (await selectConsenting(db, { userIds })).map(({ id }) => id);
 
 /** Each visitor's purchases and latest other events on a site. */
 export async function historiesOf(
