@@ -16,7 +16,8 @@ import { hasOffers } from '../../shop/caller';
 import type { Api, Shop } from '../../shop/shop';
 import { cardsOf, listCategories, listProducts, productDetail, searchHints } from './service';
 
-const sendJson = (reply: FastifyReply, json: string) => reply.type('application/json').send(json);
+const sendJson = (reply: FastifyReply, json: Buffer) =>
+  reply.type('application/json; charset=utf-8').send(json);
 
 export function catalogRoutes(api: Api, shop: Shop) {
   // These answers are built field by field from their types. Parsing them again would cost more than finding them.

@@ -57,7 +57,7 @@ export async function searchShelf(shelf: Shelf, query?: string): Promise<Found |
 /** The numbers of the best matches by relevance or, without a search, by trend. */
 export function bestOf(shelf: Shelf, count: number, criteria: Criteria, found?: Found): number[] {
   const { matches, wish } = select(shelf, criteria, found?.products);
-  return firstPlaces(rankingOf(shelf, 'relevance', wish, found?.relevanceOf), matches, count).map(
+  return firstPlaces(rankingOf(shelf, 'relevance', wish, found), matches, count).map(
     ({ product }) => product,
   );
 }
@@ -78,7 +78,7 @@ export async function locateProduct(shop: Shop, id: string, hasOffers: boolean) 
 }
 
 /** Answers a `ProductPage` as JSON. */
-export async function listProducts(shop: Shop, query: ProductsQuery, hasOffers: boolean): Promise<string> {
+export async function listProducts(shop: Shop, query: ProductsQuery, hasOffers: boolean): Promise<Buffer> {
   const { site, category, q, filters, cursor, limit } = query;
   const shelf = await shelfOf(shop, site, hasOffers);
   const found = await searchShelf(shelf, q);

@@ -3,6 +3,8 @@ import { quotePrice } from '@giftshop/contract/promotions/price';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { shelfWith } from '../../../../test/support/shelves';
+import { search } from '../search/search';
+import { membersOf } from '../snapshot/bitset';
 import { writePage } from './page';
 
 const some = (values) => fc.subarray(values);
@@ -148,4 +150,44 @@ test('pages, totals and facets agree with a plain filter and sort', async () => 
     },
   );
   await fc.assert(property, { seed: 24, numRuns: 50 });
+});
+
+test('search pages come by relevance, then trend, then id', async () => {
+  const words = ['gold', 'mug', 'star', 'for', 'starlight'];
+  const worded = fc.record({
+    title: fc.subarray(words, { minLength: 1 }).map((chosen) => chosen.join(' ')),
+    tags: some(words),
+    startingTrend: fc.constantFrom(0, 0.5, 1),
+  });
+  const property = fc.asyncProperty(
+    fc.array(worded, { maxLength: 60, size: 'max' }),
+    fc.subarray(words, { minLength: 1, maxLength: 3 }),
+    fc.integer({ min: 1, max: 9 }),
+    async (products, query, limit) => {
+      const shelf = await shelfWith(products);
+      const found = search(await shelf.catalogue.words(), query.join(' '));
+      const pages = [];
+      do
+        pages.push(
+          JSON.parse(
+            writePage(shelf, {
+              criteria: {},
+              found,
+              sort: 'relevance',
+              limit,
+              cursor: pages.at(-1)?.nextCursor,
+            }),
+          ),
+        );
+      while (pages.at(-1).nextCursor);
+      const { scores } = shelf.trends;
+      const expected = [...membersOf(found.products)].sort(
+        (a, b) => found.relevanceOf(b) - found.relevanceOf(a) || scores[b] - scores[a],
+      );
+      expect(pages.flatMap(({ items }) => items.map(({ id }) => id))).toEqual(
+        expected.map((number) => shelf.catalogue.entries[number].id),
+      );
+    },
+  );
+  await fc.assert(property, { seed: 24, numRuns: 60 });
 });

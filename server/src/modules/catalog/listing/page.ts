@@ -19,21 +19,21 @@ export interface PageRequest {
 }
 
 const memoryOf = derived((shelf: Shelf) => ({
-  /** By style. Writing 24 cards takes longer than finding them, and most are soon on another page. */
-  cards: new LRUCache<number, string>({
+  /** By style, each behind its comma. Writing 24 cards takes longer than finding them, and most are soon on another page. */
+  cards: new LRUCache<number, Buffer>({
     max: 16_000,
-    memoMethod: (style) => JSON.stringify(cardOf(shelf, style)),
+    memoMethod: (style) => Buffer.from(`,${JSON.stringify(cardOf(shelf, style))}`),
   }),
   /** By criteria: they are the same on every page of a list and in every sort. */
   facets: new LRUCache<string, Facets>({ max: 500 }),
 }));
 
 /** A `ProductPage` as JSON. */
-export function writePage(shelf: Shelf, { criteria, found, sort, cursor, limit }: PageRequest): string {
+export function writePage(shelf: Shelf, { criteria, found, sort, cursor, limit }: PageRequest): Buffer {
   const from = cursor ? readCursor(shelf.catalogue, sort, cursor) : undefined;
   const selection = select(shelf, criteria, found?.products);
   const { wish, matches } = selection;
-  const places = firstPlaces(rankingOf(shelf, sort, wish, found?.relevanceOf), matches, limit + 1, from);
+  const places = firstPlaces(rankingOf(shelf, sort, wish, found), matches, limit + 1, from);
   const last = places.length > limit ? places[limit - 1] : undefined;
 
   const memory = memoryOf(shelf);
@@ -50,5 +50,10 @@ export function writePage(shelf: Shelf, { criteria, found, sort, cursor, limit }
     rewrite: found?.rewrite ?? null,
     pricesChangeAt: shelf.prices.changesAt,
   };
-  return `{"items":[${cards.join(',')}],${JSON.stringify(rest).slice(1)}`;
+  const items = cards.map((card, index) => (index === 0 ? card.subarray(1) : card));
+  return Buffer.concat([
+    Buffer.from('{"items":['),
+    ...items,
+    Buffer.from(`],${JSON.stringify(rest).slice(1)}`),
+  ]);
 }

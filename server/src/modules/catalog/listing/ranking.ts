@@ -1,5 +1,6 @@
 import type { Sort } from '@giftshop/contract/catalog/schemas';
-import { has, membersOf, sizeOf, type Bitset } from '../snapshot/bitset';
+import type { Found } from '../search/search';
+import { has, intersection, membersOf, sizeOf, type Bitset } from '../snapshot/bitset';
 import { entryAt } from '../snapshot/catalogue';
 import type { Order } from '../snapshot/order';
 import type { Shelf } from '../snapshot/shelf';
@@ -11,6 +12,8 @@ export interface Ranking {
   keyOf(product: number): number;
   /** The whole catalogue in this ranking, if that is kept. */
   order?(): Order;
+  /** Products that come before all others, with a quicker way to the same keys. */
+  leaders?: { products: Bitset; keyOf(product: number): number };
 }
 
 export interface Place {
@@ -19,16 +22,17 @@ export interface Place {
 }
 
 /** Without search words, `relevance` is `trending`. */
-export function rankingOf(
-  shelf: Shelf,
-  sort: Sort,
-  wish: StyleWish,
-  relevanceOf?: (product: number) => number,
-): Ranking {
+export function rankingOf(shelf: Shelf, sort: Sort, wish: StyleWish, found?: Found): Ranking {
   const { catalogue, trends, prices } = shelf;
   const trendKey = (product: number) => 0 - (trends.scores[product] ?? 0);
-  if (sort === 'relevance' && relevanceOf)
-    return { keyOf: (product) => trendKey(product) - relevanceOf(product) };
+  if (sort === 'relevance' && found) {
+    const { relevanceOf, leaders } = found;
+    const most = relevanceOf(membersOf(leaders, 1)[0] ?? 0);
+    return {
+      keyOf: (product) => trendKey(product) - relevanceOf(product),
+      leaders: { products: leaders, keyOf: (product) => trendKey(product) - most },
+    };
+  }
   if (sort === 'relevance' || sort === 'trending') return { keyOf: trendKey, order: () => trends.order };
   if (sort === 'newest')
     return { keyOf: (product) => -entryAt(catalogue, product).createdAt, order: catalogue.newest };
@@ -83,6 +87,9 @@ const start: Place = { key: -Infinity, product: 0 };
 
 /** The first `count` matches from a place on. Many are soon met along a sorted order; few are quicker ranked. */
 export function firstPlaces(ranking: Ranking, matches: Bitset, count: number, from = start): Place[] {
+  const { leaders } = ranking;
+  const leading = leaders && pickBest(leaders, intersection(matches, leaders.products), count, from);
+  if (leading?.length === count) return leading;
   const areMany = sizeOf(matches) > matches.length * 32 * manyShare;
   return ranking.order && areMany
     ? walkOrder(ranking.order(), ranking, matches, count, from)

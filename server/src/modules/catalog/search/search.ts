@@ -22,6 +22,8 @@ const points = { title: 16, label: 10, nearTitle: 8, anywhere: 2 };
 export interface Found {
   products: Bitset;
   relevanceOf(product: number): number;
+  /** Those with every word in their title. They are equally relevant, and more so than any other. */
+  leaders: Bitset;
   rewrite: Rewrite | null;
 }
 
@@ -117,7 +119,8 @@ export function search(index: WordIndex, query: string, isTyping = false): Found
 
   const dropped = matches.filter((match) => !kept.includes(match)).map(({ typed }) => typed);
   if (kept.length === 0 || (dropped.length > 0 && !kept.some(isRequired))) {
-    return { products: emptySet(index.entries.length), relevanceOf: () => 0, rewrite: null };
+    const none = emptySet(index.entries.length);
+    return { products: none, leaders: none, relevanceOf: () => 0, rewrite: null };
   }
   const used = matches.filter((match) => kept.includes(match));
   const textOf = ({ typed, meanings, isCorrected }: Match) =>
@@ -128,6 +131,7 @@ export function search(index: WordIndex, query: string, isTyping = false): Found
   const hits = used.flatMap((match) => match.hits);
   return {
     products,
+    leaders: hits.reduce((set, { title }) => intersection(set, title), products),
     relevanceOf(product) {
       let sum = 0;
       for (const hit of hits) sum += pointsOf(hit, product);
