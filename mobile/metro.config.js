@@ -10,14 +10,4 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
-// On the web a library's modules first run when they are used, which shortens the start. The app's own keep their order,
-// because its stores begin to load, and to listen for a sign-out, as they are imported.
-const ownFiles = new Proxy({}, { has: (_, path) => !String(path).includes('node_modules') });
-config.transformer.getTransformOptions = async (_entries, { platform }) => ({
-  transform: {
-    experimentalImportSupport: true,
-    inlineRequires: platform === 'web' && { blockList: ownFiles },
-  },
-});
-
 module.exports = config;

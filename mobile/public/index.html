@@ -24,6 +24,11 @@
       #root {
         display: flex;
       }
+      /* The navigator hides a covered screen with display: none. A list on it would measure its rows as 0 high and lose its place. */
+      #root [style*='display: none']:has([data-testid='product-grid']) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

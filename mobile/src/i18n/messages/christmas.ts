@@ -80,7 +80,7 @@ export const christmas = defineMessages({
     },
     orderBy: {
       title: 'Letzte Bestelltermine',
-      all: 'Alle Geschenke',
+      all: 'Alle Artikel',
       quickest: 'Die schnellsten',
       passed: 'Vorbei',
       today: 'Heute',

@@ -82,7 +82,7 @@ export const vocabulary = defineMessages({
     },
     collections: {
       ornaments: 'Baumschmuck',
-      stockings: 'Nikolausstrümpfe',
+      stockings: 'Strümpfe',
       decor: 'Festliche Deko',
       gifts: 'Für deine Liebsten',
     },

@@ -34,7 +34,7 @@ export function ArrivalChooser({ date, onChange }: Props) {
       label: t('catalog.filters.inWeeks', { count }),
       day: addDays(today, 7 * count),
     })),
-  ].filter(({ day }) => day >= earliest);
+  ].filter(({ day }, index, all) => day >= earliest && all.findIndex((other) => other.day === day) === index);
   const isOwnDate = !!date && !presets.some(({ day }) => day === date);
   const [picking, setPicking] = useState(isOwnDate);
 
