@@ -16,6 +16,8 @@ export const dashboardSchema = z.object({
     returnsWaiting: z.int(),
     messagesWaiting: z.int(),
     refundsUnconfirmed: z.int(),
+    productsSoldOut: z.int(),
+    compareAtHidden: z.int(),
   }),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -30,3 +30,6 @@ export function memberNumberOf(field: Field): number | null {
   const digit = familyTypes.has(field.type) && /\D([1-8])$/.exec(field.id)?.[1];
   return digit ? Number(digit) : null;
 }
+
+export const isFamilySet = (fields: readonly Field[]) =>
+  fields.some((field) => (memberNumberOf(field) ?? 0) > 1);

@@ -1,6 +1,8 @@
-import { Command } from 'commander';
+import { encodings } from '@giftshop/contract/import/protocol';
+import { Command, Option } from 'commander';
 import { StartupError } from '../config/startup-error';
 import { Refusal } from '../shop/refusal';
+import type { ImportFlags } from './import';
 
 const program = new Command('giftshop').description('Runs and maintains the gift shop.');
 
@@ -17,6 +19,21 @@ program
   .command('migrate')
   .description('bring the database up to date; serving does this too')
   .action(async () => (await import('./migrate')).runMigrate());
+program
+  .command('import <file>')
+  .description("add and update a site's products from a Shopify product CSV")
+  .requiredOption('--site <id>', 'the site, such as us')
+  .option('--dry-run', 'check the file and store nothing')
+  .option('--json', 'print the result as one line of JSON')
+  .addOption(new Option('--encoding <name>', "the file's encoding").choices(encodings).default('utf-8'))
+  .action(async (file: string, flags: ImportFlags) => (await import('./import')).runImport(file, flags));
+program
+  .command('export [file]')
+  .description("write a site's products as CSV, to the file or to standard output")
+  .requiredOption('--site <id>', 'the site, such as us')
+  .action(async (file: string | undefined, { site }: { site: string }) =>
+    (await import('./import')).runExport(file, site),
+  );
 program
   .command('backup <folder>')
   .description('save the PostgreSQL database and the pictures in a new folder')

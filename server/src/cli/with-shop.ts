@@ -17,11 +17,11 @@ async function isProduction(): Promise<boolean> {
 }
 
 /** Opens the shop that the settings name for one command, without serving it or running its jobs. */
-export async function withShop(work: (shop: Shop) => Promise<void>): Promise<void> {
+export async function withShop<Result>(work: (shop: Shop) => Promise<Result>): Promise<Result> {
   const { shop, close } = (await isProduction())
     ? await (
         await import('../shop/open-production-shop')
       ).openProductionShop(readSettings(productionSettings, process.env))
     : await (await import('../shop/open-demo-shop')).openDemoShop(readSettings(demoSettings, process.env));
-  await work(shop).finally(close);
+  return work(shop).finally(close);
 }

@@ -5,6 +5,7 @@ import { cartModule } from './cart/module';
 import { dashboardModule } from './dashboard/module';
 import { deliveryModule } from './delivery/module';
 import { healthModule } from './health/module';
+import { importModule } from './import/module';
 import { mediaModule } from './media/module';
 import { notificationsModule } from './notifications/module';
 import { ordersModule } from './orders/module';
@@ -12,6 +13,7 @@ import { paymentsModule } from './payments/module';
 import { personalizationModule } from './personalization/module';
 import { returnsModule } from './returns/module';
 import { productionModule } from './production/module';
+import { productsModule } from './products/module';
 import { promotionsModule } from './promotions/module';
 import { sitesModule } from './sites/module';
 import { staffModule } from './staff/module';
@@ -30,6 +32,8 @@ export const modules: ShopModule[] = [
   productionModule,
   dashboardModule,
   catalogModule,
+  productsModule,
+  importModule,
   suggestionsModule,
   mediaModule,
   personalizationModule,

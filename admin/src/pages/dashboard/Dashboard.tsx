@@ -18,6 +18,11 @@ const tasks: Record<keyof Todo, { label: string; to: string }> = {
   returnsWaiting: { label: 'Open returns and exchanges', to: '/returns' },
   parcelsOverdue: { label: 'Parcels past their promised date', to: '/orders' },
   refundsUnconfirmed: { label: 'Refunds that the gateway has not confirmed', to: '/orders' },
+  productsSoldOut: { label: 'Products with a sold-out style', to: '/products?state=soldOut' },
+  compareAtHidden: {
+    label: 'Products whose compare-at price is hidden for being over 30% off',
+    to: '/products?state=compareAtHidden',
+  },
 };
 
 function TodoList({ todo }: { todo: Todo }) {

@@ -1,7 +1,6 @@
 import type { OrderStatus } from '@giftshop/contract/orders/status';
 import { and, eq, gte, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
-import { products } from '../catalog/tables';
 import { orders, refunds } from '../orders/tables';
 
 export async function salesSince(db: Db, siteId: string, since: Date) {
@@ -18,9 +17,6 @@ export async function salesSince(db: Db, siteId: string, since: Date) {
 
 export const countOrders = (db: Db, siteId: string, status: OrderStatus) =>
   db.$count(orders, and(eq(orders.siteId, siteId), eq(orders.status, status)));
-
-export const countActiveProducts = (db: Db, siteId: string) =>
-  db.$count(products, and(eq(products.siteId, siteId), products.active));
 
 export function countUnconfirmedRefunds(db: Db, siteId: string) {
   const ofSite = db.select({ id: orders.id }).from(orders).where(eq(orders.siteId, siteId));

@@ -3,10 +3,11 @@ import { siteDate, startOfSiteDay } from '@giftshop/contract/calendar/site-time'
 import { dashboardDays, type Dashboard } from '@giftshop/contract/dashboard/schemas';
 import type { Shop } from '../../shop/shop';
 import { productionSummary } from '../production/service';
+import { countProducts } from '../products/repository';
 import { listForStaff as listReturns } from '../returns/decisions';
 import { siteOf } from '../sites/service';
 import { listThreadsForStaff } from '../support/service';
-import { countActiveProducts, countOrders, countUnconfirmedRefunds, salesSince } from './repository';
+import { countOrders, countUnconfirmedRefunds, salesSince } from './repository';
 
 export async function dashboardOf(shop: Shop, site: string): Promise<Dashboard> {
   const { timeZone } = siteOf(shop, site);
@@ -18,7 +19,7 @@ export async function dashboardOf(shop: Shop, site: string): Promise<Dashboard> 
   return {
     today: await salesOfLast(1),
     recent: await salesOfLast(dashboardDays),
-    activeProducts: await countActiveProducts(shop.db, site),
+    activeProducts: await countProducts(shop.db, { site, state: 'active' }),
     todo: {
       ordersToStart: await countOrders(shop.db, site, 'paid'),
       ordersLate: production.late + production.atRisk,
@@ -26,6 +27,8 @@ export async function dashboardOf(shop: Shop, site: string): Promise<Dashboard> 
       returnsWaiting: (await listReturns(shop, open)).total,
       messagesWaiting: (await listThreadsForStaff(shop, open)).total,
       refundsUnconfirmed: await countUnconfirmedRefunds(shop.db, site),
+      productsSoldOut: await countProducts(shop.db, { site, state: 'soldOut' }),
+      compareAtHidden: await countProducts(shop.db, { site, state: 'compareAtHidden' }),
     },
   };
 }

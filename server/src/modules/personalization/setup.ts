@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
-import { memberNumberOf } from '@giftshop/contract/personalization/fields';
+import { isFamilySet } from '@giftshop/contract/personalization/fields';
 import type { Artwork } from '@giftshop/contract/personalization/schemas';
 import type { DraftArtwork, Setup, SetupChange } from '@giftshop/contract/personalization/staff-schemas';
 import type { Db } from '../../db/database';
 import { notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { pictureLane } from '../media/image-work';
+import { lockCatalogue } from '../products/record-repository';
 import { raiseRevision } from '../sites/repository';
 import { refreshSites, siteOf } from '../sites/service';
 import { blankOf } from './blanks';
@@ -54,8 +55,9 @@ export async function saveSetup(
     const isNewBlank = artwork && artwork.blank !== style.artwork?.blank;
     if (isNewBlank) await pictureLane.run(() => blankOf(shop, artwork.blank, 400));
   }
-  const familySet = fields.some((field) => (memberNumberOf(field) ?? 0) > 1);
+  const familySet = isFamilySet(fields);
   await shop.db.transaction(async (tx) => {
+    await lockCatalogue(tx, current.product.siteId);
     await replaceFields(tx, productId, fields, familySet);
     for (const { id, artwork } of styles)
       await setArtwork(tx, id, artwork && (await storeArtwork(tx, artwork)));

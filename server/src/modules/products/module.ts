@@ -1,0 +1,4 @@
+import type { ShopModule } from '../../shop/shop';
+import { productRoutes } from './routes';
+
+export const productsModule: ShopModule = { routes: productRoutes };
