@@ -10,13 +10,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { choosePerson, maxPeople, removePerson, savePerson, usePeople } from '../../store/people';
 import { Button } from '../primitives/Button';
-import { Chip, ChipGroup } from '../primitives/Chip';
 import { IconButton } from '../primitives/IconButton';
 import { Notice } from '../primitives/Notice';
 import { Row, RowGroup } from '../primitives/Rows';
 import { Sheet } from '../primitives/Sheet';
 import { Text } from '../primitives/Text';
 import { TextField } from '../primitives/TextField';
+import { OptionArt } from './OptionArt';
+import { Tiles } from './Tiles';
 
 const nameField: Field = {
   id: 'name',
@@ -114,18 +115,15 @@ export function PeopleSheet({ onClose }: { onClose: () => void }) {
             <Text variant="caption" color="mutedOnGrey">
               {t('people.birthMonthHint')}
             </Text>
-            <ChipGroup>
-              {months.map((month) => (
-                <Chip
-                  key={month}
-                  label={optionName(month, i18n.language).slice(0, 3)}
-                  aria-label={optionName(month, i18n.language)}
-                  selected={month === birthMonth}
-                  onPress={() => setBirthMonth(month === birthMonth ? null : month)}
-                />
-              ))}
-            </ChipGroup>
+
           </View>
+          <Tiles
+            label={t('people.birthMonth')}
+            columns={4}
+            tiles={months.map((month) => ({ option: month, title: optionName(month, i18n.language), art: <OptionArt type="birthMonth" option={month} size={22} /> }))}
+            chosen={birthMonth ?? ''}
+            onChoose={(month) => setBirthMonth(month === birthMonth ? null : month)}
+          />
         </>
       )}
       <SavedPeople onChosen={onClose} />

@@ -14,9 +14,9 @@ import { Chip, ChipGroup } from '../../../components/primitives/Chip';
 import { useFieldError, useForm, useValue } from './context';
 import { FieldFrame } from './FieldFrame';
 import { FontTiles } from './FontTiles';
-import { OptionArt } from './OptionArt';
+import { OptionArt } from '../../../components/personalization/OptionArt';
 import { enter } from './state';
-import { Tiles } from './Tiles';
+import { Tiles } from '../../../components/personalization/Tiles';
 
 const monthOfFlower = new Map<string, string | undefined>(
   birthFlowers.map((flower, index) => [flower, months[index]]),

@@ -18,7 +18,7 @@ import { FieldError } from '../../../components/primitives/TextField';
 import { makeStyles } from '../../../theme/theme';
 import { Options } from './ChoiceField';
 import { useFieldError, useForm, useValue } from './context';
-import { OptionArt } from './OptionArt';
+import { OptionArt } from '../../../components/personalization/OptionArt';
 import { enter } from './state';
 import { TypedField } from './TypedField';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenTypefaces } from '../../../store/typefaces';
 import { useForm, type Form } from './context';
 import { Lettering } from './Lettering';
-import { Tiles } from './Tiles';
+import { Tiles } from '../../../components/personalization/Tiles';
 import { useSettledValues } from './useSettledValues';
 
 const longestSample = 18;

@@ -24,7 +24,7 @@ import { CropSheet } from '../adjust/CropSheet';
 import { CroppedPhoto, PrintVerdict, type Frame } from '../adjust/CroppedPhoto';
 import { useFieldError, useForm, useValue } from './context';
 import { FieldFrame } from './FieldFrame';
-import { enter } from './state';
+import { enter, forgive } from './state';
 
 const thumbnail = { width: 64, height: 64 };
 const plainFrame: Frame = { mask: 'rect', width: 100, height: 100 };
@@ -49,8 +49,10 @@ function ChosenPhoto({
   // A draft can outlive its photo, which expires if nothing was ordered with it.
   const gone = !photo && isGone(error);
   useEffect(() => {
-    if (gone)
-      store.setState(({ refused }) => ({ refused: { ...refused, [field.id]: { code: 'invalidPhoto' } } }));
+    if (!gone) return;
+    store.setState(({ refused }) => ({ refused: { ...refused, [field.id]: { code: 'invalidPhoto' } } }));
+    // It comes back if it was only waiting for a guest's photos to join the account.
+    return () => store.setState(({ refused }) => ({ refused: forgive(refused, [field.id]) }));
   }, [gone, store, field.id]);
 
   return (

@@ -25,10 +25,13 @@ export const createEntries = (values: Personalization) =>
 
 export type EntriesStore = ReturnType<typeof createEntries>;
 
+export const forgive = (refused: FieldErrors, fieldIds: string[]): FieldErrors =>
+  Object.fromEntries(Object.entries(refused).filter(([id]) => !fieldIds.includes(id)));
+
 export function enter(store: EntriesStore, changes: Personalization): void {
   store.setState(({ values, refused }) => ({
     values: { ...values, ...changes },
-    refused: Object.fromEntries(Object.entries(refused).filter(([id]) => !(id in changes))),
+    refused: forgive(refused, Object.keys(changes)),
   }));
 }
 

@@ -2,11 +2,11 @@ import { radius, space } from '@giftshop/contract/tokens/scale';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Icon } from '../../../components/primitives/Icon';
-import { Tappable } from '../../../components/primitives/Tappable';
-import { Text } from '../../../components/primitives/Text';
-import { haptics } from '../../../services/device/haptics';
-import { makeStyles } from '../../../theme/theme';
+import { Icon } from '../primitives/Icon';
+import { Tappable } from '../primitives/Tappable';
+import { Text } from '../primitives/Text';
+import { haptics } from '../../services/device/haptics';
+import { makeStyles } from '../../theme/theme';
 
 export interface Tile {
   option: string;

@@ -5,10 +5,10 @@ import { motifFamilies } from '@giftshop/contract/personalization/plain-design';
 import type { FieldType } from '@giftshop/contract/personalization/schemas';
 import { motifIdOf } from '@giftshop/contract/personalization/template';
 import { memo } from 'react';
-import { Drawing } from '../../../components/personalization/Drawing';
-import { useDrawingId } from '../../../hooks/drawing';
-import { useMotifs } from '../../../hooks/personalization';
-import { useColors } from '../../../theme/theme';
+import { Drawing } from './Drawing';
+import { useDrawingId } from '../../hooks/drawing';
+import { useMotifs } from '../../hooks/personalization';
+import { useColors } from '../../theme/theme';
 
 const square = { x: 0, y: 0, width: 100, height: 100 };
 const disc = maskPath('ellipse', { ...square, width: 96, height: 96 });
