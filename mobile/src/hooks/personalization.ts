@@ -1,9 +1,13 @@
+import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import type { Design, Motif } from '@giftshop/contract/personalization/design';
 import type { Fonts } from '@giftshop/contract/personalization/engine/run';
+import { MAX_DESIGNS_AT_ONCE } from '@giftshop/contract/personalization/limits';
 import type { TypefaceName } from '@giftshop/contract/personalization/options';
 import { queryOptions, skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { http } from '../services/api/client';
+import { queryClient } from '../services/cache/queryClient';
+import { useChosenPerson } from '../store/people';
 import { loadTypeface, useOpenTypefaces } from '../store/typefaces';
 import { useOnline } from './network';
 
@@ -14,13 +18,36 @@ import { useOnline } from './network';
 const unchanging = { staleTime: Infinity, networkMode: 'offlineFirst' } as const;
 const fetchUnchanging = async <T>(path: string) => (await http.get<T>(path)).data;
 
-export const useDesign = (designId: string | undefined) =>
-  useQuery({
+const designQuery = (designId: string | undefined) =>
+  queryOptions({
     ...unchanging,
     queryKey: ['designs', designId],
     queryFn: designId ? () => fetchUnchanging<Design>(`/designs/${encodeURIComponent(designId)}`) : skipToken,
     meta: { persist: 'recent', public: true },
   });
+
+export const useDesign = (designId: string | undefined) => useQuery(designQuery(designId));
+
+/** While cards show a name, a page's designs come in one request, ahead of the scroll. */
+export function useDesignsAhead(cards: readonly ProductCard[] | undefined): void {
+  const named = !!useChosenPerson();
+  useEffect(() => {
+    if (!named || !cards) return;
+    const all = new Set(cards.flatMap(({ artwork }) => artwork?.designId ?? []));
+    const ids = [...all]
+      .filter((id) => !queryClient.getQueryState(designQuery(id).queryKey))
+      .slice(0, MAX_DESIGNS_AT_ONCE);
+    if (ids.length === 0) return;
+    // If this fails, each card asks for its own design when it comes into sight.
+    const designs = fetchUnchanging<Design[]>(`/designs?ids=${ids.map(encodeURIComponent).join()}`);
+    ids.forEach((id, index) => {
+      void queryClient.prefetchQuery({
+        ...designQuery(id),
+        queryFn: async () => (await designs)[index] as Design,
+      });
+    });
+  }, [named, cards]);
+}
 
 const motifQuery = (id: string) =>
   queryOptions({

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardsOf, type useProductList } from '../../hooks/catalog';
 import { useChristmasBadge } from '../../hooks/christmas';
+import { useDesignsAhead } from '../../hooks/personalization';
 import { columnWidth } from '../../theme/theme';
 import { QueryState, RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
@@ -50,6 +51,7 @@ export function ProductGrid({ query, header, empty, interlude, noteOf }: Props) 
   const list = useRef<FlashListRef<GridRow>>(null);
   useScrollToTop(list);
   const pages = query.data?.pages;
+  useDesignsAhead(pages?.at(-1)?.items);
   const withInterlude = !!interlude;
   const rows = useMemo(
     () => inRows(cardsOf(pages), columns.length, withInterlude),

@@ -1,10 +1,11 @@
 import type { Box, Shape } from '@giftshop/contract/personalization/engine/shapes';
 import { createElement, type ElementType, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { ClipPath, Defs, G, Image, LinearGradient, Path, Stop } from 'react-native-svg';
 import { contained } from '../primitives/Boundary';
 
-const components: Record<Shape['tag'], ElementType> = {
+const components: Record<Shape['tag'] | 'svg', ElementType> = {
+  svg: Svg,
   g: G,
   path: Path,
   image: Image,
@@ -13,6 +14,9 @@ const components: Record<Shape['tag'], ElementType> = {
   linearGradient: LinearGradient,
   stop: Stop,
 };
+
+/** In a browser the library only passes these on as the same tags, at several times the cost. */
+const typeOf = (tag: keyof typeof components) => (Platform.OS === 'web' ? tag : components[tag]);
 
 const elements = new WeakMap<Shape, ReactElement>();
 
@@ -23,7 +27,7 @@ const elements = new WeakMap<Shape, ReactElement>();
 function elementOf(shape: Shape): ReactElement {
   const element =
     elements.get(shape) ??
-    createElement(components[shape.tag], shape.attributes, ...(shape.children ?? []).map(elementOf));
+    createElement(typeOf(shape.tag), shape.attributes, ...(shape.children ?? []).map(elementOf));
   elements.set(shape, element);
   return element;
 }
@@ -41,7 +45,7 @@ export function Drawing({ shapes, view: { x, y, width, height }, style = contain
   const viewBox = `${x - width / 2} ${y - height / 2} ${width} ${height}`;
   return (
     <View aria-hidden style={[style, styles.untouchable]}>
-      {createElement(Svg, { width: '100%', height: '100%', viewBox }, ...shapes.map(elementOf))}
+      {createElement(typeOf('svg'), { width: '100%', height: '100%', viewBox }, ...shapes.map(elementOf))}
     </View>
   );
 }

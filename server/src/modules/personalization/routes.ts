@@ -1,4 +1,5 @@
 import { designSchema, motifSchema } from '@giftshop/contract/personalization/design';
+import { MAX_DESIGNS_AT_ONCE } from '@giftshop/contract/personalization/limits';
 import { blankLayers, pictureViews, PRESET_PREFIX } from '@giftshop/contract/personalization/picture-urls';
 import { artworkSchema } from '@giftshop/contract/personalization/schemas';
 import { z } from 'zod';
@@ -27,6 +28,27 @@ export function personalizationRoutes(api: Api, shop: Shop) {
       schema: { summary: 'A design, which never changes', params: idParams, response: { 200: designSchema } },
     },
     async ({ params }, reply) => forGood(reply).send(await designOf(shop, shop.db, params.id)),
+  );
+
+  api.get(
+    '/designs',
+    {
+      config,
+      schema: {
+        summary: `Up to ${MAX_DESIGNS_AT_ONCE} designs, in the order of their comma-separated ids`,
+        querystring: z.object({
+          ids: z
+            .string()
+            .transform((ids) => ids.split(','))
+            .pipe(z.array(designId).max(MAX_DESIGNS_AT_ONCE)),
+        }),
+        response: { 200: z.array(designSchema) },
+      },
+    },
+    async ({ query }, reply) => {
+      const designs = await Promise.all(query.ids.map((id) => designOf(shop, shop.db, id)));
+      return forGood(reply).send(designs);
+    },
   );
 
   api.get(
