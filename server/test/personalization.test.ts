@@ -156,6 +156,17 @@ describe('uploads', () => {
 });
 
 describe('catalogue pictures', () => {
+  it('have their designs served many at once, in the order asked for', async () => {
+    const other = await addDesignedProduct(t, { fields: [{ type: 'name' }], slots: [nameSlot], preset: {} });
+    const designIdOf = async ({ id }) =>
+      (await t.anonymous.get(`/products/${id}`)).body.variants[0].artwork.designId;
+    const [one, two] = [await designIdOf(other), await designIdOf(frame)];
+    const { body } = await t.anonymous.get(`/designs?ids=${one},${two}`);
+    expect(body.map(({ areas }) => areas[0].slots.length)).toEqual([1, 2]);
+    expect((await t.anonymous.get(`/designs?ids=${one},missing`)).status).toBe(404);
+    expect((await t.anonymous.get(`/designs?ids=${Array(49).fill(one)}`)).status).toBe(400);
+  });
+
   const artworkOf = async ({ id }) => (await t.anonymous.get(`/products/${id}`)).body.variants[0].artwork;
   const darkest = async (picture, top) =>
     (await sharp(await sharp(picture).extract({ left: 0, top, width: 400, height: 60 }).toBuffer()).stats())

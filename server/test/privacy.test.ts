@@ -38,6 +38,7 @@ const needsNoSignIn = {
     'GET /search/hints',
     'GET /suggestions',
     'GET /delivery',
+    'GET /designs',
     'GET /designs/{id}',
     'GET /motifs/{id}',
     'GET /layers/{layer}/{width}',

@@ -154,7 +154,11 @@ test('a family grows and shrinks, each member with a flower, under a preview tha
     await page.getByRole('button', { name: `Flower ${index + 1}` }).click();
     await page.getByRole('radio', { name: flower }).click();
   }
+  // An open keyboard leaves about this much of the window.
+  await page.setViewportSize({ width: 390, height: 500 });
+  await textbox(page, 'Name 3').focus();
   await expect(page.getByTestId('close-up')).toBeInViewport({ ratio: 0.95 });
+  await expect(textbox(page, 'Name 3')).toBeInViewport({ ratio: 0.95 });
   await button(page, 'Remove number 2').click();
   await expectAccessible(page);
   await button(page, 'Add to cart').click();

@@ -115,12 +115,15 @@ export function PeopleSheet({ onClose }: { onClose: () => void }) {
             <Text variant="caption" color="mutedOnGrey">
               {t('people.birthMonthHint')}
             </Text>
-
           </View>
           <Tiles
             label={t('people.birthMonth')}
             columns={4}
-            tiles={months.map((month) => ({ option: month, title: optionName(month, i18n.language), art: <OptionArt type="birthMonth" option={month} size={22} /> }))}
+            tiles={months.map((month) => ({
+              option: month,
+              title: optionName(month, i18n.language),
+              art: <OptionArt type="birthMonth" option={month} size={22} />,
+            }))}
             chosen={birthMonth ?? ''}
             onChoose={(month) => setBirthMonth(month === birthMonth ? null : month)}
           />

@@ -62,7 +62,11 @@ function OneColumn({ shown, gallery, children, below, closeUp, footer, scrollRef
   );
   const opacity = useMemo(
     () =>
-      scrolled.interpolate({ inputRange: [dockAt / 2, dockAt], outputRange: [0, 1], extrapolate: 'clamp' }),
+      scrolled.interpolate({
+        inputRange: [dockAt * 0.75, dockAt],
+        outputRange: [0, 1],
+        extrapolate: 'clamp',
+      }),
     [scrolled, dockAt],
   );
 
