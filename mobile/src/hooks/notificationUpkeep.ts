@@ -11,7 +11,7 @@ import { toast } from '../store/overlays';
 import { useSession } from '../store/session';
 import { meKey, useMe } from './account';
 import { useOnline } from './network';
-import { openNotification, refreshInbox, useInbox } from './notifications';
+import { openNotification, refreshInbox, useInbox, useNotificationSettings } from './notifications';
 import { usePushPermission } from './push';
 
 /** These say it themselves, or must not be interrupted. */
@@ -48,6 +48,8 @@ export function useNotificationUpkeep(): void {
   const online = useOnline();
   const mayShow = usePushPermission()?.state === 'granted';
   const latest = useInbox().data?.pages[0];
+  // Loaded ahead, so that an invitation does not push a list down after it has shown.
+  useNotificationSettings();
 
   useEffect(() => push.onReceive(tellInApp), []);
   useEffect(() => push.onOpen(openNotification), []);

@@ -152,6 +152,6 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'flex-end',
     minHeight: touchTarget,
   },
-  why: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: space.xs },
+  why: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
 }));
