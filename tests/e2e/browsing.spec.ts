@@ -76,7 +76,9 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
         .filter((card) => card.getBoundingClientRect().top > 100 && card.getBoundingClientRect().top < 600)
         .map((card) => ({
           label: card.querySelector('[aria-label]')!.ariaLabel!,
-          picture: card.querySelector('img')!.getAttribute('src')!,
+          picture: card.querySelector('img')?.checkVisibility({ opacityProperty: true })
+            ? card.querySelector('img')!.src
+            : '',
         }))
         .sort((a, b) => a.label.localeCompare(b.label)),
     );
@@ -85,8 +87,14 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
       intervals: [100],
     })
     .toBe(9500);
-  await expect.poll(async () => (await onScreen()).length).toBeGreaterThan(1);
-  const before = await onScreen();
+  let before = await onScreen();
+  // A recycled card is blank for a moment, and the rows settle as they are measured.
+  await expect(async () => {
+    const earlier = before;
+    before = await onScreen();
+    expect(before).toEqual(earlier);
+    expect(before.length > 1 && before.every(({ picture }) => picture)).toBe(true);
+  }).toPass();
   for (const { label, picture } of before) {
     const position = items.findIndex((item) => picture.endsWith(item.imageUrl));
     expect(position).toBeGreaterThan(59);
