@@ -3,6 +3,8 @@ import { Home } from '../screens/catalog/Home';
 import { lazyScreen } from './lazyScreen';
 import type { ScreenProps, StackParams, TabParams } from './routes';
 
+const formScreens = () => import('./formScreens');
+
 export const tabScreens: { [Name in keyof TabParams]?: ComponentType } = {
   // Browsing
   Home,
@@ -30,21 +32,21 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   SitePicker: lazyScreen(async () => (await import('../screens/sites/SitePicker')).SitePicker),
 
   // Checkout and orders
-  Checkout: lazyScreen(async () => (await import('../screens/checkout/Checkout')).Checkout),
+  Checkout: lazyScreen(async () => (await formScreens()).Checkout),
   OrderConfirmation: lazyScreen(
-    async () => (await import('../screens/checkout/OrderConfirmation')).OrderConfirmation,
+    async () => (await formScreens()).OrderConfirmation,
   ),
-  Orders: lazyScreen(async () => (await import('../screens/orders/Orders')).Orders),
-  OrderDetail: lazyScreen(async () => (await import('../screens/orders/OrderDetail')).OrderDetail),
+  Orders: lazyScreen(async () => (await formScreens()).Orders),
+  OrderDetail: lazyScreen(async () => (await formScreens()).OrderDetail),
 
   // Account, returns and support
-  ReturnRequest: lazyScreen(async () => (await import('../screens/returns/ReturnRequest')).ReturnRequest),
-  Support: lazyScreen(async () => (await import('../screens/support/Support')).Support),
+  ReturnRequest: lazyScreen(async () => (await formScreens()).ReturnRequest),
+  Support: lazyScreen(async () => (await formScreens()).Support),
   NewSupportThread: lazyScreen(
-    async () => (await import('../screens/support/NewSupportThread')).NewSupportThread,
+    async () => (await formScreens()).NewSupportThread,
   ),
-  SupportThread: lazyScreen(async () => (await import('../screens/support/SupportThread')).SupportThread),
-  SignIn: lazyScreen(async () => (await import('../screens/account/SignIn')).SignIn),
+  SupportThread: lazyScreen(async () => (await formScreens()).SupportThread),
+  SignIn: lazyScreen(async () => (await formScreens()).SignIn),
   SharedWishlist: lazyScreen(async () => (await import('../screens/wishlist/SharedWishlist')).SharedWishlist),
 
   // Notifications
