@@ -10,7 +10,20 @@ import { renderScreen, serve, usSite } from './support';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(async () => ({ type: 'cancel' })) }));
 
-const line: any = { id: 'line-1', variantId: 'us-1-1', title: 'Stocking', styleName: 'Red', artwork: null, fields: [], personalization: {}, quantity: 2, listPrice: 5000, unitPrice: 4000, problem: null, delivery: [] };
+const line: any = {
+  id: 'line-1',
+  variantId: 'us-1-1',
+  title: 'Stocking',
+  styleName: 'Red',
+  artwork: null,
+  fields: [],
+  personalization: {},
+  quantity: 2,
+  listPrice: 5000,
+  unitPrice: 4000,
+  problem: null,
+  delivery: [],
+};
 const request: any = { siteId: 'us', shippingMethodId: 'standard', expectedTotal: 8000 };
 
 beforeEach(async () => {
@@ -23,7 +36,12 @@ beforeEach(async () => {
 test('Pay checks the address, agrees to the total and dates shown, and opens the page in a browser window', async () => {
   const expectedWindow = { etaFrom: '2027-12-20', etaTo: '2027-12-22' };
   const requests = serve({
-    'GET /cart': { siteId: 'us', lines: [line], notices: [], methods: [{ ...usSite.shippingMethods[0], ...expectedWindow }] },
+    'GET /cart': {
+      siteId: 'us',
+      lines: [line],
+      notices: [],
+      methods: [{ ...usSite.shippingMethods[0], ...expectedWindow }],
+    },
     'GET /addresses': { items: [] },
     'POST /orders': { id: 'order-1', status: 'pendingPayment' },
     'POST /orders/order-1/pay': { url: 'https://pay.test/1' },
@@ -31,7 +49,12 @@ test('Pay checks the address, agrees to the total and dates shown, and opens the
   await renderScreen(Checkout);
   await screen.findByText(/^Expected Dec 20/);
   const pay = () => fireEvent.press(screen.getByRole('button', { name: 'Pay $80.00' }));
-  const typed = { 'Full name': 'Ava Stone', 'Street address': '12 Holly Lane', City: 'Albany', 'ZIP code': '122' };
+  const typed = {
+    'Full name': 'Ava Stone',
+    'Street address': '12 Holly Lane',
+    City: 'Albany',
+    'ZIP code': '122',
+  };
   for (const [label, text] of Object.entries(typed)) fireEvent.changeText(screen.getByLabelText(label), text);
   pay();
   await screen.findByText('This doesn’t look right for that country');
@@ -39,11 +62,17 @@ test('Pay checks the address, agrees to the total and dates shown, and opens the
   pay();
 
   await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('OrderConfirmation'));
-  expect(requests.filter(({ method }) => method === 'post').map(({ data }) => JSON.parse(data))).toMatchObject([
+  expect(
+    requests.filter(({ method }) => method === 'post').map(({ data }) => JSON.parse(data)),
+  ).toMatchObject([
     { expectedTotal: 8000, expectedWindow, address: { postcode: '12207', country: 'US' } },
     { returnTo: 'app' },
   ]);
-  expect(openAuthSessionAsync).toHaveBeenCalledWith('https://pay.test/1', 'giftshop://orders/order-1/confirmation', expect.anything());
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(
+    'https://pay.test/1',
+    'giftshop://orders/order-1/confirmation',
+    expect.anything(),
+  );
 });
 
 describe('paying again', () => {
@@ -53,7 +82,8 @@ describe('paying again', () => {
     serve({
       'POST /orders': ({ headers }) => {
         const key = headers['Idempotency-Key'];
-        if (!orders.some((order) => order.key === key)) orders.push({ id: `order-${orders.length}`, key, status: 'pendingPayment' });
+        if (!orders.some((order) => order.key === key))
+          orders.push({ id: `order-${orders.length}`, key, status: 'pendingPayment' });
         return orders.find((order) => order.key === key);
       },
       'POST /orders/order-0/cancel': () => {

@@ -84,6 +84,8 @@ test('Acceptance check 9: an exchange is requested 10 days after delivery, and s
   await staffPage.getByLabel('Message to the shopper').fill('Use the label in the box.');
   await button(staffPage, 'Confirm').click();
   await expect(button(staffPage, 'Mark as received')).toBeVisible();
+  await button(staffPage, order.number).click();
+  await expect(staffPage.getByText(order.trackingNo).first()).toBeVisible();
   await page.reload();
   await expect(page.getByText('Use the label in the box.')).toBeVisible();
 });

@@ -33,18 +33,14 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
 
   // Checkout and orders
   Checkout: lazyScreen(async () => (await formScreens()).Checkout),
-  OrderConfirmation: lazyScreen(
-    async () => (await formScreens()).OrderConfirmation,
-  ),
+  OrderConfirmation: lazyScreen(async () => (await formScreens()).OrderConfirmation),
   Orders: lazyScreen(async () => (await formScreens()).Orders),
   OrderDetail: lazyScreen(async () => (await formScreens()).OrderDetail),
 
   // Account, returns and support
   ReturnRequest: lazyScreen(async () => (await formScreens()).ReturnRequest),
   Support: lazyScreen(async () => (await formScreens()).Support),
-  NewSupportThread: lazyScreen(
-    async () => (await formScreens()).NewSupportThread,
-  ),
+  NewSupportThread: lazyScreen(async () => (await formScreens()).NewSupportThread),
   SupportThread: lazyScreen(async () => (await formScreens()).SupportThread),
   SignIn: lazyScreen(async () => (await formScreens()).SignIn),
   SharedWishlist: lazyScreen(async () => (await import('../screens/wishlist/SharedWishlist')).SharedWishlist),

@@ -8,6 +8,7 @@ import { Loaded } from '../../components/Loaded';
 import { PersonalizationValues } from '../../components/PersonalizationValues';
 import { useRead } from '../../services/hooks';
 import { formatSiteTime, useSite } from '../../services/site';
+import { OrderLink } from '../orders/OrderLink';
 import { WorkshopFiles } from '../personalization/WorkshopFiles';
 import { reasonOf, ReturnStatusLabel, wishOf } from './labels';
 import { ReturnActions } from './ReturnActions';
@@ -18,7 +19,7 @@ function Request({ request }: { request: StaffReturn }) {
   const amount = formatMoney(request.amount, { ...site, currency: request.currency });
   const facts = {
     Status: <ReturnStatusLabel status={request.status} />,
-    Order: orderNumber,
+    Order: <OrderLink id={request.orderId} label={orderNumber} />,
     Shopper: request.email ?? 'Deleted account',
     Asked: formatSiteTime(request.createdAt, site),
     Wants: wishOf(request),

@@ -8,6 +8,7 @@ import { ShopperPhoto } from '../../components/ShopperPhoto';
 import { api } from '../../services/api';
 import { useChange, useRead } from '../../services/hooks';
 import { formatSiteTime, useSite } from '../../services/site';
+import { OrderLink } from '../orders/OrderLink';
 import { ThreadStatusLabel, topics } from './labels';
 
 function Message({ message: { fromStaff, body, photoKey, at } }: { message: SupportMessage }) {
@@ -61,15 +62,14 @@ export function ThreadDetail({ id }: { id: string }) {
   const path = `/admin/support/threads/${encodeURIComponent(id)}`;
   return (
     <Loaded query={useRead<SupportThread>(path)}>
-      {({ topic, status, email, orderNumber, design, messages }) => (
+      {({ topic, status, email, orderId, orderNumber, design, messages }) => (
         <Flex vertical gap={space.sm}>
           <Flex gap={space.xs} align="center" wrap>
             <strong>{topics[topic]}</strong>
             <ThreadStatusLabel status={status} />
+            {orderId && <OrderLink id={orderId} label={`Order ${orderNumber}`} />}
           </Flex>
-          <Typography.Text type="secondary">
-            {orderNumber ? `${email} · Order ${orderNumber}` : email}
-          </Typography.Text>
+          <Typography.Text type="secondary">{email}</Typography.Text>
           {design && (
             <Card size="small">
               <Flex gap={space.sm} align="start">
