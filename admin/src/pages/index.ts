@@ -1,4 +1,6 @@
 import {
+  FileUp,
+  Gift,
   Globe,
   History,
   LayoutDashboard,
@@ -39,6 +41,16 @@ export const pages: ConsolePage[] = [
     path: '/support',
     load: () => import('./support/Support'),
     menu: { label: 'Support', icon: MessageCircle, group: 'Work' },
+  },
+  {
+    path: '/products',
+    load: () => import('./products/Products'),
+    menu: { label: 'Products', icon: Gift, group: 'Shop' },
+  },
+  {
+    path: '/import',
+    load: () => import('./import/Import'),
+    menu: { label: 'Import and export', icon: FileUp, group: 'Shop' },
   },
   {
     path: '/promotions',

@@ -1,5 +1,6 @@
 import { formatCalendarDate } from '@giftshop/contract/calendar/format';
 import { wallClock } from '@giftshop/contract/calendar/site-time';
+import type { Category } from '@giftshop/contract/catalog/schemas';
 import type { Site } from '@giftshop/contract/sites/schemas';
 import { useConsoleStore } from './console-store';
 import { useRead } from './hooks';
@@ -16,6 +17,11 @@ export function useSite(): Site {
   const { chosen } = useSites();
   if (!chosen) throw new Error('This page needs a site');
   return chosen;
+}
+
+export function useCategoryOptions(siteId: string) {
+  const { data = [] } = useRead<Category[]>('/categories', { site: siteId });
+  return data.map(({ id, name }) => ({ value: id, label: name }));
 }
 
 export const formatDay = (date: string) => formatCalendarDate(date, 'en-GB', 'full');

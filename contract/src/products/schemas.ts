@@ -3,13 +3,13 @@ import { christmasCollections, occasions, recipients } from '../catalog/vocabula
 import { idSchema, pageQuerySchema, priceSchema } from '../http/schemas';
 import { artworkSchema } from '../personalization/schemas';
 import { productLimits } from './limits';
-import { isPictureUrl, tidyLine, tidyText } from './text';
+import { isPictureUrl, styleNameFrom, tidyLine, tidyText } from './text';
 
 const lineSchema = z.string().overwrite(tidyLine).max(productLimits.line);
 const stockSchema = z.int().min(0).max(productLimits.stock).nullable();
 
 const styleSchema = z.object({
-  styleName: lineSchema.min(1),
+  styleName: lineSchema.min(1).overwrite(styleNameFrom),
   sku: lineSchema.nullable(),
   imageUrls: z
     .array(z.string().refine(isPictureUrl, 'Use an http or https address, or upload the picture'))

@@ -1,5 +1,5 @@
 import { apiPrefix } from '../http/protocol';
-import { productLimits } from './limits';
+import { onlyStyleName, productLimits } from './limits';
 
 const invisible = /[^\P{Cc}\t\n\r]|[\u200B\uFEFF]/gu;
 
@@ -8,12 +8,18 @@ export const tidyText = (text: string) =>
   text
     .replace(invisible, '')
     .replace(/[ \t]{2,}|\t/g, ' ')
-    .replace(/ ?(?:\r\n?|\n) ?/g, '\n')
+    .split(/\r\n?|\n/)
+    .map((line) => line.trim())
+    .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim()
     .normalize();
 
 export const tidyLine = (text: string) => text.replace(invisible, '').replace(/\s+/g, ' ').trim().normalize();
+
+/** "Default Title" is Shopify's mark for a product's only style, and not for shoppers to read. */
+export const styleNameFrom = (name: string) =>
+  name.toLowerCase() === 'default title' ? onlyStyleName : name;
 
 const pictureUrl = new RegExp(`^(?:https?://[^\\s/]|${apiPrefix}/uploads/\\w+$)[^\\s\\p{Cc}]*$`, 'iu');
 

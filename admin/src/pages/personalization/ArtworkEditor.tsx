@@ -3,7 +3,7 @@ import type { DraftArtwork } from '@giftshop/contract/personalization/staff-sche
 import { space } from '@giftshop/contract/tokens/scale';
 import { Alert, Button, Col, Flex, Row } from 'antd';
 import { useState } from 'react';
-import { BlankUpload } from './BlankUpload';
+import { PictureUpload } from '../../components/PictureUpload';
 import { fieldsWithoutSlot, replaceAt, type Selection } from './draft';
 import { LayoutCard } from './LayoutCard';
 import { PresetCard } from './PresetCard';
@@ -36,7 +36,7 @@ export function ArtworkEditor({ artwork, fields, locale, onChange }: Props) {
             }
           />
           <Flex gap={space.xs}>
-            <BlankUpload label="Replace the photograph" onUploaded={(blank) => change({ blank })} />
+            <PictureUpload label="Replace the photograph" onUploaded={({ blank }) => change({ blank })} />
             <Button type="text" danger onClick={() => onChange(null)}>
               Remove this style’s design
             </Button>

@@ -12,7 +12,7 @@ import { Page } from '../../components/Page';
 import { api } from '../../services/api';
 import { useChange, useRead } from '../../services/hooks';
 import { ArtworkEditor } from './ArtworkEditor';
-import { BlankUpload } from './BlankUpload';
+import { PictureUpload } from '../../components/PictureUpload';
 import { newArtwork, withExamples } from './draft';
 import { FieldsCard } from './FieldsCard';
 
@@ -123,7 +123,10 @@ function Editor({ path, stored }: { path: string; stored: Setup }) {
       ) : (
         <Card>
           <Empty description="This style has no design, so shoppers see their values as plain text. A square photograph, taken straight on, works best.">
-            <BlankUpload label="Upload a photograph of the blank" onUploaded={startArtwork} />
+            <PictureUpload
+              label="Upload a photograph of the blank"
+              onUploaded={({ blank }) => startArtwork(blank)}
+            />
           </Empty>
         </Card>
       )}

@@ -1,11 +1,10 @@
-import type { Category, Filters } from '@giftshop/contract/catalog/schemas';
+import type { Filters } from '@giftshop/contract/catalog/schemas';
 import { christmasCollections, occasions, recipients } from '@giftshop/contract/catalog/vocabulary';
 import type { PromotionDraft } from '@giftshop/contract/promotions/schemas';
 import { Col, Form, Input, Radio, Row, Select } from 'antd';
 import { ProductSelect } from '../../components/ProductSelect';
-import { useRead } from '../../services/hooks';
 import { optionsOf } from '../../services/labels';
-import { useSite } from '../../services/site';
+import { useCategoryOptions, useSite } from '../../services/site';
 
 export interface ProductChoiceValues {
   choose: 'matching' | 'chosen';
@@ -23,10 +22,10 @@ export const selectionOf = ({
 
 export function ProductChoice() {
   const site = useSite();
-  const categories = useRead<Category[]>('/categories', { site: site.id }).data ?? [];
+  const categories = useCategoryOptions(site.id);
   const choose = Form.useWatch<ProductChoiceValues['choose']>('choose');
   const filters = [
-    ['categories', 'Categories', categories.map(({ id, name }) => ({ value: id, label: name }))],
+    ['categories', 'Categories', categories],
     ['occasions', 'Occasions', optionsOf(occasions)],
     ['collections', 'Christmas collections', optionsOf(christmasCollections)],
     ['recipients', 'Recipients', optionsOf(recipients)],

@@ -1,4 +1,5 @@
 import { onlyStyleName, productLimits } from '@giftshop/contract/products/limits';
+import { styleNameFrom } from '@giftshop/contract/products/text';
 import { isHonestCompareAt, maxPercentOff } from '@giftshop/contract/promotions/price';
 import type { VariantRow } from '../catalog/tables';
 import { styleMaker, type ProductRecord } from '../products/record';
@@ -31,7 +32,7 @@ function nameOf(sheet: Sheet, row: Row): string | undefined {
   const name = values.join(' / ');
   if (name.length > productLimits.line)
     sheet.fail(row, 'option1', `It is over ${productLimits.line} characters long.`);
-  return name.toLowerCase() === 'default title' ? onlyStyleName : name || undefined;
+  return styleNameFrom(name) || undefined;
 }
 
 function readStock(sheet: Sheet, row: Row, stored: number | null): number | null {

@@ -46,7 +46,14 @@ function withForm(record: ProductRecord, { styles: forms, ...details }: ProductF
     if (!style) throw notFound('That style');
     others.delete(style.id);
     const stock = id ? stockAfter(style.stock, { stock: form.stock, stockWas }) : form.stock;
-    return { ...style, ...form, stock, sku: form.sku || null, imageUrls: [...new Set(form.imageUrls)] };
+    return {
+      ...style,
+      ...form,
+      stock,
+      sku: form.sku || null,
+      compareAtPrice: form.compareAtPrice || null,
+      imageUrls: [...new Set(form.imageUrls)],
+    };
   });
   const styles = [...edited, ...others.values()];
   const repeated = repeatedStyleName(styles);

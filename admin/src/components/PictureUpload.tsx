@@ -1,9 +1,15 @@
 import type { PublicUpload } from '@giftshop/contract/media/schemas';
 import { Button, Upload } from 'antd';
-import { api } from '../../services/api';
-import { useChange } from '../../services/hooks';
+import { api } from '../services/api';
+import { useChange } from '../services/hooks';
 
-export function BlankUpload({ label, onUploaded }: { label: string; onUploaded(blank: string): void }) {
+export function PictureUpload({
+  label,
+  onUploaded,
+}: {
+  label: string;
+  onUploaded(upload: PublicUpload): void;
+}) {
   const upload = useChange(
     async (file: File) => (await api.postForm<PublicUpload>('/admin/uploads', { file })).data,
   );
@@ -12,7 +18,7 @@ export function BlankUpload({ label, onUploaded }: { label: string; onUploaded(b
       accept="image/jpeg,image/png"
       showUploadList={false}
       beforeUpload={(file) => {
-        upload.mutate(file, { onSuccess: ({ blank }) => onUploaded(blank) });
+        upload.mutate(file, { onSuccess: (uploaded) => onUploaded(uploaded) });
         return false;
       }}
     >
