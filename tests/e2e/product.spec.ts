@@ -252,7 +252,13 @@ test('a paid order’s line is corrected, and leaving unsaved asks first', async
 test('a cart line takes another name and style, and keeps its quantity', async ({ page, t }) => {
   const shopper = await t.shopper();
   const { id, variants } = await addProduct(t.shop, { variants: [{}, { price: 6000 }], fields: [name] });
-  const add = { id: 'first', kind: 'add', variantId: variants[0].id, quantity: 2, personalization: { name: 'Ava' } };
+  const add = {
+    id: 'first',
+    kind: 'add',
+    variantId: variants[0].id,
+    quantity: 2,
+    personalization: { name: 'Ava' },
+  };
   const { lines } = (await shopper.put('/cart', { siteId: 'us', changes: [add] })).body;
   await openApp(page, t, `/product/${id}?cartLineId=${lines[0].id}`, { shopper });
   await textbox(page, 'Name').fill('Eva');
