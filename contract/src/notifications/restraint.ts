@@ -4,7 +4,7 @@ import type { NotifyPrefs } from '../account/schemas';
 import type { InboxItem } from './schemas';
 
 /** On the site's clock. */
-export const quietHours = { from: 21, until: 8 };
+const quietHours = { from: 21, until: 8 };
 /** In any seven days running. No day has more than one. */
 export const weeklyCap = 3;
 /** A closed phone cannot hear of a change, so it is never given anything further ahead. */

@@ -79,7 +79,7 @@ interface Exempt {
 export function sendExempt(shop: Shop, notification: Exempt): Promise<boolean> {
   return shop.db.transaction(async (tx) => {
     const sent = await insertExempt(tx, notification);
-    if (sent) await signalInboxes(tx, [notification.userId], shop.clock.now());
+    if (sent) await signalInboxes(tx, [notification.userId], notification.sentAt);
     return sent;
   });
 }

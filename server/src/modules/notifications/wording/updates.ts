@@ -41,7 +41,7 @@ const english = (number: string, window: string) =>
     exchangeShipped: [`Your exchange for order ${number} has shipped`, 'The new piece is on its way.'],
   }) satisfies Record<string, Words>;
 
-export type OrderNews = keyof ReturnType<typeof english>;
+type OrderNews = keyof ReturnType<typeof english>;
 export type Update = OrderNews | 'supportReplied';
 
 const german = (number: string, window: string): Record<OrderNews, Words> => ({
