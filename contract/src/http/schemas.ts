@@ -13,7 +13,6 @@ export const pageQuerySchema = z.object({
   page: z.coerce.number().int().min(1).max(100_000).default(1),
   pageSize: z.coerce.number().int().min(1).max(100).default(20),
 });
-export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const listOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item) });
 export const pageOf = <Item extends z.ZodType>(item: Item) => listOf(item).extend({ total: z.int() });

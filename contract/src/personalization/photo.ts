@@ -1,6 +1,6 @@
 /** Below this many pixels on the short side of the crop, the shopper is warned about print quality. */
-export const MIN_PRINT_PIXELS = 800;
-export const MAX_ZOOM = 8;
+const MIN_PRINT_PIXELS = 800;
+const MAX_ZOOM = 8;
 
 export interface Size {
   width: number;

@@ -5,7 +5,7 @@ export const siteIdSchema = z.string().regex(/^[a-z][a-z0-9]{1,11}$/, 'Not a sit
 export const siteQuerySchema = z.object({ site: siteIdSchema });
 export const languages = ['en', 'de'] as const;
 export type Language = (typeof languages)[number];
-export const countrySchema = z.string().regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as US');
+const countrySchema = z.string().regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as US');
 
 const workingDaysSchema = z.int().min(0).max(90);
 

@@ -30,7 +30,7 @@ export async function changeMe(change: UserChange): Promise<User> {
 }
 
 /** Changes take turns, so that the last answer is the last choice. */
-export const useChangeMe = () => useMutation({ mutationFn: changeMe, scope: { id: 'me' } });
+const useChangeMe = () => useMutation({ mutationFn: changeMe, scope: { id: 'me' } });
 
 async function chooseAsGuest(personalizeSuggestions: boolean): Promise<void> {
   useGuestPrivacy.setState({ personalizeSuggestions });

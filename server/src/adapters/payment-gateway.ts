@@ -16,7 +16,7 @@ export const paymentRequestSchema = z.object({
 });
 export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
 
-export const paymentPageSchema = z.object({ id: paymentIdSchema, url: z.url({ protocol: /^https?$/ }) });
+const paymentPageSchema = z.object({ id: paymentIdSchema, url: z.url({ protocol: /^https?$/ }) });
 export type PaymentPage = z.infer<typeof paymentPageSchema>;
 
 export const refundRequestSchema = z.object({ paymentId: paymentIdSchema, ...money });

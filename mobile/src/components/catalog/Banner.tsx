@@ -1,6 +1,7 @@
 import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import { radius, space } from '@giftshop/contract/tokens/scale';
-import { useWindowDimensions, View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { makeStyles, useColors } from '../../theme/theme';
 import { Button } from '../primitives/Button';
 import { Picture } from '../primitives/Picture';
@@ -27,12 +28,19 @@ const widePrints = [
 
 export function Banner({ ground, eyebrow, title, message, action, gifts = [] }: Props) {
   const styles = useStyles();
+  const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
   const wide = width >= 720;
   const size = wide ? 180 : Math.min(136, width * 0.31);
   const places = fontScale > 1.3 ? [] : wide ? widePrints : prints;
   return (
-    <View style={[styles.banner, wide && styles.wide, { backgroundColor: useColors()[ground] }]}>
+    <View style={[styles.banner, wide && styles.wide, { backgroundColor: colors[ground] }]}>
+      <LinearGradient
+        colors={[colors.scrim, 'transparent']}
+        start={[0, 1]}
+        end={[0.7, 0]}
+        style={StyleSheet.absoluteFill}
+      />
       {places.map(({ rotate, ...place }, index) => {
         const url = gifts.at(-1 - index)?.imageUrl;
         return (

@@ -1,5 +1,6 @@
 import { addDays, type CalendarDate } from '@giftshop/contract/calendar/dates';
 import { radius, space, touchTarget } from '@giftshop/contract/tokens/scale';
+import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
@@ -12,7 +13,8 @@ import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const firstOfMonth = (date: CalendarDate) => `${date.slice(0, 8)}01`;
+const firstOfMonth = (date: CalendarDate, monthsOn = 0) =>
+  dayjs(date).add(monthsOn, 'month').format('YYYY-MM-01');
 const range = (length: number) => Array.from({ length }, (_, index) => index);
 
 interface Props {
@@ -35,9 +37,9 @@ export function DayPicker({ value, earliest, onChange }: Props) {
     [locale],
   );
   const [month, setMonth] = useState(firstOfMonth(value ?? earliest));
-  const nextMonth = firstOfMonth(addDays(month, 31));
+  const nextMonth = firstOfMonth(month, 1);
   const weekStart = locale === 'en-US' ? 0 : 1;
-  const corner = addDays(month, -((new Date(month).getUTCDay() - weekStart + 7) % 7));
+  const corner = addDays(month, -((dayjs(month).day() - weekStart + 7) % 7));
   const days = range(42)
     .map((index) => addDays(corner, index))
     .filter((day) => day < nextMonth);
@@ -52,7 +54,7 @@ export function DayPicker({ value, earliest, onChange }: Props) {
           icon={ChevronLeft}
           label={t('common.previousMonth')}
           disabled={month <= earliest}
-          onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
+          onPress={() => setMonth(firstOfMonth(month, -1))}
         />
         <IconButton icon={ChevronRight} label={t('common.nextMonth')} onPress={() => setMonth(nextMonth)} />
       </View>

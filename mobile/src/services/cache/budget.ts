@@ -4,7 +4,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 type StoredQuery = DehydratedState['queries'][number];
 
 /** Android cannot read back a value over about 2 MB, and a character takes up to three bytes. */
-export const maxCacheCharacters = 600_000;
+const maxCacheCharacters = 600_000;
 const maxPagesOfAList = 4;
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { visitorOrStaffOf } from '../../http/callers';
 import { invalid, Refusal } from '../../shop/refusal';
 import type { Api, Shop } from '../../shop/shop';
-import { pictureAccess, sendPicture, widthSchema } from './picture-replies';
+import { pictureAccess, sendPicture, widthSchema } from '../../http/picture-replies';
 import { readPublicPicture, savePublicPicture } from './public-pictures';
 import { describePhoto, readPhoto, savePhoto } from './service';
 

@@ -8,7 +8,7 @@ import { notFound } from '../../shop/refusal';
 import { perShop, type Shop } from '../../shop/shop';
 import { fonts } from './fonts';
 import { optionMotif } from './option-art/option-motifs';
-import { findDesign, findMotif } from './repository';
+import { findDesign, findMotif, listMotifIds } from './repository';
 
 // Loads are not shared between callers: one inside a transaction must not wait for one outside it.
 const known = perShop(() => ({
@@ -35,3 +35,5 @@ export async function suppliesFor(shop: Shop, design: Design, values: DesignValu
   const motifs = await Promise.all(motifIds.map(async (id) => [id, await motifOf(shop, id)] as const));
   return { fonts, motifs: Object.fromEntries(motifs) };
 }
+
+export const storedMotifIds = (shop: Shop) => listMotifIds(shop.db);

@@ -5,7 +5,7 @@ import { artworkSchema } from '@giftshop/contract/personalization/schemas';
 import { z } from 'zod';
 import { invalid, notFound } from '../../shop/refusal';
 import type { Api, Shop } from '../../shop/shop';
-import { forGood, pictureAccess, sendPicture, widthSchema } from '../media/picture-replies';
+import { forGood, pictureAccess, sendPicture, widthSchema } from '../../http/picture-replies';
 import { designOf, motifOf } from './library';
 import { layerOf, pictureOf } from './pictures';
 

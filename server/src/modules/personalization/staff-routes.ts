@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { staffOf } from '../../http/callers';
 import type { Api, Shop } from '../../shop/shop';
 import { fontFile, typefaceNames } from './fonts';
-import { listMotifIds } from './repository';
+import { storedMotifIds } from './library';
 import { readSetup, saveSetup } from './setup';
 import { listWorkshopAreas, workshopFile } from './workshop';
 
@@ -50,7 +50,7 @@ export function personalizationStaffRoutes(api: Api, shop: Shop) {
       config,
       schema: { summary: "The ids of the shop's own motifs", response: { 200: z.array(z.string()) } },
     },
-    () => listMotifIds(shop.db),
+    () => storedMotifIds(shop),
   );
 
   api.get(

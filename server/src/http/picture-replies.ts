@@ -1,7 +1,7 @@
 import { pictureWidths } from '@giftshop/contract/personalization/picture-urls';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import type { Shop } from '../../shop/shop';
+import type { Shop } from '../shop/shop';
 
 export const widthSchema = z.coerce.number().pipe(z.literal(pictureWidths));
 
