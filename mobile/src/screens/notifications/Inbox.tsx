@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
+import { followTheTop } from '../../components/layout/lists';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { IconButton } from '../../components/primitives/IconButton';
@@ -16,9 +17,6 @@ import { useInbox, useMarkAllRead, useUnreadCount } from '../../hooks/notificati
 import type { ScreenProps } from '../../navigation/routes';
 import { useSignedIn } from '../../store/session';
 import { InboxCard } from './InboxCard';
-
-// FlashList would hold the scroll position, and so hide what has just arrived at the top.
-const followTheTop = { disabled: true };
 
 function Messages({ onChoose }: { onChoose: () => void }) {
   const { t } = useTranslation();

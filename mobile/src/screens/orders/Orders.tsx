@@ -6,6 +6,7 @@ import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
+import { followTheTop } from '../../components/layout/lists';
 import { Screen } from '../../components/layout/Screen';
 import { OrderStatusPill } from '../../components/orders/OrderStatusPill';
 import { useOrderHeadline } from '../../components/orders/progress';
@@ -62,9 +63,6 @@ function OrderCard({ order }: { order: OrderSummary }) {
     </Tappable>
   );
 }
-
-// FlashList would hold the scroll position, and so hide an order that was just placed.
-const followTheTop = { disabled: true };
 
 export function Orders() {
   const { t } = useTranslation();

@@ -4,10 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Loading } from '../../components/primitives/Skeleton';
+import { followTheTop } from '../../components/layout/lists';
 import { Text } from '../../components/primitives/Text';
-
-// FlashList would hold the scroll position, and so hide a gift that was just added at the top.
-const followTheTop = { disabled: true };
 
 interface Props<Item> {
   items: Item[];
