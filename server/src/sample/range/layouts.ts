@@ -139,7 +139,7 @@ export const layouts: Layout[] = [
     arrange: (compose, name) => compose.emblem(wreathAround([monogram, [0, 0, 0.52, 0.38]]), headline(name)),
   },
   {
-    id: 'birthstone', title: phrase('THEME Name GOOD', 'GOOD mit Geburtsstein in THEME-Farbe'),
+    id: 'birthstone', title: phrase('THEME GOOD with Name', 'GOOD mit Geburtsstein in THEME-Farbe'),
     themeKind: 'birthMonth', questions: ['name', 'birthMonth', 'font'], weight: 2, surcharge: 6, fits: isJewel,
     arrange: (compose, name) => compose.emblem(picture('stone-{birthMonth}', 0.7), headline(name)),
   },

@@ -1,22 +1,26 @@
 import type { Shape } from '../blanks/shape';
 import { shapes } from '../blanks/shapes';
 import type { Idea } from '../range/assortment';
+import type { Wearer } from '../range/dedications';
 import type { Question } from '../range/layouts';
 import { goodWording } from './goods';
 import { phrase, type Dialect, type Phrase } from './phrase';
 
 export function titleOf({ layout, theme, shapeId, season, dedication }: Idea, dialect: Dialect): string {
+  const ending = dedication.titleEnding[dialect];
+  const { names } = goodWording[shapeId];
+  const good = names[ending.includes('Christmas') ? 'everyday' : season];
   const name = layout.title[dialect]
     .replace('THEME', theme.name[dialect])
-    .replace('GOOD', goodWording[shapeId].names[season][dialect]);
-  return `${name} ${dedication.titleEnding[dialect]}`.trimEnd();
+    .replace('GOOD', good[dialect]);
+  return `${name} ${ending}`.trimEnd();
 }
 
 const methods: Record<Shape['decoration'], Phrase> = {
-  engraved: phrase('{Personalised|Personalized} by engraving with', 'Personalisiert per Gravur mit'),
-  printed: phrase('Custom printed with', 'Personalisiert und bedruckt mit'),
-  foil: phrase('{Personalised|Personalized} in foil with', 'Personalisiert in Folienprägung mit'),
-  embroidered: phrase('Custom embroidered with', 'Personalisiert und bestickt mit'),
+  engraved: phrase('Custom engraved with', 'Individuelle Gravur mit'),
+  printed: phrase('Custom printed with', 'Individuell bedruckt mit'),
+  foil: phrase('Custom foil stamped with', 'Individuelle Folienprägung mit'),
+  embroidered: phrase('Custom embroidered with', 'Individuell bestickt mit'),
 };
 
 const additions: Partial<Record<Question, Phrase>> = {
@@ -43,17 +47,24 @@ const additions: Partial<Record<Question, Phrase>> = {
   ),
 };
 
+const namesOf: Partial<Record<Wearer, Phrase>> = {
+  couple: phrase('both names', 'beiden Namen'),
+  family: phrase('the family name', 'dem Familiennamen'),
+  pet: phrase('the pet’s name', 'dem Namen des Tieres'),
+};
+
 const and = phrase(' and ', ' und ');
 const captionNote = phrase('The design reads “CAPTION”.', 'Dazu der Schriftzug „CAPTION“.');
 const closing = {
-  festive: phrase('A Christmas gift to keep.', 'Ein Geschenk zu Weihnachten, das bleibt.'),
-  everyday: phrase('A gift made for them alone.', 'Ein ganz persönliches Geschenk.'),
+  festive: phrase('A {personalised|personalized} Christmas gift to keep.', 'Ein personalisiertes Geschenk zu Weihnachten, das bleibt.'),
+  everyday: phrase('A {personalised|personalized} gift that is theirs alone.', 'Ein personalisiertes Geschenk, das von Herzen kommt.'),
 };
 
 /** `caption` is the fixed wording in the design, if it has any. */
-export function descriptionOf({ layout, shapeId, season }: Idea, dialect: Dialect, caption?: string): string {
+export function descriptionOf({ layout, shapeId, season, dedication }: Idea, dialect: Dialect, caption?: string): string {
+  const words = { ...additions, name: namesOf[dedication.wearer] ?? additions.name };
   const added = layout.questions
-    .flatMap((question) => additions[question]?.[dialect] ?? [])
+    .flatMap((question) => words[question]?.[dialect] ?? [])
     .join(and[dialect]);
   const fixed = caption ? ` ${captionNote[dialect].replace('CAPTION', caption)}` : '';
   const method = methods[shapes[shapeId].decoration][dialect];
