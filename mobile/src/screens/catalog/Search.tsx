@@ -1,3 +1,4 @@
+import { splitBudget } from '@giftshop/contract/catalog/budget';
 import { maxQueryLength } from '@giftshop/contract/catalog/limits';
 import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import { radius, space, touchTarget } from '@giftshop/contract/tokens/scale';
@@ -105,7 +106,10 @@ function Match({ card }: { card: ProductCard }) {
 
 function Hints({ q, onSearch }: { q: string; onSearch: (phrase: string) => void }) {
   const { t } = useTranslation();
-  const { phrases = [], items = [] } = useSearchHints(useSettled(q)).data ?? {};
+  // Hints know nothing of prices, so they would show gifts over the budget.
+  const hasBudget = splitBudget(q, useSite().currency).maxPrice !== undefined;
+  const { data } = useSearchHints(useSettled(q), !hasBudget);
+  const { phrases = [], items = [] } = hasBudget ? {} : (data ?? {});
   return (
     <View>
       {phrases.slice(0, 5).map((phrase) => {
@@ -142,7 +146,7 @@ function Hints({ q, onSearch }: { q: string; onSearch: (phrase: string) => void 
 
 export function Search({ route, navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
-  const siteId = useSite().id;
+  const { id: siteId, currency } = useSite();
   const field = useRef<TextFieldHandle>(null);
   const [text, setText] = useState(route.params?.q ?? '');
   const q = text.trim();
@@ -156,7 +160,7 @@ export function Search({ route, navigation }: ScreenProps<'Search'>) {
     navigation.dispatch((state) => {
       const routes = [
         ...state.routes.slice(0, Math.max(1, state.routes.length - replaced)),
-        { name: 'Results', params: { q: phrase } },
+        { name: 'Results', params: splitBudget(phrase, currency) },
       ];
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
