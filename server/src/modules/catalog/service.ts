@@ -56,7 +56,7 @@ export async function searchShelf(shelf: Shelf, query?: string): Promise<Found |
 
 /** The numbers of the best matches by relevance or, without a search, by trend. */
 export function bestOf(shelf: Shelf, count: number, criteria: Criteria, found?: Found): number[] {
-  const { matches, wish } = select(shelf, criteria, found?.products);
+  const { matches, wish } = select(shelf, criteria, found);
   return firstPlaces(rankingOf(shelf, 'relevance', wish, found), matches, count).map(
     ({ product }) => product,
   );
@@ -135,9 +135,10 @@ export async function searchHints(
   const words = await shelf.catalogue.words();
   const found = search(words, query, !query.endsWith(' '));
   const best = bestOf(shelf, 60, {}, found);
+  const wish = { ...anyStyle, styleFit: found.styleFit };
   return {
     phrases: completions(words, found.rewrite?.query ?? query, titlesOf(shelf, best)),
-    items: best.slice(0, 4).map((product) => plainCard(shelf, product)),
+    items: best.slice(0, 4).map((product) => cardOf(shelf, shownStyle(shelf, product, wish))),
   };
 }
 
@@ -166,7 +167,7 @@ export async function matchingProductIds(
 ): Promise<string[]> {
   const shelf = await catalogSettled(shop, siteId);
   const found = await searchShelf(shelf, q);
-  const { matches } = select(shelf, criteriaOf(shop, siteId, filters), found?.products);
+  const { matches } = select(shelf, criteriaOf(shop, siteId, filters), found);
   return found?.rewrite
     ? []
     : Array.from(membersOf(matches), (product) => entryAt(shelf.catalogue, product).id);

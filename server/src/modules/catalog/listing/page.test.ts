@@ -191,3 +191,20 @@ test('search pages come by relevance, then trend, then id', async () => {
   );
   await fc.assert(property, { seed: 24, numRuns: 60 });
 });
+
+test.each([
+  ['stocking', {}, 'Forest Green'],
+  ['red stocking', {}, 'Red'],
+  ['gold stocking', {}, 'Gold'],
+  ['red stocking', { maxPrice: 1100 }, 'Forest Green'],
+  ['rose stocking', {}, 'Forest Green'],
+])('a search for "%s" with %j shows the style %s', async (query, criteria, shown) => {
+  const names = ['Forest Green', 'Rose Gold', 'Gold', 'Red'];
+  const styles = names.map((styleName, index) => ({ id: styleName, styleName, price: 1000 + index * 100 }));
+  const shelf = await shelfWith([{ title: 'Rose Stocking', styles }]);
+  const found = search(await shelf.catalogue.words(), query);
+  for (const sort of ['relevance', 'priceAsc'] as const) {
+    const { items } = JSON.parse(writePage(shelf, { criteria, found, sort, limit: 5 }));
+    expect(items.map(({ variantId }) => variantId)).toEqual([shown]);
+  }
+});

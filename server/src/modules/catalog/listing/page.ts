@@ -31,7 +31,7 @@ const memoryOf = derived((shelf: Shelf) => ({
 /** A `ProductPage` as JSON. */
 export function writePage(shelf: Shelf, { criteria, found, sort, cursor, limit }: PageRequest): Buffer {
   const from = cursor ? readCursor(shelf.catalogue, sort, cursor) : undefined;
-  const selection = select(shelf, criteria, found?.products);
+  const selection = select(shelf, criteria, found);
   const { wish, matches } = selection;
   const places = firstPlaces(rankingOf(shelf, sort, wish, found), matches, limit + 1, from);
   const last = places.length > limit ? places[limit - 1] : undefined;

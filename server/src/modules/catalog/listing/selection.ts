@@ -1,5 +1,6 @@
 import type { Facets, Filters } from '@giftshop/contract/catalog/schemas';
 import { invalid } from '../../../shop/refusal';
+import type { Found } from '../search/search';
 import { addAll, counterWithin, emptySet, intersection, overlaps, type Bitset } from '../snapshot/bitset';
 import { facetNames, type Catalogue, type FacetName } from '../snapshot/catalogue';
 import type { Shelf } from '../snapshot/shelf';
@@ -36,13 +37,14 @@ function withAnyOf(catalogue: Catalogue, facet: FacetName, values: string[]): Bi
   return products;
 }
 
-export function select(shelf: Shelf, criteria: Criteria, found?: Bitset): Selection {
+export function select(shelf: Shelf, criteria: Criteria, found?: Found): Selection {
   const { catalogue, prices } = shelf;
   const wish: StyleWish = {
     minPrice: criteria.minPrice ?? anyStyle.minPrice,
     maxPrice: criteria.maxPrice ?? anyStyle.maxPrice,
     maxDays: criteria.maxDays ?? anyStyle.maxDays,
     discountOnly: criteria.discountOnly ?? false,
+    styleFit: found?.styleFit,
   };
   const conditions = new Map<Condition, Bitset>([['style', productsMeeting(shelf, wish)]]);
   for (const facet of facetNames) {
@@ -52,7 +54,7 @@ export function select(shelf: Shelf, criteria: Criteria, found?: Bitset): Select
   if (criteria.familySet) conditions.set('familySet', catalogue.familySets);
   if (criteria.promotionId)
     conditions.set('promotion', prices.productsOf(criteria.promotionId.toLowerCase()));
-  if (found) conditions.set('words', found);
+  if (found) conditions.set('words', found.products);
 
   const meeting = (leftOut?: Condition) => {
     let products: Bitset | undefined;

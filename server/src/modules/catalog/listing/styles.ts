@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import type { Found } from '../search/search';
 import { add, emptySet, type Bitset } from '../snapshot/bitset';
 import type { Shelf } from '../snapshot/shelf';
 import { soldOutDays } from '../snapshot/stock';
@@ -11,23 +12,32 @@ export interface StyleWish {
   /** Production days. */
   maxDays: number;
   discountOnly: boolean;
+  /** Chooses among the styles that meet the rest, so that a search for a red stocking shows red ones. */
+  styleFit?: Found['styleFit'];
 }
 
 export const anyPrice = { minPrice: 0, maxPrice: 2 ** 30 };
-export const anyStyle: StyleWish = { ...anyPrice, maxDays: soldOutDays, discountOnly: false };
+export const anyStyle: StyleWish = { ...anyPrice, maxDays: soldOutDays, discountOnly: false, styleFit: undefined };
 export const inStock: StyleWish = { ...anyStyle, maxDays: soldOutDays - 1 };
 
-/** The number of the product's cheapest style that meets the wish, or -1. */
+/** The number of the product's style that meets the wish, or -1: the best fit, then the cheapest. */
 export function shownStyle({ catalogue, stock, prices }: Shelf, product: number, wish: StyleWish): number {
   let shown = -1;
-  let highest = wish.maxPrice;
+  let bestFit = 0;
+  let lowest = Infinity;
+  const first = catalogue.firstStyle[product] ?? 0;
   const end = catalogue.firstStyle[product + 1] ?? 0;
-  for (let style = catalogue.firstStyle[product] ?? 0; style < end; style++) {
+  for (let style = first; style < end; style++) {
     const price = prices.toPay[style] ?? 0;
-    if (price < wish.minPrice || price > highest || (stock.days[style] ?? 0) > wish.maxDays) continue;
+    if (price < wish.minPrice || price > wish.maxPrice || (stock.days[style] ?? 0) > wish.maxDays) continue;
     if (wish.discountOnly && prices.reduction[style] === 0) continue;
+    const fit = wish.styleFit
+      ? wish.styleFit(product, catalogue.entries[product]?.styles[style - first]?.styleName ?? '')
+      : 0;
+    if (fit < bestFit || (fit === bestFit && price >= lowest)) continue;
     shown = style;
-    highest = price - 1;
+    bestFit = fit;
+    lowest = price;
   }
   return shown;
 }

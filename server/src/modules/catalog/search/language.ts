@@ -44,6 +44,7 @@ const english: LanguageRules = {
     'decor decoration',
     'personalized customized custom',
     'gift present',
+    'first 1st',
     'gray grey',
     'cozy cosy',
     'leaf leaves',
@@ -71,6 +72,7 @@ const english: LanguageRules = {
     birthFlower: 'birth flower',
     birthMonth: 'birth month',
     petName: 'pet name',
+    ornaments: 'ornaments tree decoration',
   },
 };
 

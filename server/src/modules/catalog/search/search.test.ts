@@ -129,6 +129,11 @@ describe('German', async () => {
     expect(find(query)).toEqual({ titles, rewrite: null });
   });
 
+  test('a compound may end in a word that titles have only as a part', async () => {
+    const disc = { title: 'Plättchenkette', description: 'Eine Halskette.', styles: [{ styleName: 'Gold' }] };
+    expect((await searcherOf([disc], 'de')).find('Goldkette').titles).toEqual([disc.title]);
+  });
+
   test('a slip is corrected to the word with its umlauts', () => {
     expect(find('schlüselanhänger').rewrite.query).toBe('schlüsselanhänger');
   });

@@ -10,7 +10,7 @@ import {
   type Bitset,
 } from '../snapshot/bitset';
 import { readWord, type Meaning, type Reading } from './interpret';
-import type { WordIndex } from './word-index';
+import type { Term, WordIndex } from './word-index';
 import { wordsOf } from './words';
 
 /** Later words are dropped, and reported as such. */
@@ -25,6 +25,8 @@ export interface Found {
   /** Those with every word in their title. They are equally relevant, and more so than any other. */
   leaders: Bitset;
   rewrite: Rewrite | null;
+  /** The share of a style's name that was searched for. Left out if no word names any style. */
+  styleFit?: (product: number, styleName: string) => number;
 }
 
 /** `nearTitle` takes in `title`, and `anywhere` all the others. */
@@ -95,6 +97,27 @@ function narrow(index: WordIndex, matches: Match[]) {
   return { products, kept };
 }
 
+/** A word that the title answers asks for no style: a "rose necklace" need not be Rose Gold. */
+function styleFitOf({ styleNames, styleTerms }: WordIndex, matches: Match[]): Found['styleFit'] {
+  const titlesByTerm = new Map<Term, Bitset>();
+  for (const { meanings, hits } of matches) {
+    hits.forEach(({ nearTitle, isRequired }, position) => {
+      const { exact, near = [] } = meanings[position] ?? {};
+      for (const term of exact ? [exact, ...near] : near)
+        if (isRequired && styleTerms.has(term)) titlesByTerm.set(term, nearTitle);
+    });
+  }
+  if (titlesByTerm.size === 0) return undefined;
+  return (product, styleName) => {
+    const terms = styleNames.get(styleName) ?? [];
+    const asked = terms.filter((term) => {
+      const titles = titlesByTerm.get(term);
+      return titles && !has(titles, product);
+    });
+    return asked.length && asked.length / terms.length;
+  };
+}
+
 const isRequired = ({ hits }: Match) => hits.some((hit) => hit.isRequired);
 
 /** With `isTyping`, the last word may be the start of a longer one. */
@@ -132,6 +155,7 @@ export function search(index: WordIndex, query: string, isTyping = false): Found
   return {
     products,
     leaders: hits.reduce((set, { title }) => intersection(set, title), products),
+    styleFit: styleFitOf(index, used),
     relevanceOf(product) {
       let sum = 0;
       for (const hit of hits) sum += pointsOf(hit, product);

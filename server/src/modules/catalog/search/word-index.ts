@@ -32,6 +32,9 @@ export interface WordIndex {
   bySound: Map<string, Word[]>;
   /** The words of titles and labels with their stems, in a language that builds compounds. */
   compounds: [stem: string, term: Term][];
+  /** The terms in each name that a style has. */
+  styleNames: Map<string, Term[]>;
+  styleTerms: Set<Term>;
 }
 
 /** Found in a title or a label, not only in passing. */
@@ -64,6 +67,7 @@ export async function buildWordIndex(
     ...Object.entries(reader.tagWords),
     ...categories.map(({ id, name }) => [id, name] as const),
   ]);
+  const styleNames = new Map<string, Term[]>();
   // Descriptions share most of their sentences.
   const sentences = new LRUCache<string, Term[]>({ max: 20_000, memoMethod: termsIn });
 
@@ -78,7 +82,11 @@ export async function buildWordIndex(
       for (const id of ids) note('labels', termsInLabel(tagWords.get(id) ?? id));
     }
     for (const label of [shape, ...tags]) note('labels', termsInLabel(label));
-    for (const { styleName } of styles) note('labels', termsInLabel(styleName));
+    for (const { styleName } of styles) {
+ const found = termsInLabel(styleName);
+ note('labels', found);
+ styleNames.set(styleName, found);
+}
     for (const sentence of entry.description.split('. ')) note('description', sentences.memo(sentence));
   });
   // A slip in "accessory" is far from "accessories", so the bare form is a spelling too.
@@ -96,6 +104,8 @@ export async function buildWordIndex(
     bySpelling: new SearchableMap(),
     bySound: new Map(),
     compounds: [],
+    styleNames,
+    styleTerms: new Set([...styleNames.values()].flat()),
   };
   await inSlices([...words.values()], (word) => {
     index.bySpelling.set(word.spelling, word);
