@@ -72,7 +72,7 @@ const holdsFamily = (shape: Shape) => isRoomy(shape) && shape.area.widthMm > 60 
 const hasInitials = ({ wearer }: Dedication) => adults.includes(wearer) || wearer === 'child';
 const headsFamily = ({ wearer, knownAs }: Dedication) => wearer === 'family' || knownAs !== undefined;
 
-const namedTitle = phrase('{Personalised|Personalized} THEME GOOD', 'GOOD „THEME“ mit Namen');
+const namedTitle = phrase('THEME GOOD with Name', 'GOOD „THEME“ mit Namen');
 const motif = picture('{motif}');
 const signAmongStars: Part = (box) => [...picture('star-ring')(box), ...picture('zodiac-{zodiac}', 0.5)(box)];
 const flowerOn = ({ decoration }: Shape) =>
@@ -89,6 +89,7 @@ const framedPhoto = (mask: Mask, english: string, german: string): Layout => ({
   arrange: (compose, name) => compose.portrait(photo(mask), headline(name)),
 });
 
+// A layout with a name also asks for its font, since some fonts lack the letters of some names.
 // prettier-ignore
 export const layouts: Layout[] = [
   {
@@ -106,7 +107,7 @@ export const layouts: Layout[] = [
   },
   {
     id: 'year', showcase: true, title: phrase('THEME GOOD with Name & Year', 'GOOD „THEME“ mit Namen und Jahr'),
-    themeKind: 'emblem', questions: ['name', 'year'], weight: 3, surcharge: 0, season: 'festive', fits: hasSmallPrint,
+    themeKind: 'emblem', questions: ['name', 'year', 'font'], weight: 3, surcharge: 0, season: 'festive', fits: hasSmallPrint,
     arrange: (compose, name) => compose.keepsake(motif, headline(name), '{year}'),
   },
   {
@@ -117,7 +118,7 @@ export const layouts: Layout[] = [
   },
   {
     id: 'date', title: phrase('THEME GOOD with Name & Date', 'GOOD „THEME“ mit Namen und Datum'),
-    themeKind: 'emblem', questions: ['name', 'date'], weight: 2, surcharge: 0, season: 'everyday', fits: hasSmallPrint,
+    themeKind: 'emblem', questions: ['name', 'date', 'font'], weight: 2, surcharge: 0, season: 'everyday', fits: hasSmallPrint,
     suits: ({ forEvent, wearer }) => forEvent || !adults.includes(wearer),
     arrange: (compose, name) => compose.keepsake(motif, headline(name), '{date}'),
   },
@@ -134,18 +135,18 @@ export const layouts: Layout[] = [
   },
   {
     id: 'wreath-initial-name', showcase: true, title: phrase('THEME Initial & Name GOOD', 'GOOD „THEME“ mit Initiale und Namen'),
-    themeKind: 'wreath', questions: ['initials', 'name'], weight: 1, surcharge: 0,
+    themeKind: 'wreath', questions: ['initials', 'name', 'font'], weight: 1, surcharge: 0,
     fits: inFormats('square', 'tall', 'wide'), suits: (dedication) => hasInitials(dedication) || dedication.wearer === 'baby',
     arrange: (compose, name) => compose.emblem(wreathAround([monogram, [0, 0, 0.52, 0.38]]), headline(name)),
   },
   {
-    id: 'birthstone', title: phrase('THEME GOOD with Name', 'GOOD mit Geburtsstein in THEME-Farbe'),
+    id: 'birthstone', title: phrase('THEME GOOD', 'GOOD mit Geburtsstein in THEME-Farbe'),
     themeKind: 'birthMonth', questions: ['name', 'birthMonth', 'font'], weight: 2, surcharge: 6, fits: isJewel,
     arrange: (compose, name) => compose.emblem(picture('stone-{birthMonth}', 0.7), headline(name)),
   },
   {
     id: 'message', title: phrase('THEME GOOD with Your Message', 'GOOD „THEME“ mit Wunschtext'),
-    themeKind: 'emblem', questions: ['name', 'message'], weight: 2, surcharge: 2,
+    themeKind: 'emblem', questions: ['name', 'message', 'font'], weight: 2, surcharge: 2,
     fits: (shape, good) => isRoomy(shape) && good.category !== 'clothing' && shape.decoration !== 'embroidered',
     suits: ({ wearer }) => wearer !== 'pet',
     arrange: (compose, name) => compose.letter(motif, headline(name)),
@@ -169,7 +170,7 @@ export const layouts: Layout[] = [
   },
   {
     id: 'postcard', title: phrase('THEME GOOD with Photo & Name', 'GOOD „THEME“ mit Foto und Namen'),
-    themeKind: 'emblem', questions: ['photo', 'name'], weight: 1.2, surcharge: 4,
+    themeKind: 'emblem', questions: ['photo', 'name', 'font'], weight: 1.2, surcharge: 4,
     fits: (shape, good) => good.takesPhotos && shape.area.outline === 'rect',
     arrange: (compose, name) => compose.postcard(headline(name)),
   },
@@ -183,18 +184,18 @@ export const layouts: Layout[] = [
   },
   {
     id: 'zodiac', title: phrase('THEME GOOD', 'GOOD mit Sternzeichen THEME'),
-    themeKind: 'zodiac', questions: ['name', 'zodiac'], weight: 1.2, surcharge: 0, fits: holdsName,
+    themeKind: 'zodiac', questions: ['name', 'zodiac', 'font'], weight: 1.2, surcharge: 0, fits: holdsName,
     arrange: (compose, name, shape) => compose.emblem(hasSmallPrint(shape) ? signAmongStars : picture('zodiac-{zodiac}', 0.92), headline(name)),
   },
   {
     id: 'charm', title: phrase('THEME GOOD', 'GOOD mit Symbol „THEME“'),
-    themeKind: 'charm', questions: ['name', 'charm'], weight: 1.4, surcharge: 2,
+    themeKind: 'charm', questions: ['name', 'charm', 'font'], weight: 1.4, surcharge: 2,
     fits: (shape) => isTiny(shape) && holdsName(shape),
     arrange: (compose, name) => compose.emblem(picture('charm-{charm}', 0.82), headline(name)),
   },
   {
     id: 'age', title: phrase('THEME GOOD with Name & Age', 'GOOD „THEME“ mit Namen und Alter'),
-    themeKind: 'wreath', questions: ['name', 'age'], weight: 0.7, surcharge: 0, season: 'everyday',
+    themeKind: 'wreath', questions: ['name', 'age', 'font'], weight: 0.7, surcharge: 0, season: 'everyday',
     fits: (shape) => isRoomy(shape) && shape.area.outline === 'rect',
     suits: ({ forEvent, occasions }) => forEvent && occasions.includes('birthday'),
     arrange: (compose, name) => compose.emblem(wreathAround([smallPrint('{age}'), [0, 0, 0.54, 0.48]]), headline(name), '{caption}'),

@@ -53,7 +53,7 @@ const members = (each?: (number: number, more: Partial<Ask>) => Ask): Ask[] =>
     const [number, required] = [index + 1, index < 2];
     const name = ask(`name${number}`, 'name', `Name ${number}`, `Name ${number}`, {
       required,
-      maxLength: 10,
+      maxLength: 12,
     });
     return each ? [name, each(number, { required })] : [name];
   }).flat();
