@@ -10,7 +10,11 @@ test.each([
   expect(splitBudget(phrase, 'EUR')).toEqual({ q, maxPrice });
 });
 
-test.each(['under the tree', 'kids under 5 years', 'up to 8 names', 'thunder 20', 'under 1,000', 'bis 24.12.'])(
-  '%s has none',
-  (q) => expect(splitBudget(q, 'EUR')).toEqual({ q }),
-);
+test.each([
+  'under the tree',
+  'kids under 5 years',
+  'up to 8 names',
+  'thunder 20',
+  'under 1,000',
+  'bis 24.12.',
+])('%s has none', (q) => expect(splitBudget(q, 'EUR')).toEqual({ q }));

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { absoluteUrl } from '../../config/server';
 import { makeStyles } from '../../theme/theme';
 
-export interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius' | 'onLoad'> {
+export interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit' | 'onLoad'> {
   url: string | null | undefined;
   /** Leave out where the text or control around the picture already says it. */
   label?: string;

@@ -40,10 +40,12 @@ export function Styles({ variants, chosenId, onChoose }: Props) {
             detail={stock === 0 ? t('catalog.card.soldOut') : undefined}
             selected={id === chosenId}
             leading={
-              <Picture
-                url={artwork ? pictureUrl(artwork, 'detail', 200) : imageUrls[0]}
-                style={styles.thumbnail}
-              />
+              <View style={styles.swatch}>
+                <Picture
+                  url={artwork ? pictureUrl(artwork, 'front', 200) : imageUrls[0]}
+                  style={styles.product}
+                />
+              </View>
             }
             onPress={() => {
               haptics.choice();
@@ -57,5 +59,7 @@ export function Styles({ variants, chosenId, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 28, height: 28, marginLeft: -10, borderRadius: radius.pill },
+  swatch: { width: 28, height: 28, marginLeft: -10, borderRadius: radius.pill, overflow: 'hidden' },
+  // Less of the scene, but still the product's edge: a frame's colour is nowhere else.
+  product: { width: 38, height: 38, margin: -5 },
 });

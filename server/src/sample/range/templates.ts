@@ -71,7 +71,9 @@ const questions: Record<Exclude<Question, 'name' | 'ink'>, Ask[]> = {
   year: [ask('year', 'number', 'Year', 'Jahr', { ...optional, maxLength: 4 })],
   age: [ask('age', 'number', 'Age', 'Alter', { maxLength: 3 })],
   date: [ask('date', 'date', 'Special date', 'Besonderes Datum')],
-  message: [ask('message', 'message', 'Your message', 'Deine Botschaft', { maxLength: 60, allowEmoji: true })],
+  message: [
+    ask('message', 'message', 'Your message', 'Deine Botschaft', { maxLength: 60, allowEmoji: true }),
+  ],
   photo: [ask('photo', 'photo', 'Your photo', 'Dein Foto')],
   font: [ask('font', 'font', 'Font', 'Schrift', optional)],
   birthFlower: [ask('birthFlower', 'birthFlower', 'Birth flower', 'Geburtsblume')],

@@ -10,9 +10,7 @@ export function titleOf({ layout, theme, shapeId, season, dedication }: Idea, di
   const ending = dedication.titleEnding[dialect];
   const { names } = goodWording[shapeId];
   const good = names[ending.includes('Christmas') ? 'everyday' : season];
-  const name = layout.title[dialect]
-    .replace('THEME', theme.name[dialect])
-    .replace('GOOD', good[dialect]);
+  const name = layout.title[dialect].replace('THEME', theme.name[dialect]).replace('GOOD', good[dialect]);
   return `${name} ${ending}`.trimEnd();
 }
 
@@ -56,16 +54,24 @@ const namesOf: Partial<Record<Wearer, Phrase>> = {
 const and = phrase(' and ', ' und ');
 const captionNote = phrase('The design reads “CAPTION”.', 'Dazu der Schriftzug „CAPTION“.');
 const closing = {
-  festive: phrase('A {personalised|personalized} Christmas gift to keep.', 'Ein personalisiertes Geschenk zu Weihnachten, das bleibt.'),
-  everyday: phrase('A {personalised|personalized} gift that is theirs alone.', 'Ein personalisiertes Geschenk, das von Herzen kommt.'),
+  festive: phrase(
+    'A {personalised|personalized} Christmas gift to keep.',
+    'Ein personalisiertes Geschenk zu Weihnachten, das bleibt.',
+  ),
+  everyday: phrase(
+    'A {personalised|personalized} gift that is theirs alone.',
+    'Ein personalisiertes Geschenk, das von Herzen kommt.',
+  ),
 };
 
 /** `caption` is the fixed wording in the design, if it has any. */
-export function descriptionOf({ layout, shapeId, season, dedication }: Idea, dialect: Dialect, caption?: string): string {
+export function descriptionOf(
+  { layout, shapeId, season, dedication }: Idea,
+  dialect: Dialect,
+  caption?: string,
+): string {
   const words = { ...additions, name: namesOf[dedication.wearer] ?? additions.name };
-  const added = layout.questions
-    .flatMap((question) => words[question]?.[dialect] ?? [])
-    .join(and[dialect]);
+  const added = layout.questions.flatMap((question) => words[question]?.[dialect] ?? []).join(and[dialect]);
   const fixed = caption ? ` ${captionNote[dialect].replace('CAPTION', caption)}` : '';
   const method = methods[shapes[shapeId].decoration][dialect];
   return `${method} ${added}.${fixed} ${closing[season][dialect]}\n\n${goodWording[shapeId].details[dialect]}`;

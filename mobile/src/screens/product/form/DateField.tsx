@@ -45,7 +45,8 @@ export function DateField({ field }: { field: Field }) {
     setTyped(next);
     enter(form.store, { [field.id]: valueOf(next) });
     const grew = next[part].length > parts[part].length;
-    if (grew && next[part].length === digits[part]) inputs.current[index + 1]?.focus();
+    const ended = !!next[part] && /[./-]$/.test(text);
+    if (ended || (grew && next[part].length === digits[part])) inputs.current[index + 1]?.focus();
   }
 
   return (

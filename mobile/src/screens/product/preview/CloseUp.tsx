@@ -1,10 +1,8 @@
-import { layerUrl } from '@giftshop/contract/personalization/picture-urls';
 import { closeUpOf, wholeCanvas } from '@giftshop/contract/personalization/views';
-import { palettes } from '@giftshop/contract/tokens/palette';
+import { radius, space } from '@giftshop/contract/tokens/scale';
 import { memo, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Picture } from '../../../components/primitives/Picture';
-import { columnWidth } from '../../../theme/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { columnWidth, makeStyles } from '../../../theme/theme';
 import { useForm } from '../form/context';
 import { LivePreview } from './LivePreview';
 import { captionHeight, StandingCaption } from './Standing';
@@ -16,19 +14,22 @@ export const closeUpHeight = (windowHeight: number) =>
 
 /** A strip that shows the print area while the form is filled in. */
 export const CloseUp = memo(function CloseUp({ testID = 'close-up' }: { testID?: string }) {
-  const { design, artwork } = useForm();
+  const styles = useStyles();
+  const { design } = useForm();
   const window = useWindowDimensions();
   const height = closeUpHeight(window.height) - captionHeight;
   const aspect = Math.min(window.width, columnWidth.narrow) / height;
   const view = useMemo(() => (design ? closeUpOf(design, aspect) : wholeCanvas), [design, aspect]);
-  const size = useMemo(() => ({ height, width: (height * view.width) / view.height }), [height, view]);
+  const size = useMemo(() => {
+    const shape = view.width / view.height;
+    if (shape > aspect * 0.99) return { height, width: height * shape };
+    // A tall print area cannot fill the strip, so it stands in it as a card.
+    const inset = height - space.xs;
+    return { height: inset, width: inset * shape, borderRadius: radius.md, marginTop: space.xs };
+  }, [height, view, aspect]);
   return (
     <>
       <View style={[styles.strip, { height }]}>
-        {/* A tall print area leaves the sides bare, so the scene's colours fill them. */}
-        {artwork && (
-          <Picture url={layerUrl(artwork.blank, 'blank', 200)} blurRadius={24} style={styles.backdrop} />
-        )}
         <LivePreview captioned view={view} style={size} testID={testID} />
         <ZoomButton />
       </View>
@@ -37,7 +38,6 @@ export const CloseUp = memo(function CloseUp({ testID = 'close-up' }: { testID?:
   );
 });
 
-const styles = StyleSheet.create({
-  strip: { alignItems: 'center', overflow: 'hidden', backgroundColor: palettes.light.inset },
-  backdrop: { position: 'absolute', top: -48, right: -48, bottom: -48, left: -48 },
-});
+const useStyles = makeStyles((colors) => ({
+  strip: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
+}));

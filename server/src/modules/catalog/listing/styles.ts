@@ -17,7 +17,12 @@ export interface StyleWish {
 }
 
 export const anyPrice = { minPrice: 0, maxPrice: 2 ** 30 };
-export const anyStyle: StyleWish = { ...anyPrice, maxDays: soldOutDays, discountOnly: false, styleFit: undefined };
+export const anyStyle: StyleWish = {
+  ...anyPrice,
+  maxDays: soldOutDays,
+  discountOnly: false,
+  styleFit: undefined,
+};
 export const inStock: StyleWish = { ...anyStyle, maxDays: soldOutDays - 1 };
 
 /** The number of the product's style that meets the wish, or -1: the best fit, then the cheapest. */

@@ -97,7 +97,8 @@ function correctionOf(index: WordIndex, text: string): { word: Word; slips: numb
 function splitCompound(index: WordIndex, text: string, partsLeft = 3): Meaning[] | undefined {
   const partOf = (part: string) => {
     const term = index.terms.get(index.reader.termOf(part));
-    const isKnown = (term && (isProminent(term) || index.reader.isFiller(part))) ||
+    const isKnown =
+      (term && (isProminent(term) || index.reader.isFiller(part))) ||
       (part.length > 4 && compoundsWith(index, part).length > 0);
     return isKnown ? meaningOf(index, part) : undefined;
   };

@@ -83,10 +83,10 @@ export async function buildWordIndex(
     }
     for (const label of [shape, ...tags]) note('labels', termsInLabel(label));
     for (const { styleName } of styles) {
- const found = termsInLabel(styleName);
- note('labels', found);
- styleNames.set(styleName, found);
-}
+      const found = termsInLabel(styleName);
+      note('labels', found);
+      styleNames.set(styleName, found);
+    }
     for (const sentence of entry.description.split('. ')) note('description', sentences.memo(sentence));
   });
   // A slip in "accessory" is far from "accessories", so the bare form is a spelling too.
