@@ -176,6 +176,7 @@ describe('a file as people save it', async () => {
       'Handle;Title;Variant Price;Variant Inventory Qty\r\ncafe;Café Sign;1.234,50;1.200\r\n',
     ],
     ['a currency sign and thousands', clean.replace('1234.50,1200', '"$1,234.50","1,200"')],
+    ['scientific notation', clean.replace('1234.50,1200', '1.2345E+03,1.2E+03')],
     ['a BOM', `\uFEFF${clean}`],
     ['UTF-16 with tabs', Buffer.from(`\uFEFF${clean.replaceAll(',', '\t')}`, 'utf16le')],
     ['headers in another case and order', ' variant price ,TITLE,handle\n1234.5,Café Sign,CAFE'],

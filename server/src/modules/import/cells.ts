@@ -71,10 +71,13 @@ export const isActiveStatus = choice([
   ['unlisted', false],
 ]);
 
+const isoTime = z.regexes.datetime({ offset: true });
+
 export function instant(text: string): Date {
-  if (!z.regexes.datetime({ offset: true }).test(text) || !/^2/.test(text))
+  const iso = text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  if (!isoTime.test(iso) || !iso.startsWith('2'))
     throw new CellError(`${quoted(text)} is not a time such as 2027-11-10T15:00:00Z.`);
-  return new Date(text);
+  return new Date(iso);
 }
 
 function json<Value>(schema: z.ZodType<Value>, text: string): Value {

@@ -3,6 +3,7 @@ import { currencyDecimals, toMajorUnits } from '@giftshop/contract/money/format'
 import { CellError, quoted } from './findings';
 
 const plain = /^-?\d+(?:\.\d\d?)?$/;
+const scientific = /^-?\d(?:[.,]\d+)?e[+-]?\d\d?$/i;
 const decimal = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 const grouped = /^([1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const longest = 40;
@@ -11,6 +12,7 @@ const longest = 40;
 function readingsOf(text: string): number[] {
   if (plain.test(text)) return [Number(text) || 0];
   if (text.length > longest) return [];
+  if (scientific.test(text)) return [Number(text.replace(',', '.')) || 0];
   const [, minus, digits = ''] =
     /^([-−–]?)\+?(.*)$/.exec(text.replace(/\s+/g, ' ').replaceAll('’', "'")) ?? [];
   const [, whole, , fraction = '0'] = grouped.exec(digits) ?? [];

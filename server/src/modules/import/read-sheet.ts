@@ -7,6 +7,7 @@ import { handleFrom } from '@giftshop/contract/products/text';
 import { CsvError, parse } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
 import { columnNamed } from './columns';
+import { quoted } from './findings';
 import type { Row, Sheet } from './sheet';
 
 const chunkBytes = 64 * 1024;
@@ -60,6 +61,8 @@ function fileUnderProduct(sheet: Sheet, row: Row) {
   if (!handle) return sheet.fail(row, 'handle', 'The row has no handle, so its product is unknown.');
   if (handle.length > productLimits.line)
     return sheet.fail(row, 'handle', `It is over ${productLimits.line} characters long.`);
+  if (!given && sheet.has('handle'))
+    sheet.warn(row, 'handle', `It is blank, so the row is read as the product ${quoted(handle)}.`);
   const rows = sheet.products.get(handle);
   if (!rows) sheet.products.set(handle, [row]);
   else if (rows.push(row) > mostRowsOfProduct)

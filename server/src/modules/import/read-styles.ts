@@ -140,6 +140,8 @@ export function readStyles(
         'option1',
         'The product has several styles. Name the one that is meant, or give its SKU.',
       );
+    else if (!style && !sheet.has('title'))
+      sheet.warn(row, 'option1', `The product has no style ${quoted(styleName)} yet, so it is added.`);
     return readStyle(context, row, { ...(style ?? newStyle()), styleName }, gallery);
   });
   if (listed.length + unlisted.length > productLimits.styles)
