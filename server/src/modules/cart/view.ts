@@ -1,9 +1,11 @@
+import { minuteMs } from '@giftshop/contract/calendar/dates';
 import { isObtainable, quantityOfStyle, totalsOf } from '@giftshop/contract/cart/lines';
 import type { Cart, CartLine, LineProblem } from '@giftshop/contract/cart/schemas';
 import { deliveryOptions } from '@giftshop/contract/delivery/calculator';
 import type { DeliveryOption } from '@giftshop/contract/delivery/schemas';
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import { validateFields } from '@giftshop/contract/personalization/validate';
+import type { Site } from '@giftshop/contract/sites/schemas';
 import { onlyRow } from '../../db/database';
 import { noticesOfLine } from './notices';
 import type { StoredCart } from './repository';
@@ -19,15 +21,24 @@ export function supplyProblem(
   return stock !== null && quantityOfStyle(lines, id) > stock ? 'notEnoughStock' : null;
 }
 
+// Counting working days is slow, and its answer holds for a minute. Changed terms come as a new site object.
+const recentOptions = new WeakMap<Site, { minute: number; byDays: Map<number, DeliveryOption[]> }>();
+
+function deliveryAt(site: Site, now: Date): (productionDays: number) => DeliveryOption[] {
+  const minute = Math.floor(now.getTime() / minuteMs);
+  const known = recentOptions.get(site);
+  const byDays = known?.minute === minute ? known.byDays : new Map<number, DeliveryOption[]>();
+  recentOptions.set(site, { minute, byDays });
+  return (productionDays) => {
+    const options = byDays.get(productionDays) ?? deliveryOptions(site, productionDays, now);
+    byDays.set(productionDays, options);
+    return options;
+  };
+}
+
 /** The cart as the shopper sees it now. An order is made from the same view. */
 export function viewCart(cart: StoredCart, styles: Styles, { site, now }: Pricing): Cart {
-  const optionsByDays = new Map<number, DeliveryOption[]>();
-  function optionsFor(productionDays: number) {
-    const options = optionsByDays.get(productionDays) ?? deliveryOptions(site, productionDays, now);
-    optionsByDays.set(productionDays, options);
-    return options;
-  }
-
+  const optionsFor = deliveryAt(site, now);
   const notices = [...cart.notices];
   const lines = cart.lines.map((stored) => {
     const { id, variantId, personalization, quantity } = stored;
