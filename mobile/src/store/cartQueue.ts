@@ -13,7 +13,7 @@ export interface QueuedChange {
   ofAccount: boolean;
 }
 
-export interface RefusedGift {
+interface RefusedGift {
   id: string;
   siteId: string;
   gift: CartGift;

@@ -4,14 +4,14 @@ import { onlyRow, type Db } from '../../db/database';
 import { given, prepared } from '../../db/prepared';
 import { cartChanges, cartLines, carts, type StoredLine } from './tables';
 
-export type Owner = { userId: string } | { deviceId: string };
+type Owner = { userId: string } | { deviceId: string };
 
 export interface StoredCart {
   lines: readonly StoredLine[];
   notices: CartNotice[];
 }
 
-export interface LockedCart extends StoredCart {
+interface LockedCart extends StoredCart {
   id: string;
   /** Those of the given changes that the cart had not seen. */
   newChangeIds: string[];
