@@ -35,6 +35,20 @@ test('Acceptance check 2: four initials get "Up to 3 letters", and nothing is ad
   await expect(drawn(page).locator('svg path[fill]')).toHaveCount(1);
 });
 
+test('a date can be typed with slashes, and an impossible one is never shown as made', async ({ page, t }) => {
+  const [{ artwork }] = await sampleCards(t, 'date');
+  const fields = [name, { type: 'date', label: 'Date' }];
+  const { id } = await addProduct(t.shop, { variants: [{ artwork }], fields });
+  await openApp(page, t, `/product/${id}`);
+  await textbox(page, 'Name').fill('Ava');
+  await textbox(page, 'Month').focus();
+  await page.keyboard.type('2/29/2023');
+  await expect(page.getByText('Enter a real date')).toBeVisible();
+  await expect(drawn(page)).toHaveAccessibleName('Partly an example, Ava');
+  await textbox(page, 'Year').fill('2024');
+  await expect(drawn(page)).toHaveAccessibleName(/^As it will be made, Ava, 0?2.29.2024$/);
+});
+
 test('Acceptance check 3: another style changes the pictures and the price, and keeps the entries', async ({
   page,
   t,

@@ -120,7 +120,7 @@ export const notifications = defineMessages({
       title: { offers: 'Exklusive Preise freischalten', promos: 'Erfahre, wenn Gemerktes günstiger wird' },
       limit: 'Höchstens drei Mitteilungen pro Woche.',
       accept: '{{kind}} einschalten',
-      signIn: 'Zum Einschalten anmelden',
+      signIn: 'Dafür anmelden',
       dismiss: 'Nicht mehr anzeigen',
       accepted: '„{{kind}}“ ist an',
     },

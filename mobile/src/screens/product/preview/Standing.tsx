@@ -29,8 +29,10 @@ export function standingOf({ fields, artwork }: Form, { values, errors }: Valida
   const begun = content.some(({ id }) => values[id]);
   // A size or a phone model is chosen like text, but is not written on the product.
   const visible = content.filter((field) => !(isTyped(field) && field.options));
-  const given = visible.filter(({ id }) => values[id]);
-  const examples = visible.filter(({ id, required }) => !values[id] && (required || !begun));
+  // Half a date cannot be drawn, so the example's date still stands in for it.
+  const isHalfTyped = (id: string) => errors[id]?.code === 'invalidDate';
+  const given = visible.filter(({ id }) => values[id] && !isHalfTyped(id));
+  const examples = visible.filter(({ id, required }) => (values[id] ? isHalfTyped(id) : required || !begun));
 
   function standing(): Standing {
     if (!Object.values(errors).every(isUnfinished)) return 'problem';
