@@ -35,7 +35,10 @@ test('Acceptance check 2: four initials get "Up to 3 letters", and nothing is ad
   await expect(drawn(page).locator('svg path[fill]')).toHaveCount(1);
 });
 
-test('a date can be typed with slashes, and an impossible one is never shown as made', async ({ page, t }) => {
+test('a date can be typed with slashes, and an impossible one is never shown as made', async ({
+  page,
+  t,
+}) => {
   const [{ artwork }] = await sampleCards(t, 'date');
   const fields = [name, { type: 'date', label: 'Date' }];
   const { id } = await addProduct(t.shop, { variants: [{ artwork }], fields });
