@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { spawnShop } from '../../scripts/shop-process';
 import { quartersPhoto } from '../../server/test/support/personalization';
 import { openApp, openConsole, test } from './support/fixtures';
 
@@ -69,4 +70,27 @@ test('staff import a file and edit a product, and a shopper adds it to the cart'
   await button('Add to cart').click();
   await expect(button('View cart')).toBeVisible();
   expect((await shopper.get('/cart?site=gb')).body.lines).toMatchObject([{ styleName: 'Small' }]);
+});
+
+test('the command line sets up an empty shop, and stores only a file without errors', async () => {
+  const path = test.info().outputPath('products.csv');
+  const env = { DATA_DIR: test.info().outputPath('data'), DATABASE_URL: '' };
+  async function giftshop(...command: string[]) {
+    const { exited, lines } = spawnShop(env, ...command, '--site', 'gb');
+    return { code: await exited, lines };
+  }
+  async function importAt(price: string) {
+    writeFileSync(path, file(price).buffer);
+    const { code, lines } = await giftshop('import', path, '--json');
+    return [code, JSON.parse(lines.at(-1))];
+  }
+
+  const oneMessage = [expect.any(String)];
+  expect(await importAt('24,50')).toEqual([
+    0,
+    { products: 1, variants: 2, warnings: oneMessage, errors: [] },
+  ]);
+  expect(await importAt('free')).toEqual([1, { products: 0, variants: 0, warnings: [], errors: oneMessage }]);
+  const { lines } = await giftshop('export');
+  expect(lines.slice(1)).toEqual([expect.stringContaining(',24.50,'), expect.stringContaining(',39.00,')]);
 });

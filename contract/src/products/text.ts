@@ -15,7 +15,12 @@ export const tidyText = (text: string) =>
     .trim()
     .normalize();
 
-export const tidyLine = (text: string) => text.replace(invisible, '').replace(/\s+/g, ' ').trim().normalize();
+const plainLine = /^[!-~]+(?: [!-~]+)*$/;
+
+export const tidyLine = (text: string) =>
+  text.length <= productLimits.line && plainLine.test(text)
+    ? text
+    : text.replace(invisible, '').replace(/\s+/g, ' ').trim().normalize();
 
 /** "Default Title" is Shopify's mark for a product's only style, and not for shoppers to read. */
 export const styleNameFrom = (name: string) =>

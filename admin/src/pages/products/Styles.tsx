@@ -125,8 +125,8 @@ export function Styles({ currency }: { currency: string }) {
             <Button
               type="dashed"
               onClick={() => {
-                const { price, productionDays } = styles.at(-1) ?? newStyle();
-                add({ ...newStyle(), styleName: '', price, productionDays });
+                const { price, productionDays, imageUrls } = styles.at(-1) ?? newStyle();
+                add({ ...newStyle(), styleName: '', price, productionDays, imageUrls });
               }}
             >
               Add a style

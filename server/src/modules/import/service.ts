@@ -1,7 +1,7 @@
 import type { Encoding, ImportProgress, ImportReport } from '@giftshop/contract/import/protocol';
 import type { Shop } from '../../shop/shop';
 import { categoriesOf } from '../catalog/repository';
-import { blankRecord } from '../products/record';
+import { recordMaker } from '../products/record';
 import { saveProducts } from '../products/save';
 import type { SiteRow } from '../sites/tables';
 import { Rejected } from './findings';
@@ -44,7 +44,7 @@ export async function importProducts(
       categories: await categoriesOf(shop.db, site.id),
       designIds: await allDesignIds(shop.db),
     });
-    const now = shop.clock.now();
+    const newRecord = recordMaker(site.id, shop.clock.now());
     const handles = [...sheet.products.keys()];
     let variants = 0;
     const counts = await saveProducts(shop, site.id, {
@@ -55,7 +55,7 @@ export async function importProducts(
         const rows = sheet.products.get(handle) ?? [];
         sheet.products.delete(handle);
         variants += styleRowsOf(sheet, rows).length || (stored ? 0 : 1);
-        return readProduct(rows, stored ?? blankRecord(site.id, handle, now));
+        return readProduct(rows, stored ?? newRecord(handle));
       },
       approve() {
         if (sheet.errors.count > 0) throw new Rejected();

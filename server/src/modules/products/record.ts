@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { Field } from '@giftshop/contract/personalization/fields';
 import { defaultProductionDays, onlyStyleName } from '@giftshop/contract/products/limits';
 import type { ProductRow, VariantRow } from '../catalog/tables';
@@ -12,25 +12,31 @@ export interface ProductRecord {
 
 const startingTrend = 0.5;
 
-export function blankRecord(siteId: string, handle: string, now: Date): ProductRecord {
-  const product: ProductRow = {
-    id: `${siteId}-${createHash('sha256').update(handle).digest('hex').slice(0, 16)}`,
-    siteId,
-    handle,
-    title: '',
-    description: '',
-    shape: '',
-    categoryIds: [],
-    occasionTags: [],
-    recipientTags: [],
-    tags: [],
-    christmasCollection: null,
-    familySet: false,
-    trendScore: startingTrend,
-    active: true,
-    createdAt: now,
-  };
-  return { product, styles: [], fields: [] };
+/** Makes empty products. Their ids rise, which lets a bulk load append to its indexes. */
+export function recordMaker(siteId: string, now: Date): (handle: string) => ProductRecord {
+  const series = `${siteId}-${randomBytes(6).toString('hex')}`;
+  let number = 0;
+  return (handle) => ({
+    product: {
+      id: series + (number++).toString(36).padStart(5, '0'),
+      siteId,
+      handle,
+      title: '',
+      description: '',
+      shape: '',
+      categoryIds: [],
+      occasionTags: [],
+      recipientTags: [],
+      tags: [],
+      christmasCollection: null,
+      familySet: false,
+      trendScore: startingTrend,
+      active: true,
+      createdAt: now,
+    },
+    styles: [],
+    fields: [],
+  });
 }
 
 /** Makes empty styles for a product, each with an id that it has never used. */

@@ -12,7 +12,7 @@ import { conflict, invalid, notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { categoriesOf } from '../catalog/repository';
 import { siteOf } from '../sites/service';
-import { blankRecord, repeatedStyleName, styleMaker, type ProductRecord } from './record';
+import { recordMaker, repeatedStyleName, styleMaker, type ProductRecord } from './record';
 import { findRecords } from './record-repository';
 import { countProducts, findHandle, searchHandles } from './repository';
 import { saveProducts } from './save';
@@ -76,7 +76,7 @@ export async function createProduct(shop: Shop, siteId: string, form: ProductFor
   const plain = handleFrom(form.title);
   const isTaken = (await findRecords(shop.db, siteId, [plain])).length > 0;
   const handle = isTaken ? `${plain}-${randomBytes(3).toString('hex')}` : plain;
-  const blank = blankRecord(siteId, handle, shop.clock.now());
+  const blank = recordMaker(siteId, shop.clock.now())(handle);
   await saveProducts(shop, siteId, {
     handles: [handle],
     revise(_, stored) {
