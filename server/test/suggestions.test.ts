@@ -86,6 +86,8 @@ test('under a product or among results come related gifts, and only those in tim
     title: 'cat-tag',
     reason: { kind: 'similar' },
   });
+  expect(await titles(anonymous, '&productId=us-cat-mug&maxPrice=1')).toEqual([]);
+  expect(await titles(anonymous, '&productId=us-cat-mug&maxPrice=999999')).not.toEqual([]);
   expect(await titles(anonymous, '&productId=us-cat-mug&arrivesBy=2027-12-01')).toEqual(
     trending.filter((title) => !title.startsWith('cat')),
   );

@@ -23,6 +23,8 @@ export const suggestionsQuerySchema = siteQuerySchema.extend({
   q: searchTextSchema.optional(),
   /** Only gifts that can arrive by this date. */
   arrivesBy: calendarDateSchema.optional(),
+  /** Only gifts that cost this much or less, in minor units. */
+  maxPrice: z.coerce.number<number>().int().nonnegative().optional(),
   limit: limitSchema(48).default(12),
 });
 export type SuggestionsQuery = z.infer<typeof suggestionsQuerySchema>;

@@ -157,6 +157,14 @@ describe('the designs', () => {
     });
   }
 
+  test('offer no white thread for a white cuff', () => {
+    const threads = shop
+      .filter(({ product }) => product.shape.endsWith('stocking'))
+      .flatMap(({ fields }) => fields.find(({ type }) => type === 'color')?.options ?? []);
+    expect(distinct(threads)).toContain('Red');
+    expect(distinct(threads)).not.toContain('White');
+  });
+
   test('accept their own examples', () => {
     expect(refusals(({ id }, preset) => preset[id])).toEqual([]);
   });

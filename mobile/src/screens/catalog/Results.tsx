@@ -51,12 +51,16 @@ export function Results({ route: { params = {} }, navigation }: ScreenProps<'Res
   const search = () => navigation.navigate('Search', { q });
 
   const category = filters.categories?.[0];
-  const { arrivesBy } = filters;
+  const { arrivesBy, maxPrice } = filters;
   const ideas = useMemo(
     () => (
-      <SuggestionShelf title={t('catalog.ideas')} context={{ category, q, arrivesBy }} shown={first?.items} />
+      <SuggestionShelf
+        title={t('catalog.ideas')}
+        context={{ category, q, arrivesBy, maxPrice }}
+        shown={first?.items}
+      />
     ),
-    [t, category, q, arrivesBy, first],
+    [t, category, q, arrivesBy, maxPrice, first],
   );
 
   const searchHeader = (

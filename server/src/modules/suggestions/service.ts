@@ -2,7 +2,7 @@ import type { Suggestion, SuggestionsQuery } from '@giftshop/contract/suggestion
 import { hasOffers, type Caller } from '../../shop/caller';
 import type { Shop } from '../../shop/shop';
 import { cardOf } from '../catalog/listing/cards';
-import { anyStyle, inStock, productsMeeting, shownStyle } from '../catalog/listing/styles';
+import { inStock, productsMeeting, shownStyle } from '../catalog/listing/styles';
 import { bestOf, daysLeftUntil, searchShelf } from '../catalog/service';
 import { membersOf, remove } from '../catalog/snapshot/bitset';
 import { findProduct } from '../catalog/snapshot/catalogue';
@@ -45,7 +45,7 @@ async function tasteOfCaller(
 }
 
 export async function suggest(shop: Shop, query: SuggestionsQuery, caller: Caller): Promise<Suggestion[]> {
-  const { site, arrivesBy, limit } = query;
+  const { site, arrivesBy, maxPrice = inStock.maxPrice, limit } = query;
   const shelf = await shelfOf(shop, site, hasOffers(caller));
   const { catalogue, trends } = shelf;
   const likeness = await likenessOf(catalogue);
@@ -62,7 +62,8 @@ export async function suggest(shop: Shop, query: SuggestionsQuery, caller: Calle
       ? [...context, ...history.map((signal) => ({ ...signal, weight: signal.weight / contextWeight }))]
       : history;
 
-  const wish = arrivesBy ? { ...anyStyle, maxDays: daysLeftUntil(shop, site, arrivesBy) } : inStock;
+  const maxDays = arrivesBy ? daysLeftUntil(shop, site, arrivesBy) : inStock.maxDays;
+  const wish = { ...inStock, maxPrice, maxDays };
   const candidates = productsMeeting(shelf, wish).slice();
   for (const product of [...bought, ...onScreen]) remove(candidates, product);
   const row = pickRow(

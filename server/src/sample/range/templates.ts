@@ -66,6 +66,15 @@ const inks: Partial<Record<Shape['decoration'], Ask>> = {
   embroidered: ask('color', 'color', 'Thread {colour|color}', 'Garnfarbe', optional),
 };
 
+/** White thread would vanish on a face that is pale in every style, such as a stocking's cuff. */
+function inkFor({ decoration, finishes }: Shape): Ask[] {
+  const ink = inks[decoration];
+  if (!ink) return [];
+  const isPale = finishes.every(({ tone }) => tone === 'light');
+  const shows = (option: string) => !isPale || !['White', 'Ivory'].includes(option);
+  return [{ ...ink, options: ink.options?.filter(shows) ?? null }];
+}
+
 const questions: Record<Exclude<Question, 'name' | 'ink'>, Ask[]> = {
   initials: [ask('initials', 'initials', 'Initials', 'Initialen', { maxLength: 3 })],
   year: [ask('year', 'number', 'Year', 'Jahr', { ...optional, maxLength: 4 })],
@@ -138,7 +147,7 @@ function build({ shapeId, layout, dedication }: Idea, name: Ask, fit: Ask | unde
   }
 
   const asked = layout.questions
-    .flatMap((it) => (it === 'name' ? name : it === 'ink' ? (inks[shape.decoration] ?? []) : questions[it]))
+    .flatMap((it) => (it === 'name' ? name : it === 'ink' ? inkFor(shape) : questions[it]))
     .concat(fit ?? [])
     .map(withHonestLength);
   const fieldsIn = (dialect: Dialect) => asked.map((field) => ({ ...field, label: field.label[dialect] }));
