@@ -148,13 +148,11 @@ test('staff give a product a field and a design, and download what a shopper ord
   await openConsole(page, t, `/products/${product.id}/personalization`);
   await page.getByRole('button', { name: 'Add field' }).click();
   await page.getByRole('menuitem', { name: 'Name', exact: true }).click();
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'blank.png',
-      mimeType: 'image/png',
-      buffer: await quartersPhoto(900, 900).png().toBuffer(),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'blank.png',
+    mimeType: 'image/png',
+    buffer: await quartersPhoto(900, 900).png().toBuffer(),
+  });
   await expect(page.getByTestId('artwork').locator('path[fill]')).toBeVisible();
   await page.getByLabel('Real width, mm').fill('50');
 

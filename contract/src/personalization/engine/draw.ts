@@ -50,7 +50,7 @@ function drawSlot(
   }
 
   const d = inscribe(slot, area, values, supplies.fonts)
-    .map((inscription) => inscription.d)
+    .map(({ lettering }) => lettering.d)
     .join('');
   const extent = slot.kind === 'arc' ? { ...area, x: 0, y: 0 } : slot;
   const text = d

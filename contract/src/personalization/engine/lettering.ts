@@ -12,11 +12,11 @@ import {
   transformRun,
 } from './run';
 import type { Box } from './shapes';
-import { type Frame, traceStraight, traceWarped } from './trace';
+import { type Frame, type Traced, traceStraight, traceWarped } from './trace';
 
 export interface Lettering {
   /** Outlines, in canvas units from the centre of the print area. */
-  d: string;
+  readonly d: string;
   /** The font size that fitted. */
   size: number;
 }
@@ -26,10 +26,17 @@ export type TextBox = Box & Pick<SlotOf<'text'>, 'size' | 'lines' | 'align'>;
 const LINE_HEIGHT = 1.24;
 
 /** A box may overhang a round area, so text shrinks further until all of it is inside. */
-function shrinkToFit(size: number, traceAt: (shrink: number) => string | null): Lettering {
+function shrinkToFit(size: number, traceAt: (shrink: number) => Traced | null): Lettering {
   for (let shrink = 1; shrink > 0.2; shrink *= 0.96) {
-    const d = traceAt(shrink);
-    if (d !== null) return { d, size: size * shrink };
+    const write = traceAt(shrink);
+    if (!write) continue;
+    let d: string | undefined;
+    return {
+      size: size * shrink,
+      get d() {
+        return (d ??= write());
+      },
+    };
   }
   return { d: '', size: 0 };
 }

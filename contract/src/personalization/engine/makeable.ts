@@ -34,6 +34,7 @@ export function validateForMaking(personalized: Personalized, design: Design, fo
   for (const area of design.areas) {
     for (const slot of area.slots) {
       if (slot.kind === 'motif' || slot.kind === 'photo') continue;
+      if (slot.kind !== 'family' && !keysOf(slot.text).some((key) => key in accepted)) continue;
       for (const { pen, keys, fits } of inscribe(slot, area, made, fonts)) {
         for (const field of fields.filter((field) => isTyped(field) && keys.includes(field.id))) {
           const text = accepted[field.id];

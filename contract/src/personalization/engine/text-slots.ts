@@ -9,7 +9,7 @@ import type { Fonts, Pen } from './run';
 export type TextSlot = SlotOf<'text' | 'arc' | 'monogram' | 'family'>;
 
 export interface Inscription {
-  d: string;
+  lettering: Lettering;
   pen: Pen;
   /** The values that it shows. */
   keys: string[];
@@ -53,11 +53,11 @@ export function inscribe(slot: TextSlot, area: PrintArea, values: DesignValues, 
   if (slot.kind !== 'family') {
     const text = fill(slot.text, values);
     if (!text) return [];
-    const { d, size } =
+    const lettering =
       slot.kind === 'arc'
         ? letter(letterArc, text, slot)
         : letter(slot.kind === 'text' ? letterBox : letterMonogram, text, slot);
-    return [{ d, pen, keys: keysOf(slot.text), fits: size >= minSize }];
+    return [{ lettering, pen, keys: keysOf(slot.text), fits: lettering.size >= minSize }];
   }
 
   const members = membersOf(slot, values);
@@ -72,7 +72,7 @@ export function inscribe(slot: TextSlot, area: PrintArea, values: DesignValues, 
   const sizes = names.map(({ size }) => size);
   const shared = Math.max(Math.min(...sizes), Math.max(...sizes) * 0.7, minSize);
   return names.map(({ text, box, keys, size }) => ({
-    d: letter(letterBox, text, { ...box, size: Math.min(shared, box.size) }).d,
+    lettering: letter(letterBox, text, { ...box, size: Math.min(shared, box.size) }),
     pen,
     keys,
     fits: size >= minSize,

@@ -5,6 +5,9 @@ import { round } from './shapes';
 // Both tracers answer null if the text leaves the print area. Testing control points is enough,
 // since a curve stays within them and an area is convex.
 
+/** Writes the path. Checking whether text fits never needs to. */
+export type Traced = () => string;
+
 export type Frame = Pick<PrintArea, 'width' | 'height' | 'shape'>;
 
 const pointsPerCommand: Record<string, number> = { M: 1, L: 1, Q: 2, C: 3 };
@@ -47,7 +50,7 @@ export function traceStraight(
   y: number,
   size: number,
   frame: Frame,
-): string | null {
+): Traced | null {
   const inked = glyphs.filter(({ outline }) => outline.points.length > 0);
   const fits = inked.every((glyph) => {
     const { left, right, top, bottom } = boundsOfOutline(glyph.outline);
@@ -59,8 +62,10 @@ export function traceStraight(
       farthest(y + glyph.y * size, top, bottom),
     );
   });
-  if (!fits) return null;
+  return fits ? () => writeStraight(inked, x, y, size) : null;
+}
 
+function writeStraight(inked: readonly PlacedGlyph[], x: number, y: number, size: number): string {
   let d = '';
   for (const glyph of inked) {
     let traced = lastTraced.get(glyph.outline);
@@ -74,7 +79,7 @@ export function traceStraight(
 
 type Warp = (x: number, y: number, glyph: PlacedGlyph) => readonly [number, number];
 
-export function traceWarped(glyphs: readonly PlacedGlyph[], frame: Frame, warp: Warp): string | null {
+export function traceWarped(glyphs: readonly PlacedGlyph[], frame: Frame, warp: Warp): Traced | null {
   let d = '';
   for (const glyph of glyphs) {
     const { commands, points } = glyph.outline;
@@ -88,5 +93,5 @@ export function traceWarped(glyphs: readonly PlacedGlyph[], frame: Frame, warp: 
       }
     }
   }
-  return d;
+  return () => d;
 }

@@ -88,7 +88,7 @@ describe('lettering', () => {
           accepted++;
           // The outlines without the area's clip, and then the area painted over them: nothing may remain.
           const ink = inscribe(slot, area, { ...values, font }, fonts)
-            .map(({ d }) => `<path d="${d}"/>`)
+            .map(({ lettering }) => `<path d="${lettering.d}"/>`)
             .join('');
           const cover =
             shape === 'rect'
