@@ -6,6 +6,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { enforceAccess } from './http/access';
 import { recordStaffChanges } from './http/change-record';
+import { takeEmptyAsAbsent } from './http/empty-input';
 import { answerError } from './http/errors';
 import { exposeMetrics } from './http/metrics';
 import { describeApi } from './http/openapi';
@@ -30,6 +31,7 @@ async function mountApi(api: FastifyInstance, shop: Shop) {
     done();
   });
   enforceAccess(api, shop);
+  takeEmptyAsAbsent(api);
   recordStaffChanges(api, shop);
   exposeMetrics(api, shop);
   api.setNotFoundHandler(() => {

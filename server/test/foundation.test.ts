@@ -42,6 +42,22 @@ describe('the server', () => {
     });
   });
 
+  it('takes an empty body or parameter as one that was left out', async () => {
+    const json = { 'content-type': 'application/json' };
+    expect((await t.anonymous.post('/auth/session')).status).toBe(200);
+    expect((await t.anonymous.get('/products?site=us&category=&filters=&sort=&cursor=&limit=')).status).toBe(200);
+    const shopper = await t.shopper();
+    expect((await shopper.post('/wishlist/share', undefined, json)).status).toBe(200);
+    expect((await shopper.post('/cart/merge', undefined, json)).body.message).toContain('deviceId');
+    for (const body of ['{', '{"__proto__":{}}']) expect((await shopper.patch('/me', body, json)).status).toBe(400);
+    expect((await shopper.delete('/account', undefined, json)).status).toBe(204);
+  });
+
+  it('finds nothing at an id that was cut short', async () => {
+    const answer = await (await t.shopper()).get('/orders/1abd8613-d9a4');
+    expect(answer).toMatchObject({ status: 404, body: { code: 'notFound' } });
+  });
+
   it('keeps staff routes from shoppers, and ends a staff sign-in on request', async () => {
     expect((await t.guest().delete('/admin/session')).status).toBe(401);
     expect((await (await t.shopper()).delete('/admin/session')).status).toBe(403);

@@ -2,13 +2,16 @@ import type { ErrorBody } from '@giftshop/contract/http/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { databaseCause } from '../db/errors';
-import { invalid, Refusal } from '../shop/refusal';
+import { invalid, notFound, Refusal } from '../shop/refusal';
 
 const codesByStatus: Record<number, string> = { 404: 'notFound', 413: 'tooLarge', 429: 'tooManyRequests' };
 
 function refusalFor(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
+    // A link that was cut short or mistyped names nothing, like one whose order is gone.
+    if (error.validationContext === 'params' && error.validation.every(({ params }) => params.format === 'uuid'))
+      return notFound('That');
     const causes = error.validation.slice(0, 5).map(({ instancePath, message }) => {
       const field = instancePath.slice(1).replaceAll('/', '.');
       return field ? `${field}: ${message}` : message;
