@@ -141,6 +141,44 @@ test('a price or a date that moves during checkout is seen before paying', async
   expect(await statusesOf(shopper)).toEqual(['paid']);
 });
 
+test('the cart’s “You save” is the product’s, and an order’s link that is cut short leads back', async ({ page, t }) => {
+  const product = await stocking(t, { variants: [{ compareAtPrice: 6000 }] });
+  await openApp(page, t, `/product/${product.id}`, { shopper: await t.shopper() });
+  await expect(shown(page, 'You save $10.00')).toBeVisible();
+  await button(page, 'Increase quantity').click();
+  await addFromProduct(page, 'Ava');
+  await expect(amount(page, 'Discount $0.00')).toBeVisible();
+  await expect(shown(page, 'You save $20.00')).toBeVisible();
+
+  await page.goto('/orders/1abd8613');
+  await expect(shown(page, 'We couldn’t find that.')).toBeVisible();
+  await button(page, 'Go back').click();
+  await expect(page.getByRole('tab', { name: 'Cart, 2' })).toBeVisible();
+});
+
+test('with popups blocked the payment takes the tab and returns; the order can then be cancelled', async ({ page, t }) => {
+  const shopper = await shopperWithCart(t, await stocking(t));
+  await page.addInitScript(() => void (window.open = () => null));
+  await openApp(page, t, '/checkout', { shopper });
+  await fillAddress(page);
+  await button(page, /^Pay /).click();
+  await button(page, 'Pay').click();
+  await button(page, 'View order').click();
+  await button(page, 'Cancel order').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click();
+  await expect(shown(page, '$55.95 refunded to your original payment.')).toBeInViewport();
+  expect(await statusesOf(shopper)).toEqual(['cancelled']);
+});
+
+test('a region without payments says so, and has no Checkout', async ({ page, t }) => {
+  const product = await stocking(t, { siteId: 'au' });
+  await openApp(page, t, `/product/${product.id}`, { siteId: 'au' });
+  await addFromProduct(page, 'Kai');
+  await expect(shown(page, 'Ordering is not yet available in this region')).toBeVisible();
+  await expect(button(page, 'Checkout')).toHaveCount(0);
+  await expect(page.getByText('In time for Christmas').filter({ visible: true })).toHaveCount(0);
+});
+
 test('a gift added offline counts once, after a restart and a lost answer', async ({ page, t }) => {
   const [shopper, product] = [await t.shopper(), await stocking(t)];
   await openApp(page, t, `/product/${product.id}`, { shopper });
@@ -177,7 +215,11 @@ test('one cart on 10, 20 and 26 December', async ({ page, t }) => {
   await openApp(page, t, '/cart', { shopper });
   await expect(shown(page, 'With Standard, Slow Quilt would arrive after Christmas.')).toBeVisible();
   await expect(method('Standard')).toContainText('Dec 24 – Dec 28');
+  await button(page, 'Checkout').click();
+  await expect(button(page, /^Pay /)).toBeEnabled();
+  await expect(shown(page, 'With Standard, Slow Quilt would arrive after Christmas.')).toBeInViewport();
   await button(page, 'Switch to Express').click();
+  await button(page, 'Back').click();
   await expect(method('Express')).toBeChecked();
   await expect(method('Express')).toContainText(/Dec 22 – Dec 23.*In time for Christmas/);
   await expect(amount(page, 'Total $114.95')).toBeVisible();

@@ -24,11 +24,13 @@ function Amount({ label, value, main }: { label: string; value: string; main?: b
 interface Props {
   totals: Totals;
   currency?: string;
+  /** Against the struck-through prices, which need not be the ones that `discount` starts from. */
+  saving?: number;
   /** Above the amounts. */
   children?: ReactNode;
 }
 
-export function TotalsCard({ totals: { subtotal, discount, shipping, total }, currency, children }: Props) {
+export function TotalsCard({ totals: { subtotal, discount, shipping, total }, currency, saving = 0, children }: Props) {
   const { t } = useTranslation();
   const { money } = useFormat();
   return (
@@ -44,9 +46,9 @@ export function TotalsCard({ totals: { subtotal, discount, shipping, total }, cu
           <Text variant="caption" color="muted">
             {t('cart.taxIncluded')}
           </Text>
-          {discount > 0 && (
+          {saving > 0 && (
             <Text variant="caption" weight="semibold" color="success">
-              {t('cart.youSave', { amount: money(discount, currency) })}
+              {t('cart.youSave', { amount: money(saving, currency) })}
             </Text>
           )}
         </View>

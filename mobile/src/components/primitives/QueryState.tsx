@@ -1,10 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../hooks/errors';
+import { isGone, useErrorText } from '../../hooks/errors';
 import { useOnline } from '../../hooks/network';
+import { goBack } from '../../navigation/root';
 import { checkConnection } from '../../services/device/network';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -15,6 +17,9 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const { t } = useTranslation();
   const errorText = useErrorText();
   const online = useOnline();
+  if (isGone(error)) {
+    return <EmptyState icon={SearchX} title={errorText(error)} action={{ label: t('common.goBack'), onPress: goBack }} />;
+  }
   const action = { label: t('common.retry'), onPress: online ? onRetry : checkConnection };
   return online ? (
     <EmptyState

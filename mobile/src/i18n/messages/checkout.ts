@@ -37,6 +37,7 @@ export const checkout = defineMessages({
     },
     checkAddress: 'Check the marked address fields.',
     secure: 'You pay on our payment provider’s encrypted page. Your card details never reach us.',
+    agreeing: '{{amount}} with shipping, arriving {{dates}}',
     pay: 'Pay {{amount}}',
     backToCart: 'Back to cart',
     confirming: 'Confirming your payment',
@@ -93,6 +94,7 @@ export const checkout = defineMessages({
     checkAddress: 'Prüfe die markierten Adressfelder.',
     secure:
       'Du zahlst auf der verschlüsselten Seite unseres Zahlungsdienstes. Deine Kartendaten erreichen uns nie.',
+    agreeing: '{{amount}} mit Versand, Ankunft {{dates}}',
     pay: 'Zahlungspflichtig bestellen',
     backToCart: 'Zum Warenkorb',
     confirming: 'Wir bestätigen deine Zahlung',

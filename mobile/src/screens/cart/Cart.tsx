@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AcceptPricesButton, OverflowNotices, PriceNotices } from '../../components/cart/CartNotices';
 import { DeliveryChoice } from '../../components/cart/DeliveryChoice';
 import { EmptyCart } from '../../components/cart/EmptyCart';
+import { GiftsInTime, lateLines, LateNotice } from '../../components/cart/LateGifts';
 import { TotalsCard } from '../../components/cart/TotalsCard';
 import { Screen } from '../../components/layout/Screen';
 import { LineValues } from '../../components/personalization/LineValues';
@@ -22,7 +23,6 @@ import { dismissRefused, useCartQueue } from '../../store/cartQueue';
 import { useSignedIn } from '../../store/session';
 import { useSite } from '../../store/site';
 import { CartLineCard } from './CartLineCard';
-import { GiftsInTime, lateLines, LateNotice } from './LateGifts';
 
 /** What happened while the shopper was elsewhere: gifts that the server refused, and a payment still awaited. */
 function News() {
@@ -118,7 +118,7 @@ function FilledCart({ cart, live, error }: { cart: ShownCart; live: boolean; err
       )}
       <GiftsInTime terms={terms} />
       <DeliveryChoice terms={terms} />
-      <TotalsCard totals={terms.chosen.totals} />
+      <TotalsCard totals={terms.chosen.totals} saving={terms.saving} />
     </Screen>
   );
 }

@@ -19,6 +19,8 @@ const keyboards: Record<Typed, TextInputProps> = {
   phone: { autoComplete: 'tel', inputMode: 'tel' },
 };
 
+const optional: Typed[] = ['extra', 'region', 'phone'];
+
 /** In the order in which the country writes them. */
 function fieldsOf(country: string): Typed[] {
   const town: Typed[] = ['AU', 'CA', 'US'].includes(country)
@@ -37,26 +39,7 @@ export function AddressFields({ form, countries }: { form: AddressForm; countrie
   const countryName = (code: string) => t(`checkout.countries.${code}`, { defaultValue: code });
   return (
     <>
-      {names.map((name, index) => (
-        <form.Field key={name} name={name}>
-          {({ state, handleChange }) => (
-            <TextField
-              ref={(input) => void (inputs.current[index] = input)}
-              label={t(`checkout.fields.${name === 'postcode' && country === 'US' ? 'zip' : name}`)}
-              aside={name === 'extra' || name === 'phone' ? t('common.optional') : undefined}
-              hint={name === 'phone' ? t('checkout.phoneHint') : undefined}
-              error={state.meta.errors.join(' ') || undefined}
-              value={state.value}
-              onChangeText={handleChange}
-              autoCapitalize="words"
-              autoCorrect={false}
-              enterKeyHint={index < names.length - 1 ? 'next' : 'done'}
-              onSubmitEditing={() => inputs.current[index + 1]?.focus()}
-              {...keyboards[name]}
-            />
-          )}
-        </form.Field>
-      ))}
+      {/* First, since it decides which fields follow and what a postcode looks like. */}
       {countries.length === 1 && countries[0] === country ? (
         <Text color="muted">{`${t('checkout.fields.country')}: ${countryName(country)}`}</Text>
       ) : (
@@ -76,6 +59,27 @@ export function AddressFields({ form, countries }: { form: AddressForm; countrie
           )}
         </form.Field>
       )}
+      {names.map((name, index) => (
+        <form.Field key={name} name={name}>
+          {({ state, handleChange }) => (
+            <TextField
+              ref={(input) => void (inputs.current[index] = input)}
+              label={t(`checkout.fields.${name === 'postcode' && country === 'US' ? 'zip' : name}`)}
+              aside={optional.includes(name) ? t('common.optional') : undefined}
+              hint={name === 'phone' ? t('checkout.phoneHint') : undefined}
+              error={state.meta.errors.join(' ') || undefined}
+              value={state.value}
+              onChangeText={handleChange}
+              autoCapitalize="words"
+              autoCorrect={false}
+              enterKeyHint={index < names.length - 1 ? 'next' : 'done'}
+              submitBehavior={index < names.length - 1 ? 'submit' : 'blurAndSubmit'}
+              onSubmitEditing={() => inputs.current[index + 1]?.focus()}
+              {...keyboards[name]}
+            />
+          )}
+        </form.Field>
+      ))}
     </>
   );
 }

@@ -8,6 +8,7 @@ import type { ScrollView } from 'react-native';
 import { AcceptPricesButton, OverflowNotices, PriceNotices } from '../../components/cart/CartNotices';
 import { DeliveryChoice } from '../../components/cart/DeliveryChoice';
 import { GiftLine } from '../../components/cart/GiftLine';
+import { GiftsInTime, LateNotice } from '../../components/cart/LateGifts';
 import { TotalsCard } from '../../components/cart/TotalsCard';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/primitives/Button';
@@ -97,6 +98,12 @@ export function CheckoutForm({ cart, live, cartError, addresses, onPlaced }: Pro
         {!online && <Notice tone="warning" message={t('common.connectToContinue')} />}
         {online && !!cartError && <RetryNotice error={cartError} onRetry={refreshCart} />}
         {online && !cartError && failure && <Notice tone="danger" message={failure} />}
+        {/* The summary may be out of sight, and the German button's wording is fixed by law, without an amount. */}
+        {dates && (
+          <Text variant="caption" color="muted" center>
+            {t('checkout.agreeing', { amount: money(totals.total), dates: dateWindow(dates.etaFrom, dates.etaTo) })}
+          </Text>
+        )}
         <Button
           label={t('checkout.pay', { amount: money(totals.total) })}
           size="large"
@@ -112,12 +119,13 @@ export function CheckoutForm({ cart, live, cartError, addresses, onPlaced }: Pro
   return (
     <Screen title={t('checkout.title')} scrollRef={scroller} footer={footer()}>
       <OverflowNotices notices={cart.notices} />
+      <LateNotice terms={terms} />
       <Card title={t('orders.deliverTo')}>
         <SavedAddresses addresses={usable} chosen={saved} countries={countries} />
         {!saved && <AddressFields form={form} countries={countries} />}
       </Card>
       <DeliveryChoice terms={terms} />
-      <TotalsCard totals={totals}>
+      <TotalsCard totals={totals} saving={terms.saving}>
         {terms.counted.map((line) => (
           <GiftLine key={line.id} line={line} size={64} quantity={line.quantity}>
             <Text weight="medium">{money(line.unitPrice * line.quantity)}</Text>
@@ -131,6 +139,7 @@ export function CheckoutForm({ cart, live, cartError, addresses, onPlaced }: Pro
         <Divider />
       </TotalsCard>
       <Notice icon={ShieldCheck} message={t('checkout.secure')} />
+      <GiftsInTime terms={terms} />
     </Screen>
   );
 }

@@ -67,6 +67,8 @@ export function OrderDetail({ navigation, route }: ScreenProps<'OrderDetail'>) {
     <OrderFrame orderId={orderId}>
       {(order) => (
         <Screen
+          // Cancelling, at the foot of the page, leads back to the top, where the outcome is.
+          key={String(order.status === 'cancelled')}
           title={t('orders.number', { number: order.number })}
           footer={order.status === 'pendingPayment' && seePayment}
         >

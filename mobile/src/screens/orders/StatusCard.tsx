@@ -39,6 +39,7 @@ export function StatusCard({ order }: { order: Order }) {
   const headline = useOrderHeadline()(order);
   const { status, promisedFrom, promisedTo, trackingNo, refunded } = order;
   const revised = stepOf(status) >= 0 && (order.etaFrom !== promisedFrom || order.etaTo !== promisedTo);
+  const sentBack = status === 'delivered' && refunded > 0;
   return (
     <Card>
       <OrderStatusPill status={status} />
@@ -52,9 +53,9 @@ export function StatusCard({ order }: { order: Order }) {
           </Text>
         )}
       </View>
-      <Text color="muted">
+      {!sentBack && (<Text color="muted">
         {t(`orders.next.${status === 'cancelled' ? (order.cancelReason ?? 'cancel') : status}`)}
-      </Text>
+      </Text>)}
       {refunded > 0 && (
         <Text weight="medium">{t('orders.refunded', { amount: money(refunded, order.currency) })}</Text>
       )}

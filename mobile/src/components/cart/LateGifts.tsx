@@ -1,9 +1,9 @@
 import { christmasDeadline } from '@giftshop/contract/delivery/calculator';
 import { christmasPhase } from '@giftshop/contract/delivery/season';
 import { useTranslation } from 'react-i18next';
-import { SimilarGifts } from '../../components/catalog/Suggestions';
-import { Button } from '../../components/primitives/Button';
-import { Notice } from '../../components/primitives/Notice';
+import { SimilarGifts } from '../catalog/Suggestions';
+import { Button } from '../primitives/Button';
+import { Notice } from '../primitives/Notice';
 import { chooseMethod, type CartTerms } from '../../hooks/cartTerms';
 import { useNow } from '../../hooks/clock';
 import { useSite } from '../../store/site';
