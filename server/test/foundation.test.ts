@@ -45,11 +45,14 @@ describe('the server', () => {
   it('takes an empty body or parameter as one that was left out', async () => {
     const json = { 'content-type': 'application/json' };
     expect((await t.anonymous.post('/auth/session')).status).toBe(200);
-    expect((await t.anonymous.get('/products?site=us&category=&filters=&sort=&cursor=&limit=')).status).toBe(200);
+    expect((await t.anonymous.get('/products?site=us&category=&filters=&sort=&cursor=&limit=')).status).toBe(
+      200,
+    );
     const shopper = await t.shopper();
     expect((await shopper.post('/wishlist/share', undefined, json)).status).toBe(200);
     expect((await shopper.post('/cart/merge', undefined, json)).body.message).toContain('deviceId');
-    for (const body of ['{', '{"__proto__":{}}']) expect((await shopper.patch('/me', body, json)).status).toBe(400);
+    for (const body of ['{', '{"__proto__":{}}'])
+      expect((await shopper.patch('/me', body, json)).status).toBe(400);
     expect((await shopper.delete('/account', undefined, json)).status).toBe(204);
   });
 

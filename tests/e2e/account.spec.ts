@@ -221,6 +221,27 @@ test('A signs out offline; B signs in and restarts offline, and sees nothing of 
   for (const trace of ['anna@', 'Secret Present', order.id, a.token]) expect(everything).not.toContain(trace);
 });
 
+test('signing in or out in one tab does so in the others', async ({ page, context, t }) => {
+  const product = await addProduct(t.shop, { title: 'Plain Garland' });
+  await openApp(page, t, `/product/${product.id}`);
+  await expect(button(page, 'Add to cart')).toBeVisible();
+  const other = await context.newPage();
+  await other.goto('/sign-in');
+  await button(other, 'Sign in').click();
+  await tab(other, 'Profile').click();
+  await expect(other.getByText('shopper@example.com')).toBeVisible();
+
+  await button(page, 'Add to cart').click();
+  await button(page, 'View cart').click();
+  const account = await t.shopper('shopper');
+  expect((await account.get('/cart?site=us')).body.lines).toContainEqual(
+    expect.objectContaining({ title: 'Plain Garland' }),
+  );
+  await button(other, 'Sign out').click();
+  await expect(page.getByText('Your cart is empty')).toBeVisible();
+  await account.delete('/account');
+});
+
 test('a custom design request survives a 401, and staff answer it', async ({ page, context, t }) => {
   const shopper = await t.shopper('shopper');
   const product = await addProduct(t.shop, { fields: [{ type: 'initials', label: 'Initials' }] });

@@ -141,7 +141,10 @@ test('a price or a date that moves during checkout is seen before paying', async
   expect(await statusesOf(shopper)).toEqual(['paid']);
 });
 
-test('the cart’s “You save” is the product’s, and an order’s link that is cut short leads back', async ({ page, t }) => {
+test('the cart’s “You save” is the product’s, and an order’s link that is cut short leads back', async ({
+  page,
+  t,
+}) => {
   const product = await stocking(t, { variants: [{ compareAtPrice: 6000 }] });
   await openApp(page, t, `/product/${product.id}`, { shopper: await t.shopper() });
   await expect(shown(page, 'You save $10.00')).toBeVisible();
@@ -156,7 +159,10 @@ test('the cart’s “You save” is the product’s, and an order’s link that
   await expect(page.getByRole('tab', { name: 'Cart, 2' })).toBeVisible();
 });
 
-test('with popups blocked the payment takes the tab and returns; the order can then be cancelled', async ({ page, t }) => {
+test('with popups blocked the payment takes the tab and returns; the order can then be cancelled', async ({
+  page,
+  t,
+}) => {
   const shopper = await shopperWithCart(t, await stocking(t));
   await page.addInitScript(() => void (window.open = () => null));
   await openApp(page, t, '/checkout', { shopper });

@@ -30,7 +30,10 @@ export function useCartTerms(cart: ShownCart, live: boolean) {
     methods,
     chosen,
     counted,
-    saving: counted.reduce((sum, { wasPrice, unitPrice, quantity }) => sum + (wasPrice ? wasPrice - unitPrice : 0) * quantity, 0),
+    saving: counted.reduce(
+      (sum, { wasPrice, unitPrice, quantity }) => sum + (wasPrice ? wasPrice - unitPrice : 0) * quantity,
+      0,
+    ),
     /** Before October everything is in time, and after the day there is nothing to say. */
     christmasMatters: site.paymentsEnabled && (phase === 'inSeason' || phase === 'tooLate'),
     priceChanges: cart.notices.filter((notice) => notice.kind === 'priceChanged'),

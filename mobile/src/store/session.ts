@@ -1,6 +1,6 @@
 import { deviceIdHeader, personalizeHeader } from '@giftshop/contract/http/protocol';
 import { newId } from '../services/device/ids';
-import { secrets } from '../services/device/secrets';
+import { onSecretChangedElsewhere, secrets } from '../services/device/secrets';
 import { createPersistedStore } from './persisted';
 import { useGuestPrivacy } from './privacy';
 
@@ -28,6 +28,11 @@ export const useSession = createPersistedStore('session', guest(), secrets);
 // Nothing is stored before the first change, and a new guest's id must outlive this launch.
 void useSession.loaded.then(() => useSession.persist.hasHydrated() && useSession.setState({}));
 
+// A tab that missed a sign-in would go on filling a guest's cart that nobody can reach again.
+onSecretChangedElsewhere((key) => {
+  if (key === useSession.persist.getOptions().name) void useSession.persist.rehydrate();
+});
+
 export const useSignedIn = () => useSession((session) => session.token !== null);
 
 export function startSession(account: { token: string; userId: string }): void {
@@ -53,7 +58,7 @@ export function onShopperLeft(forget: () => void): () => void {
 /** Calls back as the account leaves, so that a store can drop what it holds of it. */
 export function onSessionEnd(forget: () => void): () => void {
   return useSession.subscribe((session, previous) => {
-    if (previous.token && !session.token) forget();
+    if (previous.token && session.token !== previous.token) forget();
   });
 }
 

@@ -10,7 +10,10 @@ function refusalFor(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     // A link that was cut short or mistyped names nothing, like one whose order is gone.
-    if (error.validationContext === 'params' && error.validation.every(({ params }) => params.format === 'uuid'))
+    if (
+      error.validationContext === 'params' &&
+      error.validation.every(({ params }) => params.format === 'uuid')
+    )
       return notFound('That');
     const causes = error.validation.slice(0, 5).map(({ instancePath, message }) => {
       const field = instancePath.slice(1).replaceAll('/', '.');

@@ -1,7 +1,7 @@
 import type { WorkshopAreas } from '@giftshop/contract/personalization/staff-schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import { useQuery } from '@tanstack/react-query';
-import { Button, Flex, Image, theme, Typography } from 'antd';
+import { Button, Flex, Image, Skeleton, theme, Typography } from 'antd';
 import { Download } from 'lucide-react';
 import { Loaded } from '../../components/Loaded';
 import { download, readDataUrl } from '../../services/api';
@@ -25,13 +25,17 @@ function AreaFiles({ path, name, area }: { path: string; name: string; area: Wor
   const backdrop = { background: token.colorTextQuaternary, borderRadius: token.borderRadius };
   return (
     <Flex gap={space.sm} align="center">
-      <Image
-        src={preview.data}
-        alt="The artwork to make"
-        width={THUMBNAIL}
-        height={THUMBNAIL}
-        style={{ ...backdrop, objectFit: 'contain' }}
-      />
+      {preview.isPending ? (
+        <Skeleton.Node active style={{ width: THUMBNAIL, height: THUMBNAIL }} />
+      ) : (
+        <Image
+          src={preview.data}
+          alt="The artwork to make"
+          width={THUMBNAIL}
+          height={THUMBNAIL}
+          style={{ ...backdrop, objectFit: 'contain' }}
+        />
+      )}
       <Flex vertical gap={space.xs}>
         <Typography.Text type="secondary">
           {Math.round(area.widthMm)} × {Math.round(area.heightMm)} mm

@@ -30,7 +30,12 @@ interface Props {
   children?: ReactNode;
 }
 
-export function TotalsCard({ totals: { subtotal, discount, shipping, total }, currency, saving = 0, children }: Props) {
+export function TotalsCard({
+  totals: { subtotal, discount, shipping, total },
+  currency,
+  saving = 0,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const { money } = useFormat();
   return (

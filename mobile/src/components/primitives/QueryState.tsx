@@ -18,7 +18,13 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const errorText = useErrorText();
   const online = useOnline();
   if (isGone(error)) {
-    return <EmptyState icon={SearchX} title={errorText(error)} action={{ label: t('common.goBack'), onPress: goBack }} />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={errorText(error)}
+        action={{ label: t('common.goBack'), onPress: goBack }}
+      />
+    );
   }
   const action = { label: t('common.retry'), onPress: online ? onRetry : checkConnection };
   return online ? (

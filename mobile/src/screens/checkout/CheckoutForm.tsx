@@ -101,7 +101,10 @@ export function CheckoutForm({ cart, live, cartError, addresses, onPlaced }: Pro
         {/* The summary may be out of sight, and the German button's wording is fixed by law, without an amount. */}
         {dates && (
           <Text variant="caption" color="muted" center>
-            {t('checkout.agreeing', { amount: money(totals.total), dates: dateWindow(dates.etaFrom, dates.etaTo) })}
+            {t('checkout.agreeing', {
+              amount: money(totals.total),
+              dates: dateWindow(dates.etaFrom, dates.etaTo),
+            })}
           </Text>
         )}
         <Button

@@ -53,9 +53,11 @@ export function StatusCard({ order }: { order: Order }) {
           </Text>
         )}
       </View>
-      {!sentBack && (<Text color="muted">
-        {t(`orders.next.${status === 'cancelled' ? (order.cancelReason ?? 'cancel') : status}`)}
-      </Text>)}
+      {!sentBack && (
+        <Text color="muted">
+          {t(`orders.next.${status === 'cancelled' ? (order.cancelReason ?? 'cancel') : status}`)}
+        </Text>
+      )}
       {refunded > 0 && (
         <Text weight="medium">{t('orders.refunded', { amount: money(refunded, order.currency) })}</Text>
       )}

@@ -9,3 +9,6 @@ export const secrets: StateStorage = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
   removeItem: (key) => SecureStore.deleteItemAsync(key, options),
 };
+
+/** Nothing but this app writes to its keychain. */
+export function onSecretChangedElsewhere(_listener: (key: string | null) => void): void {}
