@@ -102,6 +102,8 @@ it("shows a site's sales and what waits", async () => {
       returnsWaiting: 0,
       messagesWaiting: 0,
       refundsUnconfirmed: 1,
+      productsSoldOut: 0,
+      compareAtHidden: 0,
     },
   });
 });

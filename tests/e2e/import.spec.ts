@@ -74,7 +74,7 @@ test('staff import a file and edit a product, and a shopper adds it to the cart'
 
 test('the command line sets up an empty shop, and stores only a file without errors', async () => {
   const path = test.info().outputPath('products.csv');
-  const env = { DATA_DIR: test.info().outputPath('data'), DATABASE_URL: '' };
+  const env = { DATA_DIR: test.info().outputPath('data'), DATABASE_URL: '', NODE_NO_WARNINGS: '1' };
   async function giftshop(...command: string[]) {
     const { exited, lines } = spawnShop(env, ...command, '--site', 'gb');
     return { code: await exited, lines };

@@ -1,14 +1,14 @@
 import type { ProductSearch, ProductState } from '@giftshop/contract/products/schemas';
 import { maxPercentOff } from '@giftshop/contract/promotions/price';
-import { and, desc, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
 import { products, variants } from '../catalog/tables';
 
-const withStyle = (siteId: string, condition: SQL) =>
-  inArray(
-    products.id,
-    sql`(select ${variants.productId} from ${variants} where ${condition} and starts_with(${variants.id}, ${`${siteId}-`}))`,
-  );
+// Looks each id up in a set that is made once. Without statistics, a join may scan the styles for every product.
+const withStyle = (siteId: string, condition: SQL) => sql`(
+  select jsonb_object_agg(${variants.productId}, true) from ${variants}
+  where ${condition} and starts_with(${variants.id}, ${`${siteId}-`})
+) ? ${products.id}`;
 
 const holds = (text: SQL, word: string) => sql`strpos(lower(${text}), lower(${word})) > 0`;
 
