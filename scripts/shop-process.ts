@@ -7,7 +7,8 @@ export type ShopProcess = ReturnType<typeof spawnShop>;
 /** The built command line as a process of its own, as an operator runs it. */
 export function spawnShop(env: NodeJS.ProcessEnv, ...command: string[]) {
   const child = spawn(process.execPath, ['bin/giftshop.js', ...command], {
-    env: { ...process.env, ...env },
+    // Playwright forces colours, and Node prints a warning if NO_COLOR is set as well.
+    env: { ...process.env, FORCE_COLOR: undefined, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const lines: string[] = [];

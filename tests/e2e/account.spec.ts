@@ -257,7 +257,12 @@ test('a custom design request survives a 401, and staff answer it', async ({ pag
   ).setFiles({ name: 'idea.jpg', mimeType: 'image/jpeg', buffer: await quartersPhoto().jpeg().toBuffer() });
   await expect(button(page, 'Remove photo')).toBeVisible();
 
-  await shopper.delete('/auth/session');
+  // The sign-in ends as the message leaves: any earlier, and another request would meet the 401 first.
+  await page.route(
+    '**/support/threads',
+    (route) => shopper.delete('/auth/session').then(() => route.continue()),
+    { times: 1 },
+  );
   await button(page, 'Send').click();
   await expect(page.getByText('Your sign-in has ended')).toBeVisible();
   await button(page, 'Sign in').click();

@@ -107,7 +107,9 @@ test('two processes share one shop, which survives a backup and restore', async 
   });
 
   await test.step('a metrics token opens the metrics and nothing else', async () => {
-    const monitor = bearer((await command(env, 'staff', 'metrics-token', 'admin')).output);
+    const issued = await command(env, 'staff', 'metrics-token', 'admin');
+    expect(issued.output).toMatch(/^staff_\S+$/);
+    const monitor = bearer(issued.output);
     expect(await (await request.get(`${one.api}/admin/metrics`, { headers: monitor })).text()).toContain(
       'route="/api/v1/media",status="200"',
     );
