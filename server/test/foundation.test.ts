@@ -7,10 +7,14 @@ import { products } from '../src/modules/catalog/tables';
 import { loadPriceBook } from '../src/modules/promotions/price-book';
 import { siteOf } from '../src/modules/sites/service';
 import { addProduct, addPromotion } from './support/fixtures';
+import { quartersPhoto, upload } from './support/personalization';
 import { startTestShop } from './support/test-shop';
 
 const logged: string[] = [];
-const t = await startTestShop({ log: createLog('info', { write: (line) => logged.push(line) }) });
+const t = await startTestShop({
+  env: { DEMO_UPLOADS: 'fail' },
+  log: createLog('info', { write: (line) => logged.push(line) }),
+});
 
 describe('the server', () => {
   it('is healthy and lists the sample sites', async () => {
@@ -59,6 +63,12 @@ describe('the server', () => {
   it('finds nothing at an id that was cut short', async () => {
     const answer = await (await t.shopper()).get('/orders/1abd8613-d9a4');
     expect(answer).toMatchObject({ status: 404, body: { code: 'notFound' } });
+  });
+
+  it('can be set to fail an upload, which then works when sent again', async () => {
+    const [guest, photo] = [t.guest(), await quartersPhoto(40, 30).jpeg().toBuffer()];
+    expect(await upload(guest, photo)).toMatchObject({ status: 500, body: { code: 'serverError' } });
+    expect((await guest.get(`/media/${(await upload(guest, photo)).body.key}`)).status).toBe(200);
   });
 
   it('keeps staff routes from shoppers, and ends a staff sign-in on request', async () => {

@@ -46,6 +46,7 @@ export type Settings = z.infer<typeof commonSettings>;
 
 export const demoSettings = commonSettings.extend({
   SAMPLE_PRODUCTS: wholeNumber(1_000_000).optional(),
+  DEMO_UPLOADS: z.enum(['succeed', 'fail']).default('succeed'),
   DEMO_NOW: z
     .union(
       [z.iso.datetime({ offset: true, local: true }), z.iso.date()],
