@@ -12,8 +12,10 @@ export interface Ranking {
   keyOf(product: number): number;
   /** The whole catalogue in this ranking, if that is kept. */
   order?(): Order;
-  /** Products that come before all others, with a quicker way to the same keys. */
-  leaders?: { products: Bitset; keyOf(product: number): number };
+  /** No match has a lower key. */
+  lowestKey?: number;
+  /** Products that come before all others, and a quicker ranking that puts them in the same order. */
+  leaders?: { products: Bitset; ranking: Ranking };
 }
 
 export interface Place {
@@ -25,44 +27,45 @@ export interface Place {
 export function rankingOf(shelf: Shelf, sort: Sort, wish: StyleWish, found?: Found): Ranking {
   const { catalogue, trends, prices } = shelf;
   const trendKey = (product: number) => 0 - (trends.scores[product] ?? 0);
+  const byTrend = { keyOf: trendKey, order: () => trends.order };
   if (sort === 'relevance' && found) {
-    const { relevanceOf, leaders } = found;
-    const most = relevanceOf(membersOf(leaders, 1)[0] ?? 0);
     return {
-      keyOf: (product) => trendKey(product) - relevanceOf(product),
-      leaders: { products: leaders, keyOf: (product) => trendKey(product) - most },
+      keyOf: (product) => trendKey(product) - found.relevanceOf(product),
+      leaders: { products: found.leaders, ranking: byTrend },
     };
   }
-  if (sort === 'relevance' || sort === 'trending') return { keyOf: trendKey, order: () => trends.order };
+  if (sort === 'relevance' || sort === 'trending') return byTrend;
   if (sort === 'newest')
     return { keyOf: (product) => -entryAt(catalogue, product).createdAt, order: catalogue.newest };
   const { keyOf, order } = prices.sorts[sort];
-  return { keyOf: (product) => keyOf(shownStyle(shelf, product, wish)), order };
+  const lowestKey = { priceAsc: wish.minPrice, priceDesc: -wish.maxPrice, discount: undefined }[sort];
+  return { keyOf: (product) => keyOf(shownStyle(shelf, product, wish)), order, lowestKey };
 }
 
 const isBefore = (key: number, product: number, place: Place) =>
   key < place.key || (key === place.key && product < place.product);
 
-function walkOrder(
-  { keys, products }: Order,
-  { keyOf }: Ranking,
-  matches: Bitset,
-  count: number,
-  from: Place,
-) {
+/** About as many steps along an order take as long as finding one product's key. */
+const stepsPerKey = 8;
+
+/** Gives up once ranking every match would have been quicker. */
+function walkOrder({ keys, products }: Order, ranking: Ranking, matches: Bitset, count: number, from: Place) {
+  const { keyOf, lowestKey = -Infinity } = ranking;
+  const first = from.key < lowestKey ? { key: lowestKey, product: 0 } : from;
   const places: Place[] = [];
   let at = firstPosition(
     keys.length,
-    (position) => !isBefore(keys[position] ?? 0, products[position] ?? 0, from),
+    (position) => !isBefore(keys[position] ?? 0, products[position] ?? 0, first),
   );
-  for (let last = -1; at < keys.length && places.length < count; at++) {
+  const end = Math.min(keys.length, at + sizeOf(matches) * stepsPerKey);
+  for (let last = -1; at < end; at++) {
     const product = products[at] ?? 0;
     // In an order of styles a product counts only at the key of the style that it shows.
     if (!has(matches, product) || product === last || keyOf(product) !== keys[at]) continue;
-    places.push({ key: keys[at] ?? 0, product });
+    if (places.push({ key: keys[at] ?? 0, product }) === count) return places;
     last = product;
   }
-  return places;
+  return end === keys.length ? places : undefined;
 }
 
 function pickBest({ keyOf }: Ranking, matches: Bitset, count: number, from: Place) {
@@ -82,16 +85,16 @@ function pickBest({ keyOf }: Ranking, matches: Bitset, count: number, from: Plac
   return places;
 }
 
-const manyShare = 0.08;
 const start: Place = { key: -Infinity, product: 0 };
 
 /** The first `count` matches from a place on. Many are soon met along a sorted order; few are quicker ranked. */
 export function firstPlaces(ranking: Ranking, matches: Bitset, count: number, from = start): Place[] {
-  const { leaders } = ranking;
-  const leading = leaders && pickBest(leaders, intersection(matches, leaders.products), count, from);
-  if (leading?.length === count) return leading;
-  const areMany = sizeOf(matches) > matches.length * 32 * manyShare;
-  return ranking.order && areMany
-    ? walkOrder(ranking.order(), ranking, matches, count, from)
-    : pickBest(ranking, matches, count, from);
+  const { keyOf, leaders, order } = ranking;
+  if (leaders && from === start) {
+    const leading = firstPlaces(leaders.ranking, intersection(matches, leaders.products), count);
+    if (leading.length === count) return leading.map(({ product }) => ({ product, key: keyOf(product) }));
+  }
+  return (
+    (order && walkOrder(order(), ranking, matches, count, from)) ?? pickBest(ranking, matches, count, from)
+  );
 }

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Found } from '../search/search';
-import { add, emptySet, type Bitset } from '../snapshot/bitset';
+import { emptySet, type Bitset } from '../snapshot/bitset';
 import type { Shelf } from '../snapshot/shelf';
 import { soldOutDays } from '../snapshot/stock';
 import { derived } from '../snapshot/work';
@@ -53,14 +53,24 @@ function scanStyles(
   { catalogue, stock, prices }: Shelf,
   { minPrice, maxPrice, maxDays }: StyleWish,
 ): Matches {
-  const { entries, owners } = catalogue;
+  const { entries, owners, firstStyle } = catalogue;
   const { toPay, reduction } = prices;
+  const { days } = stock;
   const [all, discounted] = [emptySet(entries.length), emptySet(entries.length)];
-  for (let style = 0; style < owners.length; style++) {
-    const price = toPay[style] ?? 0;
-    if (price < minPrice || price > maxPrice || (stock.days[style] ?? 0) > maxDays) continue;
-    add(all, owners[style] ?? 0);
-    if (reduction[style] !== 0) add(discounted, owners[style] ?? 0);
+  const [lowest, highest] = [Math.min(minPrice, anyPrice.maxPrice), Math.min(maxPrice, anyPrice.maxPrice)];
+  // 32 products at a time, and by sign bits: a branch on each price is mispredicted so often that it doubles the time.
+  for (let word = 0, style = 0; word < all.length; word++) {
+    let met = 0;
+    let reduced = 0;
+    for (const end = firstStyle[Math.min(word * 32 + 32, entries.length)] ?? 0; style < end; style++) {
+      const price = toPay[style] ?? 0;
+      const misses = ((price - lowest) | (highest - price) | (maxDays - (days[style] ?? 0))) >> 31;
+      const bit = ~misses & (1 << (owners[style] ?? 0));
+      met |= bit;
+      reduced |= bit & ((0 - (reduction[style] ?? 0)) >> 31);
+    }
+    all[word] = met;
+    discounted[word] = reduced;
   }
   return { all, discounted };
 }
