@@ -71,6 +71,11 @@ describe('the server', () => {
     expect((await guest.get(`/media/${(await upload(guest, photo)).body.key}`)).status).toBe(200);
   });
 
+  it('signs the fixed user in whatever the credentials, with the stand-in', async () => {
+    const { userId } = await t.shopper('shopper');
+    expect((await t.anonymous.post('/auth/session', { email: 'x', code: 'y' })).body.userId).toBe(userId);
+  });
+
   it('keeps staff routes from shoppers, and ends a staff sign-in on request', async () => {
     expect((await t.guest().delete('/admin/session')).status).toBe(401);
     expect((await (await t.shopper()).delete('/admin/session')).status).toBe(403);

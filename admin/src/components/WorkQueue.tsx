@@ -1,7 +1,8 @@
-import { Card, Drawer, Select, type TableColumnsType } from 'antd';
+import { Drawer, type TableColumnsType } from 'antd';
 import { useState, type ComponentType } from 'react';
 import { useSite } from '../services/site';
 import { OpenLink, useOpenRow } from './OpenLink';
+import { ChoiceFilter, FilterBar } from './FilterBar';
 import { PagedTable } from './PagedTable';
 
 interface Props<Row> {
@@ -32,17 +33,15 @@ export function WorkQueue<Row extends { id: string }>({
   const renderLink = (_: unknown, row: Row) => <OpenLink id={row.id}>{link.text(row)}</OpenLink>;
   return (
     <>
-      <Card size="small">
-        <Select
+      <FilterBar>
+        <ChoiceFilter
           aria-label="Status"
           placeholder="Any status"
-          allowClear
-          style={{ width: 220 }}
           options={options}
           value={status}
           onChange={setStatus}
         />
-      </Card>
+      </FilterBar>
       <PagedTable<Row>
         {...table}
         filters={{ site: site.id, status }}

@@ -1,8 +1,9 @@
 import type { Site } from '@giftshop/contract/sites/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import { Button, Card, Flex, Form, Input, InputNumber, Select } from 'antd';
-import { ArrowUp, Plus, Trash2 } from 'lucide-react';
+import { Plus } from 'lucide-react';
 import { MoneyInput } from '../../components/MoneyInput';
+import { RowButtons } from '../../components/RowButtons';
 
 export function ShippingMethods({ site }: { site: Site }) {
   const newMethod = () => ({
@@ -14,7 +15,7 @@ export function ShippingMethods({ site }: { site: Site }) {
   return (
     <Card title="Shipping methods" extra="The first is the default">
       <Form.List name="shippingMethods">
-        {(rows, { add, remove, move }) => (
+        {(rows, list) => (
           <>
             {rows.map(({ key, name }) => (
               <Flex key={key} gap={space.sm} align="center" wrap>
@@ -49,21 +50,10 @@ export function ShippingMethods({ site }: { site: Site }) {
                     style={{ minWidth: 150 }}
                   />
                 </Form.Item>
-                <Button
-                  aria-label="Move up"
-                  icon={<ArrowUp size={16} />}
-                  disabled={name === 0}
-                  onClick={() => move(name, name - 1)}
-                />
-                <Button
-                  aria-label="Remove"
-                  icon={<Trash2 size={16} />}
-                  disabled={rows.length === 1}
-                  onClick={() => remove(name)}
-                />
+                <RowButtons index={name} count={rows.length} list={list} />
               </Flex>
             ))}
-            <Button icon={<Plus size={16} />} onClick={() => add(newMethod())}>
+            <Button icon={<Plus size={16} />} onClick={() => list.add(newMethod())}>
               Add a method
             </Button>
           </>

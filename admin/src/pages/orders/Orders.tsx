@@ -1,10 +1,10 @@
 import { formatMoney } from '@giftshop/contract/money/format';
 import type { OrderSummary } from '@giftshop/contract/orders/schemas';
 import { orderStatuses, type OrderStatus } from '@giftshop/contract/orders/status';
-import { space } from '@giftshop/contract/tokens/scale';
-import { Card, Flex, Input, Select, type TableColumnsType } from 'antd';
+import { type TableColumnsType } from 'antd';
 import { useState } from 'react';
 import { Page } from '../../components/Page';
+import { ChoiceFilter, FilterBar, SearchFilter } from '../../components/FilterBar';
 import { PagedTable } from '../../components/PagedTable';
 import { OpenLink, useOpenRow } from '../../components/OpenLink';
 import { formatDay, formatSiteTime, useSite } from '../../services/site';
@@ -30,25 +30,15 @@ export default function Orders() {
   const { openId, open, close } = useOpenRow();
   return (
     <Page title="Orders">
-      <Card size="small">
-        <Flex gap={space.sm} wrap>
-          <Input.Search
-            aria-label="Search"
-            placeholder="Order number, tracking number or email"
-            allowClear
-            style={{ width: 360 }}
-            onSearch={setQuery}
-          />
-          <Select
-            aria-label="Status"
-            placeholder="Any status"
-            allowClear
-            style={{ width: 200 }}
-            options={orderStatuses.map((value) => ({ value, label: eventNames[value] }))}
-            onChange={setStatus}
-          />
-        </Flex>
-      </Card>
+      <FilterBar>
+        <SearchFilter placeholder="Order number, tracking number or email" onSearch={setQuery} />
+        <ChoiceFilter
+          aria-label="Status"
+          placeholder="Any status"
+          options={orderStatuses.map((value) => ({ value, label: eventNames[value] }))}
+          onChange={setStatus}
+        />
+      </FilterBar>
       <PagedTable
         path="/admin/orders"
         filters={{ site: useSite().id, status, q: q || undefined }}

@@ -16,7 +16,8 @@ import {
 import { ArrowUp, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { asOptions } from './controls';
-import { moveUp, newField, removeAt, replaceAt, typeNames } from './draft';
+import { labelOf } from '../../services/labels';
+import { moveUp, newField, removeAt, replaceAt } from './draft';
 
 interface Props {
   fields: readonly Field[];
@@ -44,7 +45,7 @@ export function FieldsCard({ fields, onChange, onAdd }: Props) {
   });
 
   const columns = [
-    column('Type', 110, ({ type }) => typeNames[type]),
+    column('Type', 110, ({ type }) => labelOf(type)),
     column('Id', 130, ({ id }, change, name) => (
       <Input aria-label={name} value={id} onChange={({ target }) => change({ id: target.value })} />
     )),
@@ -127,7 +128,7 @@ export function FieldsCard({ fields, onChange, onAdd }: Props) {
 
   const additions = fieldTypes.map((type) => ({
     key: type,
-    label: typeNames[type],
+    label: labelOf(type),
     onClick: () => onAdd(newField(type, fields)),
   }));
   return (

@@ -6,30 +6,13 @@ import { plainDesign } from '@giftshop/contract/personalization/plain-design';
 import type { FieldType } from '@giftshop/contract/personalization/schemas';
 import type { DraftArtwork } from '@giftshop/contract/personalization/staff-schemas';
 import { DEFAULT_FONT, keysOf, membersOf, slotsOf } from '@giftshop/contract/personalization/template';
+import { labelOf } from '../../services/labels';
 
 /** A print area, or one of its slots. */
 export interface Selection {
   area: number;
   slot: number | null;
 }
-
-export const typeNames: Record<FieldType, string> = {
-  initials: 'Initials',
-  name: 'Name',
-  text: 'Text',
-  photo: 'Photo',
-  birthFlower: 'Birth flower',
-  birthMonth: 'Birth month',
-  date: 'Date',
-  color: 'Color',
-  font: 'Font',
-  number: 'Number',
-  zodiac: 'Zodiac sign',
-  petName: 'Pet name',
-  message: 'Message',
-  charm: 'Charm',
-  material: 'Material',
-};
 
 export const slotNames: Record<Slot['kind'], string> = {
   text: 'Text',
@@ -70,7 +53,7 @@ export function newField(type: FieldType, fields: readonly Field[]): Field {
   const field = {
     id,
     type,
-    label: typeNames[type],
+    label: labelOf(type),
     required: true,
     maxLength,
     options: null,

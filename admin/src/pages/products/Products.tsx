@@ -3,11 +3,12 @@ import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import { productStates, type ProductState, type StaffProduct } from '@giftshop/contract/products/schemas';
 import type { Site } from '@giftshop/contract/sites/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
-import { Avatar, Button, Card, Flex, Input, Select, Tag, type TableColumnsType } from 'antd';
+import { Avatar, Button, Flex, Tag, type TableColumnsType } from 'antd';
 import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 import { OpenLink, useOpenRow } from '../../components/OpenLink';
 import { Page } from '../../components/Page';
+import { ChoiceFilter, FilterBar, SearchFilter } from '../../components/FilterBar';
 import { PagedTable } from '../../components/PagedTable';
 import { useCategoryOptions, useSite } from '../../services/site';
 import { newProductId, ProductDrawer } from './ProductDrawer';
@@ -88,35 +89,23 @@ export default function Products() {
         </Button>
       }
     >
-      <Card size="small">
-        <Flex gap={space.sm} wrap>
-          <Input.Search
-            aria-label="Search"
-            placeholder="Title, handle or SKU"
-            allowClear
-            style={{ width: 360 }}
-            onSearch={setQuery}
-          />
-          <Select
-            aria-label="Category"
-            placeholder="Any category"
-            allowClear
-            style={{ width: 200 }}
-            options={categories}
-            value={category}
-            onChange={setCategory}
-          />
-          <Select
-            aria-label="Show"
-            placeholder="All products"
-            allowClear
-            style={{ width: 260 }}
-            options={productStates.map((value) => ({ value, label: stateNames[value] }))}
-            value={state}
-            onChange={setState}
-          />
-        </Flex>
-      </Card>
+      <FilterBar>
+        <SearchFilter placeholder="Title, handle or SKU" onSearch={setQuery} />
+        <ChoiceFilter
+          aria-label="Category"
+          placeholder="Any category"
+          options={categories}
+          value={category}
+          onChange={setCategory}
+        />
+        <ChoiceFilter
+          aria-label="Show"
+          placeholder="All products"
+          options={productStates.map((value) => ({ value, label: stateNames[value] }))}
+          value={state}
+          onChange={setState}
+        />
+      </FilterBar>
       <PagedTable
         path="/admin/products"
         filters={{ site: site.id, q: q || undefined, category, state }}

@@ -3,9 +3,10 @@ import type { Site } from '@giftshop/contract/sites/schemas';
 import type { CategoryList } from '@giftshop/contract/sites/staff-schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import { Button, Flex, Form, Input } from 'antd';
-import { ArrowUp, Plus, Trash2 } from 'lucide-react';
+import { Plus } from 'lucide-react';
 import { FormDialog, requiredText } from '../../components/FormDialog';
 import { Loaded } from '../../components/Loaded';
+import { RowButtons } from '../../components/RowButtons';
 import { api } from '../../services/api';
 import { useRead } from '../../services/hooks';
 
@@ -13,7 +14,7 @@ function Rows() {
   const form = Form.useFormInstance();
   return (
     <Form.List name="categories">
-      {(rows, { add, remove, move }) => (
+      {(rows, list) => (
         <>
           {rows.map(({ key, name }) => (
             <Flex key={key} gap={space.xs}>
@@ -27,16 +28,10 @@ function Rows() {
                   disabled={!!form.getFieldValue(['categories', name, 'id'])}
                 />
               </Form.Item>
-              <Button
-                aria-label="Move up"
-                icon={<ArrowUp size={16} />}
-                disabled={name === 0}
-                onClick={() => move(name, name - 1)}
-              />
-              <Button aria-label="Remove" icon={<Trash2 size={16} />} onClick={() => remove(name)} />
+              <RowButtons index={name} count={rows.length} list={list} />
             </Flex>
           ))}
-          <Button icon={<Plus size={16} />} onClick={() => add()}>
+          <Button icon={<Plus size={16} />} onClick={() => list.add()}>
             Add a category
           </Button>
         </>

@@ -1,7 +1,8 @@
 import type { StaffChange } from '@giftshop/contract/staff/schemas';
-import { Card, Input, Typography } from 'antd';
+import { Typography } from 'antd';
 import { useState } from 'react';
 import { Page } from '../../components/Page';
+import { FilterBar, SearchFilter } from '../../components/FilterBar';
 import { PagedTable } from '../../components/PagedTable';
 import { formatSiteTime, useSite } from '../../services/site';
 
@@ -10,15 +11,9 @@ export default function Changes() {
   const [q, setQuery] = useState('');
   return (
     <Page title="Changes" hint={`Who changed what, on every site. Times are ${site.timeZone}.`}>
-      <Card size="small">
-        <Input.Search
-          aria-label="Search"
-          placeholder="A username, an id or any word"
-          allowClear
-          style={{ width: 360 }}
-          onSearch={setQuery}
-        />
-      </Card>
+      <FilterBar>
+        <SearchFilter placeholder="A username, an id or any word" onSearch={setQuery} />
+      </FilterBar>
       <PagedTable<StaffChange>
         path="/admin/changes"
         filters={{ q }}

@@ -40,7 +40,12 @@ export function accountRoutes(api: Api, shop: Shop) {
     '/auth/session',
     {
       config: { access: 'open' },
-      schema: { summary: 'Sign in', body: credentialsSchema, response: { 200: sessionSchema } },
+      // The stand-in accepts any credentials, however they are written.
+      schema: {
+        summary: 'Sign in',
+        body: shop.signIn.kind === 'standIn' ? credentialsSchema.pick({ subject: true }) : credentialsSchema,
+        response: { 200: sessionSchema },
+      },
     },
     ({ body }) => signIn(shop, body),
   );
