@@ -33,11 +33,14 @@ export type CodeRequest = z.infer<typeof codeRequestSchema>;
 export const challengeSchema = z.object({ challenge: z.string().max(100) });
 export type Challenge = z.infer<typeof challengeSchema>;
 
+export const codeProofSchema = z.object({ email: emailSchema, code: codeSchema }).partial();
+
+/** Loose, because the stand-in accepts any. An emailed code is then read with `codeProofSchema`. */
 export const credentialsSchema = z
   .object({
     subject: z.string().min(1).max(200).describe('Stand-in only: someone other than its fixed user'),
-    email: emailSchema,
-    code: codeSchema,
+    email: z.string().max(300),
+    code: z.string().max(300),
     ...challengeSchema.shape,
   })
   .partial();

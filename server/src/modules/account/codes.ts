@@ -4,6 +4,7 @@ import {
   codeLifeMinutes,
   type Challenge,
   type CodeRequest,
+  codeProofSchema,
   type Credentials,
 } from '@giftshop/contract/account/sign-in';
 import { hourMs, minuteMs } from '@giftshop/contract/calendar/dates';
@@ -52,7 +53,11 @@ export async function sendCode(shop: Shop, { email, language }: CodeRequest): Pr
   return { challenge };
 }
 
-export async function redeemCode(shop: Shop, { email, challenge, code }: Credentials): Promise<Identity> {
+export async function redeemCode(shop: Shop, credentials: Credentials): Promise<Identity> {
+  const proof = codeProofSchema.safeParse(credentials);
+  if (proof.error) throw invalid('invalid', proof.error.issues.map(({ message }) => message).join('; '));
+  const { email, code } = proof.data;
+  const { challenge } = credentials;
   if (!email || !challenge || !code) {
     throw invalid('codeNeeded', 'Ask for a code, then send email, challenge and code.');
   }

@@ -40,10 +40,9 @@ export function accountRoutes(api: Api, shop: Shop) {
     '/auth/session',
     {
       config: { access: 'open' },
-      // The stand-in accepts any credentials, however they are written.
       schema: {
         summary: 'Sign in',
-        body: shop.signIn.kind === 'standIn' ? credentialsSchema.pick({ subject: true }) : credentialsSchema,
+        body: credentialsSchema,
         response: { 200: sessionSchema },
       },
     },
