@@ -10,7 +10,7 @@ import { addDesignedProduct, colourAt, phonePhoto, quartersPhoto, upload } from 
 import { startTestShop } from './support/test-shop';
 
 const t = await startTestShop();
-const DAY = 86_400_000;
+const dayMs = 86_400_000;
 const small = await quartersPhoto(40, 30).jpeg().toBuffer();
 const nameSlot = { kind: 'text', x: 0, y: 200, width: 700, height: 150, size: 140, text: '{name}' };
 const photoSlot = {
@@ -109,7 +109,7 @@ describe('uploads', () => {
     const guest = t.guest();
     for (let count = 0; count < 30; count++) await keyOf(guest);
     expect((await upload(guest, small)).body.code).toBe('uploadQuota');
-    t.advance(DAY);
+    t.advance(dayMs);
     expect((await upload(guest, small)).status).toBe(200);
   });
 
@@ -120,7 +120,7 @@ describe('uploads', () => {
     await makeOrder(t, { shopper, product: frame, personalization: { name: 'Ava', photo: keys[0] } });
     await addToCart(shopper, frame.variantId, { personalization: { name: 'Leo', photo: keys[1] } });
     const kept = async (days) => {
-      t.advance(days * DAY);
+      t.advance(days * dayMs);
       await t.runSweeps('expire-photos');
       return Promise.all(keys.map(async (key) => Boolean(await t.shop.mediaStore.get(key))));
     };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CANVAS } from './limits';
+import { canvasSize } from './limits';
 
 /**
  * Fixed text with holes, such as `Est. {year}` or `flower-{birthFlower}`. A hole names a field id or
@@ -8,8 +8,8 @@ import { CANVAS } from './limits';
  */
 const template = z.string().min(1).max(200);
 
-const position = z.number().min(-CANVAS).max(CANVAS);
-const length = z.number().positive().max(CANVAS);
+const position = z.number().min(-canvasSize).max(canvasSize);
+const length = z.number().positive().max(canvasSize);
 
 /** `x` and `y` give the centre, in canvas units from the centre of the print area. */
 const box = { x: position, y: position, width: length, height: length };
@@ -93,8 +93,8 @@ export type SlotOf<Kind extends Slot['kind']> = Extract<Slot, { kind: Kind }>;
 
 export const printAreaSchema = z.object({
   /** The centre on the canvas. */
-  x: z.number().min(0).max(CANVAS),
-  y: z.number().min(0).max(CANVAS),
+  x: z.number().min(0).max(canvasSize),
+  y: z.number().min(0).max(canvasSize),
   width: length,
   height: length,
   /** Degrees clockwise. */

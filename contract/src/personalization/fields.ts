@@ -4,8 +4,8 @@ import type { FieldType, PersonalizationField } from './schemas';
 /** A field without its product, as an order or the console's editor holds it. */
 export type Field = Omit<PersonalizationField, 'productId'>;
 
-const LONGEST_TEXT = 500;
-const MOST_INITIALS = 3;
+const longestText = 500;
+const mostInitials = 3;
 
 const typed = new Set<FieldType>(['initials', 'name', 'text', 'petName', 'message', 'number']);
 const styling = new Set<FieldType>(['color', 'material', 'font']);
@@ -22,7 +22,7 @@ export function optionsOf(field: Field): readonly string[] | null {
 }
 
 export function maxLengthOf(field: Field): number {
-  return Math.min(field.maxLength ?? Infinity, field.type === 'initials' ? MOST_INITIALS : LONGEST_TEXT);
+  return Math.min(field.maxLength ?? Infinity, field.type === 'initials' ? mostInitials : longestText);
 }
 
 /** Fields such as `name3` and `flower3` describe the third member of a family. */

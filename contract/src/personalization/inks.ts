@@ -54,7 +54,7 @@ const inks = new Map<string, Ink>(
   ),
 );
 
-export const PLAIN_INK = '#242122';
+export const plainInk = '#242122';
 
 /** The ink for `#rrggbb`, a colour or a material; null for a name that only the shop knows. */
 export function inkOf(value: string): Ink | null {

@@ -1,6 +1,6 @@
 /** Below this many pixels on the short side of the crop, the shopper is warned about print quality. */
-const MIN_PRINT_PIXELS = 800;
-const MAX_ZOOM = 8;
+const minPrintPixels = 800;
+const maxZoom = 8;
 
 export interface Size {
   width: number;
@@ -32,7 +32,7 @@ export function parsePhotoValue(value: string): PhotoValue | null {
   if (!key) return null;
   if (numbers[0] === undefined) return { key, crop: wholePhoto };
   const [x = NaN, y = NaN, zoom = NaN, rotation = NaN] = numbers.map(Number);
-  const inRange = x <= 1 && y <= 1 && zoom >= 1 && zoom <= MAX_ZOOM && Math.abs(rotation) <= 360;
+  const inRange = x <= 1 && y <= 1 && zoom >= 1 && zoom <= maxZoom && Math.abs(rotation) <= 360;
   return inRange ? { key, crop: { x, y, zoom, rotation } } : null;
 }
 
@@ -50,7 +50,7 @@ export function fitCrop(crop: Crop, photo: Size, mask: Size): { crop: Crop; scal
   const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
   const across = (mask.width * cos + mask.height * sin) / photo.width;
   const down = (mask.width * sin + mask.height * cos) / photo.height;
-  const zoom = clamp(crop.zoom, 1, MAX_ZOOM);
+  const zoom = clamp(crop.zoom, 1, maxZoom);
   const scale = zoom * Math.max(across, down);
   const [marginX, marginY] = [across / scale / 2, down / scale / 2];
   return {
@@ -75,5 +75,5 @@ export function moveCrop(crop: Crop, dx: number, dy: number, photo: Size, mask: 
 
 export function isLowPrintQuality(crop: Crop, photo: Size, mask: Size): boolean {
   const { scale } = fitCrop(crop, photo, mask);
-  return Math.round(Math.min(mask.width, mask.height) / scale) < MIN_PRINT_PIXELS;
+  return Math.round(Math.min(mask.width, mask.height) / scale) < minPrintPixels;
 }

@@ -11,7 +11,7 @@ export const blankLayers = ['blank', 'lighting'] as const;
 export type BlankLayer = (typeof blankLayers)[number];
 
 /** Marks the preset's entries in a picture's query string. */
-export const PRESET_PREFIX = '_';
+export const presetPrefix = '_';
 
 // A page of cards has hundreds of these, and most need no escape.
 const encode = (text: string) =>
@@ -25,7 +25,7 @@ const parameter = (name: string, value: string) => `${encode(name)}=${encode(val
 export function pictureUrl(artwork: Artwork, view: PictureView = 'front', width: PictureWidth = 400): string {
   const preset = Object.keys(artwork.preset)
     .sort()
-    .map((key) => parameter(PRESET_PREFIX + key, artwork.preset[key] ?? ''));
+    .map((key) => parameter(presetPrefix + key, artwork.preset[key] ?? ''));
   const query = [parameter('design', artwork.designId), parameter('blank', artwork.blank), ...preset];
   return `/api/v1/pictures/${view}/${width}?${query.join('&')}`;
 }

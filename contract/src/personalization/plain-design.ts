@@ -1,11 +1,11 @@
 import type { Design, Slot } from './design';
-import { CANVAS } from './limits';
+import { canvasSize } from './limits';
 import { type Field, isStyling } from './fields';
 import { standardOptions } from './options';
 import type { FieldType } from './schemas';
 
-const WIDTH = 900;
-const ROW = 150;
+const areaWidth = 900;
+const rowHeight = 150;
 
 /** The first word of the id of an option's motif, as in `flower-rose`. */
 export const motifFamilies: Partial<Record<FieldType, string>> = {
@@ -30,12 +30,12 @@ export function plainDesign(fields: readonly Field[]): Design {
     1,
     shown.reduce((sum, field) => sum + rowsOf(field), 0),
   );
-  const row = Math.min(ROW, WIDTH / rows);
+  const row = Math.min(rowHeight, areaWidth / rows);
 
   let top = (-rows * row) / 2;
   const slots = shown.map((field): Slot => {
     const height = rowsOf(field) * row;
-    const box = { x: 0, y: top + height / 2, width: WIDTH * 0.96, height: height * 0.92 };
+    const box = { x: 0, y: top + height / 2, width: areaWidth * 0.96, height: height * 0.92 };
     top += height;
     const value = `{${field.id}}`;
     // A shop's own option has no drawing, so it is spelt out.
@@ -56,13 +56,13 @@ export function plainDesign(fields: readonly Field[]): Design {
       minSizeMm: 0.01,
     };
   });
-  const centre = CANVAS / 2;
+  const centre = canvasSize / 2;
   return {
     areas: [
       {
         x: centre,
         y: centre,
-        width: WIDTH,
+        width: areaWidth,
         height: rows * row,
         rotation: 0,
         shape: 'rect',

@@ -1,12 +1,12 @@
 import type { Design, Slot, SlotOf } from './design';
-import { MAX_FAMILY } from './limits';
+import { maxFamily } from './limits';
 import { type FontName, fontNames } from './options';
 import type { DesignValues } from './values';
 
 const hole = /\{([\w|#-]+)\}/g;
 
-export const DEFAULT_INK = '{material|color|ink}';
-export const DEFAULT_FONT: FontName = 'Dancing Script';
+export const defaultInk = '{material|color|ink}';
+export const defaultFont: FontName = 'Dancing Script';
 
 const valueOf = (values: DesignValues, key: string) => (Object.hasOwn(values, key) ? values[key] : undefined);
 
@@ -38,12 +38,12 @@ export function motifIdOf(template: string | undefined, values: DesignValues): s
 
 export function fontOf(slot: { font?: string }, values: DesignValues): FontName {
   const name = fill(slot.font ?? '{font}', values);
-  return fontNames.find((font) => font === name) ?? DEFAULT_FONT;
+  return fontNames.find((font) => font === name) ?? defaultFont;
 }
 
 /** The templates of each member that has a name or a motif of their own. */
 export function membersOf(slot: SlotOf<'family'>, values: DesignValues) {
-  return Array.from({ length: MAX_FAMILY }, (_, index) => {
+  return Array.from({ length: maxFamily }, (_, index) => {
     const numbered = (template: string) => template.replaceAll('#}', `${index + 1}}`);
     return { text: numbered(slot.text), motif: slot.motif && numbered(slot.motif) };
   }).filter(({ text, motif }) => fill(text, values) ?? (slot.motif?.includes('#}') && fill(motif, values)));

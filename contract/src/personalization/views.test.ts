@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { CANVAS } from './limits';
+import { canvasSize } from './limits';
 import { closeUpOf } from './views';
 
 const between = (min, max) => fc.integer({ min, max });
@@ -24,8 +24,8 @@ test('a close-up holds every corner of the print area and stays on the canvas', 
         expect(Math.abs(y - view.y)).toBeLessThanOrEqual(view.height / 2 + 1e-6);
       }
     }
-    expect(Math.abs(view.x - CANVAS / 2) + view.width / 2).toBeLessThanOrEqual(CANVAS / 2 + 1e-6);
-    expect(Math.abs(view.y - CANVAS / 2) + view.height / 2).toBeLessThanOrEqual(CANVAS / 2 + 1e-6);
+    expect(Math.abs(view.x - canvasSize / 2) + view.width / 2).toBeLessThanOrEqual(canvasSize / 2 + 1e-6);
+    expect(Math.abs(view.y - canvasSize / 2) + view.height / 2).toBeLessThanOrEqual(canvasSize / 2 + 1e-6);
   });
   fc.assert(property, { seed: 7 });
 });

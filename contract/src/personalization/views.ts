@@ -1,19 +1,24 @@
 import type { Design } from './design';
-import { CANVAS } from './limits';
+import { canvasSize } from './limits';
 import type { Box } from './engine/shapes';
 
-export const wholeCanvas: Box = { x: CANVAS / 2, y: CANVAS / 2, width: CANVAS, height: CANVAS };
+export const wholeCanvas: Box = {
+  x: canvasSize / 2,
+  y: canvasSize / 2,
+  width: canvasSize,
+  height: canvasSize,
+};
 
 /** Slides a view back onto the canvas. */
 export function onCanvas(view: Box): Box {
   const within = (centre: number, length: number) =>
-    Math.min(Math.max(centre, length / 2), CANVAS - length / 2);
+    Math.min(Math.max(centre, length / 2), canvasSize - length / 2);
   return { ...view, x: within(view.x, view.width), y: within(view.y, view.height) };
 }
 
-const MARGIN = 1.16;
+const margin = 1.16;
 /** Any closer, and the blank's pixels would show. */
-const NARROWEST = 320;
+const narrowest = 320;
 
 /** A view of all the print areas, `aspect` times as wide as high unless the canvas is too narrow for that. */
 export function closeUpOf({ areas }: Design, aspect: number): Box {
@@ -25,10 +30,10 @@ export function closeUpOf({ areas }: Design, aspect: number): Box {
   });
   const span = (points: number[]) => {
     const [least, most] = [Math.min(...points), Math.max(...points)];
-    return { centre: (least + most) / 2, length: (most - least) * MARGIN };
+    return { centre: (least + most) / 2, length: (most - least) * margin };
   };
   const across = span(edges.flatMap(({ xs }) => xs));
   const down = span(edges.flatMap(({ ys }) => ys));
-  const height = Math.min(CANVAS, Math.max(down.length, Math.max(across.length, NARROWEST) / aspect));
-  return onCanvas({ x: across.centre, y: down.centre, width: Math.min(CANVAS, height * aspect), height });
+  const height = Math.min(canvasSize, Math.max(down.length, Math.max(across.length, narrowest) / aspect));
+  return onCanvas({ x: across.centre, y: down.centre, width: Math.min(canvasSize, height * aspect), height });
 }

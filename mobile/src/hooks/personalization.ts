@@ -1,7 +1,7 @@
 import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import type { Design, Motif } from '@giftshop/contract/personalization/design';
 import type { Fonts } from '@giftshop/contract/personalization/engine/run';
-import { MAX_DESIGNS_AT_ONCE } from '@giftshop/contract/personalization/limits';
+import { maxDesignsAtOnce } from '@giftshop/contract/personalization/limits';
 import type { TypefaceName } from '@giftshop/contract/personalization/options';
 import { queryOptions, skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -36,7 +36,7 @@ export function useDesignsAhead(cards: readonly ProductCard[] | undefined): void
     const all = new Set(cards.flatMap(({ artwork }) => artwork?.designId ?? []));
     const ids = [...all]
       .filter((id) => !queryClient.getQueryState(designQuery(id).queryKey))
-      .slice(0, MAX_DESIGNS_AT_ONCE);
+      .slice(0, maxDesignsAtOnce);
     if (ids.length === 0) return;
     // If this fails, each card asks for its own design when it comes into sight.
     const designs = fetchUnchanging<Design[]>(`/designs?ids=${ids.map(encodeURIComponent).join()}`);

@@ -14,7 +14,7 @@ import { fonts } from '../modules/personalization/fonts';
 import { optionMotif } from '../modules/personalization/option-art/option-motifs';
 import { sampleProducts } from './catalog';
 import { drawMotifs } from './motifs/library';
-import { DEFAULT_PRODUCTS } from './seed';
+import { defaultProducts } from './seed';
 
 const now = new Date('2027-11-10T15:00:00Z');
 const sites = {
@@ -22,7 +22,7 @@ const sites = {
   gb: { id: 'gb', locale: 'en-GB', currency: 'GBP' },
   de: { id: 'de', locale: 'de-DE', currency: 'EUR' },
 };
-const generate = (site, count = DEFAULT_PRODUCTS) => [...sampleProducts(site, count, now)];
+const generate = (site, count = defaultProducts) => [...sampleProducts(site, count, now)];
 const shop = generate(sites.us);
 const german = generate(sites.de);
 const distinct = (values) => [...new Set(values)].sort();

@@ -86,8 +86,8 @@ function productionDaysOf({ shapeId, layout }: Idea, number: number): number {
   );
 }
 
-const NO_UPLOADS: string[] = [];
-const STYLE_COUNTS = [1, 1, 1, 1, 1, 1, 1, 2, 2, 2, 2, 2, 2, 3, 3, 4, 6];
+const noUploads: string[] = [];
+const styleCounts = [1, 1, 1, 1, 1, 1, 1, 2, 2, 2, 2, 2, 2, 3, 3, 4, 6];
 
 function variantsOf(
   idea: Idea,
@@ -104,7 +104,7 @@ function variantsOf(
   // The card shows the first style, so no other may undercut it.
   const leastPremium = premiums[cycle(finishes, finishAt).id] ?? 0;
   const reduced = !isEverPromoted(number) && scramble(number, 7) % 20 === 0;
-  const count = depth < 12 ? 6 : cycle(STYLE_COUNTS, scramble(number, 8));
+  const count = depth < 12 ? 6 : cycle(styleCounts, scramble(number, 8));
   const productionDays = productionDaysOf(idea, number);
 
   return finishes.slice(0, count).map((_, position) => {
@@ -117,7 +117,7 @@ function variantsOf(
       position,
       styleName: finishNames[finish.id][setting.dialect],
       sku: null,
-      imageUrls: NO_UPLOADS,
+      imageUrls: noUploads,
       artwork: {
         designId: template.designId,
         blank: blankKey(shapeId, finish.id, scene),

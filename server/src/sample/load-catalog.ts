@@ -13,9 +13,9 @@ import { claimFact } from './facts';
 import { drawMotifs } from './motifs/library';
 
 /** Small enough that memory stays flat whatever the size of the catalogue. */
-const BATCH = 500;
-const REPORT_EVERY = 50_000;
-const REDUCED_DAYS_AGO = 6;
+const batchSize = 500;
+const reportEvery = 50_000;
+const reducedDaysAgo = 6;
 
 const documents = <Document>(byId: Map<string, Document>) =>
   [...byId].map(([id, document]) => ({ id, document }));
@@ -34,7 +34,7 @@ export async function loadCatalog(
   async function write(batch: SampleProduct[]) {
     const styles = batch.flatMap((it) => it.variants);
     // The history that makes each compare-at price a price that really held.
-    const until = new Date(now.getTime() - REDUCED_DAYS_AGO * dayMs);
+    const until = new Date(now.getTime() - reducedDaysAgo * dayMs);
     const history = styles.flatMap(({ id, productId, compareAtPrice }) =>
       compareAtPrice === null
         ? []
@@ -63,8 +63,8 @@ export async function loadCatalog(
   let made = 0;
   for (const sample of sampleProducts(site, count, now)) {
     used.set(sample.template.designId, sample.template.design);
-    if (batch.push(sample) === BATCH) await write(batch.splice(0));
-    if (++made % REPORT_EVERY === 0) report?.(`  ${Math.round((made * 100) / count)}%`);
+    if (batch.push(sample) === batchSize) await write(batch.splice(0));
+    if (++made % reportEvery === 0) report?.(`  ${Math.round((made * 100) / count)}%`);
   }
   await write(batch);
 

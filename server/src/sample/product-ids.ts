@@ -5,9 +5,9 @@ export const sampleProductId = (siteId: string, number: number) =>
   `${siteId}-${String(number).padStart(6, '0')}`;
 
 /** Products fall into equal cohorts. Most take turns to be promoted; the rest never are. */
-const COHORTS = 30;
-export const PROMOTED_COHORTS = 24;
+const cohorts = 30;
+export const promotedCohorts = 24;
 
-export const cohortOf = (number: number) => scramble(number, 30) % COHORTS;
+export const cohortOf = (number: number) => scramble(number, 30) % cohorts;
 
-export const isEverPromoted = (number: number) => cohortOf(number) < PROMOTED_COHORTS;
+export const isEverPromoted = (number: number) => cohortOf(number) < promotedCohorts;

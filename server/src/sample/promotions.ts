@@ -9,7 +9,7 @@ import { allSites, refreshSites } from '../modules/sites/service';
 import type { SiteRow } from '../modules/sites/tables';
 import type { Shop, ShopModule } from '../shop/shop';
 import { catalogFact, claimFact } from './facts';
-import { cohortOf, PROMOTED_COHORTS, sampleProductId } from './product-ids';
+import { cohortOf, promotedCohorts, sampleProductId } from './product-ids';
 import { dialectOf, phrase, type Phrase } from './wording/phrase';
 
 const lanes: [percentOff: number, Audience, name: Phrase][] = [
@@ -25,30 +25,30 @@ const lanes: [percentOff: number, Audience, name: Phrase][] = [
  * Each lane runs promotions back to back, over four cohorts in turn. A product therefore rests for
  * 42 days between two, which is longer than the EU's 30-day rule looks back.
  */
-const RUN_DAYS = 14;
-const TURNS = PROMOTED_COHORTS / lanes.length;
+const runDays = 14;
+const turns = promotedCohorts / lanes.length;
 /** Lanes change over on different days, so one promotion is always about to start. */
-const STAGGER_DAYS = 2;
-const PLANNED_DAYS = 5;
-const FIRST_DAY = '1970-01-05';
+const staggerDays = 2;
+const plannedDays = 5;
+const firstDay = '1970-01-05';
 
 /** The promotions that are live on the site's calendar today or start in the next few days. */
 function duePromotions(site: SiteRow, now: Date) {
-  const today = daysBetween(FIRST_DAY, siteDate(now, site.timeZone));
-  const startOf = (day: number) => startOfSiteDay(addDays(FIRST_DAY, day), site.timeZone);
+  const today = daysBetween(firstDay, siteDate(now, site.timeZone));
+  const startOf = (day: number) => startOfSiteDay(addDays(firstDay, day), site.timeZone);
   return lanes.flatMap(([percentOff, audience, name], lane) => {
-    const offset = lane * STAGGER_DAYS;
-    const runs = new Set([today, today + PLANNED_DAYS].map((day) => Math.floor((day - offset) / RUN_DAYS)));
+    const offset = lane * staggerDays;
+    const runs = new Set([today, today + plannedDays].map((day) => Math.floor((day - offset) / runDays)));
     return [...runs].map((run) => ({
       fact: `sample:promotion:${site.id}:${lane}:${run}`,
-      cohort: lane * TURNS + (run % TURNS),
+      cohort: lane * turns + (run % turns),
       terms: {
         siteId: site.id,
         name: name[dialectOf(site.locale)],
         percentOff,
         audience,
-        startsAt: startOf(offset + run * RUN_DAYS),
-        endsAt: startOf(offset + (run + 1) * RUN_DAYS),
+        startsAt: startOf(offset + run * runDays),
+        endsAt: startOf(offset + (run + 1) * runDays),
         createdAt: now,
       },
     }));

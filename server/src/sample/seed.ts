@@ -6,7 +6,7 @@ import type { Shop } from '../shop/shop';
 import { catalogFact, claimFact } from './facts';
 import { topUpPromotions } from './promotions';
 
-export const DEFAULT_PRODUCTS = 36_500;
+export const defaultProducts = 36_500;
 
 /**
  * Gives each new site its sample catalogue, and keeps the promotions going. A site is filled in one
@@ -14,7 +14,7 @@ export const DEFAULT_PRODUCTS = 36_500;
  */
 export async function seedSampleShop(
   shop: Shop,
-  count = DEFAULT_PRODUCTS,
+  count = defaultProducts,
   report?: (line: string) => void,
 ): Promise<void> {
   for (const site of allSites(shop)) {

@@ -13,8 +13,8 @@ interface Props {
   onChange(box: Box): void;
 }
 
-const GRIP = 22;
-const SMALLEST = 10;
+const grip = 22;
+const smallest = 10;
 const arrows: Record<string, [number, number]> = {
   ArrowLeft: [-1, 0],
   ArrowRight: [1, 0],
@@ -43,7 +43,7 @@ export function Handle({ label, box, rotation = 0, outline, selected, onSelect, 
     if (!resizing)
       return onChange({ ...old, x: Math.round(old.x + moved.x), y: Math.round(old.y + moved.y) });
     const { x, y } = moved.matrixTransform(new DOMMatrix().rotate(-rotation));
-    const grown = (length: number, by: number) => Math.max(SMALLEST, Math.round(length + 2 * by));
+    const grown = (length: number, by: number) => Math.max(smallest, Math.round(length + 2 * by));
     onChange({ ...old, width: grown(old.width, x), height: grown(old.height, y) });
   }
 
@@ -80,7 +80,7 @@ export function Handle({ label, box, rotation = 0, outline, selected, onSelect, 
         />
         <path
           d={d}
-          strokeWidth={GRIP}
+          strokeWidth={grip}
           pointerEvents={outline === 'ring' ? 'stroke' : 'all'}
           cursor="move"
           onPointerDown={(event) => start(event, false)}
@@ -89,7 +89,7 @@ export function Handle({ label, box, rotation = 0, outline, selected, onSelect, 
           <circle
             cx={box.x + box.width / 2}
             cy={box.y + box.height / 2}
-            r={GRIP / 2}
+            r={grip / 2}
             fill={white}
             stroke={consolePalette.accent}
             strokeWidth={3}

@@ -2,7 +2,7 @@ import { masks, type Slot, type SlotOf } from '@giftshop/contract/personalizatio
 import type { Field } from '@giftshop/contract/personalization/fields';
 import { charms, colors, fontNames, materials } from '@giftshop/contract/personalization/options';
 import type { FieldType } from '@giftshop/contract/personalization/schemas';
-import { DEFAULT_INK, motifIdOf } from '@giftshop/contract/personalization/template';
+import { defaultInk, motifIdOf } from '@giftshop/contract/personalization/template';
 import { useRead } from '../../services/hooks';
 import { controlsFor } from './controls';
 
@@ -91,7 +91,7 @@ export function SlotControls({ slot, fields, onChange }: Props) {
   return (
     <>
       <Content slot={slot} fields={fields} onChange={onChange} />
-      {slot.kind !== 'photo' && controlsFor(slot, onChange).template('ink', 'Ink', inks, DEFAULT_INK)}
+      {slot.kind !== 'photo' && controlsFor(slot, onChange).template('ink', 'Ink', inks, defaultInk)}
       {number('x', 'X')}
       {number('y', 'Y')}
       {slot.kind === 'arc' ? (

@@ -1,7 +1,7 @@
 import type { PrintArea, Slot } from '@giftshop/contract/personalization/design';
 import { drawDesign, type Supplies } from '@giftshop/contract/personalization/engine/draw';
 import type { Box, Shape } from '@giftshop/contract/personalization/engine/shapes';
-import { CANVAS } from '@giftshop/contract/personalization/limits';
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { layerUrl } from '@giftshop/contract/personalization/picture-urls';
 import type { DraftArtwork } from '@giftshop/contract/personalization/staff-schemas';
 import { radius } from '@giftshop/contract/tokens/scale';
@@ -36,10 +36,10 @@ export function Stage({
   onSelect,
   onChange,
 }: Props) {
-  const layer = { width: CANVAS, height: CANVAS };
+  const layer = { width: canvasSize, height: canvasSize };
   return (
     <svg
-      viewBox={`0 0 ${CANVAS} ${CANVAS}`}
+      viewBox={`0 0 ${canvasSize} ${canvasSize}`}
       role="group"
       aria-label="Preview"
       style={{

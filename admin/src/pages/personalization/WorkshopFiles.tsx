@@ -7,7 +7,7 @@ import { Loaded } from '../../components/Loaded';
 import { download, readDataUrl } from '../../services/api';
 import { useChange, useRead } from '../../services/hooks';
 
-const THUMBNAIL = 96;
+const thumbnail = 96;
 
 function DownloadButton({ path, fileName, label }: { path: string; fileName: string; label: string }) {
   const save = useChange(() => download(path, fileName));
@@ -26,13 +26,13 @@ function AreaFiles({ path, name, area }: { path: string; name: string; area: Wor
   return (
     <Flex gap={space.sm} align="center">
       {preview.isPending ? (
-        <Skeleton.Node active style={{ width: THUMBNAIL, height: THUMBNAIL }} />
+        <Skeleton.Node active style={{ width: thumbnail, height: thumbnail }} />
       ) : (
         <Image
           src={preview.data}
           alt="The artwork to make"
-          width={THUMBNAIL}
-          height={THUMBNAIL}
+          width={thumbnail}
+          height={thumbnail}
           style={{ ...backdrop, objectFit: 'contain' }}
         />
       )}

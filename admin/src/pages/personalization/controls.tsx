@@ -2,14 +2,14 @@ import { space } from '@giftshop/contract/tokens/scale';
 import { AutoComplete, Flex, InputNumber, Select, Typography } from 'antd';
 import type { ReactNode } from 'react';
 
-const NARROW = 104;
-const WIDE = 2 * NARROW + space.sm;
+const narrow = 104;
+const wide = 2 * narrow + space.sm;
 
 export const asOptions = (values: readonly string[]) => values.map((value) => ({ value }));
 
 export function Labelled({ label, error, children }: { label: string; error?: string; children: ReactNode }) {
   return (
-    <Flex vertical gap={space.xxs} style={{ maxWidth: WIDE }}>
+    <Flex vertical gap={space.xxs} style={{ maxWidth: wide }}>
       <Flex vertical gap={space.xxs} component="label">
         <Typography.Text type="secondary">{label}</Typography.Text>
         {children}
@@ -34,7 +34,7 @@ export function controlsFor<Item extends object>(item: Item, onChange: (item: It
           min={min}
           step={step}
           placeholder={optional ? 'Default' : undefined}
-          style={{ width: NARROW }}
+          style={{ width: narrow }}
           onChange={(value) => (value !== null || optional) && set(key, value ?? undefined)}
         />
       </Labelled>
@@ -44,7 +44,7 @@ export function controlsFor<Item extends object>(item: Item, onChange: (item: It
         <Select
           value={(item[key] as string | undefined) ?? values[0]}
           options={asOptions(values)}
-          style={{ width: NARROW }}
+          style={{ width: narrow }}
           onChange={(value) => set(key, value)}
         />
       </Labelled>
@@ -60,7 +60,7 @@ export function controlsFor<Item extends object>(item: Item, onChange: (item: It
           value={(item[key] as string | undefined) ?? ''}
           options={asOptions(suggestions)}
           placeholder={placeholder}
-          style={{ width: WIDE }}
+          style={{ width: wide }}
           onChange={(value: string) => set(key, value || (placeholder ? undefined : ''))}
         />
       </Labelled>

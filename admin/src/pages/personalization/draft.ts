@@ -1,11 +1,11 @@
 import type { Design, PrintArea, Slot } from '@giftshop/contract/personalization/design';
 import { type Field, isStyling, optionsOf } from '@giftshop/contract/personalization/fields';
-import { PLAIN_INK } from '@giftshop/contract/personalization/inks';
-import { CANVAS } from '@giftshop/contract/personalization/limits';
+import { plainInk } from '@giftshop/contract/personalization/inks';
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { plainDesign } from '@giftshop/contract/personalization/plain-design';
 import type { FieldType } from '@giftshop/contract/personalization/schemas';
 import type { DraftArtwork } from '@giftshop/contract/personalization/staff-schemas';
-import { DEFAULT_FONT, keysOf, membersOf, slotsOf } from '@giftshop/contract/personalization/template';
+import { defaultFont, keysOf, membersOf, slotsOf } from '@giftshop/contract/personalization/template';
 import { labelOf } from '../../services/labels';
 
 /** A print area, or one of its slots. */
@@ -75,7 +75,7 @@ export function withExamples(
 }
 
 export function newArea(): PrintArea {
-  const centre = CANVAS / 2;
+  const centre = canvasSize / 2;
   return {
     x: centre,
     y: centre,
@@ -112,7 +112,7 @@ export function newArtwork(blank: string, fields: readonly Field[]): DraftArtwor
   return {
     blank,
     design: { areas: [{ ...area, slots }] },
-    preset: withExamples({ ink: PLAIN_INK, font: DEFAULT_FONT }, fields),
+    preset: withExamples({ ink: plainInk, font: defaultFont }, fields),
   };
 }
 

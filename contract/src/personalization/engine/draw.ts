@@ -1,7 +1,7 @@
 import type { Design, Motif, PrintArea, Slot } from '../design';
-import { type Ink, inkOf, PLAIN_INK } from '../inks';
+import { type Ink, inkOf, plainInk } from '../inks';
 import { parsePhotoValue } from '../photo';
-import { DEFAULT_INK, exampleOf, fill, keysOf, membersOf, motifIdOf } from '../template';
+import { defaultInk, exampleOf, fill, keysOf, membersOf, motifIdOf } from '../template';
 import type { DesignValues } from '../values';
 import { placeMembers } from './family';
 import { drawPhoto, masked, type Photo } from './masks';
@@ -21,9 +21,9 @@ export interface Supplies {
 }
 
 /** An option that only the shop knows, such as the material "Oak", falls back to the style's ink. */
-function inkFor(template = DEFAULT_INK, values: DesignValues): Ink {
+function inkFor(template = defaultInk, values: DesignValues): Ink {
   const candidates = [template, ...keysOf(template).map((key) => `{${key}}`), '{ink}'];
-  return candidates.map((candidate) => inkOf(fill(candidate, values) ?? '')).find(Boolean) ?? PLAIN_INK;
+  return candidates.map((candidate) => inkOf(fill(candidate, values) ?? '')).find(Boolean) ?? plainInk;
 }
 
 function drawSlot(

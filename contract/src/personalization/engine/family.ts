@@ -8,10 +8,10 @@ export interface MemberPlace {
 }
 
 /** Members stand in one row until their cells would get narrower than this share of their height. */
-const SLIMMEST_CELL = 0.3;
+const slimmestCell = 0.3;
 
 function grid(slot: SlotOf<'family'>, count: number): MemberPlace[] {
-  const slimmest = slot.motif ? SLIMMEST_CELL : 2.4;
+  const slimmest = slot.motif ? slimmestCell : 2.4;
   let rows = 1;
   while (rows < count && slot.width / Math.ceil(count / rows) / (slot.height / rows) < slimmest) rows++;
   const columns = Math.ceil(count / rows);

@@ -23,7 +23,7 @@ export interface Lettering {
 
 export type TextBox = Box & Pick<SlotOf<'text'>, 'size' | 'lines' | 'align'>;
 
-const LINE_HEIGHT = 1.24;
+const lineHeight = 1.24;
 
 /** A box may overhang a round area, so text shrinks further until all of it is inside. */
 function shrinkToFit(size: number, traceAt: (shrink: number) => Traced | null): Lettering {
@@ -51,7 +51,7 @@ function stack(lines: readonly Run[], box: TextBox): Block {
   const glyphs = lines.flatMap((line, index) => {
     const { left = 0, right = 0 } = boundsOf(line.glyphs) ?? {};
     const anchor = box.align === 'left' ? left : box.align === 'right' ? right : (left + right) / 2;
-    return transformRun(line, -anchor, index * LINE_HEIGHT).glyphs;
+    return transformRun(line, -anchor, index * lineHeight).glyphs;
   });
   const ink = boundsOf(glyphs);
   const size = ink
@@ -64,7 +64,7 @@ function place({ glyphs, lineCount, size }: Block, pen: Pen, box: TextBox, frame
   const ink = boundsOf(glyphs);
   if (!ink) return { d: '', size };
   // Centring on the capitals keeps the baseline still while a name is typed; tails move it only when they must.
-  const middle = ((lineCount - 1) * LINE_HEIGHT - pen.typeface.capHeight) / 2;
+  const middle = ((lineCount - 1) * lineHeight - pen.typeface.capHeight) / 2;
   const reach = box.height / 2 / size;
   const centreY = Math.min(Math.max(middle, ink.bottom - reach), ink.top + reach);
   const edge = box.align === 'left' ? -box.width / 2 : box.align === 'right' ? box.width / 2 : 0;
@@ -112,13 +112,13 @@ export function letterBox(pen: Pen, text: string, box: TextBox, frame: Frame): L
   return place(best, pen, box, frame);
 }
 
-const SIDE_LETTER = 0.66;
+const sideLetter = 0.66;
 
 export function letterMonogram(pen: Pen, text: string, box: TextBox, frame: Frame): Lettering {
   const letters = charactersOf(text).map((letter) => shapeWord(pen, letter));
-  const lift = (-pen.typeface.capHeight * (1 - SIDE_LETTER)) / 2;
+  const lift = (-pen.typeface.capHeight * (1 - sideLetter)) / 2;
   const sized = letters.map((run, index) =>
-    letters.length === 3 && index !== 1 ? transformRun(run, 0, lift, SIDE_LETTER) : run,
+    letters.length === 3 && index !== 1 ? transformRun(run, 0, lift, sideLetter) : run,
   );
   // Script capitals swing far past their advance, and would tangle without more room.
   return place(stack([joinRuns(sized, pen.typeface.joins ? 0.1 : 0.03)], box), pen, box, frame);

@@ -40,7 +40,7 @@ export interface Pen {
   tracking: number;
 }
 
-const EMOJI_SCALE = 0.7;
+const emojiScale = 0.7;
 
 export function transformRun(run: Run, dx: number, dy: number, scale = 1): Run {
   const scaled = (outline: Outline) =>
@@ -82,7 +82,7 @@ export function shapeWord({ typeface, emoji, tracking }: Pen, word: string): Run
     } else if (emoji?.canMake(character)) {
       runs.push(
         typeface.shape(letters, tracking),
-        transformRun(emoji.shape(character, 0), 0, -0.04, EMOJI_SCALE),
+        transformRun(emoji.shape(character, 0), 0, -0.04, emojiScale),
       );
       letters = '';
     }

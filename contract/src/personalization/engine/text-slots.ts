@@ -17,7 +17,7 @@ export interface Inscription {
   fits: boolean;
 }
 
-const DEFAULT_MIN_SIZE_MM = 2;
+const defaultMinSizeMm = 2;
 
 // Cards in a list repeat a few designs with one name, and a keystroke changes one slot of several.
 const letterings = recent<Lettering>(300);
@@ -30,7 +30,7 @@ export function inscribe(slot: TextSlot, area: PrintArea, values: DesignValues, 
   const unitsPerMm = area.width / area.widthMm;
   const minSize = slot.minSizeMm
     ? slot.minSizeMm * unitsPerMm
-    : Math.min(DEFAULT_MIN_SIZE_MM * unitsPerMm, slot.size / 2);
+    : Math.min(defaultMinSizeMm * unitsPerMm, slot.size / 2);
 
   function letter<Place>(
     layOut: (pen: Pen, text: string, place: Place, frame: PrintArea) => Lettering,

@@ -13,11 +13,11 @@ export type Frame = Pick<PrintArea, 'width' | 'height' | 'shape'>;
 const pointsPerCommand: Record<string, number> = { M: 1, L: 1, Q: 2, C: 3 };
 
 /** Covers what rounding the coordinates can add. */
-const MARGIN = 0.02;
+const margin = 0.02;
 
 function isInside({ width, height, shape }: Frame, x: number, y: number): boolean {
-  const across = (2 * (Math.abs(x) + MARGIN)) / width;
-  const down = (2 * (Math.abs(y) + MARGIN)) / height;
+  const across = (2 * (Math.abs(x) + margin)) / width;
+  const down = (2 * (Math.abs(y) + margin)) / height;
   return shape === 'ellipse' ? across * across + down * down <= 1 : across <= 1 && down <= 1;
 }
 

@@ -1,5 +1,5 @@
 import type { Design } from '@giftshop/contract/personalization/design';
-import { CANVAS } from '@giftshop/contract/personalization/limits';
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import type { Box } from '@giftshop/contract/personalization/engine/shapes';
 import { blankLayers, layerUrl, type PictureWidth } from '@giftshop/contract/personalization/picture-urls';
 import type { DesignValues } from '@giftshop/contract/personalization/values';
@@ -23,8 +23,8 @@ const Layer = memo(function Layer({ url, onLoad, x, y, width, height }: LayerPro
   const place = {
     left: `${((width / 2 - x) / width) * 100}%`,
     top: `${((height / 2 - y) / height) * 100}%`,
-    width: `${(CANVAS / width) * 100}%`,
-    height: `${(CANVAS / height) * 100}%`,
+    width: `${(canvasSize / width) * 100}%`,
+    height: `${(canvasSize / height) * 100}%`,
   } as const;
   return <Picture url={url} onLoad={onLoad} style={[styles.layer, place]} />;
 });

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES } from '@giftshop/contract/media/limits';
+import { maxPhotoBytes } from '@giftshop/contract/media/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { ApiError } from '../api/errors';
 import type { PhotoFile, PickedPhoto } from './pickedPhoto';
@@ -29,6 +29,6 @@ async function compress(photo: PickedPhoto): Promise<PhotoFile> {
 export async function preparePhoto(photo: PickedPhoto): Promise<PhotoFile> {
   const isHeic = heic.test(photo.mimeType);
   if (!isHeic && !/^image\/(jpe?g|png)$/.test(photo.mimeType)) throw refusal('notAPhoto');
-  if (photo.bytes > MAX_PHOTO_BYTES) throw refusal('photoTooLarge');
+  if (photo.bytes > maxPhotoBytes) throw refusal('photoTooLarge');
   return compress(photo).catch(() => Promise.reject(refusal(isHeic ? 'heicPhoto' : 'damagedPhoto')));
 }

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MEGAPIXELS } from '@giftshop/contract/media/limits';
+import { maxPhotoMegapixels } from '@giftshop/contract/media/limits';
 import sharp from 'sharp';
 import { invalid, Refusal } from '../../shop/refusal';
 import { photoLane } from './image-work';
@@ -11,7 +11,7 @@ export interface CleanImage {
 }
 
 /** Half a metre at 300 dpi. */
-const LONGEST_SIDE = 6000;
+const longestSide = 6000;
 
 /** Goes by the first bytes, so that no other decoder ever sees a stranger's file. */
 function requireJpegOrPng(bytes: Buffer): void {
@@ -34,14 +34,14 @@ export async function cleanImage(upload: Buffer): Promise<CleanImage> {
   // Some phones write harmless warnings into every JPEG.
   const image = sharp(upload, { failOn: 'error', limitInputPixels: false, autoOrient: true });
   const { width, height, hasAlpha } = await image.metadata().catch(damaged);
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
+  if (width * height > maxPhotoMegapixels * 1e6) {
     throw new Refusal(
       413,
       'tooManyPixels',
-      `This photo has more than ${MAX_PHOTO_MEGAPIXELS} megapixels. Choose a smaller one.`,
+      `This photo has more than ${maxPhotoMegapixels} megapixels. Choose a smaller one.`,
     );
   }
-  image.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true });
+  image.resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true });
   if (hasAlpha) image.png();
   else image.jpeg({ quality: 92, chromaSubsampling: '4:4:4' });
   const { data, info } = await photoLane.run(() =>

@@ -8,7 +8,7 @@ import { cleanImage, shrinkToWebp } from './clean-image';
 import { pictureLane } from './image-work';
 
 /** An artwork's blank that starts with this is a photograph that staff uploaded. */
-export const UPLOADED_BLANK = 'upload/';
+export const uploadedBlank = 'upload/';
 
 /** The prefix keeps these apart from shoppers' photos in the store. */
 const storeKey = (id: string) => `public-${id}`;
@@ -18,7 +18,7 @@ export async function savePublicPicture(shop: Shop, upload: Buffer): Promise<Pub
   const { bytes, width, height } = await cleanImage(upload);
   const id = createHash('sha256').update(bytes).digest('hex').slice(0, 32);
   await shop.mediaStore.put(storeKey(id), bytes);
-  return { url: `${apiPrefix}/uploads/${id}`, blank: UPLOADED_BLANK + id, width, height };
+  return { url: `${apiPrefix}/uploads/${id}`, blank: uploadedBlank + id, width, height };
 }
 
 export async function readPublicOriginal(shop: Shop, id: string): Promise<Buffer> {

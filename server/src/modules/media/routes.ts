@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { MAX_PHOTO_BYTES } from '@giftshop/contract/media/limits';
+import { maxPhotoBytes } from '@giftshop/contract/media/limits';
 import { photoSizeSchema, publicUploadSchema, uploadSchema } from '@giftshop/contract/media/schemas';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -29,7 +29,7 @@ const consumes = ['multipart/form-data'];
 
 export async function mediaRoutes(api: Api, shop: Shop) {
   await api.register(multipart, {
-    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1000 },
+    limits: { fileSize: maxPhotoBytes, files: 1, fields: 10, fieldSize: 1000 },
   });
 
   api.post(

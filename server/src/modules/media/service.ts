@@ -19,18 +19,18 @@ import {
 
 type Viewer = Visitor | StaffMember;
 
-const HOUR = 3_600_000;
-const DAY = 24 * HOUR;
+const hourMs = 3_600_000;
+const dayMs = 24 * hourMs;
 /** How long a photo may wait in a draft on the phone. */
-const DRAFT_DAYS = 14;
+const draftDays = 14;
 const uploadsPerDay = { guest: 30, shopper: 200, staff: Infinity };
-const BATCH = 200;
+const batchSize = 200;
 
 const fromNow = (shop: Shop, ms: number) => new Date(shop.clock.now().getTime() + ms);
 
 export async function savePhoto(shop: Shop, owner: Viewer, upload: Buffer): Promise<Upload> {
   const quota = uploadsPerDay[owner.kind];
-  if (owner.kind !== 'staff' && (await countUploadsSince(shop.db, owner, fromNow(shop, -DAY))) >= quota) {
+  if (owner.kind !== 'staff' && (await countUploadsSince(shop.db, owner, fromNow(shop, -dayMs))) >= quota) {
     const advice = owner.kind === 'guest' ? 'Sign in to add more.' : 'Try again tomorrow.';
     throw new Refusal(429, 'uploadQuota', `You can add ${quota} photos a day. ${advice}`);
   }
@@ -45,7 +45,7 @@ export async function savePhoto(shop: Shop, owner: Viewer, upload: Buffer): Prom
     width,
     height,
     createdAt: shop.clock.now(),
-    keepUntil: fromNow(shop, DRAFT_DAYS * DAY),
+    keepUntil: fromNow(shop, draftDays * dayMs),
   });
   await shop.mediaStore.put(key, bytes);
   return { key, width, height };
@@ -68,7 +68,7 @@ export async function readPhoto(shop: Shop, viewer: Viewer, key: string, maxWidt
 
 /** Answers those of the keys that are the caller's own, and keeps them from expiring while they are put to use. */
 export async function claimPhotos(shop: Shop, db: Db, owner: Viewer, keys: string[]): Promise<string[]> {
-  return keys.length === 0 ? [] : keepPhotos(db, keys, fromNow(shop, DRAFT_DAYS * DAY), owner);
+  return keys.length === 0 ? [] : keepPhotos(db, keys, fromNow(shop, draftDays * dayMs), owner);
 }
 
 export const expiryQueue: Queue<object> = { name: 'expire-photos-now' };
@@ -79,7 +79,7 @@ export async function erasePhotosOf(shop: Shop, tx: Db, userId: string): Promise
 }
 
 async function expireBatch(shop: Shop, tx: Db): Promise<number> {
-  const due = await lockDuePhotos(tx, shop.clock.now(), BATCH);
+  const due = await lockDuePhotos(tx, shop.clock.now(), batchSize);
   if (due.length === 0) return 0;
   const keys = due.map(({ key }) => key);
   const used = new Set<string>();
@@ -89,10 +89,10 @@ async function expireBatch(shop: Shop, tx: Db): Promise<number> {
   const unused = keys.filter((key) => !used.has(key));
   await deletePhotos(tx, unused);
   await Promise.all(unused.map((key) => shop.mediaStore.remove(key)));
-  await keepPhotos(tx, keys, fromNow(shop, DRAFT_DAYS * DAY));
+  await keepPhotos(tx, keys, fromNow(shop, draftDays * dayMs));
   // A deleted account's photo goes as soon as its last order lets go of it.
   const ownerless = due.filter(({ userId, deviceId }) => !userId && !deviceId).map(({ key }) => key);
-  await keepPhotos(tx, ownerless, fromNow(shop, HOUR / 2));
+  await keepPhotos(tx, ownerless, fromNow(shop, hourMs / 2));
   return due.length;
 }
 
@@ -100,5 +100,5 @@ async function expireBatch(shop: Shop, tx: Db): Promise<number> {
 export async function expirePhotos(shop: Shop): Promise<void> {
   let found: number;
   do found = await shop.db.transaction((tx) => expireBatch(shop, tx));
-  while (found === BATCH);
+  while (found === batchSize);
 }

@@ -3,25 +3,25 @@ import type { BlankLayers } from '../../adapters/blank-source';
 import { notFound } from '../../shop/refusal';
 import { perShop, type Shop } from '../../shop/shop';
 import { byteCache } from '../media/byte-cache';
-import { readPublicOriginal, UPLOADED_BLANK } from '../media/public-pictures';
+import { readPublicOriginal, uploadedBlank } from '../media/public-pictures';
 
 const cacheOf = perShop(() =>
   byteCache<BlankLayers>(64, ({ base, lighting }) => base.length + (lighting?.length ?? 0)),
 );
 
 /** The size of cards, whose blanks are nearly always at hand. */
-const USUAL_SIZE = 400;
+const usualSize = 400;
 
 async function shrinkBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
-  const { base, lighting } = await blankOf(shop, key, USUAL_SIZE);
+  const { base, lighting } = await blankOf(shop, key, usualSize);
   const shrink = (layer: Buffer) => sharp(layer).resize(size).png().toBuffer();
   return { base: await shrink(base), lighting: lighting && (await shrink(lighting)) };
 }
 
 async function loadBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
-  if (size < USUAL_SIZE) return shrinkBlank(shop, key, size);
-  const layers = key.startsWith(UPLOADED_BLANK)
-    ? { base: await readPublicOriginal(shop, key.slice(UPLOADED_BLANK.length)), lighting: null }
+  if (size < usualSize) return shrinkBlank(shop, key, size);
+  const layers = key.startsWith(uploadedBlank)
+    ? { base: await readPublicOriginal(shop, key.slice(uploadedBlank.length)), lighting: null }
     : await shop.blanks(key, size);
   if (!layers) throw notFound('That blank');
   // JPEG is the smallest to keep and the quickest to decode.

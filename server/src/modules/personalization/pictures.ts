@@ -1,5 +1,5 @@
 import type { Design } from '@giftshop/contract/personalization/design';
-import { CANVAS } from '@giftshop/contract/personalization/limits';
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { drawDesign } from '@giftshop/contract/personalization/engine/draw';
 import { type Box, toSvg } from '@giftshop/contract/personalization/engine/shapes';
 import {
@@ -38,7 +38,7 @@ async function renderPicture(
   const whole = await designOf(shop, shop.db, artwork.designId);
   const design = view === 'base' ? basePart(whole) : whole;
   const frame = view === 'detail' ? closeUp(design) : wholeCanvas;
-  const { base, lighting } = await blankOf(shop, artwork.blank, view === 'detail' ? CANVAS : width);
+  const { base, lighting } = await blankOf(shop, artwork.blank, view === 'detail' ? canvasSize : width);
   const framed = (layer: Buffer) =>
     view === 'detail'
       ? sharp(layer)

@@ -1,6 +1,6 @@
 import { designSchema, motifSchema } from '@giftshop/contract/personalization/design';
-import { MAX_DESIGNS_AT_ONCE } from '@giftshop/contract/personalization/limits';
-import { blankLayers, pictureViews, PRESET_PREFIX } from '@giftshop/contract/personalization/picture-urls';
+import { maxDesignsAtOnce } from '@giftshop/contract/personalization/limits';
+import { blankLayers, pictureViews, presetPrefix } from '@giftshop/contract/personalization/picture-urls';
 import { artworkSchema } from '@giftshop/contract/personalization/schemas';
 import { z } from 'zod';
 import { invalid, notFound } from '../../shop/refusal';
@@ -13,9 +13,9 @@ const idParams = z.object({ id: z.string().max(200) });
 const { blank, designId } = artworkSchema.shape;
 
 function presetIn(query: Record<string, string>) {
-  const entries = Object.entries(query).filter(([name]) => name.startsWith(PRESET_PREFIX));
+  const entries = Object.entries(query).filter(([name]) => name.startsWith(presetPrefix));
   if (entries.length > 60) throw invalid('invalid', 'A picture takes at most 60 values.');
-  return Object.fromEntries(entries.map(([name, value]) => [name.slice(PRESET_PREFIX.length), value]));
+  return Object.fromEntries(entries.map(([name, value]) => [name.slice(presetPrefix.length), value]));
 }
 
 export function personalizationRoutes(api: Api, shop: Shop) {
@@ -35,12 +35,12 @@ export function personalizationRoutes(api: Api, shop: Shop) {
     {
       config,
       schema: {
-        summary: `Up to ${MAX_DESIGNS_AT_ONCE} designs, in the order of their comma-separated ids`,
+        summary: `Up to ${maxDesignsAtOnce} designs, in the order of their comma-separated ids`,
         querystring: z.object({
           ids: z
             .string()
             .transform((ids) => ids.split(','))
-            .pipe(z.array(designId).max(MAX_DESIGNS_AT_ONCE)),
+            .pipe(z.array(designId).max(maxDesignsAtOnce)),
         }),
         response: { 200: z.array(designSchema) },
       },

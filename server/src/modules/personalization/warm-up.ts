@@ -6,7 +6,7 @@ import { allSites } from '../sites/service';
 import { pictureOf } from './pictures';
 import { listTrendingArtwork } from './repository';
 
-const CARDS = 24;
+const cards = 24;
 
 /** Draws each site's first cards, and with them the fonts and commonest blanks, while no shopper waits for a picture. */
 export function warmPictures(shop: Shop) {
@@ -24,7 +24,7 @@ export function warmPictures(shop: Shop) {
     );
     if (!site) return;
     listedAt.set(site.id, site.catalogRevision);
-    waiting.push(...(await listTrendingArtwork(shop.db, site.id, CARDS)));
+    waiting.push(...(await listTrendingArtwork(shop.db, site.id, cards)));
     if (waiting.length > 0) warmed.add(site.id);
   });
 }

@@ -14,10 +14,10 @@ import { findReplacementToMake } from '../returns/repository';
 import { suppliesFor } from './library';
 import { findLineToMake } from './repository';
 
-const DPI = 300;
-const MM_PER_INCH = 25.4;
-const MOST_PIXELS = 100e6;
-const PREVIEW_SIDE = 480;
+const printDpi = 300;
+const mmPerInch = 25.4;
+const mostPixels = 100e6;
+const previewSide = 480;
 
 const sizeOf = ({ width, height, widthMm }: PrintArea) => ({
   widthMm,
@@ -63,9 +63,9 @@ export async function workshopFile(
   const area = design.areas[index];
   if (!area) throw notFound('That print area');
   const { widthMm, heightMm } = sizeOf(area);
-  const pixelsPerMm = format === 'preview' ? PREVIEW_SIDE / Math.max(widthMm, heightMm) : DPI / MM_PER_INCH;
+  const pixelsPerMm = format === 'preview' ? previewSide / Math.max(widthMm, heightMm) : printDpi / mmPerInch;
   const pixels = (mm: number) => Math.max(1, Math.round(mm * pixelsPerMm));
-  if (format === 'png' && pixels(widthMm) * pixels(heightMm) > MOST_PIXELS) {
+  if (format === 'png' && pixels(widthMm) * pixels(heightMm) > mostPixels) {
     throw conflict('tooManyPixels', 'This print area is too large for a 300 dpi PNG. Use the SVG.');
   }
 
@@ -78,7 +78,7 @@ export async function workshopFile(
     if (format === 'svg') return Buffer.from(toSvg(shapes, view, `${widthMm}mm`, `${heightMm}mm`));
     // An embedded photo can exceed the XML parser's usual 10 MB for one attribute.
     return sharp(Buffer.from(toSvg(shapes, view, pixels(widthMm), pixels(heightMm))), { unlimited: true })
-      .withDensity(DPI)
+      .withDensity(printDpi)
       .png()
       .toBuffer();
   });

@@ -2,7 +2,7 @@ import { materials, type FinishId, type Tone } from './finishes';
 import type { BackdropId, Mood, SceneId } from './scenes';
 
 /** Blanks are drawn on a square of this many units. */
-export const CANVAS = 1000;
+export const canvasSize = 1000;
 
 /** The part of a product's face that can be decorated, in canvas units. */
 export interface ShapeArea {

@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { channels } from './paint/colour';
-import { CANVAS } from './shape';
+import { canvasSize } from './shape';
 import { blankKey, shapes } from './shapes';
 import { sampleBlanks } from './source';
 
-const SIZE = 100;
+const testSize = 100;
 
 function luminance(rgb) {
   const [red, green, blue] = rgb.map((value) => ((value / 255 + 0.055) / 1.055) ** 2.4);
@@ -21,29 +21,32 @@ describe.each(Object.entries(shapes).map(([id, shape], index) => ({ id, ...shape
   ({ id, area, finishes, index }) => {
     test('has its print area inside the canvas', () => {
       const reach = Math.hypot(area.width, area.height) / 2;
-      expect(Math.min(area.cx, area.cy, CANVAS - area.cx, CANVAS - area.cy)).toBeGreaterThan(
+      expect(Math.min(area.cx, area.cy, canvasSize - area.cx, canvasSize - area.cy)).toBeGreaterThan(
         area.rotation ? reach : Math.min(area.width, area.height) / 2,
       );
-      expect(Math.min(area.cx, CANVAS - area.cx)).toBeGreaterThan(area.width / 2);
-      expect(Math.min(area.cy, CANVAS - area.cy)).toBeGreaterThan(area.height / 2);
+      expect(Math.min(area.cx, canvasSize - area.cx)).toBeGreaterThan(area.width / 2);
+      expect(Math.min(area.cy, canvasSize - area.cy)).toBeGreaterThan(area.height / 2);
     });
 
     // Finishes and moods take turns from shape to shape: every combination would take minutes.
     test('is drawn, with a face on which its ink can be read', async () => {
       const finish = finishes[index % finishes.length];
       const [scene] = finish.scenes[index % 2 ? 'festive' : 'everyday'];
-      const { base } = await sampleBlanks(blankKey(id, finish.id, scene), SIZE);
+      const { base } = await sampleBlanks(blankKey(id, finish.id, scene), testSize);
 
       const { data, info } = await sharp(base).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-      expect(info).toMatchObject({ width: SIZE, height: SIZE });
-      const at = (Math.round((area.cy * SIZE) / CANVAS) * SIZE + Math.round((area.cx * SIZE) / CANVAS)) * 4;
+      expect(info).toMatchObject({ width: testSize, height: testSize });
+      const at =
+        (Math.round((area.cy * testSize) / canvasSize) * testSize +
+          Math.round((area.cx * testSize) / canvasSize)) *
+        4;
       expect(contrast([...data.subarray(at, at + 3)], channels(finish.ink))).toBeGreaterThan(4.5);
     });
   },
 );
 
 test('a key always gives the same picture', async () => {
-  const draw = () => sampleBlanks('cushion/red/festive-pine', SIZE);
+  const draw = () => sampleBlanks('cushion/red/festive-pine', testSize);
   expect(await draw()).toEqual(await draw());
 });
 
@@ -57,5 +60,5 @@ test.each([
   'constructor/red/festive-pine',
   'bauble/red/festive-constructor',
 ])('the unknown key "%s" gives null', async (key) => {
-  expect(await sampleBlanks(key, SIZE)).toBeNull();
+  expect(await sampleBlanks(key, testSize)).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { materials } from './finishes';
-import { brighten, deepen, mix, UMBER, WHITE } from './paint/colour';
-import { bend, box, WHOLE_CANVAS } from './paint/geometry';
+import { brighten, deepen, mix, umber, white } from './paint/colour';
+import { bend, box, wholeCanvas } from './paint/geometry';
 import { rumples } from './paint/heights';
 import type { Random } from './paint/random';
 import { relief } from './paint/relief';
@@ -8,7 +8,7 @@ import { matte } from './paint/shaders';
 import { fill, group, linear, place, radial, repeat } from './paint/svg';
 import { timber, weave } from './paint/textures';
 import { berries, eucalyptus, firBranch, gypsophila } from './props/greenery';
-import { bead, bokeh, BRASS, confettiStar, fairyLights, looseBauble, pool } from './props/trinkets';
+import { bead, bokeh, brass, confettiStar, fairyLights, looseBauble, pool } from './props/trinkets';
 import type { BackdropId, backdrops } from './scenes';
 
 interface Setting {
@@ -18,11 +18,11 @@ interface Setting {
 }
 
 /** Backgrounds are soft, so they are lit on a coarser grid than products. */
-const BACKGROUND_GRID = 250;
-const TABLE_EDGE = 700;
+const backgroundGrid = 250;
+const tableEdge = 700;
 
 const wash = ({ backdrop }: Setting) =>
-  fill(WHOLE_CANVAS, radial([0.36, 0.32, 0.95], [0, backdrop.lit], [1, backdrop.shaded]));
+  fill(wholeCanvas, radial([0.36, 0.32, 0.95], [0, backdrop.lit], [1, backdrop.shaded]));
 
 const eitherWay = (random: Random, ...content: string[]) =>
   group({ transform: random() < 0.5 ? 'matrix(-1 0 0 1 1000 0)' : 'scale(1)' }, ...content);
@@ -41,7 +41,7 @@ function windowLight({ backdrop, random }: Setting): string {
     );
   return group(
     { transform: `translate(${random(-30, 60)} -90) skewY(15)`, opacity: backdrop.dark ? 0.06 : 0.46 },
-    repeat(9, (step) => fill(panes(step * 2.6), WHITE, 0.08 + step * 0.035)),
+    repeat(9, (step) => fill(panes(step * 2.6), white, 0.08 + step * 0.035)),
   );
 }
 
@@ -73,9 +73,9 @@ function mantel(setting: Setting): string {
   const sprig = festive ? firBranch : eucalyptus;
   return (
     wall(setting) +
-    fill(box(0, 66, 1000, 70), linear('down', [0, UMBER, 0.34], [0.4, UMBER, 0.1], [1, UMBER, 0])) +
+    fill(box(0, 66, 1000, 70), linear('down', [0, umber, 0.34], [0.4, umber, 0.1], [1, umber, 0])) +
     timber(box(0, 0, 1000, 72), '#b98b5a', random) +
-    fill(box(0, 62, 1000, 10), UMBER, 0.25) +
+    fill(box(0, 62, 1000, 10), umber, 0.25) +
     place(-70, 20, sprig(random), 56, 0.95) +
     place(-40, 10, sprig(random), 4, 1.1) +
     place(1110, -30, sprig(random), 132, 0.85) +
@@ -87,23 +87,23 @@ function mantel(setting: Setting): string {
 
 function table(setting: Setting): string {
   const { backdrop, festive, random } = setting;
-  const top = box(0, TABLE_EDGE, 1000, 1000 - TABLE_EDGE);
+  const top = box(0, tableEdge, 1000, 1000 - tableEdge);
   const surface = backdrop.dark
     ? timber(top, '#7d563a', random)
     : fill(top, linear('down', [0, mix(backdrop.shaded, '#f0e8dc', 0.7)], [1, '#faf6ef']));
   const props = festive
     ? place(-130, 830, firBranch(random), -22, 0.9) +
       place(1130, 1010, firBranch(random), 192, 0.85) +
-      looseBauble(80, 890, 46, BRASS) +
+      looseBauble(80, 890, 46, brass) +
       looseBauble(168, 948, 28, materials.red.colour)
     : place(-70, 700, eucalyptus(random), -62, 1.05) + place(-130, 960, eucalyptus(random), -4, 0.85);
   return (
-    wall(setting, TABLE_EDGE) +
-    fill(box(0, TABLE_EDGE - 50, 1000, 50), linear('down', [0, UMBER, 0], [1, UMBER, 0.07])) +
+    wall(setting, tableEdge) +
+    fill(box(0, tableEdge - 50, 1000, 50), linear('down', [0, umber, 0], [1, umber, 0.07])) +
     surface +
     fill(
-      box(0, TABLE_EDGE, 1000, 90),
-      linear('down', [0, UMBER, backdrop.dark ? 0.45 : 0.04], [1, UMBER, 0]),
+      box(0, tableEdge, 1000, 90),
+      linear('down', [0, umber, backdrop.dark ? 0.45 : 0.04], [1, umber, 0]),
     ) +
     eitherWay(random, props)
   );
@@ -127,8 +127,8 @@ async function satin({ backdrop, festive, random }: Setting): Promise<string> {
       confettiStar(800, 946, random)
     : place(-70, 1050, gypsophila(random), -52, 0.95) + pearl(890, 890, 17) + pearl(838, 934, 12);
   return (
-    fill(WHOLE_CANVAS, cloth) +
-    (await relief(WHOLE_CANVAS, [drape], matte(cloth, 0.5), BACKGROUND_GRID)) +
+    fill(wholeCanvas, cloth) +
+    (await relief(wholeCanvas, [drape], matte(cloth, 0.5), backgroundGrid)) +
     eitherWay(random, props)
   );
 }
@@ -137,10 +137,10 @@ async function linen(setting: Setting): Promise<string> {
   const { backdrop, festive, random } = setting;
   const sprig = festive ? firBranch : eucalyptus;
   const creases = await relief(
-    WHOLE_CANVAS,
+    wholeCanvas,
     [rumples(random, 4, 30)],
     matte(deepen(backdrop.lit, 0.05)),
-    BACKGROUND_GRID,
+    backgroundGrid,
   );
   const trimmings = festive
     ? place(70, 70, berries(random)) +
@@ -152,9 +152,9 @@ async function linen(setting: Setting): Promise<string> {
     : place(-60, 1070, gypsophila(random), -48, 0.7);
   return (
     wash(setting) +
-    weave(WHOLE_CANVAS, backdrop.lit, 0.7) +
+    weave(wholeCanvas, backdrop.lit, 0.7) +
     creases +
-    fill(WHOLE_CANVAS, linear('diagonal', [0, WHITE, backdrop.dark ? 0.03 : 0.15], [0.6, WHITE, 0])) +
+    fill(wholeCanvas, linear('diagonal', [0, white, backdrop.dark ? 0.03 : 0.15], [0.6, white, 0])) +
     eitherWay(
       random,
       place(-90, 150, sprig(random), -24, 0.95),

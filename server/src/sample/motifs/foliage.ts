@@ -72,7 +72,7 @@ export function sprig(colour: string, blade = leaf(15, 6.5)): Art {
 }
 
 /** Grows upwards from the origin; the vein is a hole. */
-export const HOLLY_LEAF =
+export const hollyLeafPath =
   'M0 0Q-3 -7 -11 -8Q-7 -15 -15 -20Q-8 -24 -12 -33Q-3 -33 0 -46Q3 -33 12 -33Q8 -24 15 -20Q7 -15 11 -8Q3 -7 0 0Z' +
   'M0 -5Q-1.8 -20 0 -36Q1.8 -20 0 -5Z';
 
@@ -84,7 +84,7 @@ export const berries = (radius: number) =>
 export const blossom = (radius: number, petals = 6) =>
   radial(petals, place(petal(radius * 0.78, (radius * 2.7) / petals), { y: -radius * 0.22 }));
 
-export const BOW =
+export const bowPath =
   'M-2 -1C-9 -13 -21 -13 -20 -3C-19 5 -9 4 -2 -1ZM2 -1C9 -13 21 -13 20 -3C19 5 9 4 2 -1Z' +
   'M-1 1Q-5 11 -13 16M1 1Q5 11 13 16';
 

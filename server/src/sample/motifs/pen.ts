@@ -48,9 +48,9 @@ export const mirrored = (d: string) => d + place(d, { flip: true });
 export const radial = (count: number, d: string, offset = 0) =>
   times(count, (index) => place(d, { turn: offset + (index * 360) / count }));
 
-const CIRCLE =
+const circlePath =
   'M0 -10C5.5 -10 10 -5.5 10 0C10 5.5 5.5 10 0 10C-5.5 10 -10 5.5 -10 0C-10 -5.5 -5.5 -10 0 -10Z';
-export const dot = (x: number, y: number, radius: number) => place(CIRCLE, { x, y, scale: radius / 10 });
+export const dot = (x: number, y: number, radius: number) => place(circlePath, { x, y, scale: radius / 10 });
 
 export const block = (x: number, y: number, width: number, height: number) =>
   `M${x} ${y}L${x + width} ${y}L${x + width} ${y + height}L${x} ${y + height}Z`;

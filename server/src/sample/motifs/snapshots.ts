@@ -4,7 +4,7 @@ import { block, dot, heart, line, place, put, solid, times, type Art } from './p
 
 // Painted scenes that stand where the shopper's photo will go.
 
-const CLOTHES = ['#9c2f36', '#2f4660', '#d09a3e', '#4d7460'];
+const clothesColours = ['#9c2f36', '#2f4660', '#d09a3e', '#4d7460'];
 
 /** A figure seen from behind, 60 high, standing on the origin. */
 const person = (clothes: string, hair: string): Art => [
@@ -16,7 +16,7 @@ const person = (clothes: string, hair: string): Art => [
 
 const people = (heights: number[]): Art =>
   heights.flatMap((height, index) =>
-    put(person(CLOTHES[index] ?? '#9c2f36', index % 2 ? '#3b2a22' : '#8a5a33'), {
+    put(person(clothesColours[index] ?? '#9c2f36', index % 2 ? '#3b2a22' : '#8a5a33'), {
       x: (index - (heights.length - 1) / 2) * 19,
       y: 38,
       scale: height,

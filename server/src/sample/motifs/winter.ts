@@ -1,4 +1,4 @@
-import { berries, BOW, fir, firTwig, HOLLY_LEAF, starrySky, type Drawing } from './foliage';
+import { berries, bowPath, fir, firTwig, hollyLeafPath, starrySky, type Drawing } from './foliage';
 import {
   block,
   cutOut,
@@ -24,11 +24,11 @@ const house = (x: number, width: number, height: number) =>
     times(2, (side) => block(x + width / 2 - 5.5 + side * 7, 39 - height + floor * 9.5, 4, 5.5)),
   );
 
-const BELL =
+const bellPath =
   'M0 0C12 0 14 10 15 22C16 32 20 35 23 40Q0 46 -23 40C-20 35 -16 32 -15 22C-14 10 -12 0 0 0Z' +
   'M-17 33Q0 37 17 33L18 35Q0 39.5 -18 35ZM-5 45Q0 54 5 45Z';
 
-const MITTEN =
+const mittenPath =
   'M-13 0L13 0L15 10C24 4 30 14 22 22L16 28C17 52 -17 52 -17 28Z' +
   block(-14, -13, 28, 11) +
   star(-1, 24, 10, 8, 0.5) +
@@ -70,8 +70,8 @@ export const winter = {
     ];
   },
   holly: ({ deep, green, berry, gold }) => [
-    cutOut(mirrored(place(HOLLY_LEAF, { x: 9, y: 12, turn: 108, scale: 0.95 })), deep),
-    cutOut(place(HOLLY_LEAF, { y: -4, scale: 0.98 }), green),
+    cutOut(mirrored(place(hollyLeafPath, { x: 9, y: 12, turn: 108, scale: 0.95 })), deep),
+    cutOut(place(hollyLeafPath, { y: -4, scale: 0.98 }), green),
     line(
       mirrored(place(firTwig(30), { x: 11, y: -1, turn: 48 })) + place(firTwig(20), { y: 20, turn: 180 }),
       1,
@@ -92,13 +92,13 @@ export const winter = {
         green,
       ),
       solid(mirrored(dot(8, -3, 2.3) + dot(16, 8, 2.5) + dot(5.5, 19, 2.5)), gold),
-      line(place(BOW, { y: -36 }), 2.6, berry),
+      line(place(bowPath, { y: -36 }), 2.6, berry),
     ];
   },
   bells: ({ gold, berry, deep }) => [
-    cutOut(mirrored(place(BELL, { x: 13, y: -14, turn: -24, scale: 0.92 })), gold),
+    cutOut(mirrored(place(bellPath, { x: 13, y: -14, turn: -24, scale: 0.92 })), gold),
     line(mirrored(place(firTwig(24), { x: 19, y: -26, turn: 88 })), 1, deep),
-    line(place(BOW, { y: -30, scale: 0.95 }), 2.8, berry),
+    line(place(bowPath, { y: -30, scale: 0.95 }), 2.8, berry),
     solid(twinkle(0, 42, 6), gold),
   ],
   baubles: ({ berry, deep, gold }) => [
@@ -147,8 +147,8 @@ export const winter = {
   ],
   mittens: ({ berry, gold }) => [
     line('M-19 -19C-16 -40 14 -52 6 -38M19 -19C16 -40 -14 -52 -6 -38Q0 -32 6 -38', 1.3, berry),
-    ...put([cutOut(MITTEN, berry)], { x: 21, y: -4, turn: -10 }),
-    ...put([cutOut(MITTEN, berry)], { x: -21, y: -4, turn: 10, flip: true }),
+    ...put([cutOut(mittenPath, berry)], { x: 21, y: -4, turn: -10 }),
+    ...put([cutOut(mittenPath, berry)], { x: -21, y: -4, turn: 10, flip: true }),
     starrySky(gold),
   ],
   'santa-hat': ({ berry, gold }) => [

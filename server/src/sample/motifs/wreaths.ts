@@ -1,5 +1,5 @@
 import { fraction } from '../chance';
-import { berries, blossom, BOW, firTwig, HOLLY_LEAF, type Drawing } from './foliage';
+import { berries, blossom, bowPath, firTwig, hollyLeafPath, type Drawing } from './foliage';
 import {
   cutOut,
   dot,
@@ -47,7 +47,7 @@ export const wreaths = {
     ),
   ],
   'holly-wreath': ({ deep, green, berry }) => {
-    const small = place(HOLLY_LEAF, { scale: 0.3, y: -2.6 });
+    const small = place(hollyLeafPath, { scale: 0.3, y: -2.6 });
     return [
       cutOut(along(small, 10, -4, { radius: 43 }), deep),
       cutOut(along(small, 10, 168, { radius: 43 }), green),
@@ -60,7 +60,7 @@ export const wreaths = {
       line(along(firTwig(10), 17, 8, arc), 0.6, deep),
       solid(along(leaf(10, 4), 17, -40, arc), green, 0.8),
       solid(along(dot(0, 0, 1.5), 11, 0, { ...arc, to: 350, radius: 37 }), gold),
-      line(place(BOW, { y: -43, scale: 0.6 }), 1.7, berry),
+      line(place(bowPath, { y: -43, scale: 0.6 }), 1.7, berry),
     ];
   },
   'snow-ring': ({ blue, gold }) => {

@@ -39,7 +39,7 @@ function squareIn(box: Box): Box {
   return { ...box, width: side, height: side };
 }
 
-const SMALL_PRINT = { font: 'Cinzel', tracking: 0.08 };
+const smallPrintStyle = { font: 'Cinzel', tracking: 0.08 };
 
 export const picture =
   (motif: string, scale = 1): Part =>
@@ -56,7 +56,7 @@ export const monogram: Part = (box) => [
 export const smallPrint =
   (text: string, lines = 1): Part =>
   (box) => [
-    { kind: 'text', ...box, ...SMALL_PRINT, text, size: Math.round((box.height * 0.9) / lines), lines },
+    { kind: 'text', ...box, ...smallPrintStyle, text, size: Math.round((box.height * 0.9) / lines), lines },
   ];
 
 export const photo =
@@ -106,7 +106,7 @@ export function composer(shape: Shape) {
     const scaled = (share: number) => Math.round(share * whole.width);
     return {
       kind: 'arc',
-      ...SMALL_PRINT,
+      ...smallPrintStyle,
       text,
       side,
       sweep,

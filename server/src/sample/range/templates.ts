@@ -1,5 +1,5 @@
 import type { Design } from '@giftshop/contract/personalization/design';
-import { MAX_FAMILY } from '@giftshop/contract/personalization/limits';
+import { maxFamily } from '@giftshop/contract/personalization/limits';
 import type { Field } from '@giftshop/contract/personalization/fields';
 import { standardOptions } from '@giftshop/contract/personalization/options';
 import type { FieldType } from '@giftshop/contract/personalization/schemas';
@@ -49,7 +49,7 @@ const nameFields: Partial<Record<Wearer, Ask>> = {
 };
 
 const members = (each?: (number: number, more: Partial<Ask>) => Ask): Ask[] =>
-  Array.from({ length: MAX_FAMILY }, (_, index) => {
+  Array.from({ length: maxFamily }, (_, index) => {
     const [number, required] = [index + 1, index < 2];
     const name = ask(`name${number}`, 'name', `Name ${number}`, `Name ${number}`, {
       required,
@@ -129,7 +129,7 @@ function fitting(shapeId: ShapeId, wearer: Wearer): Ask | undefined {
 }
 
 /** The width of an average letter in the widest font on offer. */
-const WIDE_LETTER_EMS = 0.7;
+const wideLetterEms = 0.7;
 
 function build({ shapeId, layout, dedication }: Idea, name: Ask, fit: Ask | undefined): Template {
   const shape = shapes[shapeId];
@@ -142,7 +142,7 @@ function build({ shapeId, layout, dedication }: Idea, name: Ask, fit: Ask | unde
   function withHonestLength(field: Ask): Ask {
     const slot = slots.find((it) => it.kind === 'text' && it.text === `{${field.id}}`);
     if (slot?.kind !== 'text' || field.maxLength === null) return field;
-    const room = (slot.width * (slot.lines ?? 1) * widthMm) / width / (minSizeMm * WIDE_LETTER_EMS);
+    const room = (slot.width * (slot.lines ?? 1) * widthMm) / width / (minSizeMm * wideLetterEms);
     return { ...field, maxLength: Math.min(field.maxLength, Math.floor(room)) };
   }
 

@@ -1,5 +1,5 @@
 import type { Box } from '@giftshop/contract/personalization/engine/shapes';
-import { CANVAS } from '@giftshop/contract/personalization/limits';
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { closeUpOf, onCanvas, wholeCanvas } from '@giftshop/contract/personalization/views';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useForm } from '../form/context';
 import { LivePreview } from '../preview/LivePreview';
 import { Stage } from './Stage';
 
-const closest = CANVAS / 6;
+const closest = canvasSize / 6;
 
 /** The preview, large enough to proofread. It opens on the print area. */
 export function ZoomSheet({ onClose }: { onClose: () => void }) {
@@ -18,7 +18,7 @@ export function ZoomSheet({ onClose }: { onClose: () => void }) {
   const change = (to: (from: Box) => Partial<Box>) => setView((from) => onCanvas({ ...from, ...to(from) }));
   function zoom(factor: number) {
     change((from) => {
-      const width = Math.min(CANVAS, Math.max(closest, from.width / factor));
+      const width = Math.min(canvasSize, Math.max(closest, from.width / factor));
       return { width, height: width };
     });
   }

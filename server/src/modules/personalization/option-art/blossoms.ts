@@ -15,15 +15,15 @@ import {
 
 // Flower heads, each drawn around 0,0.
 const heart: Point = [0, 0];
-const GOLDEN_ANGLE = 137.5;
-export const SEPAL = '#86a377';
+const goldenAngle = 137.5;
+export const sepalGreen = '#86a377';
 
 const whorl = (count: number, offset: number, petal: (angle: number, index: number) => Part) =>
   times(count, (index) => petal(offset + (index * 360) / count, index));
 
 function seededEye(radius: number): Part[] {
   const seeds = times(16, (index) =>
-    disc(step(heart, index * GOLDEN_ANGLE, radius * 0.2 * Math.sqrt(index + 0.5)), 3.2, '#b97d22'),
+    disc(step(heart, index * goldenAngle, radius * 0.2 * Math.sqrt(index + 0.5)), 3.2, '#b97d22'),
   );
   return [disc(heart, radius, '#efc04f', [14, 0.03]), ...seeds];
 }
@@ -50,7 +50,7 @@ export function carnation(): Part[] {
       });
     }),
   );
-  const sepal = { length: 125, width: 36, profile: profiles.oval, colour: SEPAL };
+  const sepal = { length: 125, width: 36, profile: profiles.oval, colour: sepalGreen };
   return [...petals, ...[-11, 11, 0].map((angle) => blade([0, 100], angle, sepal))];
 }
 
@@ -120,7 +120,7 @@ export function rose(): Part[] {
     const depth = index / (count - 1);
     const centre: Point = [0, -34 * depth];
     const colour = mix('#f0b0b6', '#c4506a', depth * 0.9 + (index % 2) * 0.08);
-    return fan(centre, index * GOLDEN_ANGLE, {
+    return fan(centre, index * goldenAngle, {
       radius: 192 * (1 - depth) ** 1.12 + 24,
       spread: 128 + depth * 130,
       colour,

@@ -17,11 +17,11 @@ import {
   times,
 } from './botany';
 
-export const FLOWER_SIZE = { width: 600, height: 1000 };
+export const flowerSize = { width: 600, height: 1000 };
 
-const STALK = '#6d8c62';
-const LEAF = '#93ad84';
-const DARK_LEAF = '#6f9370';
+const stalkGreen = '#6d8c62';
+const leafGreen = '#93ad84';
+const darkLeafGreen = '#6f9370';
 const root: Point = [300, 985];
 
 /** A stalk from the root to `tip` that bows sideways by `sway`. */
@@ -43,7 +43,7 @@ function leaves(stalk: Curve, sprouts: readonly Sprout[], leaf: Omit<Blade, 'col
       length: leaf.length * scale,
       width: leaf.width * scale,
       bend: Math.sign(angle) * (leaf.bend ?? 26),
-      colour: index % 2 ? DARK_LEAF : LEAF,
+      colour: index % 2 ? darkLeafGreen : leafGreen,
     }),
   );
 }
@@ -54,7 +54,7 @@ function bud(at: Point, angle: number, colour: string, size = 1): Part[] {
       length: 66,
       width: 25,
       profile: profiles.pointed,
-      colour: heads.SEPAL,
+      colour: heads.sepalGreen,
       bend: -turn,
     });
   const petals = blade([0, 0], 0, { length: 100, width: 58, profile: profiles.oval, colour, ribs: 0 });
@@ -82,8 +82,8 @@ function sprig(
       ],
       leaf,
     ),
-    stem(shoot(stalk, 0.33, budAt), STALK, 8),
-    stem(stalk, STALK),
+    stem(shoot(stalk, 0.33, budAt), stalkGreen, 8),
+    stem(stalk, stalkGreen),
     ...bud(budAt, side * 28, budColour),
     ...pose(head, top, -side * 12, squash, 1.08),
   ];
@@ -100,7 +100,7 @@ function carnation(): Part[] {
   ];
   return [
     ...leaves(stalk, sprouts, { length: 270, width: 30, profile: profiles.pointed, bend: 62 }),
-    stem(stalk, STALK),
+    stem(stalk, stalkGreen),
     ...pose(heads.carnation(), [286, 312], -4, 1, 1.04),
   ];
 }
@@ -125,10 +125,10 @@ function violet(): Part[] {
         [0.02, [412, 812]],
         [0.14, [432, 450]],
       ] as const
-    ).map(([t, tip]) => stem(shoot(stalk, t, tip), STALK, 8)),
-    stem(stalk, STALK, 10),
-    ...pose(heartLeaf(LEAF), [178, 760], -34),
-    ...pose(heartLeaf(DARK_LEAF), [412, 812], 44, 1, 0.84),
+    ).map(([t, tip]) => stem(shoot(stalk, t, tip), stalkGreen, 8)),
+    stem(stalk, stalkGreen, 10),
+    ...pose(heartLeaf(leafGreen), [178, 760], -34),
+    ...pose(heartLeaf(darkLeafGreen), [412, 812], 44, 1, 0.84),
     ...pose(heads.violet(), [236, 190], -14, 1, 1.2),
     ...pose(heads.violet(), [440, 444], 20, 0.94, 0.92),
   ];
@@ -146,7 +146,7 @@ function daffodil(): Part[] {
       ],
       { length: 560, width: 50, profile: profiles.oval, bend: 24, ribs: 0 },
     ),
-    stem(stalk, STALK, 13),
+    stem(stalk, stalkGreen, 13),
     ...pose(heads.daffodil(), [296, 240], 8, 0.97, 1.12),
   ];
 }
@@ -171,19 +171,26 @@ function lilyOfTheValley(): Part[] {
       [hook[0] - side * 12, hook[1] - 40],
       hook,
     );
-    return [stem(pedicel, STALK, 7), ...pose(heads.bell(), hook, -side * 12, 1, size)];
+    return [stem(pedicel, stalkGreen, 7), ...pose(heads.bell(), hook, -side * 12, 1, size)];
   });
   return [
     blade(root, -9, {
       length: 610,
       width: 165,
       profile: profiles.pointed,
-      colour: DARK_LEAF,
+      colour: darkLeafGreen,
       bend: -22,
       ribs: 0,
     }),
-    stem(stalk, STALK, 10),
-    blade(root, 12, { length: 500, width: 145, profile: profiles.pointed, colour: LEAF, bend: 28, ribs: 0 }),
+    stem(stalk, stalkGreen, 10),
+    blade(root, 12, {
+      length: 500,
+      width: 145,
+      profile: profiles.pointed,
+      colour: leafGreen,
+      bend: 28,
+      ribs: 0,
+    }),
     ...bells,
   ];
 }
@@ -225,7 +232,7 @@ function larkspur(): Part[] {
       { length: 215, width: 26, profile: profiles.pointed },
     ),
   );
-  return [...fingers, stem(stalk, STALK), ...buds, ...florets.flat()];
+  return [...fingers, stem(stalk, stalkGreen), ...buds, ...florets.flat()];
 }
 
 function poppy(): Part[] {
@@ -240,13 +247,13 @@ function poppy(): Part[] {
       ],
       { length: 270, width: 104, profile: profiles.lobed, ribs: 0 },
     ),
-    stem(nodding, STALK, 8),
-    stem(stalk, STALK, 10),
+    stem(nodding, stalkGreen, 8),
+    stem(stalk, stalkGreen, 10),
     blade(nodding(1), 160, {
       length: 92,
       width: 58,
       profile: (t) => profiles.oval(t) ** 0.75,
-      colour: LEAF,
+      colour: leafGreen,
       ribs: 0,
     }),
     ...pose(heads.poppy(), [290, 226], -10, 0.88, 1.14),

@@ -1,8 +1,8 @@
 import type { Motif, MotifPath } from '@giftshop/contract/personalization/design';
 import { mix, type Part, type Point, times } from './botany';
-import { FLOWER_SIZE } from './flowers';
+import { flowerSize } from './flowers';
 
-const TOLERANCE = 0.3;
+const tolerance = 0.3;
 
 /** Drops the points that a straight line passes close enough to (Douglas and Peucker). */
 function simplify(points: readonly Point[]): Point[] {
@@ -16,7 +16,7 @@ function simplify(points: readonly Point[]): Point[] {
       : Math.abs((x - first[0]) * dy - (y - first[1]) * dx) / chord,
   );
   const farthest = Math.max(...distances);
-  if (farthest < TOLERANCE) return [first, last];
+  if (farthest < tolerance) return [first, last];
   const split = distances.indexOf(farthest);
   return [...simplify(points.slice(0, split + 1)).slice(0, -1), ...simplify(points.slice(split))];
 }
@@ -36,7 +36,7 @@ export function inColour(parts: readonly Part[]): Motif {
       ? [body, { d: veins.map(pathOf).join(''), stroke, strokeWidth: 2.8, opacity: 0.6 }]
       : [body];
   });
-  return { ...FLOWER_SIZE, paths };
+  return { ...flowerSize, paths };
 }
 
 function hitTest(outline: readonly Point[]): (point: Point) => boolean {
@@ -54,13 +54,13 @@ function hitTest(outline: readonly Point[]): (point: Point) => boolean {
   };
 }
 
-const STRIDE = 2.5;
+const stride = 2.5;
 
 function visibleStretches(line: readonly Point[], isHidden: (point: Point) => boolean): Point[][] {
   const stretches: Point[][] = [[]];
   line.forEach(([x, y], index) => {
     const [fromX, fromY] = line[index - 1] ?? [x, y];
-    const count = Math.max(1, Math.ceil(Math.hypot(x - fromX, y - fromY) / STRIDE));
+    const count = Math.max(1, Math.ceil(Math.hypot(x - fromX, y - fromY) / stride));
     for (const point of times(count, (at): Point => [
       fromX + ((x - fromX) * (at + 1)) / count,
       fromY + ((y - fromY) * (at + 1)) / count,
@@ -87,5 +87,5 @@ export function inLine(parts: readonly Part[]): Motif {
     { d: traced.map(({ edge }) => edge).join(''), strokeWidth: 7.5 },
     { d: traced.map(({ veins }) => veins).join(''), strokeWidth: 5 },
   ];
-  return { ...FLOWER_SIZE, paths: layers.filter(({ d }) => d).map((layer) => ({ ...layer, stroke: 'ink' })) };
+  return { ...flowerSize, paths: layers.filter(({ d }) => d).map((layer) => ({ ...layer, stroke: 'ink' })) };
 }

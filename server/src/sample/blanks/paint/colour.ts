@@ -1,9 +1,9 @@
 export type Rgb = readonly [red: number, green: number, blue: number];
 
-export const WHITE = '#ffffff';
+export const white = '#ffffff';
 /** Shadows are a warm brown, since black turns cream and blush to grey. */
-export const UMBER = '#2a180c';
-export const CREAM = '#f8f1e3';
+export const umber = '#2a180c';
+export const cream = '#f8f1e3';
 
 export function channels(colour: string): Rgb {
   const packed = Number.parseInt(colour.slice(1), 16);

@@ -1,11 +1,11 @@
-import { CANVAS } from '../shape';
+import { canvasSize } from '../shape';
 import { repeat } from './svg';
 
 export type Point = readonly [x: number, y: number];
 /** Gives the point at a share, from 0 to 1, of a curve. */
 export type Curve = (share: number) => Point;
 
-export const TURN = Math.PI * 2;
+export const fullTurn = Math.PI * 2;
 
 export const xy = (x: number, y: number) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 
@@ -24,7 +24,7 @@ export function box(x: number, y: number, width: number, height: number, radius 
   return `M${xy(x + radius, y)}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}Z`;
 }
 
-export const WHOLE_CANVAS = box(0, 0, CANVAS, CANVAS);
+export const wholeCanvas = box(0, 0, canvasSize, canvasSize);
 
 export const bend =
   ([x0, y0]: Point, [x1, y1]: Point, [x2, y2]: Point): Curve =>
@@ -39,7 +39,7 @@ export const trace = (curve: Curve, steps = 60) =>
 /** A closed outline whose radius is a function of the angle. */
 export const polar = (cx: number, cy: number, radius: (angle: number) => number, steps = 120) =>
   trace((share) => {
-    const angle = share * TURN;
+    const angle = share * fullTurn;
     const reach = radius(angle);
     return [cx + reach * Math.cos(angle), cy + reach * Math.sin(angle)];
   }, steps) + 'Z';
@@ -59,14 +59,14 @@ export function along(
     const [dx, dy] = [x - lastX, y - lastY];
     [lastX, lastY] = [x, y];
     travelled += Math.hypot(dx, dy);
-    return travelled < count * spacing ? '' : draw(x, y, (Math.atan2(dy, dx) * 360) / TURN, count++);
+    return travelled < count * spacing ? '' : draw(x, y, (Math.atan2(dy, dx) * 360) / fullTurn, count++);
   });
 }
 
 /** A five-pointed star with softened points. */
 export function star(cx: number, cy: number, outer: number, inner: number, softness = 0.2): string {
   const corner = (index: number): Point => {
-    const [reach, angle] = [index % 2 ? inner : outer, (index * TURN) / 10];
+    const [reach, angle] = [index % 2 ? inner : outer, (index * fullTurn) / 10];
     return [cx + reach * Math.sin(angle), cy - reach * Math.cos(angle)];
   };
   return (
@@ -89,7 +89,7 @@ export function heart(cx: number, dip: number, width: number): string {
 }
 
 const mirroredPoints = (path: string) =>
-  path.replace(/([\d.]+) ([\d.]+)/g, (_, x: string, y: string) => `${CANVAS - Number(x)} ${y}`);
+  path.replace(/([\d.]+) ([\d.]+)/g, (_, x: string, y: string) => `${canvasSize - Number(x)} ${y}`);
 
 /** Lines in absolute coordinates, with their mirror image across the middle of the canvas. */
 export const withMirror = (lines: string) => lines + mirroredPoints(lines);

@@ -1,10 +1,12 @@
 import sharp from 'sharp';
-import { CANVAS } from '../shape';
+import { canvasSize } from '../shape';
 import { element, svgDocument } from './svg';
 
 /** How much of each cell of a grid over the canvas is covered by white marks, from 0 to 255. */
 export async function coverage(marks: string, grid: number): Promise<Float32Array> {
-  const svg = Buffer.from(svgDocument(grid, element('rect', { width: CANVAS, height: CANVAS }) + marks));
+  const svg = Buffer.from(
+    svgDocument(grid, element('rect', { width: canvasSize, height: canvasSize }) + marks),
+  );
   return new Float32Array(await sharp(svg).extractChannel(0).raw().toBuffer());
 }
 
@@ -25,7 +27,7 @@ function averageAndTranspose(from: Float32Array, to: Float32Array, grid: number,
 
 /** Blurs in floating point: the 8-bit steps of an SVG or sharp blur would show as terraces once lit. */
 export function soften(field: Float32Array, grid: number, softness: number) {
-  const reach = Math.max(1, Math.round((softness * grid) / CANVAS));
+  const reach = Math.max(1, Math.round((softness * grid) / canvasSize));
   const spare = new Float32Array(field.length);
   for (let pass = 0; pass < (reach > 1 ? 3 : 1); pass++) {
     averageAndTranspose(field, spare, grid, reach);
@@ -39,8 +41,8 @@ export async function gridImage(pixels: Uint8ClampedArray, grid: number): Promis
     .png({ compressionLevel: 1 })
     .toBuffer();
   return element('image', {
-    width: CANVAS,
-    height: CANVAS,
+    width: canvasSize,
+    height: canvasSize,
     href: `data:image/png;base64,${png.toString('base64')}`,
   });
 }

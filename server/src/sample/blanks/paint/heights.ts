@@ -1,4 +1,4 @@
-import { WHITE } from './colour';
+import { white } from './colour';
 import { xy } from './geometry';
 import type { Random } from './random';
 import { fill, repeat, stroke } from './svg';
@@ -24,14 +24,14 @@ export const raise = (marks: string, softness: number, height: number): Marks =>
 
 /** Fills an outline out like a pillow. Each of the `seams` pulls it down again. */
 export const dome = (outline: string, softness: number, height: number, seams = ''): Marks => ({
-  marks: fill(outline, WHITE) + stroke(seams, '#000000', softness * 0.8),
+  marks: fill(outline, white) + stroke(seams, '#000000', softness * 0.8),
   softness,
   height,
   domed: true,
 });
 
 export const groove = (lines: string, width: number, depth: number) =>
-  raise(stroke(lines, WHITE, width), width / 2, -depth);
+  raise(stroke(lines, white, width), width / 2, -depth);
 
 function foldOutline([x0, y0, x1, y1, bow, width]: Fold): string {
   const length = Math.hypot(x1 - x0, y1 - y0);
@@ -41,7 +41,7 @@ function foldOutline([x0, y0, x1, y1, bow, width]: Fold): string {
 }
 
 export const folds = (softness: number, height: number, list: Fold[]) =>
-  raise(fill(list.map(foldOutline).join(''), WHITE), softness, height);
+  raise(fill(list.map(foldOutline).join(''), white), softness, height);
 
 /** The slight, aimless creasing of any cloth, running roughly along `degrees`. */
 export const rumples = (random: Random, height: number, degrees = 70) =>
@@ -51,7 +51,7 @@ export const rumples = (random: Random, height: number, degrees = 70) =>
       const angle = ((degrees + random(-42, 42)) * Math.PI) / 180;
       const [dx, dy] = [length * Math.cos(angle), length * Math.sin(angle)];
       const outline = foldOutline([x - dx, y - dy, x + dx, y + dy, random(-40, 40), random(10, 34)]);
-      return fill(outline, WHITE, random(0.25, 0.8));
+      return fill(outline, white, random(0.25, 0.8));
     }),
     9,
     height,

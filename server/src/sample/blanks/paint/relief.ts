@@ -1,12 +1,12 @@
-import { CANVAS } from '../shape';
-import { WHITE } from './colour';
+import { canvasSize } from '../shape';
+import { white } from './colour';
 import { coverage, gridImage, soften } from './grid';
 import type { HeightLayer, Marks } from './heights';
 import type { Shader, SurfacePoint } from './shaders';
 import { fill, stroke, within } from './svg';
 
 /** Shading is smooth, so it is worked out on a coarse grid and cut to a sharp outline afterwards. */
-const FINE_GRID = 500;
+const fineGrid = 500;
 
 async function addMarks(heights: Float32Array, grid: number, { marks, softness, height, domed }: Marks) {
   const field = await coverage(marks, grid);
@@ -19,7 +19,7 @@ async function addMarks(heights: Float32Array, grid: number, { marks, softness, 
 
 async function heightsOf(layers: HeightLayer[], grid: number): Promise<Float32Array> {
   const heights = new Float32Array(grid * grid);
-  const cell = CANVAS / grid;
+  const cell = canvasSize / grid;
   // In order, since floating-point sums differ with it and a blank must not.
   for (const layer of layers) {
     if (typeof layer !== 'function') await addMarks(heights, grid, layer);
@@ -36,12 +36,12 @@ export async function relief(
   outline: string,
   layers: HeightLayer[],
   shader: Shader,
-  grid = FINE_GRID,
+  grid = fineGrid,
 ): Promise<string> {
-  const cell = CANVAS / grid;
+  const cell = canvasSize / grid;
   const [heights, visible] = await Promise.all([
     heightsOf(layers, grid),
-    coverage(fill(outline, WHITE) + stroke(outline, WHITE, cell * 3), grid),
+    coverage(fill(outline, white) + stroke(outline, white, cell * 3), grid),
   ]);
   const heightAt = (column: number, row: number) =>
     heights[Math.min(grid - 1, Math.max(0, row)) * grid + Math.min(grid - 1, Math.max(0, column))] ?? 0;

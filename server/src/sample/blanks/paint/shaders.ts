@@ -1,4 +1,4 @@
-import { brighten, channels, deepen, isDark, mix, WHITE, type Rgb } from './colour';
+import { brighten, channels, deepen, isDark, mix, white, type Rgb } from './colour';
 
 /** A place on the canvas and the unit normal of the surface there. */
 export interface SurfacePoint {
@@ -31,7 +31,7 @@ const exposure = ({ nx, ny, nz }: SurfacePoint) => -0.46 * nx - 0.5 * ny + 0.9 *
 export function matte(colour: string, sheen = 0): Shader {
   const dark = isDark(colour);
   const shade = channels(deepen(colour, dark ? 0.95 : 0.78));
-  const light = channels(dark ? brighten(colour, 0.9) : mix(colour, WHITE, 0.85));
+  const light = channels(dark ? brighten(colour, 0.9) : mix(colour, white, 0.85));
   const [shadeGain, lightGain] = dark ? [1.25, 0.85 + sheen] : [0.9 - sheen * 0.6, 1.05 + sheen * 1.8];
   return (point, pixels, at) => {
     const lit = exposure(point);
@@ -44,7 +44,7 @@ export function matte(colour: string, sheen = 0): Shader {
 export function glossy(colour: string): Shader {
   const dark = isDark(colour);
   const shade = channels(deepen(colour, dark ? 0.95 : 0.66));
-  const light = channels(dark ? brighten(colour, 0.7) : WHITE);
+  const light = channels(dark ? brighten(colour, 0.7) : white);
   const gleam = channels('#fffaf0');
   return (point, pixels, at) => {
     const { nx, ny, nz } = point;
@@ -63,7 +63,7 @@ export function glossy(colour: string): Shader {
 export const metalTones = (colour: string) => ({
   dark: deepen(colour, 0.78),
   body: colour,
-  bright: isDark(colour) ? brighten(colour, 1) : mix(brighten(colour, 0.3), WHITE, 0.5),
+  bright: isDark(colour) ? brighten(colour, 1) : mix(brighten(colour, 0.3), white, 0.5),
 });
 
 /** Opaque polished metal, mirroring a studio's bands of light and dark. Flat faces stay even enough to read. */

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { CANVAS } from '../shape';
+import { canvasSize } from '../shape';
 
 /** A gradient, pattern or clip. An element that uses one brings its markup along. */
 interface Definition {
@@ -33,7 +33,7 @@ export const svgDocument = (pixels: number, content: string) =>
       xmlns: 'http://www.w3.org/2000/svg',
       width: pixels,
       height: pixels,
-      viewBox: `0 0 ${CANVAS} ${CANVAS}`,
+      viewBox: `0 0 ${canvasSize} ${canvasSize}`,
       'color-interpolation-filters': 'sRGB',
       'stroke-linejoin': 'round',
     },
@@ -67,7 +67,7 @@ export const turn = (degrees: number, x: number, y: number, ...content: string[]
 
 /** The content and its mirror image across the middle of the canvas. */
 export const bothSides = (...content: string[]) =>
-  content.join('') + group({ transform: `matrix(-1 0 0 1 ${CANVAS} 0)` }, ...content);
+  content.join('') + group({ transform: `matrix(-1 0 0 1 ${canvasSize} 0)` }, ...content);
 
 export const within = (outline: string, ...content: string[]) =>
   group({ 'clip-path': define('clipPath', {}, element('path', { d: outline })) }, ...content);

@@ -1,28 +1,28 @@
-import { brighten, deepen, isDark, mix, UMBER, WHITE } from './colour';
-import { box, circle, sliver, trace, TURN, xy } from './geometry';
+import { brighten, deepen, isDark, mix, umber, white } from './colour';
+import { box, circle, sliver, trace, fullTurn, xy } from './geometry';
 import { seeded, type Random } from './random';
 import { fill, linear, place, radial, repeat, stroke, tile, within } from './svg';
 
-const THREAD_TILE = 125;
+const threadTile = 125;
 
 /** Uneven threads both ways, to lay over any colour. */
 export function weave(outline: string, colour: string, strength = 1, pitch = 5): string {
   const random = seeded('weave');
   const threads = (paint: string, opacity: number, offset: number) =>
-    repeat(THREAD_TILE / pitch, (index) => {
+    repeat(threadTile / pitch, (index) => {
       const at = index * pitch + offset;
       const dashes = () => ({
         'stroke-dasharray': repeat(6, () => `${random(2, 22).toFixed(0)} ${random(2, 7).toFixed(0)} `),
       });
-      return [`M0 ${at}h${THREAD_TILE}`, `M${at} 0v${THREAD_TILE}`]
+      return [`M0 ${at}h${threadTile}`, `M${at} 0v${threadTile}`]
         .map((line) => stroke(line, paint, pitch * 0.32, opacity * strength * random(0.35, 1), dashes()))
         .join('');
     });
   const dark = isDark(colour);
   const cloth =
     threads(deepen(colour, 0.8), dark ? 0.24 : 0.1, pitch * 0.25) +
-    threads(WHITE, dark ? 0.05 : 0.2, pitch * 0.75);
-  return fill(outline, tile(THREAD_TILE, THREAD_TILE, cloth));
+    threads(white, dark ? 0.05 : 0.2, pitch * 0.75);
+  return fill(outline, tile(threadTile, threadTile, cloth));
 }
 
 /** Fine flecks: the pebbling of leather, or with a `stretch` the heather of jersey. */
@@ -32,13 +32,13 @@ export function flecks(outline: string, colour: string, strength = 1, stretch = 
     repeat(
       900,
       () =>
-        `M${xy(random(0, THREAD_TILE), random(0, THREAD_TILE))}l${xy(random(-1.5, 1.5) * stretch, random(-1, 1))}`,
+        `M${xy(random(0, threadTile), random(0, threadTile))}l${xy(random(-1.5, 1.5) * stretch, random(-1, 1))}`,
     );
   const dark = isDark(colour);
   const grain =
     stroke(scatter(), deepen(colour, 0.8), 2, (dark ? 0.22 : 0.09) * strength) +
-    stroke(scatter(), WHITE, 1.7, (dark ? 0.05 : 0.16) * strength);
-  return fill(outline, tile(THREAD_TILE, THREAD_TILE, grain));
+    stroke(scatter(), white, 1.7, (dark ? 0.05 : 0.16) * strength);
+  return fill(outline, tile(threadTile, threadTile, grain));
 }
 
 export const ribbing = (outline: string, colour: string, pitch: number) =>
@@ -55,7 +55,7 @@ export const ribbing = (outline: string, colour: string, pitch: number) =>
 export function stitches(lines: string, thread: string, width = 2.2, length = 7): string {
   const dashes = { 'stroke-dasharray': `${length} ${length * 0.45 + width}` };
   return (
-    place(0.6, 1.2, stroke(lines, UMBER, width + 0.6, 0.22, dashes)) +
+    place(0.6, 1.2, stroke(lines, umber, width + 0.6, 0.22, dashes)) +
     stroke(lines, thread, width, 0.9, dashes)
   );
 }
@@ -109,23 +109,23 @@ export function fur(width: number, height: number, colour: string, random: Rando
       return sliver(x, y, dx * 1.2, dy * 1.3, thickness);
     });
   const lit = (tone: string) =>
-    linear('diagonal', [0, mix(tone, WHITE, 0.5)], [0.55, tone], [1, deepen(tone, 0.26)]);
+    linear('diagonal', [0, mix(tone, white, 0.5)], [0.55, tone], [1, deepen(tone, 0.26)]);
   return (
     fill(box(-width / 2, -height / 2 + 6, width, height - 8, 30), lit(deepen(colour, 0.04))) +
     fill(tufts(1400, 8), lit(deepen(colour, 0.09)), 0.9) +
     fill(tufts(2200, 5.5), lit(colour), 0.9) +
-    fill(tufts(700, 2.6), lit(WHITE), 0.7)
+    fill(tufts(700, 2.6), lit(white), 0.7)
   );
 }
 
 export const punchedHole = (x: number, y: number, radius: number, colour: string) =>
-  fill(circle(x + 1, y + 2, radius + 1.5), WHITE, 0.45) +
+  fill(circle(x + 1, y + 2, radius + 1.5), white, 0.45) +
   fill(circle(x, y, radius), linear('down', [0, deepen(colour, 1)], [1, deepen(colour, 0.7)]));
 
 export function pompom(x: number, y: number, radius: number, colour: string, random: Random): string {
   const strands = (count: number, thickness: number) =>
     repeat(Math.round(count * radius), () => {
-      const [angle, reach] = [random(0, TURN), Math.sqrt(random()) * radius * 0.88];
+      const [angle, reach] = [random(0, fullTurn), Math.sqrt(random()) * radius * 0.88];
       const [heading, length] = [angle + random(-0.5, 0.5), radius * random(0.14, 0.32)];
       return sliver(
         x + reach * Math.cos(angle),

@@ -1,10 +1,10 @@
-import { UMBER } from '../paint/colour';
+import { umber } from '../paint/colour';
 import { along, bend, box, ellipse, trace, type Curve, type Point } from '../paint/geometry';
 import { fill, place, stroke } from '../paint/svg';
 import { bead, metalSheen, wire } from './trinkets';
 
 const chainShadow = (curve: Curve, width: number) =>
-  place(5, 8, [1.5, 1, 0.5].map((share) => stroke(trace(curve), UMBER, width * share, 0.06)).join(''));
+  place(5, 8, [1.5, 1, 0.5].map((share) => stroke(trace(curve), umber, width * share, 0.06)).join(''));
 
 /** Oval links, lying flat and standing on edge by turns. */
 export function cableChain(curve: Curve, colour: string, scale = 1): string {
@@ -32,5 +32,5 @@ export const strandsTo = ([x, y]: Point): Curve[] => [
 
 /** The tapered loop that joins a pendant to its chain. */
 export const bail = (x: number, top: number, bottom: number, colour: string) =>
-  place(4, 6, fill(box(x - 14, top, 28, bottom - top, 14), UMBER, 0.2)) +
+  place(4, 6, fill(box(x - 14, top, 28, bottom - top, 14), umber, 0.2)) +
   fill(`M${x - 19} ${top + 12}q19 -24 38 0L${x + 9} ${bottom - 5}q-9 12 -18 0Z`, metalSheen(colour));

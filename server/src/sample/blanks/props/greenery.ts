@@ -1,4 +1,4 @@
-import { brighten, deepen, mix, UMBER, WHITE } from '../paint/colour';
+import { brighten, deepen, mix, umber, white } from '../paint/colour';
 import { along, bend, circle, sliver, trace, xy, type Curve } from '../paint/geometry';
 import type { Random } from '../paint/random';
 import { fill, linear, place, radial, repeat, stroke } from '../paint/svg';
@@ -37,7 +37,7 @@ export function firBranch(random: Random): string {
       .join('');
   const stems = twigs.map((twig) => trace(twig, 8)).join('');
   return (
-    place(6, 12, [56, 38, 20].map((width) => stroke(stems, UMBER, width, 0.035)).join('')) +
+    place(6, 12, [56, 38, 20].map((width) => stroke(stems, umber, width, 0.035)).join('')) +
     needleTones
       .map(
         (tone, layer) =>
@@ -54,7 +54,7 @@ export function berries(random: Random): string {
     const reach = index ? random(22, 36) : 0;
     const [x, y, radius] = [reach * Math.cos(index * 1.26), reach * Math.sin(index * 1.26), random(11, 15)];
     return (
-      fill(circle(x + 3, y + 5, radius), UMBER, 0.2) +
+      fill(circle(x + 3, y + 5, radius), umber, 0.2) +
       fill(circle(x, y, radius), skin) +
       fill(circle(x + 3, y + 4, 1.7), '#3a0a0e')
     );
@@ -78,10 +78,10 @@ export function eucalyptus(random: Random): string {
         ),
       ) +
       stroke(blade, brighten(green, 0.25), 1.2, 0.7) +
-      stroke('M0 0Q44 -3 88 0M26 -1L52 -22M26 -1L52 20M48 -1L72 -17M48 -1L72 16', WHITE, 1.2, 0.25);
+      stroke('M0 0Q44 -3 88 0M26 -1L52 -22M26 -1L52 20M48 -1L72 -17M48 -1L72 16', white, 1.2, 0.25);
     const angle = heading + (index % 2 ? 1 : -1) * random(38, 68) * (index > 9 ? 0.3 : 1);
     const size = random(0.85, 1.1) - index * 0.042;
-    const cast = fill(blade, UMBER, 0.07) + stroke(blade, UMBER, 9, 0.03);
+    const cast = fill(blade, umber, 0.07) + stroke(blade, umber, 9, 0.03);
     return place(x + 4, y + 8, cast, angle, size) + place(x, y, leaf, angle, size);
   });
   return stroke(trace(stem, 12), '#80644d', 4) + leaves;
@@ -106,7 +106,7 @@ export function gypsophila(random: Random): string {
     }
   }
   return (
-    place(4, 8, stroke(stalks, UMBER, 3, 0.08) + fill(blooms, UMBER, 0.13)) +
+    place(4, 8, stroke(stalks, umber, 3, 0.08) + fill(blooms, umber, 0.13)) +
     stroke(stalks, '#8a9468', 1.8) +
     fill(blooms, '#fffdf8') +
     fill(hearts, '#e2d6a8')

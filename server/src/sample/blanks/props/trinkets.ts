@@ -1,11 +1,11 @@
 import { materials } from '../finishes';
-import { brighten, deepen, mix, UMBER, WHITE } from '../paint/colour';
+import { brighten, deepen, mix, umber, white } from '../paint/colour';
 import { along, box, circle, ellipse, star, trace, type Curve } from '../paint/geometry';
 import type { Random } from '../paint/random';
 import { metalTones } from '../paint/shaders';
 import { fill, group, linear, place, radial, repeat, stroke } from '../paint/svg';
 
-export const BRASS = materials.gold.colour;
+export const brass = materials.gold.colour;
 
 /** The bands of light on a small turned or drawn piece of metal. */
 export function metalSheen(colour: string, direction: 'across' | 'down' | 'diagonal' = 'across') {
@@ -33,7 +33,7 @@ export function wire(line: string, colour: string, width: number): string {
 export function bead(x: number, y: number, radius: number, colour: string): string {
   const lustre = radial(
     [0.36, 0.3, 0.78],
-    [0, mix(colour, WHITE, 0.9)],
+    [0, mix(colour, white, 0.9)],
     [0.16, brighten(colour, 0.2)],
     [0.45, colour],
     [0.78, deepen(colour, 0.6)],
@@ -46,7 +46,7 @@ export function bead(x: number, y: number, radius: number, colour: string): stri
 export const pool = (x: number, y: number, rx: number, ry: number, opacity: number) =>
   fill(
     ellipse(x, y, rx, ry),
-    radial([0.5, 0.5, 0.5], [0, UMBER], [0.5, UMBER, 0.65], [0.8, UMBER, 0.16], [1, UMBER, 0]),
+    radial([0.5, 0.5, 0.5], [0, umber], [0.5, umber, 0.65], [0.8, umber, 0.16], [1, umber, 0]),
     opacity,
   );
 
@@ -55,7 +55,7 @@ export const looseBauble = (x: number, y: number, radius: number, colour: string
   place(
     x,
     y,
-    wire(circle(0, -56, 6), BRASS, 2.4) + fill(box(-9, -53, 18, 16, 3), metalSheen(BRASS)),
+    wire(circle(0, -56, 6), brass, 2.4) + fill(box(-9, -53, 18, 16, 3), metalSheen(brass)),
     38,
     radius / 42,
   ) +
@@ -65,8 +65,8 @@ export const confettiStar = (x: number, y: number, random: Random) => {
   const outline = star(0, 0, 17, 7.5, 0.1);
   const [angle, size] = [random(0, 72), random(0.7, 1.25)];
   return (
-    place(x + 2, y + 3, fill(outline, UMBER, 0.2), angle, size) +
-    place(x, y, fill(outline, metalSheen(BRASS, 'diagonal')), angle, size)
+    place(x + 2, y + 3, fill(outline, umber, 0.2), angle, size) +
+    place(x, y, fill(outline, metalSheen(brass, 'diagonal')), angle, size)
   );
 };
 
@@ -111,7 +111,7 @@ export function bow(x: number, y: number, colour: string, hung = true): string {
   const tail = 'M-2 0C40 8 54 52 108 70L86 80L88 106C38 84 26 34 -8 12Z';
   const loop = 'M2 -8C34 -52 98 -82 118 -52C130 -32 124 0 108 10C76 24 30 14 2 8Z';
   const half =
-    place(3, 6, fill(tail, UMBER, 0.14)) +
+    place(3, 6, fill(tail, umber, 0.14)) +
     fill(tail, satin) +
     fill(loop, satin) +
     fill(
@@ -149,4 +149,4 @@ export const cord = (line: string, colour: string, width: number) =>
     }),
   );
 
-export const peg = (x: number, y: number) => pool(x + 10, y + 14, 36, 36, 0.4) + bead(x, y, 21, BRASS);
+export const peg = (x: number, y: number) => pool(x + 10, y + 14, 36, 36, 0.4) + bead(x, y, 21, brass);

@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { deepen, UMBER } from '../../paint/colour';
+import { deepen, umber } from '../../paint/colour';
 import { circle, ellipse, symmetric, withMirror } from '../../paint/geometry';
 import { dome, folds, groove, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
@@ -65,7 +65,7 @@ export const cap: Draw = async ({ colour, random }) => {
       within(
         peak,
         [30, 16, 5]
-          .map((width) => stroke(withMirror('M500 562C620 562 720 586 812 634'), UMBER, width, 0.1))
+          .map((width) => stroke(withMirror('M500 562C620 562 720 586 812 634'), umber, width, 0.1))
           .join(''),
       ),
   };

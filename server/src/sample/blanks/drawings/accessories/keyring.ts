@@ -1,11 +1,11 @@
 import type { Draw } from '../../drawing';
-import { UMBER } from '../../paint/colour';
+import { umber } from '../../paint/colour';
 import { circle, hole, symmetric } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
 import { materials } from '../../finishes';
 import { restingShadow } from '../../paint/shadows';
 import { place, stroke, turn } from '../../paint/svg';
-import { bead, BRASS, pool, wire } from '../../props/trinkets';
+import { bead, brass, pool, wire } from '../../props/trinkets';
 import { metalPlate } from '../jewelry/metal-plate';
 import { leather } from './leather';
 
@@ -22,11 +22,11 @@ export const keyring: Draw = async ({ colour }) => ({
   stage: 'linen',
   body:
     turn(24, 604, 214, await metalPlate(key, materials.silver.colour, [groove('M724 210H926', 9, 4)])) +
-    place(7, 10, [30, 22, 14].map((width) => stroke(ring, UMBER, width, 0.08)).join('')) +
-    wire(ring, BRASS, 22) +
-    stroke(ring, UMBER, 1.6, 0.45) +
+    place(7, 10, [30, 22, 14].map((width) => stroke(ring, umber, width, 0.08)).join('')) +
+    wire(ring, brass, 22) +
+    stroke(ring, umber, 1.6, 0.45) +
     (await restingShadow(fob, 18)) +
     (await leather(fob, seam, colour)) +
     pool(503, 366, 30, 30, 0.5) +
-    bead(500, 362, 22, BRASS),
+    bead(500, 362, 22, brass),
 });

@@ -1,4 +1,4 @@
-import { CREAM, deepen, isDark, mix } from '../../paint/colour';
+import { cream, deepen, isDark, mix } from '../../paint/colour';
 import { dome, groove, type HeightLayer } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
@@ -9,7 +9,7 @@ import { flecks, stitches } from '../../paint/textures';
 export const leather = async (outline: string, seam: string, colour: string, shaping: HeightLayer[] = []) =>
   fill(
     outline,
-    radial([0.36, 0.32, 0.85], [0, mix(colour, CREAM, 0.09)], [0.55, colour], [1, deepen(colour, 0.22)]),
+    radial([0.36, 0.32, 0.85], [0, mix(colour, cream, 0.09)], [0.55, colour], [1, deepen(colour, 0.22)]),
   ) +
   flecks(outline, colour, isDark(colour) ? 0.9 : 0.55) +
   (await relief(
@@ -18,4 +18,4 @@ export const leather = async (outline: string, seam: string, colour: string, sha
     matte(colour, 0.2),
   )) +
   stroke(outline, deepen(colour, 0.55), 4) +
-  stitches(seam, mix(colour, CREAM, 0.62), 3.2, 10);
+  stitches(seam, mix(colour, cream, 0.62), 3.2, 10);

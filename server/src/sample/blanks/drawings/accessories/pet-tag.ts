@@ -1,6 +1,6 @@
 import type { Draw } from '../../drawing';
 import { materials } from '../../finishes';
-import { UMBER } from '../../paint/colour';
+import { umber } from '../../paint/colour';
 import { box, circle, hole } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
 import { restingShadow } from '../../paint/shadows';
@@ -21,7 +21,7 @@ export const petTag: Draw = async ({ colour, festive }) => {
     stage: 'linen',
     body:
       (await metalPlate(tag, colour, [groove(circle(500, 646, 252), 5, 2.5)])) +
-      place(5, 8, stroke(loop, UMBER, 18, 0.16)) +
+      place(5, 8, stroke(loop, umber, 18, 0.16)) +
       wire(loop, colour, 16) +
       bail(500, 304, 414, colour) +
       (await restingShadow(collar, 14)) +

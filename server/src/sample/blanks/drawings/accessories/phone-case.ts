@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { deepen, WHITE } from '../../paint/colour';
+import { deepen, white } from '../../paint/colour';
 import { box, circle } from '../../paint/geometry';
 import { dome, raise } from '../../paint/heights';
 import { relief } from '../../paint/relief';
@@ -14,7 +14,7 @@ const lens = (x: number, y: number) =>
   fill(circle(x, y, 36), '#121318') +
   wire(circle(x, y, 37), '#8b8e96', 6) +
   fill(circle(x, y, 18), radial([0.35, 0.35, 0.7], [0, '#5670a8'], [0.45, '#1b2340'], [1, '#07080c'])) +
-  fill(circle(x - 7, y - 8, 4), WHITE, 0.7);
+  fill(circle(x - 7, y - 8, 4), white, 0.7);
 
 export const phoneCase: Draw = async ({ colour }) => ({
   stage: 'linen',
@@ -26,13 +26,13 @@ export const phoneCase: Draw = async ({ colour }) => ({
     ) +
     fill(shell, colour),
   lighting:
-    (await relief(shell, [dome(shell, 18, 16), raise(stroke(camera, WHITE, 14), 4, 7)], matte(colour, 0.3))) +
+    (await relief(shell, [dome(shell, 18, 16), raise(stroke(camera, white, 14), 4, 7)], matte(colour, 0.3))) +
     fill(
       shell,
       linear(
         'diagonal',
-        [0, WHITE, 0.16],
-        [0.45, WHITE, 0.02],
+        [0, white, 0.16],
+        [0.45, white, 0.02],
         [0.5, deepen(colour, 0.6), 0],
         [1, deepen(colour, 0.6), 0.14],
       ),

@@ -8,7 +8,7 @@ import { shadow } from '../../paint/shadows';
 import { bothSides, fill } from '../../paint/svg';
 import { stitches, threadFor, weave } from '../../paint/textures';
 import { leatherStrap } from '../../props/straps';
-import { bead, BRASS, peg } from '../../props/trinkets';
+import { bead, brass, peg } from '../../props/trinkets';
 
 const bag =
   'M186 384Q280 372 370 366Q500 388 630 366Q720 372 814 384C806 560 812 760 796 922Q792 948 764 950C600 962 400 962 236 950Q208 948 204 922C188 760 196 560 186 384Z';
@@ -42,6 +42,6 @@ export const toteBag: Draw = async ({ colour, random }) => ({
       matte(colour),
     )) +
     leatherStrap('M362 446C372 290 440 52 500 50C560 52 628 290 638 446', 32) +
-    bothSides(bead(363, 428, 8, BRASS), bead(366, 398, 8, BRASS)) +
+    bothSides(bead(363, 428, 8, brass), bead(366, 398, 8, brass)) +
     peg(500, 86),
 });

@@ -1,10 +1,10 @@
 import type { Draw } from '../../drawing';
-import { deepen, WHITE } from '../../paint/colour';
+import { deepen, white } from '../../paint/colour';
 import { box } from '../../paint/geometry';
 import { raise } from '../../paint/heights';
 import { restingShadow, shadow } from '../../paint/shadows';
 import { fill, stroke, turn } from '../../paint/svg';
-import { BRASS, metalSheen } from '../../props/trinkets';
+import { brass, metalSheen } from '../../props/trinkets';
 import { leather } from './leather';
 
 const front = box(130, 290, 740, 520, 38);
@@ -27,10 +27,10 @@ export const wallet: Draw = async ({ colour }) => ({
       500,
       300,
       await card(240, 206, '#efe7d8'),
-      fill(box(290, 238, 60, 44, 8), metalSheen(BRASS, 'diagonal')),
+      fill(box(290, 238, 60, 44, 8), metalSheen(brass, 'diagonal')),
     ),
     await leather(front, 'M186 314H822Q846 314 846 338V762Q846 786 822 786H186', colour, [
-      raise(fill(box(120, 280, 56, 540), WHITE), 10, 7),
+      raise(fill(box(120, 280, 56, 540), white), 10, 7),
     ]),
   ),
 });

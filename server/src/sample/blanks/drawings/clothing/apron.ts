@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { WHITE } from '../../paint/colour';
+import { white } from '../../paint/colour';
 import { box, symmetric, withMirror } from '../../paint/geometry';
 import { dome, folds, groove, raise, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
@@ -8,7 +8,7 @@ import { shadow } from '../../paint/shadows';
 import { bothSides, fill } from '../../paint/svg';
 import { stitches, threadFor, weave } from '../../paint/textures';
 import { leatherStrap } from '../../props/straps';
-import { bead, BRASS, peg } from '../../props/trinkets';
+import { bead, brass, peg } from '../../props/trinkets';
 
 const cloth = symmetric(
   'M500 252C570 252 630 250 684 244C686 420 720 540 818 572C826 700 830 830 836 950C730 972 610 956 500 966',
@@ -43,13 +43,13 @@ export const apron: Draw = async ({ colour, random }) => ({
           [420, 860, 400, 1060, 4, 30],
           [590, 860, 610, 1060, -4, 26],
         ]),
-        raise(fill(pocket, WHITE), 3, 4),
+        raise(fill(pocket, white), 3, 4),
         groove('M334 690H666', 8, 5),
         rumples(random, 4, 85),
       ],
       matte(colour),
     )) +
     leatherStrap('M350 280C380 190 450 50 500 48C550 50 620 190 650 280', 26) +
-    bothSides(bead(352, 274, 9, BRASS), bead(204, 594, 9, BRASS)) +
+    bothSides(bead(352, 274, 9, brass), bead(204, 594, 9, brass)) +
     peg(500, 76),
 });

@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { CREAM, deepen, WHITE } from '../../paint/colour';
+import { cream, deepen, white } from '../../paint/colour';
 import { box, circle, symmetric, xy } from '../../paint/geometry';
 import { dome, folds, raise } from '../../paint/heights';
 import { relief } from '../../paint/relief';
@@ -37,7 +37,7 @@ export const beanie: Draw = async ({ colour, random }) => {
         [
           dome(whole, 60, 40),
           dome(cuff, 14, 12),
-          raise(stroke(ridges, WHITE, 13), 3, 5),
+          raise(stroke(ridges, white, 13), 3, 5),
           folds(9, -18, [
             [470, 230, 350, 440, 20, 22],
             [530, 230, 660, 430, -20, 22],
@@ -48,10 +48,10 @@ export const beanie: Draw = async ({ colour, random }) => {
       )) +
       within(crown, await shadow(circle(496, 168, 104) + box(180, 622, 640, 14), 7, 0.3)) +
       stroke('M206 644Q500 632 794 644', deepen(colour, 0.7), 3, 0.5) +
-      pompom(500, 165, 112, deepen(CREAM, 0.05), random) +
+      pompom(500, 165, 112, deepen(cream, 0.05), random) +
       (await shadow(label, 5, 0.45)) +
-      fill(label, CREAM) +
-      weave(label, CREAM, 0.8) +
-      stitches(box(319, 691, 362, 158, 7), deepen(CREAM, 0.4), 1.8),
+      fill(label, cream) +
+      weave(label, cream, 0.8) +
+      stitches(box(319, 691, 362, 158, 7), deepen(cream, 0.4), 1.8),
   };
 };

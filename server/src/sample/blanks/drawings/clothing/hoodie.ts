@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { CREAM, deepen, UMBER, WHITE } from '../../paint/colour';
+import { cream, deepen, umber, white } from '../../paint/colour';
 import { circle, symmetric, withMirror } from '../../paint/geometry';
 import { dome, raise } from '../../paint/heights';
 import { fill, place, stroke } from '../../paint/svg';
@@ -13,7 +13,7 @@ const pocket = symmetric(
   'M500 664C550 664 600 664 636 662C644 716 664 752 694 772C694 796 692 816 688 836C620 842 560 842 500 842',
 );
 const cords = 'M462 272C452 310 462 340 450 376M538 272C550 306 540 334 552 366';
-const STEEL = materials.silver.colour;
+const steel = materials.silver.colour;
 
 export const hoodie: Draw = (brief) =>
   garment(
@@ -38,11 +38,11 @@ export const hoodie: Draw = (brief) =>
       ],
       shaping: [
         dome(hood, 22, 12, 'M500 100C350 100 360 190 500 262C640 190 650 100 500 100'),
-        raise(fill(pocket, WHITE), 5, 5),
+        raise(fill(pocket, white), 5, 5),
       ],
     },
-    wire(circle(462, 270, 7) + circle(538, 270, 7), STEEL, 4) +
-      place(3, 5, stroke(cords, UMBER, 11, 0.2)) +
-      cord(cords, deepen(CREAM, 0.02), 9) +
-      wire('M450 374l-4 16M552 364l4 16', STEEL, 9),
+    wire(circle(462, 270, 7) + circle(538, 270, 7), steel, 4) +
+      place(3, 5, stroke(cords, umber, 11, 0.2)) +
+      cord(cords, deepen(cream, 0.02), 9) +
+      wire('M450 374l-4 16M552 364l4 16', steel, 9),
   );

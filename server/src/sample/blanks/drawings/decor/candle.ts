@@ -1,30 +1,30 @@
 import type { Draw } from '../../drawing';
-import { CREAM, deepen, mix } from '../../paint/colour';
+import { cream, deepen, mix } from '../../paint/colour';
 import { ellipse } from '../../paint/geometry';
 import { fill, linear, radial, stroke, within } from '../../paint/svg';
 import { flecks } from '../../paint/textures';
-import { BRASS, glow } from '../../props/trinkets';
+import { brass, glow } from '../../props/trinkets';
 import { roundness, standingShadow } from '../home/vessel';
 
 const jar = 'M236 290V816C236 926 764 926 764 816V290Z';
 const mouth = ellipse(500, 290, 264, 56);
 const label = 'M306 412Q500 446 694 412V786Q500 826 306 786Z';
-const FLAME = '#ffb14a';
+const flame = '#ffb14a';
 
 export const candle: Draw = async ({ colour }) => ({
   stage: 'table',
   body:
     standingShadow(500, 856, 264) +
     fill(jar, colour) +
-    fill(jar, radial([0.5, 0.08, 0.5], [0, FLAME, 0.6], [1, FLAME, 0])) +
+    fill(jar, radial([0.5, 0.08, 0.5], [0, flame, 0.6], [1, flame, 0])) +
     roundness(jar, colour, 0.5) +
-    stroke('M250 838C310 896 690 896 750 838', mix(colour, CREAM, 0.5), 5, 0.35) +
-    fill(label, CREAM) +
-    flecks(label, CREAM, 0.5) +
-    stroke('M319 427Q500 458 681 427V776Q500 812 319 776Z', BRASS, 2.4) +
+    stroke('M250 838C310 896 690 896 750 838', mix(colour, cream, 0.5), 5, 0.35) +
+    fill(label, cream) +
+    flecks(label, cream, 0.5) +
+    stroke('M319 427Q500 458 681 427V776Q500 812 319 776Z', brass, 2.4) +
     fill(
       mouth,
-      linear('across', [0, deepen(colour, 0.4)], [0.5, mix(colour, FLAME, 0.55)], [1, deepen(colour, 0.2)]),
+      linear('across', [0, deepen(colour, 0.4)], [0.5, mix(colour, flame, 0.55)], [1, deepen(colour, 0.2)]),
     ) +
     within(
       mouth,
@@ -33,10 +33,10 @@ export const candle: Draw = async ({ colour }) => ({
         radial([0.5, 0.4, 0.55], [0, '#ffe3a1'], [0.4, '#fdf0d2'], [1, '#e8d5b4']),
       ),
     ) +
-    stroke(mouth, mix(colour, CREAM, 0.25), 9) +
+    stroke(mouth, mix(colour, cream, 0.25), 9) +
     stroke(
       mouth,
-      linear('across', [0, CREAM, 0.1], [0.2, CREAM, 0.85], [0.6, CREAM, 0.2], [1, CREAM, 0.5]),
+      linear('across', [0, cream, 0.1], [0.2, cream, 0.85], [0.6, cream, 0.2], [1, cream, 0.5]),
       2.5,
     ) +
     glow(500, 240, 230) +
@@ -49,10 +49,10 @@ export const candle: Draw = async ({ colour }) => ({
     label,
     linear(
       'across',
-      [0, deepen(CREAM, 0.7), 0.08],
-      [0.25, CREAM, 0],
-      [0.55, deepen(CREAM, 0.7), 0],
-      [1, deepen(CREAM, 0.7), 0.2],
+      [0, deepen(cream, 0.7), 0.08],
+      [0.25, cream, 0],
+      [0.55, deepen(cream, 0.7), 0],
+      [1, deepen(cream, 0.7), 0.2],
     ),
   ),
 });

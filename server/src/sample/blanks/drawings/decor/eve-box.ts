@@ -5,7 +5,7 @@ import { groove } from '../../paint/heights';
 import { restingShadow } from '../../paint/shadows';
 import { fill, linear, repeat, stroke, turn } from '../../paint/svg';
 import { timber } from '../../paint/textures';
-import { bead, BRASS, metalSheen } from '../../props/trinkets';
+import { bead, brass, metalSheen } from '../../props/trinkets';
 import { slab } from '../home/woodwork';
 
 const lid = box(130, 236, 740, 538, 14);
@@ -17,9 +17,9 @@ const corner = (x: number, y: number, degrees: number) =>
     y,
     fill(
       `M${x} ${y + 14}q0 -14 14 -14h56q-6 22 -30 26q-12 2 -14 14q-4 24 -26 30Z`,
-      metalSheen(BRASS, 'diagonal'),
+      metalSheen(brass, 'diagonal'),
     ),
-    bead(x + 16, y + 16, 5, deepen(BRASS, 0.3)),
+    bead(x + 16, y + 16, 5, deepen(brass, 0.3)),
   );
 
 export const eveBox: Draw = async ({ colour, random }) => ({
@@ -40,14 +40,14 @@ export const eveBox: Draw = async ({ colour, random }) => ({
       0.7,
     ),
     fill(front, linear('down', [0, deepen(colour, 0.9), 0.1], [1, deepen(colour, 0.9), 0.3])),
-    fill(box(250, 226, 90, 18, 8) + box(660, 226, 90, 18, 8), metalSheen(BRASS, 'down')),
+    fill(box(250, 226, 90, 18, 8) + box(660, 226, 90, 18, 8), metalSheen(brass, 'down')),
     await slab(lid, colour, random, { thickness: 22, routing: [groove(box(172, 276, 656, 458, 10), 6, 3)] }),
     corner(130, 236, 0),
     corner(870, 236, 90),
     corner(870, 774, 180),
     corner(130, 774, 270),
-    fill(box(466, 774, 76, 22, 6) + 'M484 790h40v44q0 22 -20 22t-20 -22Z', metalSheen(BRASS)),
-    stroke('M484 797h40', deepen(BRASS, 0.7), 2),
-    bead(504, 832, 9, BRASS),
+    fill(box(466, 774, 76, 22, 6) + 'M484 790h40v44q0 22 -20 22t-20 -22Z', metalSheen(brass)),
+    stroke('M484 797h40', deepen(brass, 0.7), 2),
+    bead(504, 832, 9, brass),
   ),
 });

@@ -1,6 +1,6 @@
 import type { Draw } from '../../drawing';
 import { materials } from '../../finishes';
-import { UMBER } from '../../paint/colour';
+import { umber } from '../../paint/colour';
 import { along, bend, symmetric, withMirror } from '../../paint/geometry';
 import { groove } from '../../paint/heights';
 import { bothSides, place, stroke } from '../../paint/svg';
@@ -21,7 +21,7 @@ export const hangingSign: Draw = async ({ colour, accent, random }) => ({
   body:
     (await slab(plaque, colour, random, { thickness: 14, routing: [groove(border, 7, 4)] })) +
     bothSides(punchedHole(240, 422, 10, colour)) +
-    place(5, 8, stroke(twine, UMBER, 10, 0.12)) +
+    place(5, 8, stroke(twine, umber, 10, 0.12)) +
     cord(twine, '#c7a877', 9) +
     [-1, 1]
       .map((side) =>

@@ -1,12 +1,12 @@
 import type { Draw } from '../../drawing';
-import { CREAM, deepen, WHITE } from '../../paint/colour';
+import { cream, deepen, white } from '../../paint/colour';
 import { ellipse } from '../../paint/geometry';
 import { dome } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { glossy } from '../../paint/shaders';
 import { haze } from '../../paint/shadows';
 import { fill, linear, radial, stroke, within } from '../../paint/svg';
-import { BRASS, metalSheen } from '../../props/trinkets';
+import { brass, metalSheen } from '../../props/trinkets';
 import { roundness, standingShadow } from './vessel';
 
 const cup = 'M170 290V770C170 900 690 900 690 770V290Z';
@@ -27,17 +27,17 @@ export const mug: Draw = async ({ colour }) => ({
     fill(cup, colour),
   lighting:
     roundness(cup, colour, 0.5) +
-    fill(mouth, linear('across', [0, deepen(CREAM, 0.32)], [0.65, CREAM], [1, deepen(CREAM, 0.1)])) +
+    fill(mouth, linear('across', [0, deepen(cream, 0.32)], [0.65, cream], [1, deepen(cream, 0.1)])) +
     within(
       mouth,
       fill(ellipse(430, 326, 246, 54), '#c39a6b'),
       fill(ellipse(430, 331, 238, 52), radial([0.6, 0.3, 0.7], [0, '#7d4c2b'], [1, '#40220f'])),
     ) +
-    stroke(mouth, metalSheen(BRASS), 9) +
+    stroke(mouth, metalSheen(brass), 9) +
     (await haze(
-      stroke('M390 270C330 200 450 160 390 70M470 270C440 210 520 180 490 110', WHITE, 18),
+      stroke('M390 270C330 200 450 160 390 70M470 270C440 210 520 180 490 110', white, 18),
       12,
-      WHITE,
+      white,
       0.36,
     )),
 });

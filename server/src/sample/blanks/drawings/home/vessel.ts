@@ -1,4 +1,4 @@
-import { deepen, isDark, WHITE } from '../../paint/colour';
+import { deepen, isDark, white } from '../../paint/colour';
 import { fill, linear } from '../../paint/svg';
 import { pool } from '../../props/trinkets';
 
@@ -24,14 +24,14 @@ export function roundness(outline: string, colour: string, gloss: number): strin
       outline,
       linear(
         'across',
-        [0.05, WHITE, 0],
-        [0.075, WHITE, gloss],
-        [0.115, WHITE, gloss * 0.85],
-        [0.14, WHITE, gloss * 0.2],
-        [0.4, WHITE, 0],
-        [0.93, WHITE, 0],
-        [0.965, WHITE, gloss * 0.3],
-        [1, WHITE, 0],
+        [0.05, white, 0],
+        [0.075, white, gloss],
+        [0.115, white, gloss * 0.85],
+        [0.14, white, gloss * 0.2],
+        [0.4, white, 0],
+        [0.93, white, 0],
+        [0.965, white, gloss * 0.3],
+        [1, white, 0],
       ),
     )
   );

@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { bend, circle, heart, hole, symmetric, TURN, type Curve } from '../../paint/geometry';
+import { bend, circle, heart, hole, symmetric, fullTurn, type Curve } from '../../paint/geometry';
 import { bothSides, fill } from '../../paint/svg';
 import { cableChain } from '../../props/chains';
 import { metalSheen, wire } from '../../props/trinkets';
@@ -9,7 +9,7 @@ const plate = symmetric('M500 612C600 612 690 608 760 598C830 592 836 744 772 75
 
 /** The chain leaves the plate's right end and runs round the top to its left. */
 const loop: Curve = (share) => {
-  const angle = (0.098 - share * 0.696) * TURN;
+  const angle = (0.098 - share * 0.696) * fullTurn;
   return [500 + 392 * Math.cos(angle), 470 + 316 * Math.sin(angle)];
 };
 

@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { WHITE } from '../../paint/colour';
+import { white } from '../../paint/colour';
 import { box, hole } from '../../paint/geometry';
 import { raise } from '../../paint/heights';
 import { stroke } from '../../paint/svg';
@@ -10,7 +10,7 @@ export const dogTag: Draw = async ({ colour }) => ({
   stage: 'satin',
   body:
     (await metalPlate(box(296, 284, 408, 640, 120) + hole(500, 346, 16), colour, [
-      raise(stroke(box(306, 294, 388, 620, 110), WHITE, 18), 4, 5),
+      raise(stroke(box(306, 294, 388, 620, 110), white, 18), 4, 5),
     ])) +
     strandsTo([500, 248])
       .map((strand) => ballChain(strand, colour))

@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { deepen, WHITE } from '../../paint/colour';
+import { deepen, white } from '../../paint/colour';
 import { ellipse, hole, symmetric } from '../../paint/geometry';
 import { dome, raise } from '../../paint/heights';
 import { relief } from '../../paint/relief';
@@ -33,7 +33,7 @@ export const signetRing: Draw = async ({ colour }) => {
       within(bore, fill(outside + throughBore, farWall)) +
       (await relief(
         front,
-        [dome(front, 14, 11), dome(front, 50, 44), raise(fill(table, WHITE), 26, 30)],
+        [dome(front, 14, 11), dome(front, 50, 44), raise(fill(table, white), 26, 30)],
         polished(colour),
       )) +
       stroke(front, deepen(colour, 0.5), 1.6, 0.7) +

@@ -1,12 +1,12 @@
 import type { Draw } from '../../drawing';
-import { UMBER } from '../../paint/colour';
+import { umber } from '../../paint/colour';
 import { circle, ellipse } from '../../paint/geometry';
 import { sphere } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { glossy } from '../../paint/shaders';
 import { shadow } from '../../paint/shadows';
 import { fill, group, place, repeat, stroke } from '../../paint/svg';
-import { bow, BRASS, metalSheen, wire } from '../../props/trinkets';
+import { bow, brass, metalSheen, wire } from '../../props/trinkets';
 
 const ball = circle(500, 596, 335);
 const cap = `M452 208Q500 194 548 208L554 268${[4, 3, 1, -1, -3, -4].map((rise) => `q-9 20 -18 ${rise}`).join('')}Z`;
@@ -19,16 +19,16 @@ export const bauble: Draw = async ({ colour, accent }) => {
     // Faintly again over the lettering: foil keeps most of its brightness in shade.
     lighting:
       group({ opacity: 0.25 }, glass) +
-      wire(ellipse(500, 180, 19, 28), BRASS, 6) +
-      place(2, 6, fill(cap, UMBER, 0.3)) +
-      fill(cap, metalSheen(BRASS)) +
+      wire(ellipse(500, 180, 19, 28), brass, 6) +
+      place(2, 6, fill(cap, umber, 0.3)) +
+      fill(cap, metalSheen(brass)) +
       stroke(
         repeat(7, (flute) => `M${461 + flute * 13} 214L${457 + flute * 14.4} 266`),
-        UMBER,
+        umber,
         2,
         0.2,
       ) +
-      wire('M452 209Q500 220 548 209', BRASS, 5) +
+      wire('M452 209Q500 220 548 209', brass, 5) +
       bow(500, 142, accent),
   };
 };

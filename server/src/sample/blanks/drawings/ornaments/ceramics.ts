@@ -1,5 +1,5 @@
 import type { Draw } from '../../drawing';
-import { deepen, WHITE } from '../../paint/colour';
+import { deepen, white } from '../../paint/colour';
 import { box, circle, heart, star } from '../../paint/geometry';
 import { dome } from '../../paint/heights';
 import { relief } from '../../paint/relief';
@@ -7,9 +7,9 @@ import { glossy } from '../../paint/shaders';
 import { shadow } from '../../paint/shadows';
 import { fill, linear, place, stroke } from '../../paint/svg';
 import { flecks, punchedHole } from '../../paint/textures';
-import { bow, BRASS, metalSheen } from '../../props/trinkets';
+import { bow, brass, metalSheen } from '../../props/trinkets';
 
-const glaze = linear('diagonal', [0.1, WHITE, 0.14], [0.36, WHITE, 0.07], [0.38, WHITE, 0.01], [1, WHITE, 0]);
+const glaze = linear('diagonal', [0.1, white, 0.14], [0.36, white, 0.07], [0.38, white, 0.01], [1, white, 0]);
 
 /** A flat, glazed ornament with a gilded edge, hung by a ribbon through the hole at `holeY`. */
 const ceramic =
@@ -18,13 +18,13 @@ const ceramic =
     stage: 'hanging',
     body:
       (await shadow(outline, 28, 0.3)) +
-      place(6, 8, fill(outline, deepen(BRASS, 0.55))) +
+      place(6, 8, fill(outline, deepen(brass, 0.55))) +
       fill(outline, colour) +
       flecks(outline, colour, 0.3),
     lighting:
       (await relief(outline, [dome(outline, 20, 14), dome(outline, 90, 22)], glossy(colour))) +
       fill(outline, glaze) +
-      stroke(outline, metalSheen(BRASS, 'diagonal'), 8) +
+      stroke(outline, metalSheen(brass, 'diagonal'), 8) +
       punchedHole(500, holeY, 13, colour) +
       fill(box(492, bowY, 16, holeY - bowY + 2, 7), deepen(accent, 0.12)) +
       bow(500, bowY, accent),

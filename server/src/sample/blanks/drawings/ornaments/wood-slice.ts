@@ -1,15 +1,15 @@
 import type { Draw } from '../../drawing';
 import { brighten, deepen, mix } from '../../paint/colour';
-import { box, polar, TURN, xy } from '../../paint/geometry';
+import { box, polar, fullTurn, xy } from '../../paint/geometry';
 import { shadow } from '../../paint/shadows';
 import { fill, place, radial, repeat, stroke, within } from '../../paint/svg';
 import { flecks, punchedHole } from '../../paint/textures';
 import { bow } from '../../props/trinkets';
 
-const BARK = '#5f4129';
+const barkColour = '#5f4129';
 
 export const woodSlice: Draw = async ({ colour, accent, random }) => {
-  const phase = random(0, TURN);
+  const phase = random(0, fullTurn);
   const wobble = (angle: number) =>
     1 + 0.016 * Math.sin(3 * angle + phase) + 0.01 * Math.sin(5 * angle + 2 * phase);
   const ring = (radius: number, drift = 0) =>
@@ -22,7 +22,7 @@ export const woodSlice: Draw = async ({ colour, accent, random }) => {
   const face = ring(333);
   const plates = (count: number) =>
     repeat(count, () => {
-      const [angle, reach] = [random(0, TURN), random(336, 356)];
+      const [angle, reach] = [random(0, fullTurn), random(336, 356)];
       const at = (turned: number) =>
         xy(500 + reach * wobble(turned) * Math.cos(turned), 586 + reach * wobble(turned) * Math.sin(turned));
       return `M${at(angle)}L${at(angle + random(0.005, 0.04))}`;
@@ -38,10 +38,10 @@ export const woodSlice: Draw = async ({ colour, accent, random }) => {
     stage: 'hanging',
     body:
       (await shadow(bark, 28)) +
-      place(8, 9, fill(bark, deepen(BARK, 0.6))) +
-      fill(bark, BARK) +
-      stroke(plates(300), deepen(BARK, 0.7), 4, 0.8) +
-      stroke(plates(240), mix(BARK, '#cbb08c', 0.45), 3, 0.75) +
+      place(8, 9, fill(bark, deepen(barkColour, 0.6))) +
+      fill(bark, barkColour) +
+      stroke(plates(300), deepen(barkColour, 0.7), 4, 0.8) +
+      stroke(plates(240), mix(barkColour, '#cbb08c', 0.45), 3, 0.75) +
       fill(face, heartwood) +
       within(
         face,

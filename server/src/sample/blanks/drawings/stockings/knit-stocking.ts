@@ -1,6 +1,6 @@
 import type { Draw } from '../../drawing';
 import { materials } from '../../finishes';
-import { brighten, CREAM, deepen, isDark } from '../../paint/colour';
+import { brighten, cream, deepen, isDark } from '../../paint/colour';
 import { circle, xy } from '../../paint/geometry';
 import { fill } from '../../paint/svg';
 import { sock, stocking } from './stocking';
@@ -44,7 +44,7 @@ const inHeelOrToe = (x: number, y: number) =>
 export const knitStocking: Draw = (brief) => {
   const { colour, random } = brief;
   const chart = [...border, ...(random() < 0.5 ? snowflake : tree)];
-  const secondYarn = isDark(colour) ? CREAM : materials.red.colour;
+  const secondYarn = isDark(colour) ? cream : materials.red.colour;
   const yarns = { plain: '', light: '', second: '' };
   for (let row = 0; row < 54; row++) {
     for (let column = 0; column < 40; column++) {

@@ -1,6 +1,6 @@
 import type { Draw } from '../../drawing';
 import { materials } from '../../finishes';
-import { CREAM, deepen, isDark } from '../../paint/colour';
+import { cream, deepen, isDark } from '../../paint/colour';
 import { box } from '../../paint/geometry';
 import { dome, folds, rumples } from '../../paint/heights';
 import { relief } from '../../paint/relief';
@@ -8,13 +8,13 @@ import { matte } from '../../paint/shaders';
 import { shadow } from '../../paint/shadows';
 import { fill, linear, place, turn } from '../../paint/svg';
 import { pompom, weave } from '../../paint/textures';
-import { bow, BRASS, cord, pool } from '../../props/trinkets';
+import { bow, brass, cord, pool } from '../../props/trinkets';
 
 const sack =
   'M396 290C370 240 326 200 310 146Q346 118 384 150Q420 126 456 160Q500 136 540 160Q580 124 616 148Q656 116 692 146C676 200 630 240 606 290C720 340 800 450 812 620C820 730 812 810 830 884Q832 910 800 910C620 934 380 934 200 910Q168 910 172 884C190 810 180 730 190 620C202 450 284 340 396 290Z';
 
 export const santaSack: Draw = async ({ colour, random }) => {
-  const rope = isDark(colour) ? deepen(CREAM, 0.08) : materials.red.colour;
+  const rope = isDark(colour) ? deepen(cream, 0.08) : materials.red.colour;
   return {
     stage: 'table',
     body:
@@ -25,9 +25,9 @@ export const santaSack: Draw = async ({ colour, random }) => {
         -12,
         470,
         140,
-        fill(box(420, 84, 160, 130, 4), linear('diagonal', [0, CREAM], [0.7, deepen(CREAM, 0.25)])),
-        fill(box(490, 84, 20, 120), BRASS),
-        place(500, 80, bow(0, 0, BRASS, false), 0, 0.52),
+        fill(box(420, 84, 160, 130, 4), linear('diagonal', [0, cream], [0.7, deepen(cream, 0.25)])),
+        fill(box(490, 84, 20, 120), brass),
+        place(500, 80, bow(0, 0, brass, false), 0, 0.52),
       ) +
       fill(sack, colour),
     lighting:

@@ -1,5 +1,5 @@
 import type { Brief, Drawing } from '../../drawing';
-import { CREAM, deepen } from '../../paint/colour';
+import { cream, deepen } from '../../paint/colour';
 import { box } from '../../paint/geometry';
 import { dome, folds } from '../../paint/heights';
 import { relief } from '../../paint/relief';
@@ -13,7 +13,7 @@ export const sock =
   'M378 300H744C742 420 722 540 738 650C752 740 720 796 650 832C560 878 470 946 356 956C250 964 190 900 204 826C216 764 290 738 346 694C400 650 384 470 378 300Z';
 const cuff = box(356, 160, 408, 204, 30);
 /** Patterned cloth is lit in a neutral tint, or a red sock's light would turn its white yarn pink. */
-const PATTERN_TINT = '#857468';
+const patternTint = '#857468';
 
 /** Hangs a sock of any cloth from the mantel, under a fur cuff. `trim` is sewn on over its shading. */
 export async function stocking(
@@ -34,7 +34,7 @@ export async function stocking(
         [660, 330, 640, 620, -12, 30],
       ]),
     ],
-    matte(sheen ? colour : PATTERN_TINT, sheen),
+    matte(sheen ? colour : patternTint, sheen),
   );
   return {
     stage: 'mantel',
@@ -46,7 +46,7 @@ export async function stocking(
         await shadow(sock + cuff, 22),
         cord('M716 180C706 110 716 60 738 52C764 62 762 120 744 180', deepen(colour, 0.1), 12),
         within(sock, cloth, shading, await shadow(cuff, 14, 0.55)),
-        place(560, 262, fur(408, 200, CREAM, random)),
+        place(560, 262, fur(408, 200, cream, random)),
         trim,
       ) + peg(719, 44),
   };
