@@ -45,7 +45,11 @@ const variant = {
   productId: 'p',
   styleName: 'Red',
   imageUrls: [],
-  artwork: { designId: 'd', blank: 'b', preset: { name: 'Olivia', font: 'Cinzel', ink: 'Gold foil' } },
+  artwork: {
+    designId: 'd',
+    blank: 'b',
+    preset: { name: 'Olivia', font: 'Cinzel', ink: 'Gold foil', surface: '#26385f' },
+  },
   price: 2000,
   salePrice: 2000,
   wasPrice: null,
@@ -88,6 +92,14 @@ async function openProduct(fields, routes = {}) {
 afterAll(() => queryClient.clear());
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+test('a colour that would vanish on the style gets a warning', async () => {
+  await openProduct([field('color', 'Thread', { options: ['Navy', 'Ivory'] })]);
+  fireEvent.press(screen.getByRole('radio', { name: 'Navy' }));
+  expect(screen.getByText(/Navy will be hard to see/)).toBeTruthy();
+  fireEvent.press(screen.getByRole('radio', { name: 'Ivory' }));
+  expect(screen.queryByText(/hard to see/)).toBeNull();
+});
 
 test('the form draws a name, refuses what cannot be made, and sends the rest as typed', async () => {
   const sent = await openProduct([field('name', 'Name', { maxLength: 14 }), field('date', 'Born')]);

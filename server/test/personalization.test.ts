@@ -277,6 +277,12 @@ describe('the server as the authority', () => {
     expect([status, body.message]).toEqual([400, 'We can’t make “ễ” on this product']);
   });
 
+  it('measures the surface of a style whose ink shoppers choose', async () => {
+    const { id } = await addDesignedProduct(t, { fields: [{ type: 'color' }], slots: [nameSlot] });
+    const { variants } = (await t.anonymous.get(`/products/${id}`)).body;
+    expect(variants[0].artwork.preset).toEqual({ surface: '#ffffff' });
+  });
+
   it('changes nothing when staff send a bad set-up', async () => {
     const staff = await t.staff();
     const before = (await staff.get(frame.path)).body;

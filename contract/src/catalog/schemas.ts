@@ -43,7 +43,7 @@ export const productCardSchema = z.object({
   productionDays: z.int(),
   artwork: artworkSchema.nullable(),
   personalizationTypes: z.array(fieldTypeSchema),
-  /** The limit of the field `name`, so that a card shows no name that the form would refuse. */
+  /** The longest name that the product takes, so that a card shows no name that the form would refuse. */
   nameMaxLength: z.int().nullable(),
 });
 export type ProductCard = z.infer<typeof productCardSchema>;

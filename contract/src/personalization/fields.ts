@@ -4,6 +4,18 @@ import type { FieldType, PersonalizationField } from './schemas';
 /** A field without its product, as an order or the console's editor holds it. */
 export type Field = Omit<PersonalizationField, 'productId'>;
 
+/** A required field without limits, named after its type. */
+export const fieldOf = (type: FieldType, more: Partial<Field> = {}): Field => ({
+  id: type,
+  type,
+  label: type,
+  required: true,
+  maxLength: null,
+  options: null,
+  allowEmoji: false,
+  ...more,
+});
+
 const longestText = 500;
 const mostInitials = 3;
 

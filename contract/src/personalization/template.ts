@@ -49,6 +49,10 @@ export function membersOf(slot: SlotOf<'family'>, values: DesignValues) {
   }).filter(({ text, motif }) => fill(text, values) ?? (slot.motif?.includes('#}') && fill(motif, values)));
 }
 
+/** The template that says what a slot shows. */
+export const contentOf = (slot: Slot) =>
+  slot.kind === 'photo' ? slot.photo : slot.kind === 'motif' ? slot.motif : slot.text;
+
 export const slotsOf = (design: Design): Slot[] => design.areas.flatMap((area) => area.slots);
 
 /** A photo slot's example shows until its field has a value, or is known to stay empty. */
@@ -61,21 +65,3 @@ export function photoSlotOf(design: Design, fieldId: string): SlotOf<'photo'> | 
     .filter((slot) => slot.kind === 'photo')
     .find((slot) => keysOf(slot.photo).includes(fieldId));
 }
-
-/** The values that "Shop for someone" puts on every card. */
-const personKeys = new Set(['name', 'initials', 'birthMonth', 'birthFlower']);
-
-function showsPerson(slot: Slot): boolean {
-  const template = slot.kind === 'photo' ? slot.photo : slot.kind === 'motif' ? slot.motif : slot.text;
-  return keysOf(template).some((key) => personKeys.has(key));
-}
-
-const keepSlots = (design: Design, keep: (slot: Slot) => boolean): Design => ({
-  areas: design.areas.map((area) => ({ ...area, slots: area.slots.filter(keep) })),
-});
-
-/** The slots that the phone draws over a card's `base` picture. */
-export const personPart = (design: Design) => keepSlots(design, showsPerson);
-
-/** The slots that a card's `base` picture holds. */
-export const basePart = (design: Design) => keepSlots(design, (slot) => !showsPerson(slot));

@@ -1,20 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { charactersOf } from './characters';
 import { errorMessage } from './errors';
+import { fieldOf } from './fields';
 import { validateFields } from './validate';
 import { madeValues, previewValues } from './values';
 
-const field = (type, more = {}) => ({
-  id: type,
-  type,
-  label: type,
-  required: true,
-  maxLength: null,
-  options: null,
-  allowEmoji: false,
-  ...more,
-});
-const check = (type, value, more = {}) => validateFields([field(type, more)], { [type]: value });
+const check = (type, value, more = {}) => validateFields([fieldOf(type, more)], { [type]: value });
 
 describe('validation', () => {
   it('says "Up to 3 letters" and cuts nothing short', () => {
@@ -67,8 +58,8 @@ describe('validation', () => {
 
   it('refuses unknown fields and drops empty optional ones', () => {
     const fields = [
-      field('name', { required: false }),
-      field('text', { id: 'constructor', required: false }),
+      fieldOf('name', { required: false }),
+      fieldOf('text', { id: 'constructor', required: false }),
     ];
     expect(validateFields(fields, { name: ' ' })).toEqual({ ok: true, values: {}, errors: {} });
     expect(validateFields(fields, { ink: 'Red' }).errors).toEqual({ ink: { code: 'unknownField' } });
@@ -76,8 +67,8 @@ describe('validation', () => {
 
   it('wants a flower for each further name of a family, and a name for each flower', () => {
     const fields = [
-      field('name', { id: 'name3', required: false }),
-      field('birthFlower', { id: 'flower3', required: false }),
+      fieldOf('name', { id: 'name3', required: false }),
+      fieldOf('birthFlower', { id: 'flower3', required: false }),
     ];
     expect(validateFields(fields, {}).ok).toBe(true);
     expect(validateFields(fields, { name3: 'Leo' }).errors).toEqual({ flower3: { code: 'required' } });
@@ -95,7 +86,11 @@ describe('validation', () => {
 });
 
 describe('the values that are drawn', () => {
-  const fields = [field('name'), field('date', { required: false }), field('font', { required: false })];
+  const fields = [
+    fieldOf('name'),
+    fieldOf('date', { required: false }),
+    fieldOf('font', { required: false }),
+  ];
   const style = {
     fields,
     preset: { name: 'Olivia', date: '01/02/2020', font: 'Cinzel', caption: 'Noel' },

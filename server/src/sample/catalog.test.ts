@@ -4,10 +4,14 @@ import {
   occasions,
   recipients,
 } from '@giftshop/contract/catalog/vocabulary';
+import { isHardToSee } from '@giftshop/contract/personalization/contrast';
 import { designSchema, motifSchema } from '@giftshop/contract/personalization/design';
 import { validateForMaking } from '@giftshop/contract/personalization/engine/makeable';
 import { needsOf } from '@giftshop/contract/personalization/needs';
+import { cardValuesFor, formValuesFor } from '@giftshop/contract/personalization/person';
+import { personPart } from '@giftshop/contract/personalization/person-places';
 import { fieldSchema, fieldTypes } from '@giftshop/contract/personalization/schemas';
+import { contentOf, keysOf, slotsOf } from '@giftshop/contract/personalization/template';
 import { isHonestCompareAt } from '@giftshop/contract/promotions/price';
 import { describe, expect, test } from 'vitest';
 import { fonts } from '../modules/personalization/fonts';
@@ -141,19 +145,17 @@ describe('the designs', () => {
     expect(distinct(needed).filter((id) => !motifs.has(id) && !optionMotif(id))).toEqual([]);
   });
 
-  function refusals(valueOf) {
+  function refusals(valueOf, fontsOf) {
     return oneOfEach.flatMap(({ template, fields, variants: [{ artwork }] }) => {
       const typed = fields.filter(({ type, options }) => !options && type !== 'photo' && type !== 'date');
       const values = Object.fromEntries(
         typed.map((field) => [field.id, valueOf(field, artwork.preset) ?? '']),
       );
-      const preset = { ...artwork.preset, font: valueOf({ type: 'font', id: 'font' }, artwork.preset) };
-      const { errors } = validateForMaking(
-        { fields, preset, values, locale: 'de-DE' },
-        template.design,
-        fonts,
-      );
-      return typed.flatMap(({ id }) => (errors[id] ? `${template.designId} ${id} ${errors[id].code}` : []));
+      return fontsOf(fields, artwork.preset).flatMap((font) => {
+        const personalized = { fields, preset: { ...artwork.preset, font }, values, locale: 'de-DE' };
+        const { errors } = validateForMaking(personalized, template.design, fonts);
+        return typed.flatMap(({ id }) => (errors[id] ? `${template.designId} ${id} ${errors[id].code}` : []));
+      });
     });
   }
 
@@ -165,19 +167,60 @@ describe('the designs', () => {
     expect(distinct(threads)).not.toContain('White');
   });
 
+  test('never start in an ink that is hard to see on the style', () => {
+    const faint = shop
+      .flatMap(({ variants }) => variants.map(({ artwork }) => artwork))
+      .filter(({ preset }) => isHardToSee(preset.material ?? preset.color ?? preset.ink, preset));
+    expect(distinct(faint.map(({ blank }) => blank))).toEqual([]);
+    const choosable = shop.filter(({ template }) => template.inkId);
+    expect(choosable.every(({ variants }) => variants.every(({ artwork }) => artwork.preset.surface))).toBe(
+      true,
+    );
+  });
+
+  test('show the name of whoever is shopped for wherever they have lettering, and fill the form alike', () => {
+    const person = { name: 'Wren', birthMonth: null };
+    for (const { template, fields, variants } of oneOfEach) {
+      const { preset } = variants[0].artwork;
+      const theirs = cardValuesFor(
+        person,
+        fields.map(({ type }) => type),
+        preset,
+      );
+      const keys = slotsOf(personPart(template.design)).flatMap((slot) =>
+        keysOf(contentOf(slot).replace('#', '1')),
+      );
+      const hasLettering = slotsOf(template.design).some((slot) => 'text' in slot);
+      expect(Object.keys(theirs).length > 0, template.designId).toBe(hasLettering);
+      expect(keys).toEqual(expect.arrayContaining(Object.keys(theirs)));
+      expect(formValuesFor(person, fields, preset)).toEqual(theirs);
+    }
+  });
+
   test('accept their own examples', () => {
-    expect(refusals(({ id }, preset) => preset[id])).toEqual([]);
+    expect(
+      refusals(
+        ({ id }, preset) => preset[id],
+        (_, { font }) => [font],
+      ),
+    ).toEqual([]);
   });
 
   test('accept ordinary text of the full length in the widest font', () => {
     const samples = {
-      font: 'Montserrat',
       initials: 'MWM',
       number: '2088',
       message: 'Warm wishes from all of us, at home and away, now and always',
     };
+    const widest = (fields) => {
+      const offered = fields.find(({ type }) => type === 'font')?.options;
+      return !offered || offered.includes('Montserrat') ? ['Montserrat'] : offered;
+    };
     expect(
-      refusals(({ type, maxLength }) => (samples[type] ?? 'Alexandra Rosemarie Bo').slice(0, maxLength)),
+      refusals(
+        ({ type, maxLength }) => (samples[type] ?? 'Alexandra Rosemarie Bo').slice(0, maxLength),
+        widest,
+      ),
     ).toEqual([]);
     const names = oneOfEach.flatMap(({ fields }) =>
       fields.filter(({ type }) => type === 'name' || type === 'petName'),

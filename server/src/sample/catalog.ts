@@ -8,6 +8,7 @@ import { cycle, fraction, scramble } from './chance';
 import { isEverPromoted, sampleProductId } from './product-ids';
 import { ideaFor, type Idea } from './range/assortment';
 import { goods } from './range/goods';
+import { holdsMembers } from './range/layouts';
 import { examplesFor, presetFor, type Setting } from './range/presets';
 import { templateOf, type Template } from './range/templates';
 import { finishNames } from './wording/goods';
@@ -158,7 +159,7 @@ export function* sampleProducts(site: SampleSite, count: number, now: Date): Gen
       recipientTags: dedication.recipients,
       tags: theme.kind === 'own' ? [] : [theme.name[dialect].toLowerCase()],
       christmasCollection: season === 'festive' ? goods[shapeId].collection : null,
-      familySet: layout.questions.some((question) => question.startsWith('member')),
+      familySet: holdsMembers(layout),
       trendScore: trendOf(idea, number),
       active: true,
       createdAt: new Date(now.getTime() - Math.round(ageInDays(idea, number) * dayMs)),

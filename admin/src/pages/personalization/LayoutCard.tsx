@@ -1,9 +1,10 @@
 import type { Design, PrintArea, Slot } from '@giftshop/contract/personalization/design';
 import type { Field } from '@giftshop/contract/personalization/fields';
+import { contentOf } from '@giftshop/contract/personalization/template';
 import { space } from '@giftshop/contract/tokens/scale';
 import { Button, Card, Dropdown, Flex, Select, Typography } from 'antd';
 import { controlsFor } from './controls';
-import { contentOf, newArea, newSlot, removeAt, replaceAt, type Selection, slotNames } from './draft';
+import { newArea, newSlot, removeAt, replaceAt, type Selection, slotNames } from './draft';
 import { SlotControls } from './SlotControls';
 
 interface Props {

@@ -1,7 +1,8 @@
+import { isHardToSee } from '@giftshop/contract/personalization/contrast';
 import { validateForMaking } from '@giftshop/contract/personalization/engine/makeable';
 import type { Fonts } from '@giftshop/contract/personalization/engine/run';
 import { errorMessage } from '@giftshop/contract/personalization/errors';
-import { type Field, isTyped, optionsOf } from '@giftshop/contract/personalization/fields';
+import { type Field, isStyling, isTyped, optionsOf } from '@giftshop/contract/personalization/fields';
 import { colors, fontNames, materials } from '@giftshop/contract/personalization/options';
 import type { DraftArtwork } from '@giftshop/contract/personalization/staff-schemas';
 import { space } from '@giftshop/contract/tokens/scale';
@@ -29,6 +30,8 @@ export function PresetCard({ artwork: { design, preset }, fields, fonts, locale,
     ...suggestions.keys(),
     ...Object.keys(preset),
   ]);
+  // The server measures this one on the blank.
+  keys.delete('surface');
   return (
     <Card title="Examples and fixed values of this style">
       <Flex vertical gap={space.md}>
@@ -36,11 +39,13 @@ export function PresetCard({ artwork: { design, preset }, fields, fonts, locale,
           {[...keys].map((key) => {
             const field = fields.find(({ id }) => id === key);
             const error = field && isTyped(field) && preset[key] ? errors[key] : undefined;
+            const isFaint =
+              (field ? isStyling(field) : key === 'ink') && isHardToSee(preset[key] ?? '', preset);
             return (
               <Labelled
                 key={key}
                 label={field ? `Example: ${field.label}` : `{${key}}`}
-                error={error && errorMessage(error, 'en')}
+                error={error ? errorMessage(error, 'en') : isFaint ? 'Hard to see on this blank' : undefined}
               >
                 <AutoComplete
                   value={preset[key] ?? ''}

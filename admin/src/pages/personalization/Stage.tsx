@@ -4,9 +4,10 @@ import type { Box, Shape } from '@giftshop/contract/personalization/engine/shape
 import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { layerUrl } from '@giftshop/contract/personalization/picture-urls';
 import type { DraftArtwork } from '@giftshop/contract/personalization/staff-schemas';
+import { contentOf } from '@giftshop/contract/personalization/template';
 import { radius } from '@giftshop/contract/tokens/scale';
 import { createElement, type ReactElement } from 'react';
-import { contentOf, replaceAt, type Selection, slotNames } from './draft';
+import { replaceAt, type Selection, slotNames } from './draft';
 import { Handle } from './Handle';
 
 interface Props {

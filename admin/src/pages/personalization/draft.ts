@@ -1,11 +1,17 @@
 import type { Design, PrintArea, Slot } from '@giftshop/contract/personalization/design';
-import { type Field, isStyling, optionsOf } from '@giftshop/contract/personalization/fields';
+import { type Field, fieldOf, isStyling, optionsOf } from '@giftshop/contract/personalization/fields';
 import { plainInk } from '@giftshop/contract/personalization/inks';
 import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { plainDesign } from '@giftshop/contract/personalization/plain-design';
 import type { FieldType } from '@giftshop/contract/personalization/schemas';
 import type { DraftArtwork } from '@giftshop/contract/personalization/staff-schemas';
-import { defaultFont, keysOf, membersOf, slotsOf } from '@giftshop/contract/personalization/template';
+import {
+  contentOf,
+  defaultFont,
+  keysOf,
+  membersOf,
+  slotsOf,
+} from '@giftshop/contract/personalization/template';
 import { labelOf } from '../../services/labels';
 
 /** A print area, or one of its slots. */
@@ -50,15 +56,7 @@ export function newField(type: FieldType, fields: readonly Field[]): Field {
   for (let count = 2; fields.some((field) => field.id === id); count++) id = `${type}${count}`;
   const maxLength =
     type === 'message' ? 120 : ['name', 'petName', 'text', 'number'].includes(type) ? 20 : null;
-  const field = {
-    id,
-    type,
-    label: labelOf(type),
-    required: true,
-    maxLength,
-    options: null,
-    allowEmoji: false,
-  };
+  const field = fieldOf(type, { id, label: labelOf(type), maxLength });
   return { ...field, required: !isStyling(field), options: optionsOf(field)?.slice() ?? null };
 }
 
@@ -150,9 +148,6 @@ export function newSlot(kind: Slot['kind'], area: PrintArea, fields: readonly Fi
       return { kind, ...wide, height: side, arrangement: 'grid', text: '{name#}', motif: 'flower-{flower#}' };
   }
 }
-
-export const contentOf = (slot: Slot) =>
-  slot.kind === 'photo' ? slot.photo : slot.kind === 'motif' ? slot.motif : slot.text;
 
 /** Fields that shoppers would fill in and the workshop file would not show. */
 export function fieldsWithoutSlot(design: Design, fields: readonly Field[]): Field[] {

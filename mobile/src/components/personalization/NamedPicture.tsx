@@ -1,9 +1,9 @@
 import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import { charactersOf } from '@giftshop/contract/personalization/characters';
 import { canLetter, cardValuesFor, type Person } from '@giftshop/contract/personalization/person';
+import { personPart } from '@giftshop/contract/personalization/person-places';
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import type { Artwork } from '@giftshop/contract/personalization/schemas';
-import { personPart } from '@giftshop/contract/personalization/template';
 import { wholeCanvas } from '@giftshop/contract/personalization/views';
 import { useMemo } from 'react';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ interface Props {
 export function NamedPicture({ card, artwork, person, style }: Props) {
   const [values, applies] = useMemo(() => {
     const theirs = cardValuesFor(person, card.personalizationTypes, artwork.preset);
-    const tooLong = charactersOf(theirs.name ?? '').length > (card.nameMaxLength ?? Infinity);
+    const tooLong = charactersOf(person.name).length > (card.nameMaxLength ?? Infinity);
     return [{ ...artwork.preset, ...theirs }, Object.keys(theirs).length > 0 && !tooLong];
   }, [person, card, artwork]);
   const query = useDesign(applies ? artwork.designId : undefined);

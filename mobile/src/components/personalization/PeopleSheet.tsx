@@ -1,5 +1,5 @@
 import { errorMessage } from '@giftshop/contract/personalization/errors';
-import type { Field } from '@giftshop/contract/personalization/fields';
+import { fieldOf } from '@giftshop/contract/personalization/fields';
 import { months, optionName } from '@giftshop/contract/personalization/options';
 import { validateFields } from '@giftshop/contract/personalization/validate';
 import { space } from '@giftshop/contract/tokens/scale';
@@ -19,15 +19,7 @@ import { TextField } from '../primitives/TextField';
 import { OptionArt } from './OptionArt';
 import { Tiles } from './Tiles';
 
-const nameField: Field = {
-  id: 'name',
-  type: 'name',
-  label: 'Name',
-  required: true,
-  maxLength: 24,
-  options: null,
-  allowEmoji: false,
-};
+const nameField = fieldOf('name', { maxLength: 24 });
 
 function SavedPeople({ onChosen }: { onChosen: () => void }) {
   const { t, i18n } = useTranslation();

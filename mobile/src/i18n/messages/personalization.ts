@@ -7,6 +7,7 @@ export const personalization = defineMessages({
     forExample: 'e.g. {{example}}',
     leftOff: 'Leave this empty and it stays off your gift.',
     leaveOff: 'Leave it off',
+    hardToSee: '{{ink}} will be hard to see on this style. A lighter or darker choice stands out more.',
     choose: 'Choose',
     lacks: 'Has no “{{character}}”',
     stillUploading: 'Wait for your photo to finish uploading',
@@ -63,6 +64,8 @@ export const personalization = defineMessages({
     forExample: 'z. B. {{example}}',
     leftOff: 'Ohne Angabe entfällt das auf deinem Geschenk.',
     leaveOff: 'Weglassen',
+    hardToSee:
+      '{{ink}} ist auf dieser Ausführung kaum zu sehen. Etwas Helleres oder Dunkleres hebt sich besser ab.',
     choose: 'Wählen',
     lacks: 'Ohne „{{character}}“',
     stillUploading: 'Warte, bis dein Foto hochgeladen ist',

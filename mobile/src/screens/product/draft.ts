@@ -1,5 +1,5 @@
 import type { Product, Variant } from '@giftshop/contract/catalog/schemas';
-import { formValuesFor } from '@giftshop/contract/personalization/person';
+import { formValuesFor, unknownBirth } from '@giftshop/contract/personalization/person';
 import type { Personalization } from '@giftshop/contract/personalization/schemas';
 import { useEffect } from 'react';
 import { draftOf, saveDraft } from '../../store/productDrafts';
@@ -19,8 +19,7 @@ export function openingValues({ id, fields }: Product, { artwork }: Variant): Pe
   const person = chosenPerson();
   if (!person || draft?.personId === person.id) return draft?.values ?? {};
   const theirs = formValuesFor(person, fields, artwork?.preset);
-  const born: Personalization =
-    theirs.name || theirs.initials ? { birthMonth: '', birthFlower: '', zodiac: '' } : {};
+  const born = Object.keys(theirs).length > 0 ? unknownBirth : {};
   return { ...draft?.values, ...born, ...theirs };
 }
 

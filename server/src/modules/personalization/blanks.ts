@@ -1,3 +1,5 @@
+import { canvasSize } from '@giftshop/contract/personalization/limits';
+import type { DraftArtwork } from '@giftshop/contract/personalization/staff-schemas';
 import sharp from 'sharp';
 import type { BlankLayers } from '../../adapters/blank-source';
 import { notFound } from '../../shop/refusal';
@@ -36,3 +38,14 @@ async function loadBlank(shop: Shop, key: string, size: number): Promise<BlankLa
 /** A blank's layers, `size` pixels square. Drawing one costs many times more than decorating it. */
 export const blankOf = (shop: Shop, key: string, size: number) =>
   cacheOf(shop)(`${size} ${key}`, () => loadBlank(shop, key, size));
+
+/** The blank's colour around the middle of the first print area, as `#rrggbb`. */
+export async function surfaceOf(shop: Shop, { blank, design }: DraftArtwork): Promise<string> {
+  const cells = 20;
+  const { base } = await blankOf(shop, blank, usualSize);
+  const pixels = await sharp(base).resize(cells).toColourspace('srgb').raw().toBuffer();
+  const cellAt = (position = 0) => Math.min(cells - 1, Math.floor((position / canvasSize) * cells));
+  const [area] = design.areas;
+  const at = (cellAt(area?.y) * cells + cellAt(area?.x)) * 3;
+  return `#${pixels.toString('hex', at, at + 3)}`;
+}

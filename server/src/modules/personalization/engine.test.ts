@@ -10,20 +10,12 @@ import { fontNames, standardOptions } from '@giftshop/contract/personalization/o
 import { membersOf, motifIdOf } from '@giftshop/contract/personalization/template';
 import fc from 'fast-check';
 import sharp from 'sharp';
+import { fieldOf } from '@giftshop/contract/personalization/fields';
 import { describe, expect, it, vi } from 'vitest';
 import { fonts, fontFile } from './fonts';
 import { optionMotif } from './option-art/option-motifs';
 
-const field = (id, type, more = {}) => ({
-  id,
-  type,
-  label: id,
-  required: false,
-  maxLength: null,
-  options: null,
-  allowEmoji: false,
-  ...more,
-});
+const field = (id, type, more = {}) => fieldOf(type, { id, required: false, ...more });
 const line = { kind: 'text', x: 0, y: 0, width: 280, height: 100, size: 80, text: '{name}' };
 const areaOf = (slots, more = {}) => ({
   x: 500,

@@ -9,7 +9,7 @@ import {
   type PictureWidth,
 } from '@giftshop/contract/personalization/picture-urls';
 import type { Artwork } from '@giftshop/contract/personalization/schemas';
-import { basePart } from '@giftshop/contract/personalization/template';
+import { basePart } from '@giftshop/contract/personalization/person-places';
 import { closeUpOf, onCanvas, wholeCanvas } from '@giftshop/contract/personalization/views';
 import sharp, { type OverlayOptions } from 'sharp';
 import { perShop, type Shop } from '../../shop/shop';

@@ -9,7 +9,7 @@ import { pictureLane } from '../media/image-work';
 import { lockCatalogue } from '../products/record-repository';
 import { raiseRevision } from '../sites/repository';
 import { refreshSites, siteOf } from '../sites/service';
-import { blankOf } from './blanks';
+import { surfaceOf } from './blanks';
 import { designOf } from './library';
 import { findSetup, insertDesign, replaceFields, setArtwork } from './repository';
 
@@ -49,17 +49,22 @@ export async function saveSetup(
   { fields, styles }: SetupChange,
 ): Promise<Setup> {
   const current = await requireSetup(shop, productId);
+  const offersInk = fields.some(({ type }) => type === 'color' || type === 'material');
+  const checked: SetupChange['styles'] = [];
   for (const { id, artwork } of styles) {
     const style = current.styles.find((style) => style.id === id);
     if (!style) throw notFound('That style');
-    const isNewBlank = artwork && artwork.blank !== style.artwork?.blank;
-    if (isNewBlank) await pictureLane.run(() => blankOf(shop, artwork.blank, 400));
+    // Measuring also proves that a new blank exists.
+    const measures = artwork && (offersInk || artwork.blank !== style.artwork?.blank);
+    const surface = measures && (await pictureLane.run(() => surfaceOf(shop, artwork)));
+    const preset = { ...artwork?.preset, ...(offersInk && surface && { surface }) };
+    checked.push({ id, artwork: artwork && { ...artwork, preset } });
   }
   const familySet = isFamilySet(fields);
   await shop.db.transaction(async (tx) => {
     await lockCatalogue(tx, current.product.siteId);
     await replaceFields(tx, productId, fields, familySet);
-    for (const { id, artwork } of styles)
+    for (const { id, artwork } of checked)
       await setArtwork(tx, id, artwork && (await storeArtwork(tx, artwork)));
     await raiseRevision(tx, current.product.siteId, 'catalogRevision');
   });

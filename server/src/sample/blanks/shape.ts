@@ -1,8 +1,6 @@
 import { materials, type FinishId, type Tone } from './finishes';
+import { cream } from './paint/colour';
 import type { BackdropId, Mood, SceneId } from './scenes';
-
-/** Blanks are drawn on a square of this many units. */
-export const canvasSize = 1000;
 
 /** The part of a product's face that can be decorated, in canvas units. */
 export interface ShapeArea {
@@ -20,6 +18,8 @@ export interface Finish {
   id: FinishId;
   /** The colour of the product, for a swatch. */
   colour: string;
+  /** The colour of the print area. */
+  surface: string;
   /** The colour of lettering that reads well inside the print area. */
   ink: string;
   /** Of the print area, which on a cuff or a label differs from the product's. */
@@ -75,6 +75,7 @@ export function defineShape(
     return {
       id,
       colour: material.colour,
+      surface: face === 'pale' ? cream : material.colour,
       ink: face === 'pale' ? darkInk : material.ink,
       tone: face === 'pale' ? 'light' : material.tone,
       scenes: { festive: scenesOf('festive'), everyday: scenesOf('everyday') },

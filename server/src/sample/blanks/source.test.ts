@@ -1,20 +1,11 @@
+import { contrastOf } from '@giftshop/contract/personalization/contrast';
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { channels } from './paint/colour';
-import { canvasSize } from './shape';
 import { blankKey, shapes } from './shapes';
 import { sampleBlanks } from './source';
 
 const testSize = 100;
-
-function luminance(rgb) {
-  const [red, green, blue] = rgb.map((value) => ((value / 255 + 0.055) / 1.055) ** 2.4);
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-function contrast(one, other) {
-  const levels = [luminance(one) + 0.05, luminance(other) + 0.05];
-  return Math.max(...levels) / Math.min(...levels);
-}
 
 describe.each(Object.entries(shapes).map(([id, shape], index) => ({ id, ...shape, index })))(
   '$id',
@@ -40,7 +31,9 @@ describe.each(Object.entries(shapes).map(([id, shape], index) => ({ id, ...shape
         (Math.round((area.cy * testSize) / canvasSize) * testSize +
           Math.round((area.cx * testSize) / canvasSize)) *
         4;
-      expect(contrast([...data.subarray(at, at + 3)], channels(finish.ink))).toBeGreaterThan(4.5);
+      const face = `#${data.toString('hex', at, at + 3)}`;
+      expect(contrastOf(face, finish.ink)).toBeGreaterThan(4.5);
+      expect(contrastOf(face, finish.surface)).toBeLessThan(1.5);
     });
   },
 );

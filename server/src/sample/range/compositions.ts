@@ -236,7 +236,6 @@ export function composer(shape: Shape) {
           text: '{name#}',
           motif,
           arrangement,
-          font: 'Dancing Script',
           size: Math.round(size),
         },
       ];

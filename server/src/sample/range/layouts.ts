@@ -28,6 +28,7 @@ export type Question =
   | 'message'
   | 'photo'
   | 'font'
+  | 'narrowFont'
   | 'ink'
   | 'birthFlower'
   | 'birthMonth'
@@ -56,6 +57,9 @@ export interface Layout {
   /** `name` is the template of the name's field. */
   arrange(compose: Composer, name: string, shape: Shape): Slot[];
 }
+
+export const holdsMembers = ({ questions }: Layout) =>
+  questions.some((question) => question.startsWith('member'));
 
 const inFormats =
   (...formats: Format[]) =>
@@ -124,7 +128,7 @@ export const layouts: Layout[] = [
   },
   {
     id: 'garden', showcase: true, title: phrase('Birth Flower Family Garden GOOD', 'GOOD „Familiengarten“ mit Geburtsblumen'),
-    themeKind: 'own', questions: ['heading', 'memberFlowers'], weight: 1.4, surcharge: 6, season: 'everyday', fits: holdsFamily,
+    themeKind: 'own', questions: ['heading', 'memberFlowers', 'narrowFont'], weight: 1.4, surcharge: 6, season: 'everyday', fits: holdsFamily,
     suits: (dedication) => headsFamily(dedication) && dedication.wearer !== 'man',
     arrange: (compose, _, shape) => compose.family(`${flowerOn(shape)}-{flower#}`),
   },
@@ -153,13 +157,13 @@ export const layouts: Layout[] = [
   },
   {
     id: 'family', title: phrase('THEME GOOD with All Their Names', 'GOOD „THEME“ mit allen Namen'),
-    themeKind: 'emblem', questions: ['heading', 'members'], weight: 0.8, surcharge: 4, fits: holdsFamily,
+    themeKind: 'emblem', questions: ['heading', 'members', 'narrowFont'], weight: 0.8, surcharge: 4, fits: holdsFamily,
     suits: (dedication, theme) => theme.figure === true && headsFamily(dedication),
     arrange: (compose) => compose.family('{motif}'),
   },
   {
     id: 'family-stones', title: phrase('Family Birthstone GOOD', 'GOOD mit Geburtssteinen der Familie'),
-    themeKind: 'own', questions: ['memberMonths'], weight: 1, surcharge: 12,
+    themeKind: 'own', questions: ['memberMonths', 'narrowFont'], weight: 1, surcharge: 12,
     fits: (shape, good) => isJewel(shape, good) && inFormats('round', 'tall')(shape), suits: headsFamily,
     arrange: (compose) => compose.family('stone-{month#}'),
   },

@@ -8,6 +8,7 @@ import { exampleInitials, exampleMessages, exampleNames, festiveMessages } from 
 import type { Dialect } from '../wording/phrase';
 import type { Idea } from './assortment';
 import type { Wearer } from './dedications';
+import { holdsMembers } from './layouts';
 import type { Template } from './templates';
 
 export interface Setting {
@@ -33,6 +34,7 @@ const fonts: Record<Wearer, FontName[]> = {
   family: ['Great Vibes', 'Dancing Script'],
   pet: playful,
 };
+const memberFonts: FontName[] = ['Dancing Script', 'Dancing Script', 'Caveat'];
 /** Script capitals tangle when they stand together. */
 const monogramFonts: FontName[] = ['Playfair Display', 'Cinzel'];
 
@@ -54,7 +56,8 @@ export function examplesFor(
   const pick = <Item>(items: readonly Item[], salt: number) => cycle(items, scramble(seed, salt));
   const name = dedication.knownAs?.[dialect] ?? cycle(exampleNames[dialect][wearer], seed);
   const lettersOnly = layout.questions.includes('initials');
-  const values: DesignValues = { font: pick(lettersOnly ? monogramFonts : fonts[wearer], 2) };
+  const suited = lettersOnly ? monogramFonts : holdsMembers(layout) ? memberFonts : fonts[wearer];
+  const values: DesignValues = { font: pick(suited, 2) };
   if (template.hasCaption) values.caption = dedication.caption[dialect];
 
   const addMembers = (key?: string, options: readonly string[] = []) => {
@@ -67,7 +70,7 @@ export function examplesFor(
   for (const question of layout.questions) {
     switch (question) {
       case 'name':
-        values[template.nameId] = name;
+        template.nameIds.forEach((id, index) => (values[id] = name.split(' & ')[index] ?? name));
         break;
       case 'initials':
         values.initials = layout.questions.includes('name') ? name.charAt(0) : pick(exampleInitials, 3);
@@ -129,6 +132,7 @@ export function presetFor(
   const { decoration, finishes } = shapes[shapeId];
   const dark = finish.tone === 'dark';
   const values: DesignValues = { ink: finish.ink, ...examples };
+  if (template.inkId) values.surface = finish.surface;
   // Bright foil is lost on a pale product, which takes the finish's own ink.
   if (decoration === 'foil' && dark) values.material = 'Gold foil';
   if (template.inkId === 'color') values.color = dark ? 'Ivory' : (threads[finish.id] ?? 'Burgundy');

@@ -1,8 +1,10 @@
+import { isHardToSee } from '@giftshop/contract/personalization/contrast';
 import type { Design } from '@giftshop/contract/personalization/design';
 import { maxFamily } from '@giftshop/contract/personalization/limits';
-import type { Field } from '@giftshop/contract/personalization/fields';
-import { standardOptions } from '@giftshop/contract/personalization/options';
+import { type Field, fieldOf } from '@giftshop/contract/personalization/fields';
+import { type FontName, standardOptions } from '@giftshop/contract/personalization/options';
 import type { FieldType } from '@giftshop/contract/personalization/schemas';
+import { keysOf } from '@giftshop/contract/personalization/template';
 import type { Shape } from '../blanks/shape';
 import { shapes, type ShapeId } from '../blanks/shapes';
 import { phrase, type Dialect, type Phrase } from '../wording/phrase';
@@ -15,8 +17,8 @@ import type { Question } from './layouts';
 export interface Template {
   designId: string;
   design: Design;
-  /** The field that holds the name. */
-  nameId: string;
+  /** The field that holds the name, or a couple's two. */
+  nameIds: string[];
   /** The field with which the shopper chooses the foil or the thread. */
   inkId: string | undefined;
   hasCaption: boolean;
@@ -27,25 +29,29 @@ type Ask = Omit<Field, 'label'> & { label: Phrase };
 
 function ask(id: string, type: FieldType, english: string, german: string, more: Partial<Ask> = {}): Ask {
   const options = standardOptions[type]?.slice() ?? null;
-  return {
-    id,
-    type,
-    label: phrase(english, german),
-    required: true,
-    maxLength: null,
-    options,
-    allowEmoji: false,
-    ...more,
-  };
+  return { ...fieldOf(type, { id, options }), label: phrase(english, german), ...more };
 }
 
 const optional = { required: false };
 
-const firstName = ask('name', 'name', 'Name', 'Name', { maxLength: 14 });
-const nameFields: Partial<Record<Wearer, Ask>> = {
-  pet: ask('petName', 'petName', 'Pet’s name', 'Name des Tieres', { maxLength: 14 }),
-  couple: ask('couple', 'text', 'Both names', 'Eure Namen', { maxLength: 22 }),
-  family: ask('family', 'text', 'Family name', 'Familienname', { maxLength: 22 }),
+/** How a design writes whose it is: the fields, and the template that joins them. */
+interface Naming {
+  asks: Ask[];
+  text: string;
+}
+
+const single = (field: Ask): Naming => ({ asks: [field], text: `{${field.id}}` });
+const firstName = single(ask('name', 'name', 'Name', 'Name', { maxLength: 14 }));
+const namings: Partial<Record<Wearer, Naming>> = {
+  pet: single(ask('petName', 'petName', 'Pet’s name', 'Name des Tieres', { maxLength: 14 })),
+  family: single(ask('text', 'text', 'Family name', 'Familienname', { maxLength: 22 })),
+  couple: {
+    asks: [
+      ask('name', 'name', 'Name', 'Name', { maxLength: 12 }),
+      ask('partner', 'name', 'Partner’s name', 'Zweiter Name', { maxLength: 12 }),
+    ],
+    text: '{name} & {partner}',
+  },
 };
 
 const members = (each?: (number: number, more: Partial<Ask>) => Ask): Ask[] =>
@@ -66,14 +72,16 @@ const inks: Partial<Record<Shape['decoration'], Ask>> = {
   embroidered: ask('color', 'color', 'Thread {colour|color}', 'Garnfarbe', optional),
 };
 
-/** White thread would vanish on a face that is pale in every style, such as a stocking's cuff. */
+/** A colour that would vanish on every style, such as white on a stocking's cuff, is not offered. */
 function inkFor({ decoration, finishes }: Shape): Ask[] {
   const ink = inks[decoration];
   if (!ink) return [];
-  const isPale = finishes.every(({ tone }) => tone === 'light');
-  const shows = (option: string) => !isPale || !['White', 'Ivory'].includes(option);
+  const shows = (option: string) => finishes.some(({ surface }) => !isHardToSee(option, { surface }));
   return [{ ...ink, options: ink.options?.filter(shows) ?? null }];
 }
+
+/** Eight names share the width of a family design, which the wider fonts would overrun. */
+const narrowFonts: FontName[] = ['Dancing Script', 'Great Vibes', 'Caveat'];
 
 const questions: Record<Exclude<Question, 'name' | 'ink'>, Ask[]> = {
   initials: [ask('initials', 'initials', 'Initials', 'Initialen', { maxLength: 3 })],
@@ -85,6 +93,7 @@ const questions: Record<Exclude<Question, 'name' | 'ink'>, Ask[]> = {
   ],
   photo: [ask('photo', 'photo', 'Your photo', 'Dein Foto')],
   font: [ask('font', 'font', 'Font', 'Schrift', optional)],
+  narrowFont: [ask('font', 'font', 'Font', 'Schrift', { ...optional, options: narrowFonts })],
   birthFlower: [ask('birthFlower', 'birthFlower', 'Birth flower', 'Geburtsblume')],
   birthMonth: [ask('birthMonth', 'birthMonth', 'Birth month', 'Geburtsmonat')],
   zodiac: [ask('zodiac', 'zodiac', '{Star|Zodiac} sign', 'Sternzeichen')],
@@ -131,31 +140,31 @@ function fitting(shapeId: ShapeId, wearer: Wearer): Ask | undefined {
 /** The width of an average letter in the widest font on offer. */
 const wideLetterEms = 0.7;
 
-function build({ shapeId, layout, dedication }: Idea, name: Ask, fit: Ask | undefined): Template {
+function build({ shapeId, layout, dedication }: Idea, naming: Naming, fit: Ask | undefined): Template {
   const shape = shapes[shapeId];
   const { cx, cy, width, height, rotation, outline, widthMm } = shape.area;
   const minSizeMm = smallestLetterMm(shape);
   const slots = layout
-    .arrange(composer(shape), `{${name.id}}`, shape)
+    .arrange(composer(shape), naming.text, shape)
     .map((slot) => ('text' in slot ? { ...slot, minSizeMm } : slot));
 
   function withHonestLength(field: Ask): Ask {
-    const slot = slots.find((it) => it.kind === 'text' && it.text === `{${field.id}}`);
+    const slot = slots.find((it) => it.kind === 'text' && keysOf(it.text).includes(field.id));
     if (slot?.kind !== 'text' || field.maxLength === null) return field;
     const room = (slot.width * (slot.lines ?? 1) * widthMm) / width / (minSizeMm * wideLetterEms);
-    return { ...field, maxLength: Math.min(field.maxLength, Math.floor(room)) };
+    return { ...field, maxLength: Math.min(field.maxLength, Math.floor(room / keysOf(slot.text).length)) };
   }
 
   const asked = layout.questions
-    .flatMap((it) => (it === 'name' ? name : it === 'ink' ? inkFor(shape) : questions[it]))
+    .flatMap((it) => (it === 'name' ? naming.asks : it === 'ink' ? inkFor(shape) : questions[it]))
     .concat(fit ?? [])
     .map(withHonestLength);
   const fieldsIn = (dialect: Dialect) => asked.map((field) => ({ ...field, label: field.label[dialect] }));
-  const voice = layout.questions.includes('name') && name !== firstName ? `-${dedication.wearer}` : '';
+  const voice = layout.questions.includes('name') && naming !== firstName ? `-${dedication.wearer}` : '';
   return {
     designId: `${shapeId}-${layout.id}${voice}`,
     design: { areas: [{ x: cx, y: cy, width, height, rotation, shape: outline, widthMm, slots }] },
-    nameId: name.id,
+    nameIds: naming.asks.map(({ id }) => id),
     inkId: asked.find(({ type }) => type === 'color' || type === 'material')?.id,
     hasCaption: slots.some((slot) => 'text' in slot && slot.text === '{caption}'),
     fields: { us: fieldsIn('us'), gb: fieldsIn('gb'), de: fieldsIn('de') },
@@ -168,7 +177,7 @@ export function templateOf(idea: Idea): Template {
   const { wearer } = idea.dedication;
   const key = `${idea.shapeId} ${idea.layout.id} ${wearer}`;
   const template =
-    templates.get(key) ?? build(idea, nameFields[wearer] ?? firstName, fitting(idea.shapeId, wearer));
+    templates.get(key) ?? build(idea, namings[wearer] ?? firstName, fitting(idea.shapeId, wearer));
   templates.set(key, template);
   return template;
 }

@@ -1,3 +1,4 @@
+import { isHardToSee } from '@giftshop/contract/personalization/contrast';
 import { isStyling, optionsOf, type Field } from '@giftshop/contract/personalization/fields';
 import { inkOf } from '@giftshop/contract/personalization/inks';
 import {
@@ -11,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/primitives/Button';
 import { Chip, ChipGroup } from '../../../components/primitives/Chip';
+import { Notice } from '../../../components/primitives/Notice';
 import { useFieldError, useForm, useValue } from './context';
 import { FieldFrame } from './FieldFrame';
 import { FontTiles } from './FontTiles';
@@ -74,12 +76,18 @@ export function Options({ field, chosen, onChoose }: OptionsProps) {
 
 export function ChoiceField({ field }: { field: Field }) {
   const { t, i18n } = useTranslation();
-  const { store } = useForm();
+  const { store, preset } = useForm();
   const value = useValue(field);
   const choose = (option: string) => enter(store, { [field.id]: option });
   return (
     <FieldFrame field={field} error={useFieldError(field)} chosen={optionName(value, i18n.language)}>
       <Options field={field} chosen={value} onChoose={choose} />
+      {isStyling(field) && isHardToSee(value, preset) && (
+        <Notice
+          tone="warning"
+          message={t('personalization.hardToSee', { ink: optionName(value, i18n.language) })}
+        />
+      )}
       {!!value && !field.required && !isStyling(field) && (
         <Button
           variant="quiet"

@@ -32,7 +32,7 @@ export function cardOf({ catalogue, stock, prices }: Shelf, styleNumber: number)
     productionDays: style.productionDays,
     artwork: style.artwork,
     personalizationTypes: form.types,
-    nameMaxLength: form.fields.find((field) => field.id === 'name')?.maxLength ?? null,
+    nameMaxLength: form.nameLimit,
   };
 }
 

@@ -18,6 +18,7 @@ export interface Style {
 export interface Form {
   fields: Omit<PersonalizationField, 'productId'>[];
   types: FieldType[];
+  nameLimit: number | null;
 }
 
 /** An active product with at least one style. Equal lists and forms are shared between entries. */

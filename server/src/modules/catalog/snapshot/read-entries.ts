@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { nameLimitOf } from '@giftshop/contract/personalization/person-places';
 import type { Artwork } from '@giftshop/contract/personalization/schemas';
 import type { Db } from '../../../db/database';
 import { activeProductIds, fieldsIn, productsIn, variantsIn, type IdRange } from '../repository';
@@ -18,7 +19,7 @@ function createSharing() {
     list: (values: string[]) => (values.length > 0 ? list(values.join('\0')) : none),
     form: pool((json): Form => {
       const fields = JSON.parse(json) as Form['fields'];
-      return { fields, types: [...new Set(fields.map(({ type }) => type))] };
+      return { fields, types: [...new Set(fields.map(({ type }) => type))], nameLimit: nameLimitOf(fields) };
     }),
     artwork({ designId, blank, preset }: Artwork): Artwork {
       for (const key in preset) preset[key] = text(preset[key] ?? '');

@@ -1,4 +1,4 @@
-import { canvasSize } from '../shape';
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { repeat } from './svg';
 
 export type Point = readonly [x: number, y: number];

@@ -1,5 +1,5 @@
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import sharp from 'sharp';
-import { canvasSize } from '../shape';
 import { element, svgDocument } from './svg';
 
 /** How much of each cell of a grid over the canvas is covered by white marks, from 0 to 255. */

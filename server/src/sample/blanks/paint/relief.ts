@@ -1,4 +1,4 @@
-import { canvasSize } from '../shape';
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { white } from './colour';
 import { coverage, gridImage, soften } from './grid';
 import type { HeightLayer, Marks } from './heights';

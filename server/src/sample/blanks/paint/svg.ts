@@ -1,5 +1,5 @@
+import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { hash } from 'node:crypto';
-import { canvasSize } from '../shape';
 
 /** A gradient, pattern or clip. An element that uses one brings its markup along. */
 interface Definition {
