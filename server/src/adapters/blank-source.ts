@@ -1,5 +1,6 @@
 /** The raster layers of a product picture, as encoded square images. The vector art goes between them. */
 export interface BlankLayers {
+  /** Opaque. */
   base: Buffer;
   lighting: Buffer | null;
 }

@@ -3,7 +3,10 @@ import { LRUCache } from 'lru-cache';
 const megabyte = 1024 * 1024;
 
 /** Keeps the latest used results within a size. Callers that ask for one key at once share one load. */
-export function byteCache<Value extends object>(megabytes: number, sizeOf: (value: Value) => number) {
+export function byteCache<Value extends object | string>(
+  megabytes: number,
+  sizeOf: (value: Value) => number,
+) {
   const kept = new LRUCache<string, Value>({
     maxSize: megabytes * megabyte,
     sizeCalculation: (value, key) => sizeOf(value) + key.length,

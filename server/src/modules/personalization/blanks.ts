@@ -20,19 +20,22 @@ async function shrinkBlank(shop: Shop, key: string, size: number): Promise<Blank
   return { base: await shrink(base), lighting: lighting && (await shrink(lighting)) };
 }
 
-async function loadBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
-  if (size < usualSize) return shrinkBlank(shop, key, size);
-  const layers = key.startsWith(uploadedBlank)
-    ? { base: await readPublicOriginal(shop, key.slice(uploadedBlank.length)), lighting: null }
-    : await shop.blanks(key, size);
-  if (!layers) throw notFound('That blank');
+async function fitPhotograph(shop: Shop, id: string, size: number): Promise<BlankLayers> {
   // JPEG is the smallest to keep and the quickest to decode.
-  const base = await sharp(layers.base)
+  const base = await sharp(await readPublicOriginal(shop, id))
     .resize(size, size, { fit: 'contain', background: 'white' })
     .flatten({ background: 'white' })
     .jpeg({ quality: 94, chromaSubsampling: '4:4:4' })
     .toBuffer();
-  return { base, lighting: layers.lighting };
+  return { base, lighting: null };
+}
+
+async function loadBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
+  if (size < usualSize) return shrinkBlank(shop, key, size);
+  if (key.startsWith(uploadedBlank)) return fitPhotograph(shop, key.slice(uploadedBlank.length), size);
+  const layers = await shop.blanks(key, size);
+  if (!layers) throw notFound('That blank');
+  return layers;
 }
 
 /** A blank's layers, `size` pixels square. Drawing one costs many times more than decorating it. */

@@ -1,7 +1,7 @@
 import type { Design } from '@giftshop/contract/personalization/design';
 import { canvasSize } from '@giftshop/contract/personalization/limits';
 import { drawDesign } from '@giftshop/contract/personalization/engine/draw';
-import { type Box, toSvg } from '@giftshop/contract/personalization/engine/shapes';
+import { type Box, type Shape, toSvg } from '@giftshop/contract/personalization/engine/shapes';
 import {
   type BlankLayer,
   pictureUrl,
@@ -29,6 +29,21 @@ function closeUp(design: Design): Box {
   return onCanvas({ x: Math.round(view.x), y: Math.round(view.y), width: side, height: side });
 }
 
+/** Only the part of the picture around the print areas, since drawing and blending cost by the pixel. */
+function artOverlay(shapes: Shape[], design: Design, frame: Box, width: number): OverlayOptions {
+  const around = closeUpOf(design, 1);
+  const unitsPerPx = frame.width / width;
+  const side = Math.min(width, Math.ceil(around.width / unitsPerPx));
+  const place = (centre: number, frameCentre: number) => {
+    const wanted = Math.round((centre - frameCentre) / unitsPerPx + (width - side) / 2);
+    const px = Math.min(Math.max(wanted, 0), width - side);
+    return { px, centre: frameCentre + (px - (width - side) / 2) * unitsPerPx };
+  };
+  const [across, down] = [place(around.x, frame.x), place(around.y, frame.y)];
+  const view = { x: across.centre, y: down.centre, width: side * unitsPerPx, height: side * unitsPerPx };
+  return { input: Buffer.from(toSvg(shapes, view, side)), left: across.px, top: down.px };
+}
+
 async function renderPicture(
   shop: Shop,
   artwork: Artwork,
@@ -52,7 +67,7 @@ async function renderPicture(
       : sharp(layer);
 
   const shapes = drawDesign(design, artwork.preset, await suppliesFor(shop, design, artwork.preset));
-  const overlays: OverlayOptions[] = [{ input: Buffer.from(toSvg(shapes, frame, width)) }];
+  const overlays = [artOverlay(shapes, design, frame, width)];
   if (lighting) {
     overlays.push({
       input: view === 'detail' ? await framed(lighting).png({ compressionLevel: 0 }).toBuffer() : lighting,

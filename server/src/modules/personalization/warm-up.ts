@@ -16,8 +16,9 @@ export function warmPictures(shop: Shop) {
 
   return repeat(shop, 150, async () => {
     if (!pictureLane.isIdle()) return;
-    const artwork = waiting.shift();
-    if (artwork) return pictureOf(shop, artwork, 'front', 400);
+    // Two at a time leave a place in the lane for a shopper.
+    const next = waiting.splice(0, 2);
+    if (next.length > 0) return Promise.all(next.map((artwork) => pictureOf(shop, artwork, 'front', 400)));
     // A site that is empty at the start is looked at again once its catalogue has arrived.
     const site = allSites(shop).find(
       ({ id, catalogRevision }) => !warmed.has(id) && listedAt.get(id) !== catalogRevision,

@@ -2,6 +2,7 @@ import { drawings } from './drawings';
 import { materials } from './finishes';
 import { isDark } from './paint/colour';
 import { seeded } from './paint/random';
+import { sharedDrawing } from './paint/shared';
 import { backdrops, type BackdropId } from './scenes';
 import { shapes, type ShapeId } from './shapes';
 import { stages } from './stages';
@@ -14,27 +15,25 @@ function accentFor(colour: string, backdrop: BackdropId, festive: boolean): stri
   return festive ? materials.red.colour : '#5f7d68';
 }
 
-/** The layers of a blank as SVG content, or null where the key names no blank. */
-export async function composeBlank(key: string): Promise<{ base: string; lighting?: string } | null> {
+/** A blank's base and, if it has one, its lighting, as SVG content. None where the key names no blank. */
+export function composeBlank(key: string): string[] {
   const [, shape = '', finishId, mood, backdrop = ''] =
     /^([a-z-]+)\/([a-z-]+)\/(festive|everyday)-([a-z]+)$/.exec(key) ?? [];
-  if (!isShape(shape) || !isBackdrop(backdrop)) return null;
+  if (!isShape(shape) || !isBackdrop(backdrop)) return [];
   const colour = shapes[shape].finishes.find(({ id }) => id === finishId)?.colour;
-
-  if (!colour) return null;
+  if (!colour) return [];
 
   const festive = mood === 'festive';
-  // Neither seed holds the finish, so a change of colour moves no fold and no prop.
-  const { stage, body, lighting } = await drawings[shape]({
+  // The seed does not hold the finish, so a change of colour moves no fold.
+  const { stage, body, lighting } = drawings[shape]({
     colour,
     accent: accentFor(colour, backdrop, festive),
     festive,
     random: seeded(shape),
   });
-  const scene = await stages[stage]({
-    backdrop: backdrops[backdrop],
-    festive,
-    random: seeded(shape + backdrop),
-  });
-  return { base: scene + body, lighting };
+  const sceneKey = `${stage} ${backdrop} ${mood}`;
+  const scene = sharedDrawing(sceneKey, 'opaque', () =>
+    stages[stage]({ backdrop: backdrops[backdrop], festive, random: seeded(sceneKey) }),
+  );
+  return lighting ? [scene + body, lighting] : [scene + body];
 }

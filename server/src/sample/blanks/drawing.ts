@@ -19,4 +19,4 @@ export interface Drawing {
   lighting?: string;
 }
 
-export type Draw = (brief: Brief) => Promise<Drawing>;
+export type Draw = (brief: Brief) => Drawing;

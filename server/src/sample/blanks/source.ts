@@ -1,20 +1,12 @@
-import sharp from 'sharp';
 import type { BlankSource } from '../../adapters/blank-source';
 import { composeBlank } from './compose';
-import { svgDocument } from './paint/svg';
+import { toJpeg, toPng } from './paint/pixels';
+import { withRasters } from './paint/rasters';
 
-const rasterize = (content: string, sizePx: number) =>
-  sharp(Buffer.from(svgDocument(sizePx, content)))
-    .png({ compressionLevel: 1 })
-    .toBuffer();
-
-/** Draws the sample shop's blanks. Nothing is kept here: the caller caches them. */
+/** Draws the sample shop's blanks. The caller caches them. */
 export const sampleBlanks: BlankSource = async (key, sizePx) => {
-  const blank = await composeBlank(key);
-  if (!blank) return null;
-  const [base, lighting] = await Promise.all([
-    rasterize(blank.base, sizePx),
-    blank.lighting ? rasterize(blank.lighting, sizePx) : null,
-  ]);
+  const [body, shading] = await withRasters(sizePx, () => composeBlank(key));
+  if (!body) return null;
+  const [base, lighting] = await Promise.all([toJpeg(body, sizePx), shading ? toPng(shading, sizePx) : null]);
   return { base, lighting };
 };

@@ -18,7 +18,7 @@ interface Setting {
 }
 
 /** Backgrounds are soft, so they are lit on a coarser grid than products. */
-const backgroundGrid = 250;
+const backgroundDetail = 0.5;
 const tableEdge = 700;
 
 const wash = ({ backdrop }: Setting) =>
@@ -109,7 +109,7 @@ function table(setting: Setting): string {
   );
 }
 
-async function satin({ backdrop, festive, random }: Setting): Promise<string> {
+function satin({ backdrop, festive, random }: Setting): string {
   const cloth = mix(backdrop.lit, backdrop.shaded, backdrop.dark ? 0.35 : 0.3);
   const [phase, slant] = [random(0, 6), random(0.45, 0.85)];
   const drape = (x: number, y: number) => {
@@ -128,19 +128,19 @@ async function satin({ backdrop, festive, random }: Setting): Promise<string> {
     : place(-70, 1050, gypsophila(random), -52, 0.95) + pearl(890, 890, 17) + pearl(838, 934, 12);
   return (
     fill(wholeCanvas, cloth) +
-    (await relief(wholeCanvas, [drape], matte(cloth, 0.5), backgroundGrid)) +
+    relief(wholeCanvas, [drape], matte(cloth, 0.5), backgroundDetail) +
     eitherWay(random, props)
   );
 }
 
-async function linen(setting: Setting): Promise<string> {
+function linen(setting: Setting): string {
   const { backdrop, festive, random } = setting;
   const sprig = festive ? firBranch : eucalyptus;
-  const creases = await relief(
+  const creases = relief(
     wholeCanvas,
     [rumples(random, 4, 30)],
     matte(deepen(backdrop.lit, 0.05)),
-    backgroundGrid,
+    backgroundDetail,
   );
   const trimmings = festive
     ? place(70, 70, berries(random)) +
@@ -171,4 +171,4 @@ export const stages = {
   table,
   satin,
   linen,
-} satisfies Record<string, (setting: Setting) => string | Promise<string>>;
+} satisfies Record<string, (setting: Setting) => string>;

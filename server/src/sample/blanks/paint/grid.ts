@@ -1,13 +1,22 @@
 import { canvasSize } from '@giftshop/contract/personalization/limits';
 import sharp from 'sharp';
+import { canvasImage } from './pixels';
 import { element, svgDocument } from './svg';
 
-/** How much of each cell of a grid over the canvas is covered by white marks, from 0 to 255. */
-export async function coverage(marks: string, grid: number): Promise<Float32Array> {
-  const svg = Buffer.from(
-    svgDocument(grid, element('rect', { width: canvasSize, height: canvasSize }) + marks),
+/** For each set of white marks, how much of each cell of a grid over the canvas it covers, from 0 to 255. */
+export async function coverages(markSets: string[], grid: number): Promise<Float32Array[]> {
+  // One under another in a single picture, since each call of the renderer has a price of its own.
+  const sheets = markSets.map((marks, index) => svgDocument(grid, marks, { y: index * grid }));
+  const size = { width: grid, height: grid * markSets.length };
+  const svg = element(
+    'svg',
+    { xmlns: 'http://www.w3.org/2000/svg', ...size },
+    element('rect', size),
+    ...sheets,
   );
-  return new Float32Array(await sharp(svg).extractChannel(0).raw().toBuffer());
+  const levels = await sharp(Buffer.from(svg)).extractChannel(0).raw().toBuffer();
+  const cells = grid * grid;
+  return markSets.map((_, index) => new Float32Array(levels.subarray(index * cells, (index + 1) * cells)));
 }
 
 /** Averages each row over a sliding window and writes it as a column, so that two calls cover both axes. */
@@ -40,9 +49,5 @@ export async function gridImage(pixels: Uint8ClampedArray, grid: number): Promis
   const png = await sharp(pixels, { raw: { width: grid, height: grid, channels: 4 } })
     .png({ compressionLevel: 1 })
     .toBuffer();
-  return element('image', {
-    width: canvasSize,
-    height: canvasSize,
-    href: `data:image/png;base64,${png.toString('base64')}`,
-  });
+  return canvasImage('png', png);
 }

@@ -26,7 +26,7 @@ function define(name: string, attributes: Attributes, ...children: string[]): De
   return { id, markup: element(name, { id, ...attributes }, ...children) };
 }
 
-export const svgDocument = (pixels: number, content: string) =>
+export const svgDocument = (pixels: number, content: string, more: Attributes = {}) =>
   element(
     'svg',
     {
@@ -36,6 +36,7 @@ export const svgDocument = (pixels: number, content: string) =>
       viewBox: `0 0 ${canvasSize} ${canvasSize}`,
       'color-interpolation-filters': 'sRGB',
       'stroke-linejoin': 'round',
+      ...more,
     },
     content,
   );

@@ -14,7 +14,7 @@ const peak = symmetric(
 );
 const seams = withMirror('M510 182C650 210 724 370 730 600') + 'M500 180V300';
 
-export const cap: Draw = async ({ colour, random }) => {
+export const cap: Draw = ({ colour, random }) => {
   const rows = repeat(5, (row) => {
     const inset = 16 + row * 21;
     return withMirror(
@@ -48,7 +48,7 @@ export const cap: Draw = async ({ colour, random }) => {
         .join(''),
     lighting:
       weave(whole, colour, 0.7) +
-      (await relief(
+      relief(
         crown,
         [
           (x, y) => Math.sqrt(Math.max(0, 350 ** 2 - (x - 500) ** 2 - Math.min(0, y - 510) ** 2)) * 0.6,
@@ -60,8 +60,8 @@ export const cap: Draw = async ({ colour, random }) => {
           rumples(random, 3),
         ],
         matte(colour),
-      )) +
-      (await relief(peak, [dome(peak, 8, 4), (x, y) => y * 0.3 - (x - 500) ** 2 / 800], matte(colour))) +
+      ) +
+      relief(peak, [dome(peak, 8, 4), (x, y) => y * 0.3 - (x - 500) ** 2 / 800], matte(colour)) +
       within(
         peak,
         [30, 16, 5]

@@ -18,15 +18,15 @@ const key =
   'M560 214C560 120 690 110 716 190H930L952 214L930 244L912 230L892 250L870 232L850 252L826 232L804 248H716C690 320 560 308 560 214Z' +
   hole(604, 214, 19);
 
-export const keyring: Draw = async ({ colour }) => ({
+export const keyring: Draw = ({ colour }) => ({
   stage: 'linen',
   body:
-    turn(24, 604, 214, await metalPlate(key, materials.silver.colour, [groove('M724 210H926', 9, 4)])) +
+    turn(24, 604, 214, metalPlate(key, materials.silver.colour, [groove('M724 210H926', 9, 4)])) +
     place(7, 10, [30, 22, 14].map((width) => stroke(ring, umber, width, 0.08)).join('')) +
     wire(ring, brass, 22) +
     stroke(ring, umber, 1.6, 0.45) +
-    (await restingShadow(fob, 18)) +
-    (await leather(fob, seam, colour)) +
+    restingShadow(fob, 18) +
+    leather(fob, seam, colour) +
     pool(503, 366, 30, 30, 0.5) +
     bead(500, 362, 22, brass),
 });

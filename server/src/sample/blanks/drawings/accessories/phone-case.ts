@@ -16,17 +16,17 @@ const lens = (x: number, y: number) =>
   fill(circle(x, y, 18), radial([0.35, 0.35, 0.7], [0, '#5670a8'], [0.45, '#1b2340'], [1, '#07080c'])) +
   fill(circle(x - 7, y - 8, 4), white, 0.7);
 
-export const phoneCase: Draw = async ({ colour }) => ({
+export const phoneCase: Draw = ({ colour }) => ({
   stage: 'linen',
   body:
-    (await restingShadow(shell, 22)) +
+    restingShadow(shell, 22) +
     fill(
       box(274, 290, 12, 110, 5) + box(714, 240, 12, 70, 5) + box(714, 330, 12, 70, 5),
       deepen(colour, 0.3),
     ) +
     fill(shell, colour),
   lighting:
-    (await relief(shell, [dome(shell, 18, 16), raise(stroke(camera, white, 14), 4, 7)], matte(colour, 0.3))) +
+    relief(shell, [dome(shell, 18, 16), raise(stroke(camera, white, 14), 4, 7)], matte(colour, 0.3)) +
     fill(
       shell,
       linear(

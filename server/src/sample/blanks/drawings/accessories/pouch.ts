@@ -28,10 +28,10 @@ const tassel =
   wire(circle(0, 8, 15), brass, 5) +
   fill(box(-20, 22, 40, 42, 10), metalSheen(brass));
 
-export const pouch: Draw = async ({ colour, random }) => ({
+export const pouch: Draw = ({ colour, random }) => ({
   stage: 'table',
   body:
-    (await shadow(bag, 24, 0.24)) +
+    shadow(bag, 24, 0.24) +
     pool(505, 840, 420, 34, 0.8) +
     fill(bag, colour) +
     weave(bag, colour) +
@@ -43,7 +43,7 @@ export const pouch: Draw = async ({ colour, random }) => ({
     ) +
     stitches('M118 368Q490 336 862 368', threadFor(colour)),
   lighting:
-    (await relief(
+    relief(
       bag,
       [
         dome(bag, 60, 42),
@@ -56,7 +56,7 @@ export const pouch: Draw = async ({ colour, random }) => ({
         rumples(random, 4, 10),
       ],
       matte(colour),
-    )) +
+    ) +
     stroke(zip, deepen(colour, 0.45), 28) +
     stroke(zip, deepen(brass, 0.6), 13) +
     stroke(zip, brass, 14, 1, { 'stroke-dasharray': '5 3.5', 'stroke-linecap': 'butt' }) +

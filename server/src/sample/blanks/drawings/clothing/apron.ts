@@ -15,11 +15,11 @@ const cloth = symmetric(
 );
 const pocket = box(330, 690, 340, 190, 14);
 
-export const apron: Draw = async ({ colour, random }) => ({
+export const apron: Draw = ({ colour, random }) => ({
   stage: 'hanging',
   body:
     bothSides(leatherStrap('M806 590C880 600 884 700 872 780S890 880 884 930', 22)) +
-    (await shadow(cloth, 18)) +
+    shadow(cloth, 18) +
     fill(cloth, colour) +
     stitches(
       withMirror(
@@ -31,7 +31,7 @@ export const apron: Draw = async ({ colour, random }) => ({
     ),
   lighting:
     weave(cloth, colour) +
-    (await relief(
+    relief(
       cloth,
       [
         dome(cloth, 14, 6),
@@ -48,7 +48,7 @@ export const apron: Draw = async ({ colour, random }) => ({
         rumples(random, 4, 85),
       ],
       matte(colour),
-    )) +
+    ) +
     leatherStrap('M350 280C380 190 450 50 500 48C550 50 620 190 650 280', 26) +
     bothSides(bead(352, 274, 9, brass), bead(204, 594, 9, brass)) +
     peg(500, 76),

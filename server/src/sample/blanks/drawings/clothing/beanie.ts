@@ -5,6 +5,7 @@ import { dome, folds, raise } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
 import { restingShadow, shadow } from '../../paint/shadows';
+import { sharedDrawing } from '../../paint/shared';
 import { fill, repeat, stroke, within } from '../../paint/svg';
 import { pompom, stitches, weave } from '../../paint/textures';
 
@@ -17,7 +18,7 @@ const ribX = (across: number, y: number) =>
   500 +
   318 * Math.sin(across * 1.3) * (y > 640 ? 1.04 : Math.sqrt(Math.max(0, 1 - ((670 - y) / 462) ** 2.3)));
 
-export const beanie: Draw = async ({ colour, random }) => {
+export const beanie: Draw = ({ colour, random }) => {
   const ribs = (draw: (across: number) => string) => repeat(27, (rib) => draw(rib / 13 - 1));
   const ridges = ribs((across) =>
     repeat(48, (row) => (row ? 'L' : 'M') + xy(ribX(across, 214 + row * 15), 214 + row * 15)),
@@ -29,10 +30,10 @@ export const beanie: Draw = async ({ colour, random }) => {
   return {
     stage: 'linen',
     body:
-      (await restingShadow(whole + circle(500, 165, 100), 22)) +
+      restingShadow(whole + circle(500, 165, 100), 22) +
       fill(whole, colour) +
       within(whole, stroke(knit, deepen(colour, 0.55), 1.8, 0.4)) +
-      (await relief(
+      relief(
         whole,
         [
           dome(whole, 60, 40),
@@ -45,11 +46,11 @@ export const beanie: Draw = async ({ colour, random }) => {
           ]),
         ],
         matte(colour),
-      )) +
-      within(crown, await shadow(circle(496, 168, 104) + box(180, 622, 640, 14), 7, 0.3)) +
+      ) +
+      within(crown, shadow(circle(496, 168, 104) + box(180, 622, 640, 14), 7, 0.3)) +
       stroke('M206 644Q500 632 794 644', deepen(colour, 0.7), 3, 0.5) +
-      pompom(500, 165, 112, deepen(cream, 0.05), random) +
-      (await shadow(label, 5, 0.45)) +
+      sharedDrawing('bobble', 'clear', () => pompom(500, 165, 112, deepen(cream, 0.05), random)) +
+      shadow(label, 5, 0.45) +
       fill(label, cream) +
       weave(label, cream, 0.8) +
       stitches(box(319, 691, 362, 158, 7), deepen(cream, 0.4), 1.8),

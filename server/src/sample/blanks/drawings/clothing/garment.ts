@@ -37,9 +37,9 @@ export function crewNeck(y: number) {
 }
 
 /** A knitted garment laid flat. `fittings` such as cords and studs lie on top of its shading. */
-export async function garment({ colour, random }: Brief, cut: Cut, fittings = ''): Promise<Drawing> {
+export function garment({ colour, random }: Brief, cut: Cut, fittings = ''): Drawing {
   const { outline, seams, overlaps = '', opening, thickness } = cut;
-  const shading = await relief(
+  const shading = relief(
     outline,
     [
       dome(outline, 13 * thickness, 7 * thickness, overlaps),
@@ -53,7 +53,7 @@ export async function garment({ colour, random }: Brief, cut: Cut, fittings = ''
   return {
     stage: 'linen',
     body:
-      (await restingShadow(outline, 10 + 4 * thickness)) +
+      restingShadow(outline, 10 + 4 * thickness) +
       fill(outline, colour) +
       flecks(outline, colour, 0.55, 2) +
       within(

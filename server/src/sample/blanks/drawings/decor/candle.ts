@@ -11,7 +11,7 @@ const mouth = ellipse(500, 290, 264, 56);
 const label = 'M306 412Q500 446 694 412V786Q500 826 306 786Z';
 const flame = '#ffb14a';
 
-export const candle: Draw = async ({ colour }) => ({
+export const candle: Draw = ({ colour }) => ({
   stage: 'table',
   body:
     standingShadow(500, 856, 264) +

@@ -22,13 +22,13 @@ const corner = (x: number, y: number, degrees: number) =>
     bead(x + 16, y + 16, 5, deepen(brass, 0.3)),
   );
 
-export const eveBox: Draw = async ({ colour, random }) => ({
+export const eveBox: Draw = ({ colour, random }) => ({
   stage: 'linen',
   body: turn(
     -4,
     500,
     505,
-    await restingShadow('M140 260H884L866 896H160Z', 28),
+    restingShadow('M140 260H884L866 896H160Z', 28),
     timber(front, deepen(colour, 0.22), random),
     fill(
       repeat(
@@ -41,7 +41,7 @@ export const eveBox: Draw = async ({ colour, random }) => ({
     ),
     fill(front, linear('down', [0, deepen(colour, 0.9), 0.1], [1, deepen(colour, 0.9), 0.3])),
     fill(box(250, 226, 90, 18, 8) + box(660, 226, 90, 18, 8), metalSheen(brass, 'down')),
-    await slab(lid, colour, random, { thickness: 22, routing: [groove(box(172, 276, 656, 458, 10), 6, 3)] }),
+    slab(lid, colour, random, { thickness: 22, routing: [groove(box(172, 276, 656, 458, 10), 6, 3)] }),
     corner(130, 236, 0),
     corner(870, 236, 90),
     corner(870, 774, 180),

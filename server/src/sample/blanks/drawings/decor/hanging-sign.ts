@@ -16,10 +16,10 @@ const border = symmetric(
 );
 const twine = withMirror('M500 110L240 420');
 
-export const hangingSign: Draw = async ({ colour, accent, random }) => ({
+export const hangingSign: Draw = ({ colour, accent, random }) => ({
   stage: 'hanging',
   body:
-    (await slab(plaque, colour, random, { thickness: 14, routing: [groove(border, 7, 4)] })) +
+    slab(plaque, colour, random, { thickness: 14, routing: [groove(border, 7, 4)] }) +
     bothSides(punchedHole(240, 422, 10, colour)) +
     place(5, 8, stroke(twine, umber, 10, 0.12)) +
     cord(twine, '#c7a877', 9) +

@@ -24,7 +24,7 @@ const spruce = repeat(5, (tier) => {
   );
 });
 
-export const snowGlobe: Draw = async ({ colour, random }) => ({
+export const snowGlobe: Draw = ({ colour, random }) => ({
   stage: 'table',
   body:
     standingShadow(500, 884, 264) +
@@ -47,7 +47,7 @@ export const snowGlobe: Draw = async ({ colour, random }) => ({
       ),
     ),
   lighting:
-    (await relief(globe, [sphere(500, 420, 336)], glossy('#c4e0f7'))) +
+    relief(globe, [sphere(500, 420, 336)], glossy('#c4e0f7')) +
     stroke(globe, white, 3, 0.7) +
     timber(plinth, colour, random) +
     roundness(plinth, colour, 0.14) +

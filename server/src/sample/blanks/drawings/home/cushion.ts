@@ -11,16 +11,13 @@ import { cord, pool } from '../../props/trinkets';
 const cover =
   'M146 142C300 176 420 168 500 176C600 164 720 172 852 136Q872 134 868 156C838 340 850 660 886 846Q890 868 866 866C660 850 340 856 134 870Q110 872 114 848C152 660 158 350 128 162Q124 138 146 142Z';
 
-export const cushion: Draw = async ({ colour, random }) => ({
+export const cushion: Draw = ({ colour, random }) => ({
   stage: 'table',
   body:
-    (await shadow(cover, 30, 0.28)) +
-    pool(510, 864, 450, 30, 0.6) +
-    cord(cover, colour, 15) +
-    fill(cover, colour),
+    shadow(cover, 30, 0.28) + pool(510, 864, 450, 30, 0.6) + cord(cover, colour, 15) + fill(cover, colour),
   lighting:
     weave(cover, colour) +
-    (await relief(
+    relief(
       cover,
       [
         dome(cover, 90, 74),
@@ -38,6 +35,6 @@ export const cushion: Draw = async ({ colour, random }) => ({
         rumples(random, 4.5),
       ],
       matte(colour),
-    )) +
+    ) +
     stroke(cover, deepen(colour, 0.4), 2, 0.5),
 });

@@ -12,10 +12,10 @@ const sheet = box(264, 184, 472, 592);
 const rails = 'M176 96H824L788 132H212ZM176 864L212 828H788L824 864Z';
 const mount = '#f5f1e8';
 
-export const framedPrint: Draw = async ({ colour, random }) => ({
+export const framedPrint: Draw = ({ colour, random }) => ({
   stage: 'table',
   body:
-    (await shadow(frame, 26, 0.3)) +
+    shadow(frame, 26, 0.3) +
     pool(510, 864, 390, 20, 0.8) +
     timber(frame, colour, random, 'down') +
     timber(rails, colour, random) +

@@ -14,16 +14,12 @@ const handle =
   'M680 372C800 320 916 390 908 530C900 670 790 744 680 742V680C770 680 842 622 848 526C852 424 770 392 680 440Z';
 const mouth = ellipse(430, 290, 258, 58);
 
-export const mug: Draw = async ({ colour }) => ({
+export const mug: Draw = ({ colour }) => ({
   stage: 'table',
   body:
     standingShadow(430, 822, 260) +
     fill(handle, colour) +
-    (await relief(
-      handle,
-      [dome(handle + 'M620 372h70v68h-70ZM620 680h70v62h-70Z', 14, 11)],
-      glossy(colour),
-    )) +
+    relief(handle, [dome(handle + 'M620 372h70v68h-70ZM620 680h70v62h-70Z', 14, 11)], glossy(colour)) +
     fill(cup, colour),
   lighting:
     roundness(cup, colour, 0.5) +
@@ -34,10 +30,10 @@ export const mug: Draw = async ({ colour }) => ({
       fill(ellipse(430, 331, 238, 52), radial([0.6, 0.3, 0.7], [0, '#7d4c2b'], [1, '#40220f'])),
     ) +
     stroke(mouth, metalSheen(brass), 9) +
-    (await haze(
+    haze(
       stroke('M390 270C330 200 450 160 390 70M470 270C440 210 520 180 490 110', white, 18),
       12,
       white,
       0.36,
-    )),
+    ),
 });

@@ -14,7 +14,7 @@ const lid = 'M282 190V222C300 266 700 266 718 222V190Z';
 const steel = materials.silver.colour;
 const plastic = '#e6eaec';
 
-export const tumbler: Draw = async ({ colour }) => ({
+export const tumbler: Draw = ({ colour }) => ({
   stage: 'table',
   body: standingShadow(500, 884, 170) + fill(cup, colour) + flecks(cup, colour, 0.45),
   lighting:

@@ -15,7 +15,7 @@ interface Cutting {
 }
 
 /** A piece of timber with eased edges, its side showing below it, and its shadow. */
-export async function slab(
+export function slab(
   outline: string,
   colour: string,
   random: Random,
@@ -23,12 +23,12 @@ export async function slab(
 ) {
   const steps = Math.ceil(thickness / 3);
   return (
-    place(thickness * 0.35, thickness, await restingShadow(outline, 18)) +
+    place(thickness * 0.35, thickness, restingShadow(outline, 18)) +
     repeat(steps, (step) => {
       const depth = thickness * (1 - step / steps);
       return place(depth * 0.35, depth, fill(outline, deepen(colour, 0.32 + (0.2 * depth) / thickness)));
     }) +
     timber(outline, colour, random, grain) +
-    (await relief(outline, [dome(outline, 7, 5), ...routing], matte(colour)))
+    relief(outline, [dome(outline, 7, 5), ...routing], matte(colour))
   );
 }

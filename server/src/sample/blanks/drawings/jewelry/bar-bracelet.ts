@@ -13,7 +13,7 @@ const loop: Curve = (share) => {
   return [500 + 392 * Math.cos(angle), 470 + 316 * Math.sin(angle)];
 };
 
-export const barBracelet: Draw = async ({ colour }) => ({
+export const barBracelet: Draw = ({ colour }) => ({
   stage: 'satin',
   body:
     cableChain(loop, colour, 1.45) +
@@ -21,6 +21,6 @@ export const barBracelet: Draw = async ({ colour }) => ({
     wire('M420 160C450 124 520 136 524 156C520 180 450 190 420 160Z', colour, 12) +
     wire(circle(548, 158, 19), colour, 8) +
     fill(heart(562, 342, 74), metalSheen(colour, 'diagonal')) +
-    (await metalPlate(plate + hole(218, 672, 11) + hole(782, 672, 11), colour)) +
+    metalPlate(plate + hole(218, 672, 11) + hole(782, 672, 11), colour) +
     bothSides(wire('M784 672Q808 672 828 648', colour, 10)),
 });

@@ -3,10 +3,10 @@ import { circle, hole } from '../../paint/geometry';
 import { bail, cableChain, strandsTo } from '../../props/chains';
 import { metalPlate } from './metal-plate';
 
-export const discNecklace: Draw = async ({ colour }) => ({
+export const discNecklace: Draw = ({ colour }) => ({
   stage: 'satin',
   body:
-    (await metalPlate(circle(500, 610, 272) + hole(500, 372, 12), colour)) +
+    metalPlate(circle(500, 610, 272) + hole(500, 372, 12), colour) +
     strandsTo([500, 304])
       .map((strand) => cableChain(strand, colour))
       .join('') +

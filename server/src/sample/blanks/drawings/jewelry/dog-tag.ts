@@ -6,12 +6,12 @@ import { stroke } from '../../paint/svg';
 import { bail, ballChain, strandsTo } from '../../props/chains';
 import { metalPlate } from './metal-plate';
 
-export const dogTag: Draw = async ({ colour }) => ({
+export const dogTag: Draw = ({ colour }) => ({
   stage: 'satin',
   body:
-    (await metalPlate(box(296, 284, 408, 640, 120) + hole(500, 346, 16), colour, [
+    metalPlate(box(296, 284, 408, 640, 120) + hole(500, 346, 16), colour, [
       raise(stroke(box(306, 294, 388, 620, 110), white, 18), 4, 5),
-    ])) +
+    ]) +
     strandsTo([500, 248])
       .map((strand) => ballChain(strand, colour))
       .join('') +

@@ -9,13 +9,13 @@ import { metalPlate } from './metal-plate';
 
 const lid = heart(500, 384, 620);
 
-export const heartLocket: Draw = async ({ colour }) => ({
+export const heartLocket: Draw = ({ colour }) => ({
   stage: 'satin',
   body:
     wire(circle(500, 362, 22), colour, 11) +
     fill(box(176, 450, 26, 90, 10), metalSheen(colour)) +
     fill(heart(505, 392, 624), deepen(colour, 0.3)) +
-    (await metalPlate(lid, colour, [dome(lid, 56, 24), groove(heart(500, 406, 566), 5, 2.5)])) +
+    metalPlate(lid, colour, [dome(lid, 56, 24), groove(heart(500, 406, 566), 5, 2.5)]) +
     strandsTo([500, 284])
       .map((strand) => cableChain(strand, colour))
       .join('') +

@@ -15,7 +15,7 @@ const throughBore = hole(500, 408, 250, 112);
 const front = outside + hole(500, 366, 296, 166);
 const table = ellipse(500, 610, 226, 182);
 
-export const signetRing: Draw = async ({ colour }) => {
+export const signetRing: Draw = ({ colour }) => {
   const { dark, body, bright } = metalTones(colour);
   const farWall = linear(
     'across',
@@ -29,15 +29,15 @@ export const signetRing: Draw = async ({ colour }) => {
   return {
     stage: 'satin',
     body:
-      (await restingShadow(outside + throughBore, 30)) +
+      restingShadow(outside + throughBore, 30) +
       within(bore, fill(outside + throughBore, farWall)) +
-      (await relief(
+      relief(
         front,
         [dome(front, 14, 11), dome(front, 50, 44), raise(fill(table, white), 26, 30)],
         polished(colour),
-      )) +
+      ) +
       stroke(front, deepen(colour, 0.5), 1.6, 0.7) +
-      (await relief(table, [dome(table, 6, 4)], polished(colour))) +
+      relief(table, [dome(table, 6, 4)], polished(colour)) +
       stroke(table, metalSheen(colour, 'diagonal'), 5),
   };
 };

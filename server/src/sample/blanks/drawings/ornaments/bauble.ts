@@ -11,11 +11,11 @@ import { bow, brass, metalSheen, wire } from '../../props/trinkets';
 const ball = circle(500, 596, 335);
 const cap = `M452 208Q500 194 548 208L554 268${[4, 3, 1, -1, -3, -4].map((rise) => `q-9 20 -18 ${rise}`).join('')}Z`;
 
-export const bauble: Draw = async ({ colour, accent }) => {
-  const glass = await relief(ball, [sphere(500, 596, 335)], glossy(colour));
+export const bauble: Draw = ({ colour, accent }) => {
+  const glass = relief(ball, [sphere(500, 596, 335)], glossy(colour));
   return {
     stage: 'hanging',
-    body: (await shadow(ball, 36, 0.26)) + fill(ball, colour) + glass,
+    body: shadow(ball, 36, 0.26) + fill(ball, colour) + glass,
     // Faintly again over the lettering: foil keeps most of its brightness in shade.
     lighting:
       group({ opacity: 0.25 }, glass) +

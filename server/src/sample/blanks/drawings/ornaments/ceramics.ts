@@ -14,15 +14,15 @@ const glaze = linear('diagonal', [0.1, white, 0.14], [0.36, white, 0.07], [0.38,
 /** A flat, glazed ornament with a gilded edge, hung by a ribbon through the hole at `holeY`. */
 const ceramic =
   (outline: string, holeY: number, bowY: number): Draw =>
-  async ({ colour, accent }) => ({
+  ({ colour, accent }) => ({
     stage: 'hanging',
     body:
-      (await shadow(outline, 28, 0.3)) +
+      shadow(outline, 28, 0.3) +
       place(6, 8, fill(outline, deepen(brass, 0.55))) +
       fill(outline, colour) +
       flecks(outline, colour, 0.3),
     lighting:
-      (await relief(outline, [dome(outline, 20, 14), dome(outline, 90, 22)], glossy(colour))) +
+      relief(outline, [dome(outline, 20, 14), dome(outline, 90, 22)], glossy(colour)) +
       fill(outline, glaze) +
       stroke(outline, metalSheen(brass, 'diagonal'), 8) +
       punchedHole(500, holeY, 13, colour) +

@@ -8,7 +8,7 @@ import { bow } from '../../props/trinkets';
 
 const barkColour = '#5f4129';
 
-export const woodSlice: Draw = async ({ colour, accent, random }) => {
+export const woodSlice: Draw = ({ colour, accent, random }) => {
   const phase = random(0, fullTurn);
   const wobble = (angle: number) =>
     1 + 0.016 * Math.sin(3 * angle + phase) + 0.01 * Math.sin(5 * angle + 2 * phase);
@@ -37,7 +37,7 @@ export const woodSlice: Draw = async ({ colour, accent, random }) => {
   return {
     stage: 'hanging',
     body:
-      (await shadow(bark, 28)) +
+      shadow(bark, 28) +
       place(8, 9, fill(bark, deepen(barkColour, 0.6))) +
       fill(bark, barkColour) +
       stroke(plates(300), deepen(barkColour, 0.7), 4, 0.8) +

@@ -13,12 +13,12 @@ import { bow, brass, cord, pool } from '../../props/trinkets';
 const sack =
   'M396 290C370 240 326 200 310 146Q346 118 384 150Q420 126 456 160Q500 136 540 160Q580 124 616 148Q656 116 692 146C676 200 630 240 606 290C720 340 800 450 812 620C820 730 812 810 830 884Q832 910 800 910C620 934 380 934 200 910Q168 910 172 884C190 810 180 730 190 620C202 450 284 340 396 290Z';
 
-export const santaSack: Draw = async ({ colour, random }) => {
+export const santaSack: Draw = ({ colour, random }) => {
   const rope = isDark(colour) ? deepen(cream, 0.08) : materials.red.colour;
   return {
     stage: 'table',
     body:
-      (await shadow(sack, 26, 0.25)) +
+      shadow(sack, 26, 0.25) +
       pool(510, 912, 420, 40, 0.8) +
       fill('M316 146Q380 92 440 112Q500 90 560 110Q630 92 686 146L600 220H400Z', deepen(colour, 0.55)) +
       turn(
@@ -32,7 +32,7 @@ export const santaSack: Draw = async ({ colour, random }) => {
       fill(sack, colour),
     lighting:
       weave(sack, colour, 1.3) +
-      (await relief(
+      relief(
         sack,
         [
           dome(sack, 70, 56, 'M380 290H620'),
@@ -52,7 +52,7 @@ export const santaSack: Draw = async ({ colour, random }) => {
           rumples(random, 6, 85),
         ],
         matte(colour),
-      )) +
+      ) +
       cord(
         'M392 282Q500 306 610 282M390 298Q500 324 612 298M590 304C660 320 700 360 722 420M590 304C680 290 750 330 782 390',
         rope,

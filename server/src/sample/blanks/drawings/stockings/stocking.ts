@@ -2,9 +2,11 @@ import type { Brief, Drawing } from '../../drawing';
 import { cream, deepen } from '../../paint/colour';
 import { box } from '../../paint/geometry';
 import { dome, folds } from '../../paint/heights';
+import { seeded } from '../../paint/random';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';
 import { shadow } from '../../paint/shadows';
+import { sharedDrawing } from '../../paint/shared';
 import { place, turn, within } from '../../paint/svg';
 import { fur } from '../../paint/textures';
 import { cord, peg } from '../../props/trinkets';
@@ -15,14 +17,11 @@ const cuff = box(356, 160, 408, 204, 30);
 /** Patterned cloth is lit in a neutral tint, or a red sock's light would turn its white yarn pink. */
 const patternTint = '#857468';
 
+const tilted = (...content: string[]) => turn(-5, 560, 262, ...content);
+
 /** Hangs a sock of any cloth from the mantel, under a fur cuff. `trim` is sewn on over its shading. */
-export async function stocking(
-  { colour, random }: Brief,
-  cloth: string,
-  sheen = 0,
-  trim = '',
-): Promise<Drawing> {
-  const shading = await relief(
+export function stocking({ colour }: Brief, cloth: string, sheen = 0, trim = ''): Drawing {
+  const shading = relief(
     sock,
     [
       dome(sock, 44, 30),
@@ -39,15 +38,13 @@ export async function stocking(
   return {
     stage: 'mantel',
     body:
-      turn(
-        -5,
-        560,
-        262,
-        await shadow(sock + cuff, 22),
+      tilted(
+        shadow(sock + cuff, 22),
         cord('M716 180C706 110 716 60 738 52C764 62 762 120 744 180', deepen(colour, 0.1), 12),
-        within(sock, cloth, shading, await shadow(cuff, 14, 0.55)),
-        place(560, 262, fur(408, 200, cream, random)),
-        trim,
-      ) + peg(719, 44),
+        within(sock, cloth, shading, shadow(cuff, 14, 0.55)),
+      ) +
+      sharedDrawing('fur cuff', 'clear', () => tilted(place(560, 262, fur(408, 200, cream, seeded('fur'))))) +
+      tilted(trim) +
+      peg(719, 44),
   };
 }
