@@ -1,4 +1,5 @@
-import type { CartChange } from '@giftshop/contract/cart/schemas';
+import { isSameGift } from '@giftshop/contract/cart/lines';
+import type { CartChange, LineItem } from '@giftshop/contract/cart/schemas';
 import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect } from 'react';
@@ -6,7 +7,7 @@ import { cartKey, onCartAnswer, syncCart } from '../services/api/cart';
 import type { ApiError } from '../services/api/errors';
 import { queryClient } from '../services/cache/queryClient';
 import { newId } from '../services/device/ids';
-import { dequeue, useCartQueue, type CartGift, type QueuedChange } from '../store/cartQueue';
+import { useCartQueue, type CartGift, type QueuedChange } from '../store/cartQueue';
 import { forgetCheckout } from '../store/checkout';
 import { toast } from '../store/overlays';
 import { useSession } from '../store/session';
@@ -22,11 +23,11 @@ const resendMs = 10_000;
 /** A failure leaves the queue as it is, and the cart shows that. */
 const trySync = () => syncCart().catch(() => undefined);
 
-function enqueue(change: CartChange, gift?: CartGift): Promise<void> {
+function enqueue(change: CartChange, about?: Pick<QueuedChange, 'gift' | 'target'>): Promise<void> {
   const siteId = useSiteStore.getState().site?.id;
   const ofAccount = useSession.getState().token !== null;
   if (siteId)
-    useCartQueue.setState(({ queue }) => ({ queue: [...queue, { siteId, change, gift, ofAccount }] }));
+    useCartQueue.setState(({ queue }) => ({ queue: [...queue, { siteId, change, ofAccount, ...about }] }));
   return trySync();
 }
 
@@ -38,7 +39,7 @@ function submit(change: CartChange, gift: CartGift): Promise<'saved' | 'queued'>
     const giveUp = () => waiting.delete(change.id) && resolve('queued');
     const timer = setTimeout(giveUp, onlineManager.isOnline() ? patienceMs : 0);
     waiting.set(change.id, (refusal) => (refusal ? reject(refusal) : resolve('saved')));
-    void enqueue(change, gift).then(() => {
+    void enqueue(change, { gift }).then(() => {
       clearTimeout(timer);
       giveUp();
     });
@@ -56,14 +57,12 @@ export function editCartLine(lineId: string, gift: CartGift) {
   return submit({ id: newId(), kind: 'update', lineId, variantId, quantity, personalization }, gift);
 }
 
-export const setQuantity = (lineId: string, quantity: number) =>
-  void enqueue({ id: newId(), kind: 'update', lineId, quantity });
+const targeting = ({ variantId, personalization, quantity }: LineItem) => ({ target: { variantId, personalization, quantity } });
 
-/** A gift that is still queued has its change's id, and is simply taken out of the queue. */
-export function removeCartLine(lineId: string): void {
-  if (useCartQueue.getState().queue.some(({ change }) => change.id === lineId)) dequeue(lineId);
-  else void enqueue({ id: newId(), kind: 'remove', lineId });
-}
+export const setQuantity = (line: LineItem, quantity: number) => void enqueue({ id: newId(), kind: 'update', lineId: line.id, quantity }, targeting(line));
+
+/** An add that is still queued stays in the queue: the server may have it, and only its answer be lost. */
+export const removeCartLine = (line: LineItem) => void enqueue({ id: newId(), kind: 'remove', lineId: line.id }, targeting(line));
 
 export const acknowledgeNotices = (noticeIds: string[]) =>
   void enqueue({ id: newId(), kind: 'acknowledge', noticeIds });
@@ -73,6 +72,9 @@ export function emptyCart(): void {
   forgetCheckout();
   void enqueue({ id: newId(), kind: 'clear' });
 }
+
+const isToBeRemoved = (gift: CartGift) =>
+  useCartQueue.getState().queue.some(({ change, target }) => change.kind === 'remove' && target && isSameGift(target, gift));
 
 function hearAnswer({ change, gift, siteId, ofAccount }: QueuedChange, refusal?: ApiError): void {
   const form = waiting.get(change.id);
@@ -85,6 +87,7 @@ function hearAnswer({ change, gift, siteId, ofAccount }: QueuedChange, refusal?:
   void queryClient.invalidateQueries({ queryKey: cartKey(siteId) });
   if (form) return;
   if (!gift) return toastError(refusal);
+  if (isToBeRemoved(gift)) return;
   const refusedGift = { id: change.id, siteId, gift, ofAccount, reason: errorText(refusal) };
   useCartQueue.setState(({ refused }) => ({ refused: [...refused, refusedGift] }));
   toast(t('cart.refused', { title: gift.title }), { tone: 'danger' });

@@ -27,7 +27,7 @@ export const CartLineCard = memo(function CartLineCard({ line, late }: { line: S
   const obtainable = isObtainable(line);
 
   function remove() {
-    removeCartLine(id);
+    removeCartLine(line);
     // The personalization goes with the line, so a slip of the thumb must not cost it.
     const undo = { label: t('cart.undo'), onPress: () => void addToCart(line).catch(toastError) };
     toast(t('cart.removed'), { action: obtainable ? undo : undefined });
@@ -53,7 +53,7 @@ export const CartLineCard = memo(function CartLineCard({ line, late }: { line: S
             value={quantity}
             max={Math.min(maxQuantity, stock ?? maxQuantity)}
             disabled={queued}
-            onChange={(wanted) => setQuantity(id, wanted)}
+            onChange={(wanted) => setQuantity(line, wanted)}
           />
         )}
         <View style={styles.gap} />

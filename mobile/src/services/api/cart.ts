@@ -1,6 +1,6 @@
 import type { Cart } from '@giftshop/contract/cart/schemas';
 import { onlineManager } from '@tanstack/react-query';
-import { dequeue, useCartQueue, type QueuedChange } from '../../store/cartQueue';
+import { advanceQueue, useCartQueue, type QueuedChange } from '../../store/cartQueue';
 import { forgetGuestDevice, useSession } from '../../store/session';
 import { useSiteStore } from '../../store/site';
 import { queryClient } from '../cache/queryClient';
@@ -17,22 +17,23 @@ export function onCartAnswer(listener: AnswerListener): () => void {
   return () => answerListeners.delete(listener);
 }
 
-async function keep(cart: Cart): Promise<void> {
+async function keep(cart: Cart, answeredId?: string): Promise<void> {
   // A read that started earlier would put the cart back as it was.
   await queryClient.cancelQueries({ queryKey: cartKey(cart.siteId) });
   queryClient.setQueryData(cartKey(cart.siteId), cart);
+  advanceQueue(cart.lines, answeredId);
 }
 
 async function send(queued: QueuedChange): Promise<void> {
   let refusal: ApiError | undefined;
   try {
-    await keep(await api.put<Cart>('/cart', { siteId: queued.siteId, changes: [queued.change] }));
+    await keep(await api.put<Cart>('/cart', { siteId: queued.siteId, changes: [queued.change] }), queued.change.id);
   } catch (error) {
     // After a 401 the change waits for the shopper to sign in again.
     if (!isRefusal(error) || error.status === 401) throw error;
     refusal = error;
+    advanceQueue([], queued.change.id);
   }
-  dequeue(queued.change.id);
   answerListeners.forEach((listener) => listener(queued, refusal));
 }
 

@@ -1,6 +1,6 @@
 import { addLine, replaceLine } from '@giftshop/contract/cart/lines';
 import type { CartLine, CartNotice } from '@giftshop/contract/cart/schemas';
-import type { QueuedChange } from '../../store/cartQueue';
+import { aimedAt, type QueuedChange } from '../../store/cartQueue';
 
 /** `queued` marks a gift that the server has not accepted yet, whole or in part. */
 export type ShownLine = CartLine & { queued?: boolean };
@@ -27,7 +27,7 @@ function linesAfter({ lines }: Contents, { change, gift }: QueuedChange): readon
 
 function applyQueued(contents: Contents, queued: QueuedChange): Contents {
   const { change } = queued;
-  const lines = linesAfter(contents, queued);
+  const lines = linesAfter(contents, aimedAt(contents.lines, queued));
   const stands = (notice: CartNotice) =>
     !(change.kind === 'acknowledge' && change.noticeIds.includes(notice.id)) &&
     ('lineId' in notice ? lines.some(({ id }) => id === notice.lineId) : change.kind !== 'clear');
