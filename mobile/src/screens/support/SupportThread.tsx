@@ -31,7 +31,7 @@ function Bubble({ message: { fromStaff, body, photoKey, at } }: { message: Suppo
   const styles = useStyles();
   const { dateTime } = useFormat();
   return (
-    <View style={[styles.message, !fromStaff && styles.own]}>
+    <View testID="support-message" style={[styles.message, !fromStaff && styles.own]}>
       {!!photoKey && <PrivatePhoto photoKey={photoKey} label={t('support.photo')} style={styles.photo} />}
       <View style={[styles.bubble, !fromStaff && styles.ownBubble]}>
         <Text selectable color={fromStaff ? 'ink' : 'onAction'}>
