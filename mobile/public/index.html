@@ -24,10 +24,14 @@
       #root {
         display: flex;
       }
-      /* The navigator hides a covered screen with display: none. A list on it would measure its rows as 0 high and lose its place. */
-      #root [style*='display: none']:has([data-testid='product-grid']) {
-        display: flex !important;
-        visibility: hidden;
+      /* The navigator hides a covered screen with display: none, so its lists lose their place and Back lays it out anew.
+         It only stacks the other tabs behind the open one, where they are painted and take the keyboard's focus. */
+      @supports (content-visibility: hidden) {
+        #root div[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+          display: flex !important;
+          content-visibility: hidden;
+          pointer-events: none;
+        }
       }
     </style>
   </head>

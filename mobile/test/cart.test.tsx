@@ -67,7 +67,11 @@ function serveCart(...faults: (Refusal | 'lost')[]) {
       return cart();
     },
   });
-  return { applied, cart, calls: (method: string) => requests.filter((request) => request.method === method) };
+  return {
+    applied,
+    cart,
+    calls: (method: string) => requests.filter((request) => request.method === method),
+  };
 }
 
 const setOnline = (online: boolean) => act(async () => onlineManager.setOnline(online));

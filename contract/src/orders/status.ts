@@ -34,3 +34,6 @@ export const canMove = (status: OrderStatus, move: OrderMove) =>
 /** Nothing more will be made or sent. */
 export const isClosed = (status: OrderStatus) =>
   Object.values(orderMoves).every(({ from }) => from.every((open) => open !== status));
+
+export const isCalledOff = ({ status }: { status: OrderStatus }) =>
+  status === 'cancelled' || status === 'paymentFailed';

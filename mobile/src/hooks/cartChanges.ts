@@ -57,12 +57,16 @@ export function editCartLine(lineId: string, gift: CartGift) {
   return submit({ id: newId(), kind: 'update', lineId, variantId, quantity, personalization }, gift);
 }
 
-const targeting = ({ variantId, personalization, quantity }: LineItem) => ({ target: { variantId, personalization, quantity } });
+const targeting = ({ variantId, personalization, quantity }: LineItem) => ({
+  target: { variantId, personalization, quantity },
+});
 
-export const setQuantity = (line: LineItem, quantity: number) => void enqueue({ id: newId(), kind: 'update', lineId: line.id, quantity }, targeting(line));
+export const setQuantity = (line: LineItem, quantity: number) =>
+  void enqueue({ id: newId(), kind: 'update', lineId: line.id, quantity }, targeting(line));
 
 /** An add that is still queued stays in the queue: the server may have it, and only its answer be lost. */
-export const removeCartLine = (line: LineItem) => void enqueue({ id: newId(), kind: 'remove', lineId: line.id }, targeting(line));
+export const removeCartLine = (line: LineItem) =>
+  void enqueue({ id: newId(), kind: 'remove', lineId: line.id }, targeting(line));
 
 export const acknowledgeNotices = (noticeIds: string[]) =>
   void enqueue({ id: newId(), kind: 'acknowledge', noticeIds });
@@ -74,7 +78,9 @@ export function emptyCart(): void {
 }
 
 const isToBeRemoved = (gift: CartGift) =>
-  useCartQueue.getState().queue.some(({ change, target }) => change.kind === 'remove' && target && isSameGift(target, gift));
+  useCartQueue
+    .getState()
+    .queue.some(({ change, target }) => change.kind === 'remove' && target && isSameGift(target, gift));
 
 function hearAnswer({ change, gift, siteId, ofAccount }: QueuedChange, refusal?: ApiError): void {
   const form = waiting.get(change.id);

@@ -1,8 +1,9 @@
 import type { LineItem } from '@giftshop/contract/cart/schemas';
 import type { NewOrder, Order } from '@giftshop/contract/orders/schemas';
+import { isCalledOff } from '@giftshop/contract/orders/status';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { isCalledOff, placeOrder } from '../services/api/checkout';
+import { placeOrder } from '../services/api/checkout';
 import { api } from '../services/api/client';
 import { queryClient } from '../services/cache/queryClient';
 import { reservePaymentWindow, type PaymentWindow } from '../services/device/paymentWindow';

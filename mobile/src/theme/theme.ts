@@ -1,4 +1,5 @@
 import { palettes, type Palette } from '@giftshop/contract/tokens/palette';
+import { controlHeight } from '@giftshop/contract/tokens/scale';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -18,6 +19,9 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: 
     return (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   };
 }
+
+/** A radius that makes a pill of a control with one line of text, and a rounded box of one with more. */
+export const roundEnds = controlHeight.large / 2;
 
 export const hairline = StyleSheet.hairlineWidth;
 

@@ -26,7 +26,13 @@ export function Header({ title, tab, actions }: HeaderProps) {
   return (
     <View style={[styles.bar, tab && styles.tabBar]}>
       {!tab && <BackButton />}
-      <Text role="heading" variant={tab ? 'tabTitle' : 'section'} numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant={tab ? 'tabTitle' : 'section'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={tab ? 1.2 : 1.4}
+        style={styles.title}
+      >
         {title}
       </Text>
       {actions}

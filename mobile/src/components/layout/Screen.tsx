@@ -1,10 +1,10 @@
 import { space } from '@giftshop/contract/tokens/scale';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, hairline, makeStyles } from '../../theme/theme';
 import { Header, type HeaderProps } from './Header';
+import { useBottomInset, useOnTab } from './insets';
 import { OfflineBanner } from './OfflineBanner';
 
 interface Props extends Omit<HeaderProps, 'tab'> {
@@ -38,8 +38,8 @@ export function Screen({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const onTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottom = onTab ? 0 : insets.bottom;
+  const onTab = useOnTab();
+  const bottom = useBottomInset();
   const column = [styles.column, { maxWidth: wide ? columnWidth.wide : columnWidth.narrow }];
   return (
     <KeyboardAvoidingView
@@ -72,7 +72,13 @@ export function Screen({
       )}
       {!!footer && (
         <View style={[styles.bottom, { paddingBottom: bottom }]}>
-          <View style={[column, styles.footer]}>{footer}</View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.footer]}
+          >
+            {footer}
+          </ScrollView>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -86,6 +92,12 @@ const useStyles = makeStyles((colors) => ({
   bare: { borderBottomWidth: 0, backgroundColor: colors.page },
   content: { flexGrow: 1, gap: space.md, padding: space.md },
   fill: { flex: 1 },
-  bottom: { borderTopWidth: hairline, borderColor: colors.border, backgroundColor: colors.card },
+  // With large text or a keyboard, a footer that holds a notice would otherwise leave the content no room.
+  bottom: {
+    maxHeight: '55%',
+    borderTopWidth: hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   footer: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
 }));

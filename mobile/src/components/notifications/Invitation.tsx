@@ -8,6 +8,7 @@ import { openSignIn } from '../../navigation/root';
 import { usePushMemory } from '../../store/notifications';
 import { toast } from '../../store/overlays';
 import { useSignedIn } from '../../store/session';
+import { useCramped } from '../../theme/textRoom';
 import { hairline, makeStyles } from '../../theme/theme';
 import { Button } from '../primitives/Button';
 import { Icon } from '../primitives/Icon';
@@ -19,6 +20,7 @@ import { kindIcons } from './kindIcons';
 export function Invitation({ kind, style }: { kind: 'offers' | 'promos'; style?: ViewStyle }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cramped = useCramped();
   const signedIn = useSignedIn();
   const dismissed = usePushMemory((memory) => memory.invitationDismissed);
   const { prefs, change } = useNotifyPrefs();
@@ -33,7 +35,7 @@ export function Invitation({ kind, style }: { kind: 'offers' | 'promos'; style?:
 
   return (
     <View style={[styles.card, style]}>
-      <Icon icon={kindIcons[kind]} size={20} color="goldText" />
+      {!cramped && <Icon icon={kindIcons[kind]} size={20} color="goldText" />}
       <View style={styles.pitch}>
         <Text weight="semibold">{t(`notifications.invitation.title.${kind}`)}</Text>
         <Text variant="caption" color="muted">
@@ -74,6 +76,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   pitch: { flex: 1, alignItems: 'flex-start', gap: 2 },
-  accept: { maxWidth: '100%', marginTop: 2 },
+  accept: { marginTop: 2 },
   dismiss: { marginTop: -space.sm, marginLeft: -space.xs },
 }));

@@ -1,7 +1,7 @@
-import { controlHeight, radius, space, touchTarget } from '@giftshop/contract/tokens/scale';
+import { controlHeight, space, touchTarget } from '@giftshop/contract/tokens/scale';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, View } from 'react-native';
-import { makeStyles, useColors } from '../../theme/theme';
+import { makeStyles, roundEnds, useColors } from '../../theme/theme';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -61,6 +61,7 @@ export function Button({
           weight="semibold"
           color={ink}
           center
+          maxFontSizeMultiplier={size === 'large' ? 1.7 : 2}
           style={styles.label}
         >
           {label}
@@ -71,7 +72,7 @@ export function Button({
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { minHeight: touchTarget, justifyContent: 'center', borderRadius: radius.pill },
+  target: { minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center', borderRadius: roundEnds },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,10 +80,10 @@ const useStyles = makeStyles((colors) => ({
     gap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.xxs,
-    borderRadius: radius.pill,
+    borderRadius: roundEnds,
   },
   small: { paddingHorizontal: space.md },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   primary: { backgroundColor: colors.action },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   quiet: { paddingHorizontal: space.xs },

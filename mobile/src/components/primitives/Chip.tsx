@@ -1,8 +1,8 @@
-import { controlHeight, radius, space, touchTarget } from '@giftshop/contract/tokens/scale';
+import { controlHeight, space, touchTarget } from '@giftshop/contract/tokens/scale';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../theme/theme';
+import { makeStyles, roundEnds } from '../../theme/theme';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -49,7 +49,7 @@ export function Chip({
           {label}
         </Text>
         {!!detail && (
-          <Text variant="caption" color={selected ? ink : 'mutedOnGrey'}>
+          <Text variant="caption" color={selected ? ink : 'mutedOnGrey'} maxFontSizeMultiplier={1.4}>
             {detail}
           </Text>
         )}
@@ -69,18 +69,22 @@ export function ChipGroup({ children, radioLabel }: { children: ReactNode; radio
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.pill },
+  target: {
+    maxWidth: '100%',
+    paddingVertical: (touchTarget - controlHeight.small) / 2,
+    borderRadius: roundEnds,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     minHeight: controlHeight.small,
     paddingHorizontal: 14,
-    borderRadius: radius.pill,
+    borderRadius: roundEnds,
     backgroundColor: colors.inset,
   },
   outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   selected: { backgroundColor: colors.action },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
 }));

@@ -23,16 +23,16 @@ export function ConfirmDialog() {
     >
       <View style={styles.scrim}>
         <View style={styles.dialog} onAccessibilityEscape={decline}>
-          <Text role="heading" variant="section" center>
-            {question.title}
-          </Text>
-          {!!question.message && (
-            <ScrollView alwaysBounceVertical={false}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+            <Text role="heading" variant="section" center>
+              {question.title}
+            </Text>
+            {!!question.message && (
               <Text color="muted" center>
                 {question.message}
               </Text>
-            </ScrollView>
-          )}
+            )}
+          </ScrollView>
           <View style={styles.buttons}>
             <Button
               label={question.confirmLabel}
@@ -68,5 +68,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: space.lg,
     backgroundColor: colors.card,
   },
+  words: { gap: space.xs },
   buttons: { gap: space.xs, marginTop: space.sm },
 }));

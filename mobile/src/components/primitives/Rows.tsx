@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCramped } from '../../theme/textRoom';
 import { makeStyles } from '../../theme/theme';
 import { Card, Divider } from './Card';
 import { Icon } from './Icon';
@@ -52,16 +53,19 @@ interface LabelProps {
   danger?: boolean;
 }
 
-function RowLabel({ label, hint, warning, icon, leading, danger }: LabelProps) {
+function RowLabel({ label, value, hint, warning, icon, leading, danger }: LabelProps & { value?: string }) {
+  const styles = useStyles();
+  const cramped = useCramped();
   const color = danger ? 'danger' : 'ink';
   return (
     <>
-      {leading}
-      {icon && <Icon icon={icon} color={color} />}
-      <View style={useStyles().labels}>
-        <Text variant="lead" weight="medium" color={color}>
+      {!cramped && leading}
+      {!cramped && icon && <Icon icon={icon} color={color} />}
+      <View style={styles.labels}>
+        <Text variant="lead" weight="medium" color={color} maxFontSizeMultiplier={1.8}>
           {label}
         </Text>
+        {cramped && !!value && <Text color="muted">{value}</Text>}
         {!!hint && (
           <Text variant="caption" color="muted">
             {hint}
@@ -73,6 +77,11 @@ function RowLabel({ label, hint, warning, icon, leading, danger }: LabelProps) {
           </Text>
         )}
       </View>
+      {!cramped && !!value && (
+        <Text color="muted" style={styles.value}>
+          {value}
+        </Text>
+      )}
     </>
   );
 }
@@ -90,12 +99,7 @@ export function Row({ value, selected, disabled, onPress, ...label }: RowProps) 
   const isChoice = selected !== undefined;
   const content = (
     <>
-      <RowLabel {...label} />
-      {!!value && (
-        <Text color="muted" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <RowLabel {...label} value={value} />
       {selected && <Icon icon={Check} size={20} active />}
       {onPress && !isChoice && !label.danger && <Icon icon={ChevronRight} size={18} color="muted" />}
     </>

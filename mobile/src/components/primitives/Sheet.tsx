@@ -13,7 +13,7 @@ interface Props {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** Pinned under the content, in a row. */
+  /** Pinned under the content, in a row that wraps. */
   footer?: ReactNode;
   /** False for content that handles its own gestures. */
   scroll?: boolean;
@@ -50,7 +50,7 @@ function Panel({ title, onClose, footer, scroll = true, children }: Omit<Props, 
       >
         <View style={styles.grabber} />
         <View style={styles.header}>
-          <Text role="heading" variant="section" style={styles.title}>
+          <Text role="heading" variant="section" maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} variant="inset" label={t('common.close')} onPress={onClose} />
@@ -91,7 +91,9 @@ const useStyles = makeStyles((colors) => ({
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
   footer: {
     flexDirection: 'row',
-    gap: space.sm,
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    rowGap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderTopWidth: hairline,

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     gap: space.xxs,
     paddingHorizontal: space.xs,
     paddingVertical: 3,
-    borderRadius: radius.pill,
+    borderRadius: radius.md,
   },
   label: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { AccessibilityInfo, Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useOverlays, type ToastMessage } from '../../store/overlays';
 import { useEntrance } from '../../theme/motion';
+import { useCramped } from '../../theme/textRoom';
 import { hairline, makeStyles, tones } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -30,11 +31,15 @@ function Bubble({ message, tone = 'success', action }: ToastMessage) {
     return () => clearTimeout(timer);
   }, [message, action]);
   return (
-    <Animated.View style={[styles.bubble, !action && styles.untouchable, entrance]}>
-      <Icon icon={toneIcons[tone]} size={20} color={tones[tone].text} active />
-      <Text weight="medium" style={styles.message}>
-        {message}
-      </Text>
+    <Animated.View
+      style={[styles.bubble, useCramped() && styles.stacked, !action && styles.untouchable, entrance]}
+    >
+      <View style={styles.news}>
+        <Icon icon={toneIcons[tone]} size={20} color={tones[tone].text} active />
+        <Text weight="medium" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Button
           label={action.label}
@@ -70,6 +75,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 8px 24px -12px ${colors.scrim}`,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-end', gap: 0 },
+  news: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: space.xs },
 }));

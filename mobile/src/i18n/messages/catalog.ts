@@ -105,8 +105,8 @@ export const catalog = defineMessages({
     ideas: 'Ideen für dich',
     card: {
       from: 'ab',
-      percentOff: '{{percent}} % Rabatt',
-      badge: '−{{percent}} %',
+      percentOff: '{{percent}}\u00a0% Rabatt',
+      badge: '−{{percent}}\u00a0%',
       exclusive: 'Exklusiv',
       soldOut: 'Ausverkauft',
       ends: 'Bis {{date}}',
@@ -177,7 +177,7 @@ export const catalog = defineMessages({
     },
     deals: {
       title: 'Angebote',
-      upTo: 'Bis zu {{percent}} % Rabatt',
+      upTo: 'Bis zu {{percent}}\u00a0% Rabatt',
       lead: 'Die höchsten Rabatte zuerst.',
       euRule: 'Rabatte beziehen sich auf den niedrigsten Preis der 30 Tage davor.',
       all: 'Alle',

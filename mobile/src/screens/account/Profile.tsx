@@ -15,12 +15,12 @@ import { Screen } from '../../components/layout/Screen';
 import { NotifySwitches } from '../../components/notifications/NotifySwitches';
 import { Button } from '../../components/primitives/Button';
 import { Icon } from '../../components/primitives/Icon';
-import { Notice } from '../../components/primitives/Notice';
+import { RetryNotice } from '../../components/primitives/QueryState';
 import { Row, RowGroup, SwitchRow } from '../../components/primitives/Rows';
 import { Skeleton } from '../../components/primitives/Skeleton';
 import { Text } from '../../components/primitives/Text';
 import { signOut, useDeleteAccount, useMe, useSuggestionsChoice } from '../../hooks/account';
-import { errorText, toastError } from '../../hooks/errors';
+import { toastError } from '../../hooks/errors';
 import { useFormat } from '../../hooks/format';
 import { refreshOrders, useOrders } from '../../hooks/orders';
 import { openSignIn } from '../../navigation/root';
@@ -36,13 +36,7 @@ function Identity() {
   const { dayOf } = useFormat();
   const signedIn = useSignedIn();
   const { data: me, error, refetch } = useMe();
-  if (signedIn && !me && error) {
-    return (
-      <Notice tone="danger" message={errorText(error)}>
-        <Button label={t('common.retry')} variant="secondary" size="small" onPress={() => void refetch()} />
-      </Notice>
-    );
-  }
+  if (signedIn && !me && error) return <RetryNotice error={error} onRetry={() => refetch()} />;
   return (
     <View style={styles.identity}>
       <View aria-hidden style={[styles.avatar, me && styles.ownAvatar]}>
@@ -59,7 +53,7 @@ function Identity() {
           <Skeleton width="70%" />
         ) : (
           <>
-            <Text variant="section" numberOfLines={1} ellipsizeMode="middle">
+            <Text variant="section" maxFontSizeMultiplier={1.4} numberOfLines={1} ellipsizeMode="middle">
               {me ? me.email : t('account.guest')}
             </Text>
             <Text color="mutedOnGrey">

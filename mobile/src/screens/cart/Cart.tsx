@@ -1,5 +1,6 @@
 import { space } from '@giftshop/contract/tokens/scale';
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AcceptPricesButton, OverflowNotices, PriceNotices } from '../../components/cart/CartNotices';
@@ -7,6 +8,7 @@ import { DeliveryChoice } from '../../components/cart/DeliveryChoice';
 import { EmptyCart } from '../../components/cart/EmptyCart';
 import { GiftsInTime, lateLines, LateNotice } from '../../components/cart/LateGifts';
 import { TotalsCard } from '../../components/cart/TotalsCard';
+import { idOf, List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { LineValues } from '../../components/personalization/LineValues';
 import { Button } from '../../components/primitives/Button';
@@ -19,6 +21,7 @@ import { refreshCart, useUnpaidOrder } from '../../hooks/checkout';
 import { useFormat } from '../../hooks/format';
 import { useOnline } from '../../hooks/network';
 import { openSignIn } from '../../navigation/root';
+import type { ShownLine } from '../../services/cache/shownCart';
 import { dismissRefused, useCartQueue } from '../../store/cartQueue';
 import { useSignedIn } from '../../store/session';
 import { useSite } from '../../store/site';
@@ -99,18 +102,23 @@ function FilledCart({ cart, live, error }: { cart: ShownCart; live: boolean; err
   const { t } = useTranslation();
   const online = useOnline();
   const terms = useCartTerms(cart, live);
-  const late = lateLines(terms);
+  const lateIds = lateLines(terms).map(idOf).join();
+  const renderLine = useCallback(
+    (line: ShownLine) => <CartLineCard line={line} late={lateIds.includes(line.id)} />,
+    [lateIds],
+  );
   const personalized = cart.lines.some(({ personalization }) => Object.keys(personalization).length > 0);
-  return (
-    <Screen title={t('cart.title')} footer={<MainAction terms={terms} />}>
+  const notices = (
+    <>
       {online && !!error && <RetryNotice error={error} onRetry={refreshCart} />}
       <News />
       <PriceNotices changes={terms.priceChanges} />
       <OverflowNotices notices={cart.notices} />
       <LateNotice terms={terms} />
-      {cart.lines.map((line) => (
-        <CartLineCard key={line.id} line={line} late={late.includes(line)} />
-      ))}
+    </>
+  );
+  const summary = (
+    <>
       {personalized && (
         <Text variant="caption" color="mutedOnGrey" center>
           {t('cart.checkSpelling')}
@@ -119,6 +127,11 @@ function FilledCart({ cart, live, error }: { cart: ShownCart; live: boolean; err
       <GiftsInTime terms={terms} />
       <DeliveryChoice terms={terms} />
       <TotalsCard totals={terms.chosen.totals} saving={terms.saving} />
+    </>
+  );
+  return (
+    <Screen title={t('cart.title')} scroll={false} footer={<MainAction terms={terms} />}>
+      <List items={cart.lines} keyOf={idOf} renderItem={renderLine} header={notices} footer={summary} />
     </Screen>
   );
 }

@@ -35,7 +35,8 @@ export const CartLineCard = memo(function CartLineCard({ line, late }: { line: S
 
   return (
     <Card testID="cart-line" style={styles.card}>
-      <GiftLine line={line} size={96}>
+      {/* Keyed, so that a recycled card never shows one gift's name on another's picture. */}
+      <GiftLine key={id} line={line} size={96}>
         {problem && <StatusPill label={t(`cart.problems.${problem}`, { stock })} tone="danger" />}
         {queued && <StatusPill label={t('cart.queued')} />}
         {late && <StatusPill label={t('cart.afterChristmas')} tone="warning" />}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProductGrid } from '../../components/catalog/ProductGrid';
 import { SectionTitle, type SectionTitleProps } from '../../components/catalog/SectionTitle';
 import { Shelf } from '../../components/catalog/Shelf';
+import { Gradually } from '../../components/layout/Gradually';
 import { Screen } from '../../components/layout/Screen';
 import { Chip } from '../../components/primitives/Chip';
 import { IconButton } from '../../components/primitives/IconButton';
@@ -73,35 +74,47 @@ export function Christmas() {
 
   const header = (
     <View style={styles.sections}>
-      <ChristmasBanner state={state} gifts={first?.items.slice(0, 12)} />
-      {productionDays && <OrderByDates deadline={state.deadline} productionDays={productionDays} />}
-      <CollectionTiles onOpen={(filters) => navigation.navigate('Results', filters)} />
-      {inSeason && lastMinute}
-      <View>
-        <SectionTitle title={t('christmas.byRecipient')} />
-        <Strip>
-          {recipients.map(({ value, label }) => (
-            <Chip key={value} outlined label={label} onPress={() => open(toggled({}, 'recipients', value))} />
-          ))}
-        </Strip>
-        <SectionTitle title={t('christmas.byBudget')} />
-        <Strip>
-          {budgets.map((budget) => (
-            <Chip key={priceLabel(budget)} outlined label={priceLabel(budget)} onPress={() => open(budget)} />
-          ))}
-        </Strip>
-      </View>
-      <FilteredShelf
-        title={t('christmas.familySets')}
-        hint={t('christmas.familySetsHint')}
-        filters={{ ...christmasOnly, familySet: true }}
-      />
-      {!inSeason && lastMinute}
-      <SectionTitle
-        title={t('christmas.all')}
-        hint={first && t('catalog.total', { count: first.total, amount: format.number(first.total) })}
-        onSeeAll={() => open({})}
-      />
+      <Gradually atOnce={3}>
+        <ChristmasBanner state={state} gifts={first?.items.slice(0, 12)} />
+        {productionDays && <OrderByDates deadline={state.deadline} productionDays={productionDays} />}
+        <CollectionTiles onOpen={(filters) => navigation.navigate('Results', filters)} />
+        {inSeason && lastMinute}
+        <View>
+          <SectionTitle title={t('christmas.byRecipient')} />
+          <Strip>
+            {recipients.map(({ value, label }) => (
+              <Chip
+                key={value}
+                outlined
+                label={label}
+                onPress={() => open(toggled({}, 'recipients', value))}
+              />
+            ))}
+          </Strip>
+          <SectionTitle title={t('christmas.byBudget')} />
+          <Strip>
+            {budgets.map((budget) => (
+              <Chip
+                key={priceLabel(budget)}
+                outlined
+                label={priceLabel(budget)}
+                onPress={() => open(budget)}
+              />
+            ))}
+          </Strip>
+        </View>
+        <FilteredShelf
+          title={t('christmas.familySets')}
+          hint={t('christmas.familySetsHint')}
+          filters={{ ...christmasOnly, familySet: true }}
+        />
+        {!inSeason && lastMinute}
+        <SectionTitle
+          title={t('christmas.all')}
+          hint={first && t('catalog.total', { count: first.total, amount: format.number(first.total) })}
+          onSeeAll={() => open({})}
+        />
+      </Gradually>
     </View>
   );
   return (

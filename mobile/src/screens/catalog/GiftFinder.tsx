@@ -84,8 +84,8 @@ export function GiftFinder({ navigation }: ScreenProps<'GiftFinder'>) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { flexDirection: 'row', gap: space.xs },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  fill: { flexGrow: 1 },
   segment: { flex: 1, height: 4, borderRadius: radius.pill, backgroundColor: colors.border },
   reached: { backgroundColor: colors.gold },
   question: { gap: space.xxs, minHeight: 76 },

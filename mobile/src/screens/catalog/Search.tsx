@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { PhraseChips } from '../../components/catalog/PhraseChips';
 import { openProduct } from '../../components/catalog/ProductCard';
 import { BackButton } from '../../components/layout/Header';
+import { Illustrated } from '../../components/layout/Illustrated';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/primitives/Button';
 import { Icon } from '../../components/primitives/Icon';
@@ -86,10 +87,9 @@ function Match({ card }: { card: ProductCard }) {
     <Tappable
       label={`${card.title}, ${money(card.price)}`}
       onPress={() => openProduct(card)}
-      style={[styles.row, styles.match]}
+      style={styles.match}
     >
-      <Picture url={card.imageUrl} style={styles.thumbnail} />
-      <View style={styles.fill}>
+      <Illustrated centred picture={<Picture url={card.imageUrl} style={styles.thumbnail} />}>
         <Text weight="medium" numberOfLines={2}>
           {card.title}
         </Text>
@@ -99,7 +99,7 @@ function Match({ card }: { card: ProductCard }) {
           price={card.price}
           wasPrice={card.wasPrice}
         />
-      </View>
+      </Illustrated>
     </Tappable>
   );
 }

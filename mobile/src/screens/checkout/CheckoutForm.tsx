@@ -1,8 +1,9 @@
+import type { LineItem } from '@giftshop/contract/cart/schemas';
 import type { Address, SavedAddress } from '@giftshop/contract/orders/address';
 import type { Order } from '@giftshop/contract/orders/schemas';
 import { useStore } from '@tanstack/react-form';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { AcceptPricesButton, OverflowNotices, PriceNotices } from '../../components/cart/CartNotices';
@@ -10,6 +11,7 @@ import { DeliveryChoice } from '../../components/cart/DeliveryChoice';
 import { GiftLine } from '../../components/cart/GiftLine';
 import { GiftsInTime, LateNotice } from '../../components/cart/LateGifts';
 import { TotalsCard } from '../../components/cart/TotalsCard';
+import { Gradually } from '../../components/layout/Gradually';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/primitives/Button';
 import { Card, Divider } from '../../components/primitives/Card';
@@ -28,6 +30,15 @@ import { useSite } from '../../store/site';
 import { AddressFields } from './AddressFields';
 import { blankAddress, useAddressForm } from './addressForm';
 import { SavedAddresses } from './SavedAddresses';
+
+const SummaryLine = memo(function SummaryLine({ line }: { line: LineItem }) {
+  const { money } = useFormat();
+  return (
+    <GiftLine line={line} size={64} quantity={line.quantity}>
+      <Text weight="medium">{money(line.unitPrice * line.quantity)}</Text>
+    </GiftLine>
+  );
+});
 
 interface Props {
   cart: ShownCart;
@@ -129,11 +140,11 @@ export function CheckoutForm({ cart, live, cartError, addresses, onPlaced }: Pro
       </Card>
       <DeliveryChoice terms={terms} />
       <TotalsCard totals={totals} saving={terms.saving}>
-        {terms.counted.map((line) => (
-          <GiftLine key={line.id} line={line} size={64} quantity={line.quantity}>
-            <Text weight="medium">{money(line.unitPrice * line.quantity)}</Text>
-          </GiftLine>
-        ))}
+        <Gradually atOnce={2}>
+          {terms.counted.map((line) => (
+            <SummaryLine key={line.id} line={line} />
+          ))}
+        </Gradually>
         {dates && (
           <Text weight="semibold">
             {t('orders.expected', { dates: dateWindow(dates.etaFrom, dates.etaTo) })}

@@ -1,4 +1,5 @@
 import type { Order } from '@giftshop/contract/orders/schemas';
+import { isCalledOff } from '@giftshop/contract/orders/status';
 import { radius, space } from '@giftshop/contract/tokens/scale';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
@@ -8,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GiftLine } from '../../components/cart/GiftLine';
+import { Gradually } from '../../components/layout/Gradually';
 import { Screen } from '../../components/layout/Screen';
 import { CancelButton } from '../../components/orders/CancelButton';
 import { OrderFrame } from '../../components/orders/OrderFrame';
@@ -97,9 +99,11 @@ function Confirmed({ order, onView }: { order: Order; onView: () => void }) {
       }
     >
       <Card title={headline}>
-        {order.lines.map((line) => (
-          <GiftLine key={line.id} line={line} quantity={line.quantity} locale={order.locale} />
-        ))}
+        <Gradually atOnce={3}>
+          {order.lines.map((line) => (
+            <GiftLine key={line.id} line={line} quantity={line.quantity} locale={order.locale} />
+          ))}
+        </Gradually>
       </Card>
     </Outcome>
   );
@@ -136,7 +140,7 @@ export function OrderConfirmation({ navigation, route }: ScreenProps<'OrderConfi
     <OrderFrame orderId={orderId}>
       {(order) => {
         if (order.status === 'pendingPayment') return <Waiting order={order} />;
-        if (order.status === 'paymentFailed' || order.status === 'cancelled')
+        if (isCalledOff(order))
           return <CalledOff order={order} onRetry={() => navigation.replace('Checkout')} />;
         return <Confirmed order={order} onView={() => navigation.popTo('OrderDetail', { orderId })} />;
       }}

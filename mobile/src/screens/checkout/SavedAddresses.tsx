@@ -111,4 +111,4 @@ export function SavedAddresses({ addresses, chosen, countries }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ choices: { gap: space.xs }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ choices: { gap: space.xs }, fill: { flexGrow: 1 } });

@@ -1,8 +1,10 @@
 import { hasEnded } from '@giftshop/contract/notifications/restraint';
 import type { InboxItem } from '@giftshop/contract/notifications/schemas';
 import { radius, space, touchTarget } from '@giftshop/contract/tokens/scale';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Illustrated } from '../../components/layout/Illustrated';
 import { kindIcons } from '../../components/notifications/kindIcons';
 import { Button } from '../../components/primitives/Button';
 import { Card, Divider } from '../../components/primitives/Card';
@@ -72,7 +74,7 @@ function Reason({ item: { kind, reason, occasion } }: { item: InboxItem }) {
   );
 }
 
-export function InboxCard({ item }: { item: InboxItem }) {
+export const InboxCard = memo(function InboxCard({ item }: { item: InboxItem }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -94,14 +96,17 @@ export function InboxCard({ item }: { item: InboxItem }) {
         }
         style={styles.message}
       >
-        {imageUrl ? (
-          <Picture url={imageUrl} style={[styles.picture, ended && styles.faded]} />
-        ) : (
-          <View style={[styles.picture, styles.symbol]}>
-            <Icon icon={kindIcons[item.kind]} size={26} color={read ? 'mutedOnGrey' : 'goldText'} />
-          </View>
-        )}
-        <View style={styles.words}>
+        <Illustrated
+          picture={
+            imageUrl ? (
+              <Picture url={imageUrl} style={[styles.picture, ended && styles.faded]} />
+            ) : (
+              <View style={[styles.picture, styles.symbol]}>
+                <Icon icon={kindIcons[item.kind]} size={26} color={read ? 'mutedOnGrey' : 'goldText'} />
+              </View>
+            )
+          }
+        >
           <View style={styles.heading}>
             <Text
               variant="lead"
@@ -120,23 +125,22 @@ export function InboxCard({ item }: { item: InboxItem }) {
               {time}
             </Text>
           </View>
-        </View>
+        </Illustrated>
       </Tappable>
       <Divider />
       <Reason item={item} />
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
-  card: { gap: 0, marginBottom: space.sm, paddingVertical: 0, paddingHorizontal: space.sm },
-  message: { flexDirection: 'row', gap: space.sm, paddingVertical: space.sm },
+  card: { gap: 0, paddingVertical: 0, paddingHorizontal: space.sm },
+  message: { paddingVertical: space.sm },
   picture: { width: 76, height: 76, borderRadius: radius.md },
   faded: { opacity: 0.5 },
   symbol: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.inset },
-  words: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', gap: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   dot: { width: 8, height: 8, marginTop: 7, borderRadius: radius.pill, backgroundColor: colors.saleBadge },
   facts: {
     flexDirection: 'row',

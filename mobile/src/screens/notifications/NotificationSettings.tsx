@@ -4,8 +4,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { Screen } from '../../components/layout/Screen';
+import { GuestInbox } from '../../components/notifications/GuestInbox';
 import { NotifySwitches } from '../../components/notifications/NotifySwitches';
 import { Card } from '../../components/primitives/Card';
 import { Chip, ChipGroup } from '../../components/primitives/Chip';
@@ -104,11 +104,7 @@ export function NotificationSettings() {
           </QueryState>
         </>
       ) : (
-        <SignInPrompt
-          icon={Bell}
-          title={t('notifications.guestTitle')}
-          message={t('notifications.guestMessage')}
-        />
+        <GuestInbox />
       )}
     </Screen>
   );

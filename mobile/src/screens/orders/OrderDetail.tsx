@@ -7,6 +7,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GiftLine } from '../../components/cart/GiftLine';
 import { TotalsCard } from '../../components/cart/TotalsCard';
+import { Gradually } from '../../components/layout/Gradually';
 import { Screen } from '../../components/layout/Screen';
 import { CancelButton } from '../../components/orders/CancelButton';
 import { OrderFrame } from '../../components/orders/OrderFrame';
@@ -25,30 +26,32 @@ function Gifts({ order }: { order: Order }) {
   const navigation = useNavigation();
   return (
     <Card title={t('orders.gifts')}>
-      {order.lines.map((line, index) => (
-        <Fragment key={line.id}>
-          {index > 0 && <Divider />}
-          <GiftLine line={line} quantity={line.quantity} locale={order.locale}>
-            <Price variant="body" price={line.unitPrice * line.quantity} currency={order.currency} />
-          </GiftLine>
-          {order.canEditLines && line.fields.length > 0 && (
-            <Button
-              label={t('orders.editText')}
-              aria-label={`${t('orders.editText')}: ${line.title}`}
-              icon={Pencil}
-              variant="secondary"
-              size="small"
-              onPress={() =>
-                navigation.navigate('Product', {
-                  productId: line.productId,
-                  orderId: order.id,
-                  orderLineId: line.id,
-                })
-              }
-            />
-          )}
-        </Fragment>
-      ))}
+      <Gradually atOnce={3}>
+        {order.lines.map((line, index) => (
+          <Fragment key={line.id}>
+            {index > 0 && <Divider />}
+            <GiftLine line={line} quantity={line.quantity} locale={order.locale}>
+              <Price variant="body" price={line.unitPrice * line.quantity} currency={order.currency} />
+            </GiftLine>
+            {order.canEditLines && line.fields.length > 0 && (
+              <Button
+                label={t('orders.editText')}
+                aria-label={`${t('orders.editText')}: ${line.title}`}
+                icon={Pencil}
+                variant="secondary"
+                size="small"
+                onPress={() =>
+                  navigation.navigate('Product', {
+                    productId: line.productId,
+                    orderId: order.id,
+                    orderLineId: line.id,
+                  })
+                }
+              />
+            )}
+          </Fragment>
+        ))}
+      </Gradually>
     </Card>
   );
 }

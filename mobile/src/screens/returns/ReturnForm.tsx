@@ -9,6 +9,7 @@ import {
 import { newReturnSchema } from '@giftshop/contract/returns/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Gradually } from '../../components/layout/Gradually';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/primitives/Button';
 import { Card } from '../../components/primitives/Card';
@@ -112,15 +113,17 @@ export function ReturnForm({ order, lines }: { order: OrderSummary; lines: Order
       }
     >
       <Card title={t('returns.whichItems')}>
-        {lines.map((line) => (
-          <LineChoice
-            key={line.id}
-            line={line}
-            locale={order.locale}
-            selected={lineIds.includes(line.id)}
-            onToggle={() => toggle(line.id)}
-          />
-        ))}
+        <Gradually atOnce={4}>
+          {lines.map((line) => (
+            <LineChoice
+              key={line.id}
+              line={line}
+              locale={order.locale}
+              selected={lineIds.includes(line.id)}
+              onToggle={() => toggle(line.id)}
+            />
+          ))}
+        </Gradually>
         {errorUnder('lineIds')}
       </Card>
       <Card title={t('returns.whatNext')}>

@@ -1,8 +1,10 @@
 import type { ThreadSummary } from '@giftshop/contract/support/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
+import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { idOf, List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/primitives/Button';
 import { Card } from '../../components/primitives/Card';
@@ -17,8 +19,9 @@ import { useSignedIn } from '../../store/session';
 import { GuestSupport } from './GuestSupport';
 import { ThreadStatusPill } from './ThreadStatusPill';
 
-function ThreadCard({ thread, onOpen }: { thread: ThreadSummary; onOpen: () => void }) {
+function ThreadCard({ thread }: { thread: ThreadSummary }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { dateTime } = useFormat();
   const topic = t(`support.topics.${thread.topic}`);
   const order = thread.orderNumber && t('orders.number', { number: thread.orderNumber });
@@ -26,7 +29,7 @@ function ThreadCard({ thread, onOpen }: { thread: ThreadSummary; onOpen: () => v
   return (
     <Tappable
       label={[topic, t(`support.statuses.${thread.status}`), thread.preview, detail].join(', ')}
-      onPress={onOpen}
+      onPress={() => navigation.navigate('SupportThread', { threadId: thread.id })}
     >
       <Card style={styles.card}>
         <View style={styles.heading}>
@@ -46,13 +49,17 @@ function ThreadCard({ thread, onOpen }: { thread: ThreadSummary; onOpen: () => v
   );
 }
 
+const renderThread = (thread: ThreadSummary) => <ThreadCard thread={thread} />;
+
 export function Support({ navigation }: ScreenProps<'Support'>) {
   const { t } = useTranslation();
   const threads = useThreads();
+  const items = threads.data?.items ?? [];
   if (!useSignedIn()) return <GuestSupport />;
   return (
     <Screen
       title={t('support.title')}
+      scroll={items.length === 0}
       footer={
         <Button
           label={t('support.newThread')}
@@ -61,25 +68,19 @@ export function Support({ navigation }: ScreenProps<'Support'>) {
         />
       }
     >
-      <QueryState query={threads}>
-        {({ items }) =>
-          items.length === 0 ? (
+      {items.length > 0 ? (
+        <List items={items} keyOf={idOf} renderItem={renderThread} />
+      ) : (
+        <QueryState query={threads}>
+          {() => (
             <EmptyState
               icon={MessageCircle}
               title={t('support.emptyTitle')}
               message={t('support.emptyMessage')}
             />
-          ) : (
-            items.map((thread) => (
-              <ThreadCard
-                key={thread.id}
-                thread={thread}
-                onOpen={() => navigation.navigate('SupportThread', { threadId: thread.id })}
-              />
-            ))
-          )
-        }
-      </QueryState>
+          )}
+        </QueryState>
+      )}
     </Screen>
   );
 }

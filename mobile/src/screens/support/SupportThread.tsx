@@ -4,11 +4,13 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Package from 'lucide-react-native/icons/package';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { Gradually } from '../../components/layout/Gradually';
 import { Screen } from '../../components/layout/Screen';
 import { PrivatePhoto } from '../../components/media/PrivatePhoto';
+import { Button } from '../../components/primitives/Button';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Notice } from '../../components/primitives/Notice';
 import { QueryState } from '../../components/primitives/QueryState';
@@ -26,7 +28,13 @@ import { DesignCard } from './DesignCard';
 import { GuestSupport } from './GuestSupport';
 import { useMessageDraft } from './useMessageDraft';
 
-function Bubble({ message: { fromStaff, body, photoKey, at } }: { message: SupportMessage }) {
+const latestMessages = 12;
+
+const Bubble = memo(function Bubble({
+  message: { fromStaff, body, photoKey, at },
+}: {
+  message: SupportMessage;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dateTime } = useFormat();
@@ -43,11 +51,23 @@ function Bubble({ message: { fromStaff, body, photoKey, at } }: { message: Suppo
       </Text>
     </View>
   );
+});
+
+interface ConversationProps {
+  thread: Thread;
+  /** Otherwise only the latest messages are shown. */
+  whole: boolean;
+  onShowWhole: () => void;
 }
 
-function Conversation({ orderId, orderNumber, design, messages, status }: Thread) {
+function Conversation({
+  thread: { orderId, orderNumber, design, messages, status },
+  whole,
+  onShowWhole,
+}: ConversationProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const shown = whole ? messages : messages.slice(-latestMessages);
   return (
     <>
       {!!orderId && (
@@ -60,9 +80,19 @@ function Conversation({ orderId, orderNumber, design, messages, status }: Thread
         </RowGroup>
       )}
       {design && <DesignCard design={design} />}
-      {messages.map((message) => (
-        <Bubble key={message.id} message={message} />
-      ))}
+      {shown.length < messages.length && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('support.showAll', { count: messages.length })}
+          onPress={onShowWhole}
+        />
+      )}
+      <Gradually atOnce={latestMessages}>
+        {shown.map((message) => (
+          <Bubble key={message.id} message={message} />
+        ))}
+      </Gradually>
       {status !== 'answered' && (
         <Text variant="caption" color="mutedOnGrey" center>
           {t(`support.next.${status}`)}
@@ -122,7 +152,11 @@ export function SupportThread({ route }: ScreenProps<'SupportThread'>) {
   const { t } = useTranslation();
   const thread = useThread(route.params.threadId);
   const scroller = useRef<ScrollView>(null);
-  const showLatest = () => scroller.current?.scrollToEnd({ animated: false });
+  // A new message leads back to the end of the conversation.
+  const latestId = thread.data?.messages.at(-1)?.id;
+  const [wholeUpTo, setWholeUpTo] = useState<string>();
+  const whole = wholeUpTo === latestId;
+  const showLatest = () => void (whole || scroller.current?.scrollToEnd({ animated: false }));
   if (!useSignedIn()) return <GuestSupport />;
   return (
     <Screen
@@ -131,7 +165,9 @@ export function SupportThread({ route }: ScreenProps<'SupportThread'>) {
       scrollProps={{ onContentSizeChange: showLatest, onLayout: showLatest }}
       footer={thread.data && <Composer threadId={thread.data.id} />}
     >
-      <QueryState query={thread}>{(data) => <Conversation {...data} />}</QueryState>
+      <QueryState query={thread}>
+        {(data) => <Conversation thread={data} whole={whole} onShowWhole={() => setWholeUpTo(latestId)} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -1,10 +1,6 @@
-import { space } from '@giftshop/contract/tokens/scale';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Loading } from '../../components/primitives/Skeleton';
-import { followTheTop } from '../../components/layout/lists';
+import { List } from '../../components/layout/List';
 import { Text } from '../../components/primitives/Text';
 
 interface Props<Item> {
@@ -14,32 +10,17 @@ interface Props<Item> {
   notice?: ReactNode;
 }
 
+const productIdOf = ({ productId }: { productId: string }) => productId;
+
 export function GiftList<Item extends { productId: string }>({ items, renderGift, notice }: Props<Item>) {
   const { t } = useTranslation();
-  return (
-    <FlashList
-      data={items}
-      renderItem={({ item }) => renderGift(item)}
-      keyExtractor={({ productId }) => productId}
-      maintainVisibleContentPosition={followTheTop}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {notice}
-          {items.length > 0 && (
-            <Text weight="medium" color="mutedOnGrey">
-              {t('wishlist.count', { count: items.length })}
-            </Text>
-          )}
-        </View>
-      }
-    />
+  const header = (
+    <>
+      {notice}
+      <Text weight="medium" color="mutedOnGrey">
+        {t('wishlist.count', { count: items.length })}
+      </Text>
+    </>
   );
+  return <List items={items} keyOf={productIdOf} renderItem={renderGift} header={header} />;
 }
-
-export const GiftListSkeleton = () => <Loading style={styles.content} />;
-
-const styles = StyleSheet.create({
-  content: { padding: space.md },
-  header: { gap: space.sm, paddingBottom: space.sm },
-});

@@ -4,7 +4,8 @@ import { radius, space } from '@giftshop/contract/tokens/scale';
 import type { Offer } from '@giftshop/contract/wishlist/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Illustrated } from '../../components/layout/Illustrated';
 import { Card } from '../../components/primitives/Card';
 import { Picture } from '../../components/primitives/Picture';
 import { PriceText } from '../../components/primitives/Price';
@@ -30,21 +31,18 @@ export function GiftRow({ title, offer, site, showRegion, onOpen, children }: Pr
   const status = !offer ? t('wishlist.unavailable') : offer.soldOut && t('wishlist.soldOut');
   const region = showRegion && site?.region;
   const gift = (
-    <View style={styles.gift}>
-      <Picture url={offer?.imageUrl} style={styles.picture} />
-      <View style={styles.words}>
-        <Text weight="medium" numberOfLines={3}>
-          {title}
+    <Illustrated centred picture={<Picture url={offer?.imageUrl} style={styles.picture} />}>
+      <Text weight="medium" numberOfLines={3}>
+        {title}
+      </Text>
+      {!!price && <PriceText price={price} was={was} />}
+      {!!status && <StatusPill label={status} />}
+      {!!region && (
+        <Text variant="caption" color="muted">
+          {region}
         </Text>
-        {!!price && <PriceText price={price} was={was} />}
-        {!!status && <StatusPill label={status} />}
-        {!!region && (
-          <Text variant="caption" color="muted">
-            {region}
-          </Text>
-        )}
-      </View>
-    </View>
+      )}
+    </Illustrated>
   );
   return (
     <Card testID="wishlist-gift" style={styles.card}>
@@ -61,8 +59,6 @@ export function GiftRow({ title, offer, site, showRegion, onOpen, children }: Pr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xxs, padding: space.sm, marginBottom: space.sm },
-  gift: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  card: { gap: space.xxs, padding: space.sm },
   picture: { width: 96, height: 96, borderRadius: radius.md },
-  words: { flex: 1, gap: space.xxs },
 });

@@ -11,7 +11,7 @@ import { useSharedWishlist } from '../../hooks/wishlist';
 import { openTab } from '../../navigation/root';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSiteStore } from '../../store/site';
-import { GiftList, GiftListSkeleton } from './GiftList';
+import { GiftList } from './GiftList';
 import { GiftRow } from './GiftRow';
 import { openGift } from './openGift';
 
@@ -22,50 +22,42 @@ export function SharedList({ token, onBrowse }: { token: string; onBrowse: () =>
   const sites = useSites();
   const ownSite = useSiteStore((state) => state.site);
   const browse = { label: t('wishlist.browse'), onPress: onBrowse };
-  const skeleton = <GiftListSkeleton />;
+  const gone = isGone(list.error);
+  const items = (!gone && sites.data && list.data?.items) || [];
 
-  const gifts = (
-    <QueryState query={list} skeleton={skeleton}>
-      {({ items }) =>
-        items.length === 0 ? (
-          <EmptyState icon={Heart} title={t('wishlist.sharedEmpty')} action={browse} />
-        ) : (
-          <QueryState query={sites} skeleton={skeleton}>
-            {(allSites) => (
-              <GiftList
-                items={items}
-                renderGift={({ productId, siteId, title, offer }) => {
-                  const site = allSites.find(({ id }) => id === siteId);
-                  return (
-                    <GiftRow
-                      title={title}
-                      offer={offer}
-                      site={site}
-                      showRegion={siteId !== (ownSite?.id ?? items[0]?.siteId)}
-                      onOpen={() => void openGift(site, { productId, variantId: offer.variantId })}
-                    />
-                  );
-                }}
-              />
-            )}
-          </QueryState>
-        )
-      }
-    </QueryState>
-  );
+  function renderGift({ productId, siteId, title, offer }: (typeof items)[number]) {
+    const site = sites.data?.find(({ id }) => id === siteId);
+    return (
+      <GiftRow
+        title={title}
+        offer={offer}
+        site={site}
+        showRegion={siteId !== (ownSite?.id ?? items[0]?.siteId)}
+        onOpen={() => void openGift(site, { productId, variantId: offer.variantId })}
+      />
+    );
+  }
 
-  return (
-    <Screen header={<Header title={t('wishlist.sharedTitle')} tab={!ownSite} />} scroll={false}>
-      {isGone(list.error) ? (
+  function content() {
+    if (items.length > 0) return <GiftList items={items} renderGift={renderGift} />;
+    if (gone)
+      return (
         <EmptyState
           icon={Unlink}
           title={t('wishlist.sharedGone')}
           message={t('wishlist.sharedGoneMessage')}
           action={browse}
         />
-      ) : (
-        gifts
-      )}
+      );
+    return (
+      <QueryState<unknown> query={list.data ? sites : list}>
+        {() => <EmptyState icon={Heart} title={t('wishlist.sharedEmpty')} action={browse} />}
+      </QueryState>
+    );
+  }
+  return (
+    <Screen header={<Header title={t('wishlist.sharedTitle')} tab={!ownSite} />} scroll={items.length === 0}>
+      {content()}
     </Screen>
   );
 }

@@ -4,18 +4,21 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/primitives/Button';
+import { IconButton } from '../../components/primitives/IconButton';
 import { Notice } from '../../components/primitives/Notice';
 import { Sheet } from '../../components/primitives/Sheet';
 import { TextField } from '../../components/primitives/TextField';
 import { useShareWishlist, useStopSharing } from '../../hooks/wishlist';
 import { shareLink } from '../../services/device/sharing';
 import { confirm, toast } from '../../store/overlays';
+import { useCramped } from '../../theme/textRoom';
 
 const inLineWithCards = { marginRight: space.xs };
 
 export function ShareButton() {
   const { t } = useTranslation();
   const link = useShareWishlist();
+  const cramped = useCramped();
   const [toCopyByHand, setToCopyByHand] = useState('');
 
   async function offer({ url }: { url: string }) {
@@ -27,17 +30,18 @@ export function ShareButton() {
     }
   }
 
+  const share = {
+    label: t('wishlist.share'),
+    icon: Share,
+    onPress: () => link.mutate(undefined, { onSuccess: offer }),
+  };
   return (
     <>
-      <Button
-        label={t('wishlist.share')}
-        icon={Share}
-        variant="secondary"
-        size="small"
-        busy={link.isPending}
-        style={inLineWithCards}
-        onPress={() => link.mutate(undefined, { onSuccess: offer })}
-      />
+      {cramped ? (
+        <IconButton {...share} disabled={link.isPending} />
+      ) : (
+        <Button {...share} variant="secondary" size="small" busy={link.isPending} style={inLineWithCards} />
+      )}
       <Sheet visible={!!toCopyByHand} title={t('wishlist.share')} onClose={() => setToCopyByHand('')}>
         <TextField label={t('wishlist.copyLink')} value={toCopyByHand} readOnly selectTextOnFocus />
       </Sheet>

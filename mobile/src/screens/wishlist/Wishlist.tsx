@@ -1,6 +1,7 @@
-import type { Wishlist as List } from '@giftshop/contract/wishlist/schemas';
+import type { WishlistItem } from '@giftshop/contract/wishlist/schemas';
 import { useFocusEffect } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { Screen } from '../../components/layout/Screen';
@@ -11,53 +12,57 @@ import { refreshWishlist, useWishlist } from '../../hooks/wishlist';
 import { openTab } from '../../navigation/root';
 import { useHearts } from '../../store/hearts';
 import { useSignedIn } from '../../store/session';
-import { GiftList, GiftListSkeleton } from './GiftList';
+import { GiftList } from './GiftList';
 import { SavedGift } from './SavedGift';
 import { ShareButton, SharedNotice } from './Sharing';
 
-function SavedGifts({ items, shared }: List) {
-  const { t } = useTranslation();
-  const pending = useHearts((hearts) => hearts.pending);
-  const kept = items.filter(({ productId }) => pending[productId]?.wanted !== false);
-  const empty = kept.length === 0 && (
-    <EmptyState
-      icon={Heart}
-      title={t('wishlist.emptyTitle')}
-      message={t('wishlist.emptyMessage')}
-      action={{ label: t('wishlist.browse'), onPress: () => openTab('Home') }}
-    />
-  );
-  // A live link would show whatever is saved next, so even an empty list offers to end it.
-  if (empty && !shared) return empty;
-  return (
-    <GiftList
-      items={kept}
-      renderGift={(item) => <SavedGift item={item} />}
-      notice={
-        <>
-          {shared && <SharedNotice />}
-          {!empty && <Invitation kind="promos" />}
-          {empty}
-        </>
-      }
-    />
-  );
-}
+const renderGift = (item: WishlistItem) => <SavedGift item={item} />;
 
 export function Wishlist() {
   const { t } = useTranslation();
   const signedIn = useSignedIn();
   const list = useWishlist();
   useFocusEffect(refreshWishlist);
+  const pending = useHearts((hearts) => hearts.pending);
+  const saved = signedIn ? list.data?.items : undefined;
+  const kept = useMemo(
+    () => saved?.filter(({ productId }) => pending[productId]?.wanted !== false) ?? [],
+    [saved, pending],
+  );
+  // A live link would show whatever is saved next, so even an empty list offers to end it.
+  const shared = list.data?.shared && <SharedNotice />;
+
+  if (kept.length > 0) {
+    return (
+      <Screen title={t('common.tabs.Wishlist')} actions={<ShareButton />} scroll={false}>
+        <GiftList
+          items={kept}
+          renderGift={renderGift}
+          notice={
+            <>
+              {shared}
+              <Invitation kind="promos" />
+            </>
+          }
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      title={t('common.tabs.Wishlist')}
-      actions={!!list.data?.items.length && <ShareButton />}
-      scroll={false}
-    >
+    <Screen title={t('common.tabs.Wishlist')}>
       {signedIn ? (
-        <QueryState query={list} skeleton={<GiftListSkeleton />}>
-          {(data) => <SavedGifts {...data} />}
+        <QueryState query={list}>
+          {() => (
+            <>
+              {shared}
+              <EmptyState
+                icon={Heart}
+                title={t('wishlist.emptyTitle')}
+                message={t('wishlist.emptyMessage')}
+                action={{ label: t('wishlist.browse'), onPress: () => openTab('Home') }}
+              />
+            </>
+          )}
         </QueryState>
       ) : (
         <SignInPrompt icon={Heart} title={t('wishlist.guestTitle')} message={t('wishlist.guestMessage')} />

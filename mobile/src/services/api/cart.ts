@@ -27,7 +27,10 @@ async function keep(cart: Cart, answeredId?: string): Promise<void> {
 async function send(queued: QueuedChange): Promise<void> {
   let refusal: ApiError | undefined;
   try {
-    await keep(await api.put<Cart>('/cart', { siteId: queued.siteId, changes: [queued.change] }), queued.change.id);
+    await keep(
+      await api.put<Cart>('/cart', { siteId: queued.siteId, changes: [queued.change] }),
+      queued.change.id,
+    );
   } catch (error) {
     // After a 401 the change waits for the shopper to sign in again.
     if (!isRefusal(error) || error.status === 401) throw error;

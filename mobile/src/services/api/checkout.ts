@@ -1,11 +1,10 @@
 import type { LineItem } from '@giftshop/contract/cart/schemas';
 import type { NewOrder, Order } from '@giftshop/contract/orders/schemas';
+import { isCalledOff } from '@giftshop/contract/orders/status';
 import { useCheckoutDraft, type Attempt } from '../../store/checkout';
 import { newId } from '../device/ids';
 import { api } from './client';
 import { isRefusal } from './errors';
-
-export const isCalledOff = ({ status }: Order) => status === 'cancelled' || status === 'paymentFailed';
 
 /** The key is stored before it is sent, so that a lost answer or a restart leads to the same order. */
 async function send(request: NewOrder, attempt: Attempt): Promise<Order> {

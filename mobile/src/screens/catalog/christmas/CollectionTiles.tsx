@@ -2,12 +2,13 @@ import type { Filters } from '@giftshop/contract/catalog/schemas';
 import { christmasCollections, type ChristmasCollection } from '@giftshop/contract/catalog/vocabulary';
 import { radius, space } from '@giftshop/contract/tokens/scale';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Picture } from '../../../components/primitives/Picture';
 import { Tappable } from '../../../components/primitives/Tappable';
 import { Text } from '../../../components/primitives/Text';
 import { useProductSample } from '../../../hooks/catalog';
 import { useFormat } from '../../../hooks/format';
+import { useCramped, useTextRoom } from '../../../theme/textRoom';
 import { hairline, makeStyles } from '../../../theme/theme';
 
 interface Props {
@@ -18,6 +19,8 @@ function Tile({ collection, onOpen }: Props & { collection: ChristmasCollection 
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
+  const room = useTextRoom();
+  const cramped = useCramped();
   const filters = { collections: [collection] };
   const page = useProductSample({ filters }, 1).data;
   const name = t(`vocabulary.collections.${collection}`);
@@ -26,9 +29,9 @@ function Tile({ collection, onOpen }: Props & { collection: ChristmasCollection 
     <Tappable
       label={`${name}, ${total}`}
       onPress={() => onOpen(filters)}
-      style={[styles.tile, useWindowDimensions().width >= 720 && styles.inOneRow]}
+      style={[styles.tile, room >= 720 && styles.inOneRow, cramped && styles.alone]}
     >
-      <Picture url={page?.items[0]?.imageUrl} style={styles.picture} />
+      <Picture url={page?.items[0]?.imageUrl} style={[styles.picture, cramped && styles.lowPicture]} />
       <View style={styles.words}>
         <Text weight="semibold">{name}</Text>
         <Text variant="caption" color="muted">
@@ -61,6 +64,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   inOneRow: { flexBasis: '20%' },
+  alone: { flexBasis: '100%' },
+  lowPicture: { aspectRatio: 2 },
   picture: { width: '100%', aspectRatio: 1.2 },
   words: { padding: 10 },
 }));

@@ -8,6 +8,7 @@ import { Text } from '../../../components/primitives/Text';
 import { useNow, useToday } from '../../../hooks/clock';
 import { useFormat } from '../../../hooks/format';
 import { useSite } from '../../../store/site';
+import { useCramped } from '../../../theme/textRoom';
 
 interface Props {
   deadline: string;
@@ -21,6 +22,7 @@ export function OrderByDates({ deadline, productionDays }: Props) {
   const site = useSite();
   const now = useNow();
   const today = useToday();
+  const cramped = useCramped();
   const columns = [
     { title: t('christmas.orderBy.all'), days: productionDays.max },
     { title: t('christmas.orderBy.quickest'), days: productionDays.min },
@@ -35,17 +37,19 @@ export function OrderByDates({ deadline, productionDays }: Props) {
 
   return (
     <Card title={t('christmas.orderBy.title')} style={styles.card}>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.method} />
-        {columns.map(({ title }) => (
-          <Text key={title} variant="caption" color="muted" style={styles.cell}>
-            {title}
-          </Text>
-        ))}
-      </View>
+      {!cramped && (
+        <View aria-hidden style={styles.row}>
+          <View style={styles.method} />
+          {columns.map(({ title }) => (
+            <Text key={title} variant="caption" color="muted" style={styles.cell}>
+              {title}
+            </Text>
+          ))}
+        </View>
+      )}
       {site.shippingMethods.map((method) => (
-        <View key={method.id} style={styles.row}>
-          <Text style={styles.method}>{method.name}</Text>
+        <View key={method.id} style={!cramped && styles.row}>
+          <Text style={!cramped && styles.method}>{method.name}</Text>
           {columns.map(({ title, days }) => {
             const { text, color } = cell(method, days);
             return (
@@ -54,9 +58,9 @@ export function OrderByDates({ deadline, productionDays }: Props) {
                 weight="semibold"
                 color={color}
                 accessibilityLabel={`${method.name}, ${title}: ${text}`}
-                style={styles.cell}
+                style={!cramped && styles.cell}
               >
-                {text}
+                {cramped ? `${title}: ${text}` : text}
               </Text>
             );
           })}

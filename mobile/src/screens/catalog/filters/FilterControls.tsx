@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Chip, ChipGroup } from '../../../components/primitives/Chip';
 import { ArrivalChooser } from './ArrivalChooser';
 import type { FilterDraft } from './draft';
@@ -5,11 +6,20 @@ import { useOptions } from './options';
 import { PriceChooser } from './PriceChooser';
 import type { FilterSection, ListFilter } from './rules';
 
+type OptionProps = ReturnType<typeof useOptions>[number] & {
+  filter: ListFilter;
+  toggle: FilterDraft['toggle'];
+};
+
+const OptionChip = memo(function OptionChip({ filter, value, toggle, ...chip }: OptionProps) {
+  return <Chip {...chip} onPress={() => toggle(filter, value)} />;
+});
+
 function OptionChips({ filter, draft }: { filter: ListFilter; draft: FilterDraft }) {
   return (
     <ChipGroup>
-      {useOptions(filter, draft).map(({ value, ...chip }) => (
-        <Chip key={value} {...chip} />
+      {useOptions(filter, draft).map((option) => (
+        <OptionChip key={option.value} filter={filter} toggle={draft.toggle} {...option} />
       ))}
     </ChipGroup>
   );

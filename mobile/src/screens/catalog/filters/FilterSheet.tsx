@@ -2,6 +2,7 @@ import type { Filters } from '@giftshop/contract/catalog/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Gradually } from '../../../components/layout/Gradually';
 import { Button } from '../../../components/primitives/Button';
 import { Chip, ChipGroup } from '../../../components/primitives/Chip';
 import { Sheet } from '../../../components/primitives/Sheet';
@@ -71,14 +72,16 @@ export function FilterSheet({ section, q, filters, onApply, onClose }: Props) {
               />
             ))}
           </ChipGroup>
-          {sections.map((name) => (
-            <View key={name} role="group" aria-label={t(`catalog.filters.${name}`)} style={styles.section}>
-              <Text role="heading" variant="lead" weight="semibold">
-                {t(`catalog.filters.${name}`)}
-              </Text>
-              <FilterControls section={name} draft={draft} />
-            </View>
-          ))}
+          <Gradually atOnce={2}>
+            {sections.map((name) => (
+              <View key={name} role="group" aria-label={t(`catalog.filters.${name}`)} style={styles.section}>
+                <Text role="heading" variant="lead" weight="semibold">
+                  {t(`catalog.filters.${name}`)}
+                </Text>
+                <FilterControls section={name} draft={draft} />
+              </View>
+            ))}
+          </Gradually>
         </>
       ) : (
         <FilterControls section={section} draft={draft} />
@@ -87,4 +90,4 @@ export function FilterSheet({ section, q, filters, onApply, onClose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ apply: { flex: 1 }, section: { gap: space.xs } });
+const styles = StyleSheet.create({ apply: { flexGrow: 1 }, section: { gap: space.xs } });

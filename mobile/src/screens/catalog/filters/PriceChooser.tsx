@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/primitives/Chip';
 import { TextField } from '../../../components/primitives/TextField';
 import { useSite } from '../../../store/site';
+import { useCramped } from '../../../theme/textRoom';
 import { useFilterLabels } from './labels';
 import { budgets, type PriceRange } from './rules';
 
@@ -31,6 +32,7 @@ export function PriceChooser({ range, onChange }: Props) {
   const { t } = useTranslation();
   const { currency, language } = useSite();
   const { priceLabel } = useFilterLabels();
+  const cramped = useCramped();
   const written = (minor?: number) =>
     minor === undefined
       ? ''
@@ -75,7 +77,7 @@ export function PriceChooser({ range, onChange }: Props) {
           );
         })}
       </ChipGroup>
-      <View style={styles.fields}>
+      <View style={cramped ? styles.chooser : styles.fields}>
         {bounds.map((bound) => (
           <TextField
             key={bound}
@@ -85,7 +87,7 @@ export function PriceChooser({ range, onChange }: Props) {
             value={typed[bound]}
             error={errors[bound]}
             onChangeText={(text) => change({ ...typed, [bound]: text })}
-            containerStyle={styles.field}
+            containerStyle={!cramped && styles.field}
           />
         ))}
       </View>
