@@ -193,6 +193,7 @@ describe('search', () => {
     });
     expect(await matchingProductIds(shop, 'us', { q: 'necklace' })).toEqual([id]);
     expect(await matchingProductIds(shop, 'us', { q: 'gold tractor' })).toEqual([]);
+    expect(await matchingProductIds(shop, 'us', { q: 'special' })).toEqual([]);
   });
 
   test('hints finish a word, and popular searches never repeat what was typed', async () => {

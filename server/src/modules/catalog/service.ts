@@ -24,7 +24,7 @@ import { search, type Found } from './search/search';
 import { membersOf, sizeOf } from './snapshot/bitset';
 import { entryAt, findProduct, findStyle } from './snapshot/catalogue';
 import type { Shelf } from './snapshot/shelf';
-import { derived } from './snapshot/work';
+import { derived, remember } from './snapshot/work';
 import { catalogSettled, shelfOf } from './snapshots';
 
 const daysLeftOf = derived((_: SiteRow) => new LRUCache<string, number>({ max: 500 }));
@@ -33,9 +33,7 @@ const daysLeftOf = derived((_: SiteRow) => new LRUCache<string, number>({ max: 5
 export function daysLeftUntil(shop: Shop, siteId: string, date: CalendarDate): number {
   const [site, now] = [siteOf(shop, siteId), shop.clock.now()];
   const key = `${date} ${Math.floor(now.getTime() / (15 * 60_000))}`;
-  const days = daysLeftOf(site).get(key) ?? productionDaysAvailable(site, date, now);
-  daysLeftOf(site).set(key, days);
-  return days;
+  return remember(daysLeftOf(site), key, () => productionDaysAvailable(site, date, now));
 }
 
 function criteriaOf(
@@ -159,7 +157,7 @@ export async function cardsOf(
   return cards;
 }
 
-/** For staff, who act on the answer: it has every write so far, and no word is corrected or dropped. */
+/** For staff, who act on the answer: it has every write so far, and words are never guessed at or all passed over. */
 export async function matchingProductIds(
   shop: Shop,
   siteId: string,
@@ -168,7 +166,7 @@ export async function matchingProductIds(
   const shelf = await catalogSettled(shop, siteId);
   const found = await searchShelf(shelf, q);
   const { matches } = select(shelf, criteriaOf(shop, siteId, filters), found);
-  return found?.rewrite
+  return found?.rewrite || found?.isVague
     ? []
     : Array.from(membersOf(matches), (product) => entryAt(shelf.catalogue, product).id);
 }

@@ -1,4 +1,4 @@
-import { inSlices } from '../catalog/snapshot/work';
+import { inSlices, numberIn } from '../catalog/snapshot/work';
 import type { Signal } from './history';
 
 /** Every product's categories and tags as numbers, for the cosine between two products. */
@@ -22,8 +22,7 @@ export async function buildLikeness<Product>(
   const first = new Int32Array(products.length + 1);
   await inSlices(products, (product, index) => {
     for (const tag of tagsOf(product)) {
-      const feature = numbers.get(tag) ?? numbers.size;
-      if (feature === numbers.size) numbers.set(tag, feature);
+      const feature = numberIn(numbers, tag);
       if (features.includes(feature, first[index])) continue;
       features.push(feature);
       counts[feature] = (counts[feature] ?? 0) + 1;

@@ -6,21 +6,11 @@ import { derived } from '../catalog/snapshot/work';
 import { longestHistory, tasteOf, type Signal, type Taste } from './history';
 import { buildLikeness } from './likeness';
 import { historiesOf } from './repository';
-import type { Shapes } from './scoring';
 
 const tagsOf = ({ categoryIds, occasionTags, recipientTags, tags, shape, christmasCollection }: Entry) =>
   categoryIds.concat(occasionTags, recipientTags, tags, shape, christmasCollection ?? []);
 
 export const likenessOf = derived(({ entries }: Catalogue) => buildLikeness(entries, tagsOf));
-
-export const shapesOf = derived(({ entries }: Catalogue): Shapes => {
-  const known = new Map<string, number>();
-  const numbers = Int32Array.from(
-    entries,
-    ({ shape }) => known.get(shape) ?? known.set(shape, known.size).size - 1,
-  );
-  return { numbers, count: known.size };
-});
 
 export async function loadTastes(
   shop: Shop,

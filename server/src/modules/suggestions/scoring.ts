@@ -1,4 +1,5 @@
 import { add, emptySet, has } from '../catalog/snapshot/bitset';
+import type { Shapes } from '../catalog/snapshot/entries';
 import type { Signal } from './history';
 import { matchOf, profileOf, type Likeness } from './likeness';
 
@@ -34,17 +35,11 @@ function admit(best: Scored[], size: number, candidate: Scored): number {
   return best[size - 1]?.score ?? -Infinity;
 }
 
-export interface Shapes {
-  /** By product: the number of its shape. */
-  numbers: Int32Array;
-  count: number;
-}
-
 /** The best candidates. No shape fills more than a third of the row while there are others to show. */
 export function pickRow(candidates: Int32Array, scoreOf: Scorer, shapes: Shapes, size: number): number[] {
   const perShape = Math.ceil(size / 3);
-  const byShape = Array.from({ length: shapes.count }, (): Scored[] => []);
-  const shapeBars = new Float64Array(shapes.count).fill(-Infinity);
+  const byShape = Array.from({ length: shapes.sizes.length }, (): Scored[] => []);
+  const shapeBars = new Float64Array(shapes.sizes.length).fill(-Infinity);
   const overall: Scored[] = [];
   let overallBar = -Infinity;
   for (let at = 0; at < candidates.length; at++) {

@@ -2,7 +2,8 @@ import type { Suggestion, SuggestionsQuery } from '@giftshop/contract/suggestion
 import { hasOffers, type Caller } from '../../shop/caller';
 import type { Shop } from '../../shop/shop';
 import { cardOf } from '../catalog/listing/cards';
-import { inStock, productsMeeting, shownStyle } from '../catalog/listing/styles';
+import { productsMeeting } from '../catalog/listing/price-bands';
+import { inStock, shownStyle } from '../catalog/listing/styles';
 import { bestOf, daysLeftUntil, searchShelf } from '../catalog/service';
 import { membersOf, remove } from '../catalog/snapshot/bitset';
 import { findProduct } from '../catalog/snapshot/catalogue';
@@ -11,7 +12,7 @@ import { shelfOf } from '../catalog/snapshots';
 import { visitorKeyOf } from './events';
 import type { Signal, Taste } from './history';
 import { closestSignal } from './likeness';
-import { likenessOf, loadTastes, reasonOf, shapesOf } from './profiles';
+import { likenessOf, loadTastes, reasonOf } from './profiles';
 import { pickRow, scorerOf } from './scoring';
 
 /** What is on screen weighs as much as a history of wishlist saves. */
@@ -69,7 +70,7 @@ export async function suggest(shop: Shop, query: SuggestionsQuery, caller: Calle
   const row = pickRow(
     membersOf(candidates),
     scorerOf(likeness, trends.scores, signals),
-    shapesOf(catalogue),
+    catalogue.shapes,
     limit,
   );
   return row.map((product) => ({

@@ -5,7 +5,7 @@ import { inStock, shownStyle } from '../catalog/listing/styles';
 import { entryAt, findProduct } from '../catalog/snapshot/catalogue';
 import { catalogSettled } from '../catalog/snapshots';
 import { closestSignal } from './likeness';
-import { likenessOf, loadTastes, reasonOf, shapesOf } from './profiles';
+import { likenessOf, loadTastes, reasonOf } from './profiles';
 import { consentingUsers } from './repository';
 import { pickRow, scorerOf } from './scoring';
 
@@ -47,7 +47,7 @@ export async function bestMatchesFor(
       const candidates = offered.filter((product) => !owned.has(product));
       const row = wanted
         ? [wanted.product]
-        : pickRow(candidates, scorerOf(likeness, trends.scores, signals), shapesOf(catalogue), 10);
+        : pickRow(candidates, scorerOf(likeness, trends.scores, signals), catalogue.shapes, 10);
       for (const product of row) {
         const signal = wanted ?? closestSignal(likeness, signals, product);
         if (!signal) continue;

@@ -3,11 +3,12 @@ import { LRUCache } from 'lru-cache';
 import type { Found } from '../search/search';
 import { sizeOf } from '../snapshot/bitset';
 import type { Shelf } from '../snapshot/shelf';
-import { derived } from '../snapshot/work';
+import { derived, remember } from '../snapshot/work';
 import { cardOf } from './cards';
 import { readCursor, writeCursor } from './cursor';
+import { countFacets } from './facet-counts';
 import { firstPlaces, rankingOf } from './ranking';
-import { countFacets, select, type Criteria } from './selection';
+import { select, type Criteria } from './selection';
 import { shownStyle } from './styles';
 
 export interface PageRequest {
@@ -18,15 +19,14 @@ export interface PageRequest {
   limit: number;
 }
 
-const memoryOf = derived((shelf: Shelf) => ({
+const memoryOf = derived((_: Shelf) => ({
   /** By style, each behind its comma. Writing 24 cards takes longer than finding them, and most are soon on another page. */
-  cards: new LRUCache<number, Buffer>({
-    max: 16_000,
-    memoMethod: (style) => Buffer.from(`,${JSON.stringify(cardOf(shelf, style))}`),
-  }),
+  cards: new LRUCache<number, Buffer>({ max: 16_000 }),
   /** By criteria: they are the same on every page of a list and in every sort. */
   facets: new LRUCache<string, Facets>({ max: 500 }),
 }));
+
+const opening = Buffer.from('{"items":[');
 
 /** A `ProductPage` as JSON. */
 export function writePage(shelf: Shelf, { criteria, found, sort, cursor, limit }: PageRequest): Buffer {
@@ -37,23 +37,20 @@ export function writePage(shelf: Shelf, { criteria, found, sort, cursor, limit }
   const last = places.length > limit ? places[limit - 1] : undefined;
 
   const memory = memoryOf(shelf);
-  const listKey = JSON.stringify(criteria);
-  const facets = (found ? undefined : memory.facets.get(listKey)) ?? countFacets(shelf, selection);
-  if (!found) memory.facets.set(listKey, facets);
-  const cards = places
-    .slice(0, limit)
-    .map(({ product }) => memory.cards.memo(shownStyle(shelf, product, wish)));
+  const items = places.slice(0, limit).map(({ product }, index) => {
+    const style = shownStyle(shelf, product, wish);
+    const card = remember(memory.cards, style, (): Buffer =>
+      Buffer.from(`,${JSON.stringify(cardOf(shelf, style))}`),
+    );
+    return index === 0 ? card.subarray(1) : card;
+  });
+  const count = () => countFacets(shelf, selection);
   const rest: Omit<ProductPage, 'items'> = {
     total: sizeOf(matches),
     nextCursor: last ? writeCursor(shelf.catalogue, sort, last) : null,
-    facets,
+    facets: found ? count() : remember(memory.facets, JSON.stringify(criteria), count),
     rewrite: found?.rewrite ?? null,
     pricesChangeAt: shelf.prices.changesAt,
   };
-  const items = cards.map((card, index) => (index === 0 ? card.subarray(1) : card));
-  return Buffer.concat([
-    Buffer.from('{"items":['),
-    ...items,
-    Buffer.from(`],${JSON.stringify(rest).slice(1)}`),
-  ]);
+  return Buffer.concat([opening, ...items, Buffer.from(`],${JSON.stringify(rest).slice(1)}`)]);
 }

@@ -1,6 +1,6 @@
 import type { Sort } from '@giftshop/contract/catalog/schemas';
 import type { Found } from '../search/search';
-import { has, intersection, membersOf, sizeOf, type Bitset } from '../snapshot/bitset';
+import { has, membersOf, sizeOf, type Bitset } from '../snapshot/bitset';
 import { entryAt } from '../snapshot/catalogue';
 import type { Order } from '../snapshot/order';
 import type { Shelf } from '../snapshot/shelf';
@@ -14,8 +14,8 @@ export interface Ranking {
   order?(): Order;
   /** No match has a lower key. */
   lowestKey?: number;
-  /** Products that come before all others, and a quicker ranking that puts them in the same order. */
-  leaders?: { products: Bitset; ranking: Ranking };
+  /** The matches that come before all others, and a quicker ranking that puts them in the same order. */
+  leaders?: { among(matches: Bitset): Bitset; ranking: Ranking };
 }
 
 export interface Place {
@@ -31,7 +31,7 @@ export function rankingOf(shelf: Shelf, sort: Sort, wish: StyleWish, found?: Fou
   if (sort === 'relevance' && found) {
     return {
       keyOf: (product) => trendKey(product) - found.relevanceOf(product),
-      leaders: { products: found.leaders, ranking: byTrend },
+      leaders: { among: found.leadersAmong, ranking: byTrend },
     };
   }
   if (sort === 'relevance' || sort === 'trending') return byTrend;
@@ -91,7 +91,7 @@ const start: Place = { key: -Infinity, product: 0 };
 export function firstPlaces(ranking: Ranking, matches: Bitset, count: number, from = start): Place[] {
   const { keyOf, leaders, order } = ranking;
   if (leaders && from === start) {
-    const leading = firstPlaces(leaders.ranking, intersection(matches, leaders.products), count);
+    const leading = firstPlaces(leaders.ranking, leaders.among(matches), count);
     if (leading.length === count) return leading.map(({ product }) => ({ product, key: keyOf(product) }));
   }
   return (

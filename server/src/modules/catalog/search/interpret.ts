@@ -1,4 +1,4 @@
-import { slipsAllowed, slipsBetween, soundOf } from './typos';
+import { correctionOf } from './corrections';
 import { isProminent, type Term, type Word, type WordIndex } from './word-index';
 
 /** What one word of a query stands for. */
@@ -8,17 +8,22 @@ export interface Meaning {
   exact?: Term;
   /** Words that start with it or have it as a part. */
   near: Term[];
+  /** No product has to have it. */
+  isFiller: boolean;
+  /** Of a compound that only descriptions have: a product with all of its parts has it too. */
+  parts?: Meaning[];
 }
 
 export interface Reading {
   typed: string;
-  /** None for a word that nothing resembles; several for one that was split. */
+  /** None for a word that nothing resembles; several for one that was split or replaced. */
   meanings: Meaning[];
-  isCorrected: boolean;
 }
 
 const shortestPart = 3;
 const longestWord = 40;
+/** "framed" is a form of "frame", but "cupcake" is none of "cup". */
+const longestEnding = 3;
 
 export function wordsStartingWith(index: WordIndex, text: string): Word[] {
   return [...index.bySpelling.atPrefix(index.reader.spellingOf(text)).values()];
@@ -34,6 +39,7 @@ function isPartOf(part: string, whole: string): boolean {
 }
 
 function compoundsWith(index: WordIndex, text: string): Term[] {
+  if (index.compounds.length === 0) return [];
   const parts = [...new Set([index.reader.stemOf(text), index.reader.termOf(text)])].filter(
     ({ length }) => length >= shortestPart,
   );
@@ -45,85 +51,74 @@ function compoundsWith(index: WordIndex, text: string): Term[] {
 /** A word of a title is taken as finished, unless the shopper is still typing it. */
 function meaningOf(index: WordIndex, text: string, isOpen = false): Meaning | undefined {
   const exact = index.terms.get(index.reader.termOf(text));
-  const near = index.reader.isFiller(text) ? [] : compoundsWith(index, text);
-  if (
-    isOpen ||
-    !exact ||
-    (exact.title.count === 0 && text.length >= shortestPart && !index.reader.isFiller(text))
-  ) {
-    for (const { term, isUsed } of wordsStartingWith(index, text)) {
-      if (exact && !isOpen ? isUsed && term.title.count > 0 : isProminent(term)) near.push(term);
-    }
+  const isFiller = index.reader.isFiller(text);
+  const near = isFiller ? [] : compoundsWith(index, text);
+  if (isOpen || !exact) {
+    for (const { term } of wordsStartingWith(index, text)) if (isProminent(term)) near.push(term);
+  } else if (exact.title.count === 0 && text.length >= shortestPart && !isFiller) {
+    for (const { term, isUsed, text: longer } of wordsStartingWith(index, text))
+      if (isUsed && term.title.count > 0 && longer.length <= text.length + longestEnding) near.push(term);
   }
-  return exact || near.length > 0 ? { text, exact, near: [...new Set(near)] } : undefined;
+  return exact || near.length > 0 ? { text, exact, near: [...new Set(near)], isFiller } : undefined;
 }
 
-/** The likeliest word that was meant. One that sounds the same may be further off; one in titles is preferred. */
-function correctionOf(index: WordIndex, text: string): { word: Word; slips: number } | undefined {
-  const typed = index.reader.spellingOf(text);
-  const allowed = slipsAllowed(typed);
-  if (allowed === 0 || /\d/.test(typed)) return undefined;
-  const soundAlikes = new Set(index.bySound.get(soundOf(typed)));
-  // The library counts a swap as two edits.
-  const lookAlikes = [...index.bySpelling.fuzzyGet(typed, 2).values()].map(([word]) => word);
-  let best: { word: Word; slips: number; cost: number } | undefined;
-  for (const word of [...soundAlikes, ...lookAlikes]) {
-    const slips = slipsBetween(typed, word.spelling);
-    const sameSound = soundAlikes.has(word);
-    const sameStart = typed[0] === word.spelling[0];
-    if (slips > allowed + (sameSound && typed.length >= 6 ? 1 : 0)) continue;
-    // "king" is no slip for "ring": in so short a word a wrong letter usually makes another word.
-    if (
-      typed.length === 4 &&
-      !sameSound &&
-      (!sameStart || ![...typed].every((letter) => word.spelling.includes(letter)))
-    )
-      continue;
-    const { title, labels, description } = word.term;
-    const commonness = Math.log1p(title.count * 10 + labels.count + description.count / 10) / 100;
-    const cost =
-      slips -
-      commonness +
-      (sameSound ? 0 : 0.4) +
-      (sameStart ? 0 : 0.2) +
-      (isProminent(word.term) ? 0 : 0.7) +
-      (word.isUsed ? 0 : 0.01);
-    if (!best || cost < best.cost) best = { word, slips, cost };
-  }
-  return best;
+/** What to search for instead of a term, or a run of terms, if the language names something and the catalogue has it. */
+export function standInFor(index: WordIndex, run: string): Meaning[] | undefined {
+  const meanings = index.reader.standIns.get(run)?.map((word) => meaningOf(index, word));
+  return meanings?.every((meaning) => meaning !== undefined) ? meanings : undefined;
+}
+
+/** A piece of a compound has to be a whole word that says something about products. */
+function meaningsOfPart(index: WordIndex, part: string): Meaning[] | undefined {
+  const key = index.reader.termOf(part);
+  const term = index.terms.get(key);
+  const isKnown =
+    (term && (isProminent(term) || index.reader.isFiller(part))) ||
+    (part.length > 4 && compoundsWith(index, part).length > 0);
+  const meaning = isKnown && meaningOf(index, part);
+  return meaning ? [meaning] : term ? undefined : standInFor(index, key);
 }
 
 /** "snowglobe", or "Weihnachtstasse" where titles say "Tasse" and "Weihnachten". */
 function splitCompound(index: WordIndex, text: string, partsLeft = 3): Meaning[] | undefined {
-  const partOf = (part: string) => {
-    const term = index.terms.get(index.reader.termOf(part));
-    const isKnown =
-      (term && (isProminent(term) || index.reader.isFiller(part))) ||
-      (part.length > 4 && compoundsWith(index, part).length > 0);
-    return isKnown ? meaningOf(index, part) : undefined;
-  };
   for (let cut = text.length - shortestPart; cut >= shortestPart; cut--) {
-    const head = partOf(text.slice(0, cut));
+    const head = meaningsOfPart(index, text.slice(0, cut));
     if (!head) continue;
-    const last = partOf(text.slice(cut));
-    const rest = last ? [last] : partsLeft > 2 && splitCompound(index, text.slice(cut), partsLeft - 1);
-    if (rest) return [head, ...rest];
+    const rest =
+      meaningsOfPart(index, text.slice(cut)) ??
+      (partsLeft > 2 && splitCompound(index, text.slice(cut), partsLeft - 1));
+    if (rest) return [...head, ...rest];
   }
   return undefined;
 }
 
-export function readWord(index: WordIndex, typed: string, isOpen: boolean): Reading {
-  const reading = (meanings: Meaning[], isCorrected = false) => ({ typed, meanings, isCorrected });
-  if (typed.length > longestWord) return reading([]);
-  const known = meaningOf(index, typed, isOpen);
-  if (known) return reading([known]);
+/** The known word inside one that is unknown: "golf" in "golfer", and "Tasse" at the end of "Kaffeetasse". */
+function coreOf(index: WordIndex, text: string): Meaning[] | undefined {
+  const { compounds, derivedEnding } = index.reader;
+  const bare = derivedEnding.test(text) && meaningOf(index, text.replace(derivedEnding, ''));
+  if (bare && [bare.exact, ...bare.near].some((term) => term?.title.count)) return [bare];
+  for (let cut = shortestPart + 1; compounds && cut < text.length - shortestPart; cut++) {
+    const tail = meaningsOfPart(index, text.slice(cut));
+    if (tail?.some(({ isFiller }) => !isFiller)) return tail;
+  }
+  return undefined;
+}
 
+function guessAt(index: WordIndex, typed: string): Meaning[] {
   const correction = correctionOf(index, typed);
   const parts = correction?.slips === 1 ? undefined : splitCompound(index, typed);
-  if (parts) return reading(parts);
+  if (parts) return parts;
   const corrected = correction && meaningOf(index, correction.word.text);
-  if (corrected) return reading([corrected], true);
-
+  if (corrected) return [corrected];
   const near = wordsStartingWith(index, typed).map(({ term }) => term);
-  return reading(near.length > 0 ? [{ text: typed, near }] : []);
+  return near.length > 0 ? [{ text: typed, near, isFiller: false }] : (coreOf(index, typed) ?? []);
+}
+
+export function readWord(index: WordIndex, typed: string, isOpen: boolean): Meaning[] {
+  if (typed.length > longestWord) return [];
+  const known = meaningOf(index, typed, isOpen);
+  if (known?.exact && index.reader.compounds && !known.isFiller && !isProminent(known.exact))
+    return [{ ...known, parts: splitCompound(index, typed) }];
+  if (known && (known.exact || isOpen)) return [known];
+  return standInFor(index, index.reader.termOf(typed)) ?? (known ? [known] : guessAt(index, typed));
 }

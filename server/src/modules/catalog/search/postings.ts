@@ -5,7 +5,7 @@ export class Postings {
   count = 0;
   private last = -1;
   private list: number[] = [];
-  private set: Bitset | undefined;
+  set: Bitset | undefined;
 
   /** Products come in rising order. */
   note(product: number, size: number): void {
@@ -23,4 +23,11 @@ export class Postings {
     for (const product of this.list) add(products, product);
     return products;
   }
+}
+
+/** The products that have any of these. Not to be changed: it may be the index's own set. */
+export function productsOf(postings: Postings[], { nothing }: { nothing: Bitset }): Bitset {
+  const used = postings.filter(({ count }) => count > 0);
+  if (used.length === 0) return nothing;
+  return (used.length === 1 && used[0]?.set) || used.reduce((set, next) => next.addTo(set), nothing.slice());
 }

@@ -70,6 +70,11 @@ describe('English', async () => {
     expect(find(from).rewrite).toEqual({ query: to, corrected: [{ from, to }], dropped: [] });
   });
 
+  test('a short word is not taken for one that starts with another letter', () => {
+    expect(find('flobe').titles).toEqual([]);
+    expect(find('tring').titles[0]).toBe(ring);
+  });
+
   test.each(['gold mug', 'mug in gold'])('%s keeps the object and drops the colour', (query) => {
     expect(find(query).titles).toEqual([mug]);
     expect(find(query).rewrite.dropped).toEqual(['gold']);
@@ -92,6 +97,60 @@ describe('English', async () => {
       expect(rewrite === null || titles.length > 0).toBe(true);
     });
     fc.assert(property, { seed: 4 });
+  });
+});
+
+describe('what shoppers mean', async () => {
+  const [zodiac, sign, bauble, candle, dog, poppy, ring, locket] = [
+    'Leo Zodiac Mug',
+    'North Star Wooden Sign',
+    'Christmas Ball Ornament',
+    'Christmas Tree Candle',
+    'Dog Mug',
+    'Poppy Cupcake Apron for a Birthday',
+    'Golf Ring',
+    'Birthstone Locket for a Birthday',
+  ];
+  const { find } = await searcherOf(
+    [
+      { title: zodiac, shape: 'mug' },
+      { title: sign, shape: 'sign' },
+      { title: bauble, shape: 'ball', christmasCollection: 'ornaments' },
+      { title: candle, shape: 'candle', description: 'A decoration in a glass jar.' },
+      { title: dog, shape: 'mug', description: 'A cup.' },
+      { title: poppy, shape: 'apron' },
+      { title: ring, shape: 'ring' },
+      { title: locket, shape: 'locket', description: 'On a chain of 50 cm.' },
+      { title: 'Plain Locket', shape: 'locket' },
+    ],
+    'en',
+  );
+
+  test.each([
+    ['star signs', [zodiac], 'zodiac'],
+    ['christmas tree decorations', [bauble], 'christmas ornament'],
+    ['north star sign', [sign], undefined],
+    ['puppy', [dog], 'dog'],
+    ['unique dog lover gifts', [dog], undefined],
+    ['golfer', [ring], 'golf'],
+    ['cup', [zodiac, dog], undefined],
+    ['ring with birthstone', [ring], 'ring with'],
+    ['50 birthday', [poppy, locket], 'birthday'],
+    ['glass', [candle], undefined],
+    ['wine glass', [], undefined],
+  ])('%s', (query, titles, instead) => {
+    expect(find(query).titles).toEqual(titles);
+    expect(find(query).rewrite?.query).toBe(instead);
+  });
+
+  test('a word or phrase that the catalogue says is not replaced', async () => {
+    const titles = ['Star Sign Mug', 'Puppy Bowl', 'Zodiac Dog Tag'];
+    const own = await searcherOf(
+      titles.map((title) => ({ title })),
+      'en',
+    );
+    expect(own.find('star sign')).toEqual({ titles: [titles[0]], rewrite: null });
+    expect(own.find('puppy')).toEqual({ titles: [titles[1]], rewrite: null });
   });
 });
 
@@ -132,6 +191,18 @@ describe('German', async () => {
   test('a compound may end in a word that titles have only as a part', async () => {
     const disc = { title: 'Plättchenkette', description: 'Eine Halskette.', styles: [{ styleName: 'Gold' }] };
     expect((await searcherOf([disc], 'de')).find('Goldkette').titles).toEqual([disc.title]);
+  });
+
+  test.each([
+    ['Kaffeetasse', 'tasse'],
+    ['Omatasse', 'tasse'],
+  ])('%s falls back to its last part', (query, instead) => {
+    expect(find(query)).toMatchObject({ titles: [cup], rewrite: { query: instead } });
+  });
+
+  test('a compound that only a description has also finds what has its parts', async () => {
+    const products = [{ title: 'Kerze', description: 'Passt zur Fototasse.' }, { title: cup }];
+    expect((await searcherOf(products, 'de')).find('Fototasse').titles).toEqual([cup, 'Kerze']);
   });
 
   test('a slip is corrected to the word with its umlauts', () => {

@@ -1,8 +1,9 @@
 import type { Language } from '@giftshop/contract/sites/schemas';
 import { LRUCache } from 'lru-cache';
 import SearchableMap from 'minisearch/SearchableMap';
-import type { Entry } from '../snapshot/entries';
-import { inSlices, pool } from '../snapshot/work';
+import { emptySet, type Bitset } from '../snapshot/bitset';
+import type { Entry, Shapes } from '../snapshot/entries';
+import { inSlices, pool, remember } from '../snapshot/work';
 import { Postings } from './postings';
 import { soundOf } from './typos';
 import { readerOf, wordsOf, type Reader } from './words';
@@ -12,7 +13,10 @@ export interface Term {
   title: Postings;
   /** Tags, categories, style names and kinds of personalization. */
   labels: Postings;
-  description: Postings;
+  /** Style names alone. */
+  styles: Postings;
+  /** Any of these, or the description. */
+  anywhere: Postings;
 }
 
 export interface Word {
@@ -24,39 +28,47 @@ export interface Word {
   isUsed: boolean;
 }
 
-export interface WordIndex {
-  reader: Reader;
+/** The part of a catalogue that search reads. */
+interface Indexed {
   entries: Entry[];
+  everything: Bitset;
+  shapes: Shapes;
+  categories: { id: string; name: string }[];
+}
+
+export interface WordIndex extends Omit<Indexed, 'categories'> {
+  reader: Reader;
+  nothing: Bitset;
   terms: Map<string, Term>;
   bySpelling: SearchableMap<Word>;
   bySound: Map<string, Word[]>;
   /** The words of titles and labels with their stems, in a language that builds compounds. */
   compounds: [stem: string, term: Term][];
-  /** The terms in each name that a style has. */
-  styleNames: Map<string, Term[]>;
-  styleTerms: Set<Term>;
+  /** By style: the terms in its name. */
+  styleTerms: Term[][];
 }
 
 /** Found in a title or a label, not only in passing. */
 export const isProminent = ({ title, labels }: Term) => title.count + labels.count > 0;
 
+/** Whoever asks for a 50th birthday does not want a chain of 50 cm. */
+const isNoMeasure = (word: string) => !/^\d\d?$/.test(word);
+
 export async function buildWordIndex(
-  entries: Entry[],
-  categories: { id: string; name: string }[],
+  { entries, everything, shapes, categories }: Indexed,
   language: Language,
 ): Promise<WordIndex> {
   const reader = readerOf(language);
   const terms = new Map<string, Term>();
   const words = new Map<string, Word>();
   const learn = (text: string, isUsed: boolean): Term => {
-    const key = reader.termOf(text);
-    const term = terms.get(key) ?? {
+    const term = remember(terms, reader.termOf(text), () => ({
       title: new Postings(),
       labels: new Postings(),
-      description: new Postings(),
-    };
+      styles: new Postings(),
+      anywhere: new Postings(),
+    }));
     const spelling = reader.spellingOf(text);
-    terms.set(key, term);
     if (!words.has(spelling)) words.set(spelling, { text, spelling, term, isUsed });
     return term;
   };
@@ -67,13 +79,19 @@ export async function buildWordIndex(
     ...Object.entries(reader.tagWords),
     ...categories.map(({ id, name }) => [id, name] as const),
   ]);
-  const styleNames = new Map<string, Term[]>();
+  const styleTerms: Term[][] = [];
   // Descriptions share most of their sentences.
-  const sentences = new LRUCache<string, Term[]>({ max: 20_000, memoMethod: termsIn });
+  const sentences = new LRUCache<string, Term[]>({
+    max: 20_000,
+    memoMethod: (sentence) => wordsOf(sentence).filter(isNoMeasure).map(termOf),
+  });
 
   await inSlices(entries, (entry, product) => {
     const note = (place: keyof Term, found: Term[]) => {
-      for (const term of found) term[place].note(product, entries.length);
+      for (const term of found) {
+        term[place].note(product, entries.length);
+        term.anywhere.note(product, entries.length);
+      }
     };
     note('title', termsIn(entry.title));
     const { categoryIds, occasionTags, recipientTags, form, christmasCollection, shape, tags, styles } =
@@ -85,9 +103,10 @@ export async function buildWordIndex(
     for (const { styleName } of styles) {
       const found = termsInLabel(styleName);
       note('labels', found);
-      styleNames.set(styleName, found);
+      note('styles', found);
+      styleTerms.push(found);
     }
-    for (const sentence of entry.description.split('. ')) note('description', sentences.memo(sentence));
+    for (const sentence of entry.description.split('. ')) note('anywhere', sentences.memo(sentence));
   });
   // A slip in "accessory" is far from "accessories", so the bare form is a spelling too.
   for (const word of [...words.values()]) {
@@ -100,20 +119,18 @@ export async function buildWordIndex(
   const index: WordIndex = {
     reader,
     entries,
+    everything,
+    nothing: emptySet(entries.length),
+    shapes,
     terms,
     bySpelling: new SearchableMap(),
     bySound: new Map(),
     compounds: [],
-    styleNames,
-    styleTerms: new Set([...styleNames.values()].flat()),
+    styleTerms,
   };
   await inSlices([...words.values()], (word) => {
     index.bySpelling.set(word.spelling, word);
-    const sound = soundOf(word.spelling);
-    index.bySound
-      .set(sound, index.bySound.get(sound) ?? [])
-      .get(sound)
-      ?.push(word);
+    remember(index.bySound, soundOf(word.spelling), (): Word[] => []).push(word);
     if (reader.compounds && word.isUsed && isProminent(word.term))
       index.compounds.push([reader.stemOf(word.text), word.term]);
   });

@@ -1,6 +1,8 @@
 import type { Language } from '@giftshop/contract/sites/schemas';
 import { pool } from '../snapshot/work';
-import { languageRules, type LanguageRules } from './language';
+import { english } from './languages/english';
+import { german } from './languages/german';
+import type { LanguageRules } from './languages/rules';
 
 const wordPattern = /[\p{L}\p{N}][\p{L}\p{N}\p{Mn}]*(?:['’‘`´]\p{L}+)?/gu;
 const letters: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l' };
@@ -10,24 +12,31 @@ export const wordsOf = (text: string): string[] =>
   text.toLowerCase().replaceAll('ʼ', '’').match(wordPattern) ?? [];
 
 /** Reads words in one language. A word's spelling ignores accents; its term also ignores endings and synonyms. */
-export interface Reader extends Pick<LanguageRules, 'compounds' | 'tagWords'> {
+export interface Reader extends Pick<LanguageRules, 'compounds' | 'derivedEnding' | 'tagWords'> {
   spellingOf(word: string): string;
   stemOf(word: string): string;
   termOf(word: string): string;
   isFiller(word: string): boolean;
   /** Words that shoppers use even if no product does. */
   commonWords: string[];
+  /** By a term, or by a phrase's terms with spaces between them: the words to search for instead. */
+  standIns: Map<string, string[]>;
+  /** The most words that a key of `standIns` has. */
+  longestPhrase: number;
 }
 
-function createReader({ respell, stem, synonyms, fillers, compounds, tagWords }: LanguageRules): Reader {
-  const spellingOf = (word: string) =>
-    respell(
-      word
+const withoutMarks = (word: string) =>
+  /^[a-z]*$/.test(word)
+    ? word
+    : word
         .replace(/['’‘`´]/g, '')
         .normalize('NFKD')
         .replace(/\p{M}/gu, '')
-        .replace(/[ßæœøł]/g, (letter) => letters[letter] ?? letter),
-    );
+        .replace(/[ßæœøł]/g, (letter) => letters[letter] ?? letter);
+
+function createReader(rules: LanguageRules): Reader {
+  const { respell, stem, synonyms, fillers, compounds, derivedEnding, tagWords } = rules;
+  const spellingOf = (word: string) => respell(withoutMarks(word));
   const stemOf = (word: string) => stem(spellingOf(word));
   const meanings = new Map(
     synonyms
@@ -39,16 +48,26 @@ function createReader({ respell, stem, synonyms, fillers, compounds, tagWords }:
     return meanings.get(wordStem) ?? wordStem;
   };
   const fillerTerms = new Set(wordsOf(fillers).map(termOf));
+  const standIns = new Map(
+    Object.entries(rules.standIns).flatMap(([instead, phrases]) =>
+      phrases.split(',').map((phrase) => [wordsOf(phrase).map(termOf).join(' '), wordsOf(instead)] as const),
+    ),
+  );
   return {
     spellingOf,
     stemOf,
     termOf,
     isFiller: (word) => fillerTerms.has(termOf(word)),
     commonWords: [...synonyms, fillers].flatMap(wordsOf),
+    standIns,
+    longestPhrase: Math.max(...[...standIns.keys()].map((run) => run.split(' ').length)),
     compounds,
+    derivedEnding,
     tagWords,
   };
 }
+
+const languageRules: Record<Language, LanguageRules> = { en: english, de: german };
 
 export const readerOf: (language: Language) => Reader = pool((language) =>
   createReader(languageRules[language as Language]),

@@ -1,11 +1,13 @@
-/** A set of product numbers, one bit each. */
+import { remember } from './work';
+
+/** A set of product numbers, one bit each, in a multiple of four words. */
 export type Bitset = Int32Array<ArrayBuffer>;
 
-export const emptySet = (size: number): Bitset => new Int32Array((size + 31) >>> 5);
+export const emptySet = (size: number): Bitset => new Int32Array(((size + 127) >>> 7) * 4);
 
 export function fullSet(size: number): Bitset {
-  const set = emptySet(size).fill(-1);
-  if (size & 31) set[set.length - 1] = ~(-1 << (size & 31));
+  const set = emptySet(size).fill(-1, 0, size >>> 5);
+  if (size & 31) set[size >>> 5] = ~(-1 << (size & 31));
   return set;
 }
 
@@ -19,11 +21,11 @@ export function remove(set: Bitset, member: number): void {
   set[member >>> 5] = (set[member >>> 5] ?? 0) & ~(1 << member);
 }
 
-/** Adds a member to the set of the given key, which is made if need be. */
-export function addUnder<Key>(sets: Map<Key, Bitset>, key: Key, member: number, size: number): void {
-  let set = sets.get(key);
-  if (!set) sets.set(key, (set = emptySet(size)));
+/** Adds a member to the set of the given key, which is made if need be, and answers that set. */
+export function addUnder<Key>(sets: Map<Key, Bitset>, key: Key, member: number, size: number): Bitset {
+  const set = remember(sets, key, () => emptySet(size));
   add(set, member);
+  return set;
 }
 
 export function addAll(set: Bitset, others: Bitset): Bitset {
@@ -31,9 +33,17 @@ export function addAll(set: Bitset, others: Bitset): Bitset {
   return set;
 }
 
-export function intersection(a: Bitset, b: Bitset): Bitset {
-  const common = new Int32Array(a.length);
-  for (let at = 0; at < a.length; at++) common[at] = (a[at] ?? 0) & (b[at] ?? 0);
+/** Not to be changed: of one set it is that set. */
+export const union = (sets: Bitset[], size: number): Bitset =>
+  (sets.length === 1 && sets[0]) || sets.reduce((all, set) => addAll(all, set), emptySet(size));
+
+/** The members of `all` that are in each of these subsets of it. Not to be changed either. */
+export function intersection(sets: Bitset[], all: Bitset): Bitset {
+  const [first = all, ...others] = sets.filter((set) => set !== all);
+  if (others.length === 0) return first;
+  const common = first.slice();
+  for (const set of others)
+    for (let at = 0; at < common.length; at++) common[at] = (common[at] ?? 0) & (set[at] ?? 0);
   return common;
 }
 
@@ -42,41 +52,42 @@ export function overlaps(a: Bitset, b: Bitset): boolean {
   return false;
 }
 
+export const isEmpty = (set: Bitset) => !overlaps(set, set);
+
 function bitCount(word: number): number {
   const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
   const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
   return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
-export function sizeOf(set: Bitset): number {
-  let size = 0;
-  for (let at = 0; at < set.length; at++) size += bitCount(set[at] ?? 0);
-  return size;
-}
-
-/** Counts what other sets share with this one, looking only where it has members. */
-export function counterWithin(set: Bitset): (other: Bitset) => number {
-  const occupied: number[] = [];
-  for (let at = 0; at < set.length; at++) if (set[at] !== 0) occupied.push(at);
-  return (other) => countAt(occupied, set, other);
-}
-
-function countAt(places: number[], a: Bitset, b: Bitset): number {
-  let count = 0;
-  for (let index = 0; index < places.length; index++) {
-    const at = places[index] ?? 0;
-    count += bitCount((a[at] ?? 0) & (b[at] ?? 0));
+/** Adds four words at a time with carries (Harley and Seal), so that only the fours need their bits counted. */
+export function sharedCount(a: Bitset, b: Bitset): number {
+  let ones = 0;
+  let twos = 0;
+  let fours = 0;
+  for (let at = 0; at < a.length; at += 4) {
+    const w = (a[at] ?? 0) & (b[at] ?? 0);
+    const x = (a[at + 1] ?? 0) & (b[at + 1] ?? 0);
+    const y = (a[at + 2] ?? 0) & (b[at + 2] ?? 0);
+    const z = (a[at + 3] ?? 0) & (b[at + 3] ?? 0);
+    const firstCarry = (ones & w) | ((ones ^ w) & x);
+    ones ^= w ^ x;
+    const secondCarry = (ones & y) | ((ones ^ y) & z);
+    ones ^= y ^ z;
+    fours += bitCount((twos & firstCarry) | ((twos ^ firstCarry) & secondCarry));
+    twos ^= firstCarry ^ secondCarry;
   }
-  return count;
+  return fours * 4 + bitCount(twos) * 2 + bitCount(ones);
 }
 
-/** In rising order, and at most `limit` of them. */
-export function membersOf(set: Bitset, limit = Infinity): Int32Array {
-  const members = new Int32Array(Math.min(sizeOf(set), limit));
-  for (let at = 0, found = 0; found < members.length; at++) {
-    for (let bits = set[at] ?? 0; bits !== 0 && found < members.length; bits &= bits - 1) {
+export const sizeOf = (set: Bitset) => sharedCount(set, set);
+
+/** In rising order. */
+export function membersOf(set: Bitset): Int32Array {
+  const members = new Int32Array(sizeOf(set));
+  for (let at = 0, found = 0; at < set.length; at++) {
+    for (let bits = set[at] ?? 0; bits !== 0; bits &= bits - 1)
       members[found++] = at * 32 + 31 - Math.clz32(bits & -bits);
-    }
   }
   return members;
 }

@@ -1,21 +1,13 @@
 import type { Language } from '@giftshop/contract/sites/schemas';
 import { buildWordIndex, type WordIndex } from '../search/word-index';
 import type { categories } from '../tables';
-import { add, addUnder, emptySet, fullSet, type Bitset } from './bitset';
-import type { Entry } from './entries';
+import { add, emptySet, fullSet, type Bitset } from './bitset';
+import type { Entry, Shapes } from './entries';
+import { buildFacets, type FacetIndex } from './facets';
 import { orderBy, type Order } from './order';
-import { firstPosition, inSlices, lazy } from './work';
+import { firstPosition, inSlices, lazy, numberIn } from './work';
 
 type CategoryRow = typeof categories.$inferSelect;
-
-export const facetNames = [
-  'categories',
-  'occasions',
-  'recipients',
-  'collections',
-  'personalizationTypes',
-] as const;
-export type FacetName = (typeof facetNames)[number];
 
 /**
  * What changes only with a site's catalogue revision. A product's number is its place in `entries`, which are
@@ -25,7 +17,8 @@ export interface Catalogue {
   entries: Entry[];
   categories: CategoryRow[];
   everything: Bitset;
-  facets: Record<FacetName, Map<string, Bitset>>;
+  facets: FacetIndex;
+  shapes: Shapes;
   familySets: Bitset;
   /** Product n has the styles from `firstStyle[n]` up to `firstStyle[n + 1]`. */
   firstStyle: Int32Array;
@@ -44,32 +37,30 @@ export async function buildCatalogue(
 ): Promise<Catalogue> {
   const size = entries.length;
   const styleCount = entries.reduce((count, { styles }) => count + styles.length, 0);
+  const shapes: Shapes = { numbers: new Int32Array(size), sizes: [] };
   const catalogue: Catalogue = {
     entries,
     categories: categoryRows,
     everything: fullSet(size),
-    facets: {
-      categories: new Map(categoryRows.map(({ id }) => [id, emptySet(size)])),
-      occasions: new Map(),
-      recipients: new Map(),
-      collections: new Map(),
-      personalizationTypes: new Map(),
-    },
+    facets: await buildFacets(
+      entries,
+      categoryRows.map(({ id }) => id),
+    ),
+    shapes,
     familySets: emptySet(size),
     firstStyle: new Int32Array(size + 1),
     owners: new Int32Array(styleCount),
     productionDays: new Int16Array(styleCount),
     newest: lazy(() => orderBy(size, (product) => -entryAt(catalogue, product).createdAt)),
-    words: lazy(() => buildWordIndex(entries, categoryRows, language)),
+    words: lazy(() => buildWordIndex(catalogue, language)),
   };
-  const { facets, familySets, firstStyle, owners, productionDays } = catalogue;
+  const { familySets, firstStyle, owners, productionDays } = catalogue;
+  const shapeNumbers = new Map<string, number>();
   let styleNumber = 0;
   await inSlices(entries, (entry, product) => {
-    for (const id of entry.categoryIds) addUnder(facets.categories, id, product, size);
-    for (const tag of entry.occasionTags) addUnder(facets.occasions, tag, product, size);
-    for (const tag of entry.recipientTags) addUnder(facets.recipients, tag, product, size);
-    for (const type of entry.form.types) addUnder(facets.personalizationTypes, type, product, size);
-    if (entry.christmasCollection) addUnder(facets.collections, entry.christmasCollection, product, size);
+    const shape = numberIn(shapeNumbers, entry.shape);
+    shapes.numbers[product] = shape;
+    shapes.sizes[shape] = (shapes.sizes[shape] ?? 0) + 1;
     if (entry.familySet) add(familySets, product);
     for (const style of entry.styles) {
       owners[styleNumber] = product;

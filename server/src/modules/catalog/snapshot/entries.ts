@@ -38,3 +38,10 @@ export interface Entry {
   styles: Style[];
   form: Form;
 }
+
+export interface Shapes {
+  /** By product: the number of its shape. */
+  numbers: Int32Array;
+  /** By shape: how many products have it. */
+  sizes: number[];
+}

@@ -1,6 +1,8 @@
 /** Products by rising key, ties by product number. Where keys belong to styles, a product is there once for each. */
 export interface Order {
   keys: Float64Array;
+  /** The numbers of what was sorted: products or styles. */
+  items: Int32Array;
   products: Int32Array;
 }
 
@@ -17,13 +19,13 @@ export function orderBy(count: number, keyAt: (index: number) => number, owners?
     next.set(key, start);
     start += size;
   }
-  const order = { keys: new Float64Array(count), products: new Int32Array(count) };
+  const [keys, items] = [new Float64Array(count), new Int32Array(count)];
   for (let index = 0; index < count; index++) {
     const key = keyAt(index);
     const position = next.get(key) ?? 0;
     next.set(key, position + 1);
-    order.keys[position] = key;
-    order.products[position] = owners?.[index] ?? index;
+    keys[position] = key;
+    items[position] = index;
   }
-  return order;
+  return { keys, items, products: owners ? items.map((style) => owners[style] ?? 0) : items };
 }
