@@ -165,6 +165,46 @@ describe('placing an order', () => {
     expect([await stockOf(product), await stockOf(other)]).toEqual([0, 100 - stock]);
   });
 
+  test('an order whose answer was lost gives the last unit to its own shopper, and to nobody else', async () => {
+    const product = await stocked(1);
+    const [shopper, rival] = [await shopperWith(product), await shopperWith(product)];
+    const lost = (await placeOrder(shopper)).body;
+    expect((await cartOf(shopper)).lines).toMatchObject([{ stock: 1, problem: null }]);
+    expect((await placeOrder(rival)).body.code).toBe('soldOut');
+    expect((await placeOrder(shopper, { expectedTotal: 1 })).body.code).toBe('totalChanged');
+    expect((await reread(lost)).status).toBe('pendingPayment');
+
+    const changed = (await placeOrder(shopper, { shippingMethodId: 'express' })).body;
+    expect([changed.status, await stockOf(product)]).toEqual(['pendingPayment', 0]);
+    expect((await shopper.post(`/orders/${lost.id}/pay`)).body.code).toBe('wrongStatus');
+    vi.spyOn(t.shop.paymentGateway, 'refund').mockResolvedValue();
+    await callBack(lost, 'payment.succeeded');
+    await t.runJobs();
+    expect(await reread(lost)).toMatchObject({ status: 'cancelled', refunded: lost.total });
+  });
+
+  test('an earlier order stands if there is stock for both, or once its payment page is open', async () => {
+    const shopper = await shopperWith(await stocked(2));
+    const orders = [(await placeOrder(shopper)).body, (await placeOrder(shopper)).body];
+    const pages = await Promise.all(orders.map(({ id }) => openPaymentPage(t, shopper, id)));
+    expect((await placeOrder(shopper)).body.code).toBe('soldOut');
+    for (const submit of pages) await submit();
+    expect(await Promise.all(orders.map(reread))).toMatchObject([{ status: 'paid' }, { status: 'paid' }]);
+  });
+
+  test('shoppers who replace their orders at once do not wait for each other for ever', async () => {
+    const plenty = await stocked(100);
+    const shoppers = [];
+    for (let count = 0; count < 8; count++) {
+      const shopper = await shopperWith(await stocked(1));
+      await placeOrder(shopper);
+      await addToCart(shopper, plenty.variantId);
+      shoppers.push(shopper);
+    }
+    const answers = await Promise.all(shoppers.map((shopper) => placeOrder(shopper)));
+    expect([answers.map(({ status }) => status), await stockOf(plenty)]).toEqual([Array(8).fill(200), 92]);
+  });
+
   test('the catalogue shows a style as sold out, and again in stock after a cancellation', async () => {
     const product = await stocked(1);
     const soldOut = async () =>

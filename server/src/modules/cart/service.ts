@@ -18,6 +18,7 @@ export const pricingFor = (shop: Shop, visitor: Visitor, siteId: string): Pricin
   site: siteOf(shop, siteId),
   now: shop.clock.now(),
   hasOffers: hasOffers(visitor),
+  userId: visitor.kind === 'shopper' ? visitor.userId : undefined,
 });
 
 export const variantIdsOf = ({ lines }: StoredCart) => lines.map(({ variantId }) => variantId);

@@ -17,6 +17,11 @@ const selectStyles = prepared((db) =>
       price: variants.price,
       compareAtPrice: variants.compareAtPrice,
       stock: variants.stock,
+      // Until its payment page is opened an order cannot be paid, so a later one may take its units.
+      ownReserve: sql<number>`case when ${variants.stock} is null then 0 else (
+        select coalesce(sum(line.quantity), 0)::int from orders join order_lines line on line.order_id = orders.id
+        where orders.user_id = ${given('userId')} and orders.status = 'pendingPayment' and orders.payment_ref is null
+          and line.variant_id = ${variants.id} and line.from_stock) end`,
       productionDays: variants.productionDays,
       active: sql<boolean>`${variants.active} and ${products.active}`,
       fields: sql<PersonalizationField[]>`(
@@ -32,5 +37,5 @@ const selectStyles = prepared((db) =>
 
 export type StyleRow = Awaited<ReturnType<typeof selectStyles>>[number];
 
-export const findStyles = (db: Db, siteId: string, variantIds: string[]) =>
-  selectStyles(db, { siteId, variantIds });
+export const findStyles = (db: Db, siteId: string, variantIds: string[], userId?: string) =>
+  selectStyles(db, { siteId, variantIds, userId: userId ?? null });

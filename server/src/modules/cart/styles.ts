@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import { loadPriceBook } from '../promotions/price-book';
 import { findStyles, type StyleRow } from './style-repository';
 
+/** `stock` is what this shopper can have, so it includes `ownReserve`. */
 export interface PricedStyle extends StyleRow {
   quote: Quote;
   locale: string;
@@ -16,20 +17,24 @@ export interface Pricing {
   site: Site;
   now: Date;
   hasOffers: boolean;
+  userId?: string;
 }
 
 /** From the database, never the browsing snapshot: this is the price that is charged. */
 export async function priceStyles(
   db: Db,
-  { site, now, hasOffers }: Pricing,
+  { site, now, hasOffers, userId }: Pricing,
   variantIds: string[],
 ): Promise<Styles> {
   if (variantIds.length === 0) return new Map();
-  const rows = await findStyles(db, site.id, variantIds);
+  const rows = await findStyles(db, site.id, variantIds, userId);
   const productIds = rows.map(({ productId }) => productId);
   const book = await loadPriceBook(db, site, now, productIds);
   return new Map(
-    rows.map((row) => [row.id, { ...row, locale: site.locale, quote: book.quote(row, now, hasOffers) }]),
+    rows.map((row) => {
+      const stock = row.stock === null ? null : row.stock + row.ownReserve;
+      return [row.id, { ...row, stock, locale: site.locale, quote: book.quote(row, now, hasOffers) }];
+    }),
   );
 }
 

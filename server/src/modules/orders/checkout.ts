@@ -1,4 +1,5 @@
 import { formatDateWindow } from '@giftshop/contract/calendar/format';
+import { quantityOfStyle } from '@giftshop/contract/cart/lines';
 import type { Cart, CartMethod } from '@giftshop/contract/cart/schemas';
 import { shipByDate } from '@giftshop/contract/delivery/calculator';
 import { formatMoney } from '@giftshop/contract/money/format';
@@ -18,8 +19,9 @@ import { checkPersonalization, freezeDesign } from '../personalization/service';
 import { takesOrders } from '../sites/service';
 import { rememberAddress, requireCountry } from './addresses';
 import { moveOrder } from './moves';
-import { addToTimeline, findOrderByKey, insertOrder, type NewOrderLine } from './repository';
+import { addToTimeline, findOrderByKey, insertOrder, linesOfOrders, type NewOrderLine } from './repository';
 import { takeStock } from './stock';
+import { lockStock, lockUnopenedOrders } from './stock-repository';
 import { viewOrder } from './view';
 
 export const orderingUnavailable = () =>
@@ -75,6 +77,19 @@ async function copyLines(shop: Shop, tx: Db, shopper: Shopper, cart: Cart, style
   return copies;
 }
 
+/** A shopper who never got the answer to an order must not be refused the last unit because of it. */
+async function reclaimOwnStock(shop: Shop, tx: Db, userId: string, cart: Cart, styles: Styles) {
+  const short = [...styles.values()]
+    .filter(({ id, stock, ownReserve }) => quantityOfStyle(cart.lines, id) > (stock ?? Infinity) - ownReserve)
+    .map(({ id }) => id);
+  if (short.length === 0) return;
+  const replaced = await lockUnopenedOrders(tx, userId, short);
+  const released = await linesOfOrders(tx, replaced.map(({ id }) => id));
+  // All at once: releasing some and then taking others could deadlock with another checkout.
+  await lockStock(tx, [...released, ...cart.lines].map(({ variantId }) => variantId));
+  for (const order of replaced) await moveOrder(shop, tx, order, 'cancel');
+}
+
 /** Turns the cart into an order and reserves its stock. The cart stays as it is until the order is paid. */
 export function placeOrder(
   shop: Shop,
@@ -100,6 +115,8 @@ export function placeOrder(
     const { id, name, shipping, total, etaFrom, etaTo, maxDays } = agreedTerms(cart, site, request);
     const lines = await copyLines(shop, tx, shopper, cart, styles);
     const address = { ...request.address, lines: request.address.lines.filter(Boolean) };
+    const addressId = request.saveAddress ? await rememberAddress(shop, tx, userId, address) : null;
+    await reclaimOwnStock(shop, tx, userId, cart, styles);
     const order = await insertOrder(
       tx,
       {
@@ -108,7 +125,7 @@ export function placeOrder(
         idempotencyKey,
         requestHash,
         status: 'pendingPayment',
-        addressId: request.saveAddress ? await rememberAddress(shop, tx, userId, address) : null,
+        addressId,
         address,
         currency: site.currency,
         locale: site.locale,
