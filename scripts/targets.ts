@@ -48,7 +48,8 @@ async function bundleServer(outdir: string) {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(dependencies),
+    // Node takes a third of a second to load Drizzle's many files one by one.
+    external: Object.keys(dependencies).filter((name) => name !== 'drizzle-orm'),
   });
 }
 

@@ -5,17 +5,17 @@ import {
   resetPassword,
   staffAccounts,
 } from '../modules/staff/accounts';
-import type { Shop } from '../shop/shop';
+import type { ShopData } from '../shop/shop';
 import { withShop } from './with-shop';
 
 const passwordLine = ({ username, password }: { username: string; password: string }) =>
   `Shown only now: username ${username}, password ${password}`;
 
 const actions = {
-  list: async (shop: Shop) => (await staffAccounts(shop)).map(({ username }) => username).join('\n'),
-  add: async (shop: Shop, username: string) => passwordLine(await addStaff(shop, username)),
-  reset: async (shop: Shop, username: string) => passwordLine(await resetPassword(shop, username)),
-  remove: (shop: Shop, username: string) => removeStaff(shop, username).then(() => `Removed ${username}.`),
+  list: async (shop: ShopData) => (await staffAccounts(shop)).map(({ username }) => username).join('\n'),
+  add: async (shop: ShopData, username: string) => passwordLine(await addStaff(shop, username)),
+  reset: async (shop: ShopData, username: string) => passwordLine(await resetPassword(shop, username)),
+  remove: (shop: ShopData, username: string) => removeStaff(shop, username).then(() => `Removed ${username}.`),
   'metrics-token': issueMonitorToken,
 };
 

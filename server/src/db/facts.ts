@@ -1,10 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { onlyRow, type Db } from './database';
 import { shopFacts } from './tables';
-
-export async function readFact(db: Db, key: string): Promise<string | undefined> {
-  return (await db.select().from(shopFacts).where(eq(shopFacts.key, key)))[0]?.value;
-}
 
 /** Stores the value unless the fact is known already, and answers the one that holds. */
 export async function settleFact(db: Db, key: string, value: string): Promise<string> {

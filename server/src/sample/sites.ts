@@ -2,7 +2,7 @@ import type { ShippingMethod, Site } from '@giftshop/contract/sites/schemas';
 import { refreshSites } from '../modules/sites/service';
 import { addSiteWithCategories } from '../modules/sites/setup';
 import { sites } from '../modules/sites/tables';
-import type { Shop } from '../shop/shop';
+import type { ShopData } from '../shop/shop';
 
 function methods(countries: string[], fee: number, freeAbove: number, expressFee: number): ShippingMethod[] {
   return [
@@ -74,7 +74,7 @@ const sampleSites = (year: number): Site[] => [
 ];
 
 /** Adds the sample sites to a database that has none. */
-export async function setUpSampleSites(shop: Shop): Promise<void> {
+export async function setUpSampleSites(shop: ShopData): Promise<void> {
   await shop.db.transaction(async (tx) => {
     if ((await tx.$count(sites)) > 0) return;
     const all = sampleSites(shop.clock.now().getUTCFullYear());

@@ -37,6 +37,9 @@ export interface Shop extends Adapters {
   modules: readonly ShopModule[];
 }
 
+/** The part of a shop that a command such as `import` opens. */
+export type ShopData = Pick<Shop, 'database' | 'db' | 'clock'>;
+
 export type Api = FastifyInstance<
   RawServerDefault,
   RawRequestDefaultExpression,
@@ -80,8 +83,8 @@ export interface ShopModule {
 }
 
 /** A module's in-memory state, such as a cache: made on first use, one for each shop. */
-export function perShop<State>(create: (shop: Shop) => State): (shop: Shop) => State {
-  const states = new WeakMap<Shop, State>();
+export function perShop<State, Owner extends ShopData = Shop>(create: (shop: Owner) => State): (shop: Owner) => State {
+  const states = new WeakMap<Owner, State>();
   return (shop) => {
     if (!states.has(shop)) states.set(shop, create(shop));
     return states.get(shop) as State;

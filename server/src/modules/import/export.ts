@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { currencyDecimals, toMajorUnits } from '@giftshop/contract/money/format';
 import { stringify } from 'csv-stringify/sync';
-import type { Shop } from '../../shop/shop';
+import type { ShopData } from '../../shop/shop';
 import type { VariantRow } from '../catalog/tables';
 import type { ProductRecord } from '../products/record';
 import { findRecords } from '../products/record-repository';
@@ -79,7 +79,7 @@ function rowsOf(record: ProductRecord, site: SiteRow): string[][] {
 }
 
 /** All of a site's products as CSV, piece by piece. The byte order mark makes Excel read it as UTF-8. */
-export async function* exportProducts(shop: Shop, site: SiteRow): AsyncGenerator<string> {
+export async function* exportProducts(shop: ShopData, site: SiteRow): AsyncGenerator<string> {
   const handles = await allHandles(shop.db, site.id);
   yield stringify([exported.map((column) => headers[column][0])], { ...dialect, bom: true });
   for (const batch of batchesOf(handles)) {

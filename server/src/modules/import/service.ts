@@ -1,5 +1,5 @@
 import type { Encoding, ImportProgress, ImportReport } from '@giftshop/contract/import/protocol';
-import type { Shop } from '../../shop/shop';
+import type { ShopData } from '../../shop/shop';
 import { categoriesOf } from '../catalog/repository';
 import { recordMaker } from '../products/record';
 import { saveProducts } from '../products/save';
@@ -24,7 +24,7 @@ export const failedImport = (errors: string[]): ImportReport => ({ ...nothing, w
 
 /** Adds and updates a site's products from a Shopify product CSV: all of them, or none if any has an error. */
 export async function importProducts(
-  shop: Shop,
+  shop: ShopData,
   site: SiteRow,
   file: Buffer,
   options: ImportOptions,

@@ -4,7 +4,7 @@ import type { ImportProgress } from '@giftshop/contract/import/protocol';
 import { isFamilySet } from '@giftshop/contract/personalization/fields';
 import { copyRows } from '../../db/copy-rows';
 import type { Db } from '../../db/database';
-import type { Shop } from '../../shop/shop';
+import type { ShopData } from '../../shop/shop';
 import {
   personalizationFields,
   products,
@@ -102,7 +102,7 @@ async function findChanges(db: Db, siteId: string, { handles, revise, approve, o
   return changes;
 }
 
-async function write(shop: Shop, tx: Db, siteId: string, changes: Changes, { onProgress }: Saving) {
+async function write(shop: ShopData, tx: Db, siteId: string, changes: Changes, { onProgress }: Saving) {
   let done = 0;
   async function inBatches<Row>(rows: Row[], writeBatch: (batch: Row[]) => Promise<unknown>) {
     for (const batch of batchesOf(rows)) {
@@ -135,7 +135,7 @@ async function write(shop: Shop, tx: Db, siteId: string, changes: Changes, { onP
 }
 
 /** The one way to save products: all or none, only what differs, and with their price history. */
-export async function saveProducts(shop: Shop, siteId: string, saving: Saving): Promise<Changes['counts']> {
+export async function saveProducts(shop: ShopData, siteId: string, saving: Saving): Promise<Changes['counts']> {
   if (saving.dryRun) return (await findChanges(shop.db, siteId, saving)).counts;
   const counts = await shop.db.transaction(async (tx) => {
     await lockCatalogue(tx, siteId);

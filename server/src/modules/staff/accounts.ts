@@ -1,33 +1,33 @@
 import { dayMs } from '@giftshop/contract/calendar/dates';
 import { usernameSchema, type StaffSignIn } from '@giftshop/contract/staff/schemas';
 import { conflict, invalid, notFound } from '../../shop/refusal';
-import type { Shop } from '../../shop/shop';
+import type { ShopData } from '../../shop/shop';
 import { generatePassword, hashPassword } from './passwords';
 import * as repository from './repository';
 import { openStaffSession } from './service';
 
 const monitorTokenLifeMs = 400 * dayMs;
 
-async function memberNamed(shop: Shop, username: string) {
+async function memberNamed(shop: ShopData, username: string) {
   const member = await repository.findStaff(shop.db, username.toLowerCase());
   if (!member) throw notFound(`The staff account "${username}"`);
   return member;
 }
 
-async function tryToAdd(shop: Shop, username: string): Promise<StaffSignIn | undefined> {
+async function tryToAdd(shop: ShopData, username: string): Promise<StaffSignIn | undefined> {
   const password = generatePassword();
   const member = { username, passwordHash: await hashPassword(password), createdAt: shop.clock.now() };
   return (await repository.insertStaff(shop.db, member)) ? { username, password } : undefined;
 }
 
-export const staffAccounts = async (shop: Shop) =>
+export const staffAccounts = async (shop: ShopData) =>
   (await repository.listStaff(shop.db)).map(({ username, createdAt }) => ({
     username,
     createdAt: createdAt.toISOString(),
   }));
 
 /** Answers the generated password, which is kept only as a hash. */
-export async function addStaff(shop: Shop, username: string): Promise<StaffSignIn> {
+export async function addStaff(shop: ShopData, username: string): Promise<StaffSignIn> {
   const { data, error } = usernameSchema.safeParse(username);
   if (error) throw invalid('invalid', error.issues.map(({ message }) => message).join());
   const added = await tryToAdd(shop, data);
@@ -35,12 +35,12 @@ export async function addStaff(shop: Shop, username: string): Promise<StaffSignI
   return added;
 }
 
-export async function addFirstStaff(shop: Shop): Promise<StaffSignIn | undefined> {
+export async function addFirstStaff(shop: ShopData): Promise<StaffSignIn | undefined> {
   return (await staffAccounts(shop)).length === 0 ? tryToAdd(shop, 'admin') : undefined;
 }
 
 /** Also ends the account's sign-ins and its metrics tokens. */
-export async function resetPassword(shop: Shop, username: string): Promise<StaffSignIn> {
+export async function resetPassword(shop: ShopData, username: string): Promise<StaffSignIn> {
   const member = await memberNamed(shop, username);
   const password = generatePassword();
   const passwordHash = await hashPassword(password);
@@ -48,7 +48,7 @@ export async function resetPassword(shop: Shop, username: string): Promise<Staff
   return { username: member.username, password };
 }
 
-export async function removeStaff(shop: Shop, username: string): Promise<void> {
+export async function removeStaff(shop: ShopData, username: string): Promise<void> {
   const { id } = await memberNamed(shop, username);
   await shop.db.transaction(async (tx) => {
     if ((await repository.lockAllStaff(tx)).length === 1)
@@ -58,7 +58,7 @@ export async function removeStaff(shop: Shop, username: string): Promise<void> {
 }
 
 /** A long-lived token that opens the metrics and nothing else. */
-export const issueMonitorToken = async (shop: Shop, username: string) =>
+export const issueMonitorToken = async (shop: ShopData, username: string) =>
   openStaffSession(
     shop,
     { staffId: (await memberNamed(shop, username)).id, monitor: true },

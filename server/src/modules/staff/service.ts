@@ -2,7 +2,7 @@ import { hourMs } from '@giftshop/contract/calendar/dates';
 import type { StaffSession, StaffSignIn } from '@giftshop/contract/staff/schemas';
 import type { StaffMember } from '../../shop/caller';
 import { Refusal } from '../../shop/refusal';
-import type { Shop } from '../../shop/shop';
+import type { ShopData } from '../../shop/shop';
 import { hashToken, newToken } from '../../shop/tokens';
 import { passwordMatches } from './passwords';
 import * as repository from './repository';
@@ -11,7 +11,7 @@ export const staffTokenPrefix = 'staff_';
 const sessionLifeMs = 12 * hourMs;
 
 export async function openStaffSession(
-  shop: Shop,
+  shop: ShopData,
   holder: Pick<StaffMember, 'staffId' | 'monitor'>,
   lifeMs: number,
 ) {
@@ -22,7 +22,7 @@ export async function openStaffSession(
   return token;
 }
 
-export async function signInStaff(shop: Shop, { username, password }: StaffSignIn): Promise<StaffSession> {
+export async function signInStaff(shop: ShopData, { username, password }: StaffSignIn): Promise<StaffSession> {
   const member = await repository.findStaff(shop.db, username);
   if (!(await passwordMatches(password, member?.passwordHash)) || !member) {
     throw new Refusal(401, 'wrongPassword', 'The username or password is wrong.');
@@ -33,10 +33,10 @@ export async function signInStaff(shop: Shop, { username, password }: StaffSignI
   };
 }
 
-export const signOutStaff = (shop: Shop, { staffId }: StaffMember) =>
+export const signOutStaff = (shop: ShopData, { staffId }: StaffMember) =>
   repository.deleteConsoleSessions(shop.db, staffId);
 
-export async function staffOfToken(shop: Shop, token: string): Promise<StaffMember | undefined> {
+export async function staffOfToken(shop: ShopData, token: string): Promise<StaffMember | undefined> {
   const session = await repository.findStaffSession(shop.db, hashToken(token), shop.clock.now());
   return session && { kind: 'staff', ...session };
 }
