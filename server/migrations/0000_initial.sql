@@ -470,8 +470,11 @@ CREATE INDEX "cart_lines_cart_id_index" ON "cart_lines" USING btree ("cart_id");
 CREATE UNIQUE INDEX "carts_user_id_site_id_index" ON "carts" USING btree ("user_id","site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "carts_device_id_site_id_index" ON "carts" USING btree ("device_id","site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_site_id_handle_index" ON "products" USING btree ("site_id","handle");--> statement-breakpoint
+CREATE INDEX "products_newest" ON "products" USING btree ("site_id","created_at" DESC NULLS FIRST,"handle","active");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "variants_sold_out" ON "variants" USING btree ("id") WHERE "variants"."stock" = 0;--> statement-breakpoint
+CREATE INDEX "variants_oddly_priced" ON "variants" USING btree ("product_id") WHERE "variants"."price" = 0 or ("variants"."compare_at_price" - "variants"."price") * 100 > 30 * "variants"."compare_at_price";--> statement-breakpoint
+CREATE INDEX "variants_with_sku" ON "variants" USING btree ("product_id","sku") WHERE "variants"."sku" is not null;--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_device_id_index" ON "photos" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "photos_keep_until_index" ON "photos" USING btree ("keep_until");--> statement-breakpoint
@@ -493,6 +496,7 @@ CREATE INDEX "orders_status_created_at_index" ON "orders" USING btree ("status",
 CREATE INDEX "orders_created_at_index" ON "orders" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "orders_address_id_index" ON "orders" USING btree ("address_id");--> statement-breakpoint
 CREATE INDEX "orders_tracking_no_index" ON "orders" USING btree ("tracking_no");--> statement-breakpoint
+CREATE INDEX "orders_delivered_at_index" ON "orders" USING btree ("delivered_at") WHERE "orders"."delivered_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_order_id_payment_ref_cause_index" ON "refunds" USING btree ("order_id","payment_ref","cause");--> statement-breakpoint
 CREATE INDEX "former_prices_product_id_index" ON "former_prices" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "promotion_products_promotion_id_index" ON "promotion_products" USING btree ("promotion_id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { addDays, isWeekend, type CalendarDate } from '../calendar/dates';
 import { siteDate, siteHour } from '../calendar/site-time';
+import { productLimits } from '../products/limits';
 import type { DeliveryTerms, ShippingMethod, Site } from '../sites/schemas';
 import type { DeliveryOption } from './schemas';
 
@@ -65,11 +66,14 @@ export const deliveryOptions = (site: DeliverySite, productionDays: number, now:
 export const shipByDate = (site: DeliverySite, etaTo: CalendarDate, shippingMaxDays: number) =>
   addWorkingDays(addDays(etaTo, 1), -(shippingMaxDays + 1), site);
 
-/** The day on which work that starts today is finished. */
-export const finishDate = (site: DeliverySite, productionDays: number, now: Date) =>
-  addWorkingDays(addDays(siteDate(now, site.timeZone), -1), productionDays, site);
-
-export const maxProductionDays = 90;
+/** By production days: the day on which work that starts today is finished. */
+export function finishDates(site: DeliverySite, now: Date): CalendarDate[] {
+  let reached = addDays(siteDate(now, site.timeZone), -1);
+  const dates = [reached];
+  while (dates.length <= productLimits.productionDays)
+    dates.push((reached = addWorkingDays(reached, 1, site)));
+  return dates;
+}
 
 /**
  * The most production days that a style may have and still arrive by `date`, by the given method or else the
@@ -85,7 +89,7 @@ export function productionDaysAvailable(
   const otherDays = shippingDays + site.extraProductionDays;
   let reached = orderDate(site, now);
   let workingDays = -1;
-  while (reached <= date && workingDays < maxProductionDays + otherDays) {
+  while (reached <= date && workingDays < productLimits.productionDays + otherDays) {
     workingDays += 1;
     reached = addWorkingDays(reached, 1, site);
   }

@@ -15,7 +15,8 @@ const actions = {
   list: async (shop: ShopData) => (await staffAccounts(shop)).map(({ username }) => username).join('\n'),
   add: async (shop: ShopData, username: string) => passwordLine(await addStaff(shop, username)),
   reset: async (shop: ShopData, username: string) => passwordLine(await resetPassword(shop, username)),
-  remove: (shop: ShopData, username: string) => removeStaff(shop, username).then(() => `Removed ${username}.`),
+  remove: (shop: ShopData, username: string) =>
+    removeStaff(shop, username).then(() => `Removed ${username}.`),
   'metrics-token': issueMonitorToken,
 };
 

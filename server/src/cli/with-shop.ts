@@ -15,7 +15,11 @@ export async function withShop<Result>(work: (shop: ShopData) => Promise<Result>
     // A database says which kind it is. A new one is for production if a production setting is given.
     const ifNew = settings.DATABASE_URL && process.env.SMTP_URL ? 'production' : 'demo';
     const isDemo = (await settleFact(database.db, 'mode', ifNew)) === 'demo';
-    const shop = { database, db: database.db, clock: clockStartingAt(isDemo ? settings.DEMO_NOW : undefined) };
+    const shop = {
+      database,
+      db: database.db,
+      clock: clockStartingAt(isDemo ? settings.DEMO_NOW : undefined),
+    };
     if (isDemo) await (await import('../sample/sites')).setUpSampleSites(shop);
     await refreshSites(shop);
     return await work(shop);

@@ -10,6 +10,8 @@ export interface Queue<Data extends object> {
 export interface Jobs {
   /** Queues in the caller's transaction, so a job exists exactly when its cause does. It may run more than once. */
   send<Data extends object>(tx: Db, queue: Queue<Data>, ...jobs: Data[]): Promise<void>;
+  /** After the commit: has this process look at the queue now, not at its next turn. */
+  hurry(queue: Queue<object>): void;
   /** How many jobs wait in each queue. */
   backlog(): Promise<[queue: string, count: number][]>;
 }

@@ -27,7 +27,7 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
   let known: Task[] = [];
   let working = false;
   const loops: Promise<void>[] = [];
-  const sleepers = new Set<() => void>();
+  const sleepers = new Map<string, () => void>();
 
   /** Jobs fail one by one: pg-boss's own workers would fail the whole batch with them. */
   async function runBatch(task: Task, onError: (error: unknown) => void): Promise<number> {
@@ -47,22 +47,22 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
     return jobs.length;
   }
 
-  const rest = (ms: number) =>
+  const rest = (name: string, ms: number) =>
     new Promise<void>((resolve) => {
       const wake = () => {
         clearTimeout(timer);
-        sleepers.delete(wake);
+        sleepers.delete(name);
         resolve();
       };
       const timer = setTimeout(wake, ms);
-      sleepers.add(wake);
+      sleepers.set(name, wake);
     });
 
   async function work(task: Task) {
     const report = (err: unknown) => log.error({ err, job: task.name }, 'A job failed');
     while (working) {
       const count = await runBatch(task, report).catch(report);
-      if (working) await rest(count === batchSize ? 0 : task.cron ? 5000 : 400);
+      if (working) await rest(task.name, count === batchSize ? 0 : task.cron ? 5000 : 400);
     }
   }
 
@@ -91,6 +91,7 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
           { db },
         );
     },
+    hurry: ({ name }) => sleepers.get(name)?.(),
     backlog: () =>
       Promise.all(
         known.map(async ({ name }): Promise<[string, number]> => [name, await boss.getQueueSize(name)]),

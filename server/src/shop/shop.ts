@@ -83,7 +83,9 @@ export interface ShopModule {
 }
 
 /** A module's in-memory state, such as a cache: made on first use, one for each shop. */
-export function perShop<State, Owner extends ShopData = Shop>(create: (shop: Owner) => State): (shop: Owner) => State {
+export function perShop<State, Owner extends ShopData = Shop>(
+  create: (shop: Owner) => State,
+): (shop: Owner) => State {
   const states = new WeakMap<Owner, State>();
   return (shop) => {
     if (!states.has(shop)) states.set(shop, create(shop));

@@ -13,9 +13,14 @@ export async function upsertUser(db: Db, user: typeof users.$inferInsert) {
   );
 }
 
-export async function findUser(db: Db, id: string) {
-  return (await db.select().from(users).where(eq(users.id, id)))[0];
-}
+const selectUser = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, given('id'))),
+);
+
+export const findUser = async (db: Db, id: string) => (await selectUser(db, { id }))[0];
 
 /** `update` also holds back every new row that refers to the user. */
 export async function lockUser(tx: Db, id: string, strength: 'update' | 'no key update' = 'no key update') {

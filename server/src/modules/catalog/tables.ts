@@ -1,6 +1,7 @@
 import type { ChristmasCollection } from '@giftshop/contract/catalog/vocabulary';
 import type { Artwork, FieldType } from '@giftshop/contract/personalization/schemas';
-import { sql } from 'drizzle-orm';
+import { maxPercentOff } from '@giftshop/contract/promotions/price';
+import { sql, type Column } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -51,9 +52,22 @@ export const products = pgTable(
     active: boolean().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [uniqueIndex().on(table.siteId, table.handle)],
+  (table) => [
+    uniqueIndex().on(table.siteId, table.handle),
+    // The console's first page and its counts are read from this alone.
+    index('products_newest').on(
+      table.siteId,
+      table.createdAt.desc().nullsFirst(),
+      table.handle,
+      table.active,
+    ),
+  ],
 );
 export type ProductRow = typeof products.$inferSelect;
+
+/** The compare-at price claims a larger reduction than the shop may show. */
+export const overstatesReduction = ({ price, compareAtPrice }: Record<'price' | 'compareAtPrice', Column>) =>
+  sql`(${compareAtPrice} - ${price}) * 100 > ${sql.raw(String(maxPercentOff))} * ${compareAtPrice}`;
 
 // Variants and fields have no foreign key to their product: checking one per row doubles the time of a bulk load.
 export const variants = pgTable(
@@ -81,6 +95,12 @@ export const variants = pgTable(
     index('variants_sold_out')
       .on(table.id)
       .where(sql`${table.stock} = 0`),
+    index('variants_oddly_priced')
+      .on(table.productId)
+      .where(sql`${table.price} = 0 or ${overstatesReduction(table)}`),
+    index('variants_with_sku')
+      .on(table.productId, table.sku)
+      .where(sql`${table.sku} is not null`),
     check('stock_not_negative', sql`${table.stock} >= 0`),
   ],
 );

@@ -1,9 +1,12 @@
-import type { OrderStatus } from '@giftshop/contract/orders/status';
-import { and, eq, gte, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { paymentWindowMs, type OrderStatus } from '@giftshop/contract/orders/status';
+import { and, eq, gte, isNull, ne, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
+import { later } from '../../shop/clock';
 import { orders, refunds } from '../orders/tables';
 
 export async function salesSince(db: Db, siteId: string, since: Date) {
+  // An order is paid within its hour or never, and it is the time of ordering that has an index.
+  const paidSince = and(gte(orders.createdAt, later(since, -paymentWindowMs)), gte(orders.paidAt, since));
   return onlyRow(
     await db
       .select({
@@ -11,7 +14,7 @@ export async function salesSince(db: Db, siteId: string, since: Date) {
         amount: sql`coalesce(sum(${orders.total}), 0)`.mapWith(Number),
       })
       .from(orders)
-      .where(and(eq(orders.siteId, siteId), gte(orders.paidAt, since), ne(orders.status, 'cancelled'))),
+      .where(and(eq(orders.siteId, siteId), paidSince, ne(orders.status, 'cancelled'))),
   );
 }
 
@@ -19,6 +22,6 @@ export const countOrders = (db: Db, siteId: string, status: OrderStatus) =>
   db.$count(orders, and(eq(orders.siteId, siteId), eq(orders.status, status)));
 
 export function countUnconfirmedRefunds(db: Db, siteId: string) {
-  const ofSite = db.select({ id: orders.id }).from(orders).where(eq(orders.siteId, siteId));
-  return db.$count(refunds, and(isNull(refunds.sentAt), inArray(refunds.orderId, ofSite)));
+  const siteOfRefund = sql`(select site_id from orders where orders.id = refunds.order_id)`;
+  return db.$count(refunds, and(isNull(refunds.sentAt), eq(siteOfRefund, siteId)));
 }

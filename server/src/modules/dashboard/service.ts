@@ -1,6 +1,7 @@
 import { addDays } from '@giftshop/contract/calendar/dates';
 import { siteDate, startOfSiteDay } from '@giftshop/contract/calendar/site-time';
 import { dashboardDays, type Dashboard } from '@giftshop/contract/dashboard/schemas';
+import type { ProductState } from '@giftshop/contract/products/schemas';
 import type { Shop } from '../../shop/shop';
 import { productionSummary } from '../production/service';
 import { countProducts } from '../products/repository';
@@ -14,21 +15,35 @@ export async function dashboardOf(shop: Shop, site: string): Promise<Dashboard> 
   const today = siteDate(shop.clock.now(), timeZone);
   const salesOfLast = (days: number) =>
     salesSince(shop.db, site, startOfSiteDay(addDays(today, 1 - days), timeZone));
-  const production = await productionSummary(shop, site);
+  const productsIn = (state: ProductState) => countProducts(shop.db, { site, state });
   const open = { site, status: 'open', page: 1, pageSize: 1 } as const;
+  const [salesToday, recent, production, ordersToStart, activeProducts] = await Promise.all([
+    salesOfLast(1),
+    salesOfLast(dashboardDays),
+    productionSummary(shop, site),
+    countOrders(shop.db, site, 'paid'),
+    productsIn('active'),
+  ]);
+  const [returns, threads, refundsUnconfirmed, productsSoldOut, compareAtHidden] = await Promise.all([
+    listReturns(shop, open),
+    listThreadsForStaff(shop, open),
+    countUnconfirmedRefunds(shop.db, site),
+    productsIn('soldOut'),
+    productsIn('compareAtHidden'),
+  ]);
   return {
-    today: await salesOfLast(1),
-    recent: await salesOfLast(dashboardDays),
-    activeProducts: await countProducts(shop.db, { site, state: 'active' }),
+    today: salesToday,
+    recent,
+    activeProducts,
     todo: {
-      ordersToStart: await countOrders(shop.db, site, 'paid'),
+      ordersToStart,
       ordersLate: production.late + production.atRisk,
       parcelsOverdue: production.overdueInTransit,
-      returnsWaiting: (await listReturns(shop, open)).total,
-      messagesWaiting: (await listThreadsForStaff(shop, open)).total,
-      refundsUnconfirmed: await countUnconfirmedRefunds(shop.db, site),
-      productsSoldOut: await countProducts(shop.db, { site, state: 'soldOut' }),
-      compareAtHidden: await countProducts(shop.db, { site, state: 'compareAtHidden' }),
+      returnsWaiting: returns.total,
+      messagesWaiting: threads.total,
+      refundsUnconfirmed,
+      productsSoldOut,
+      compareAtHidden,
     },
   };
 }

@@ -3,12 +3,13 @@ import type { NotificationKind } from '@giftshop/contract/notifications/kinds';
 import type { Content } from '@giftshop/contract/notifications/schemas';
 import { and, desc, eq, gt, inArray, isNull, lt, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { given, prepared } from '../../db/prepared';
 import { promotions } from '../promotions/tables';
 import { campaigns, consents, mutedOccasions, notifications } from './tables';
 
 const { id, userId: owner, sentAt } = notifications;
 
-function selectItems(db: Db, userId: string, which: SQL | undefined) {
+function selectItems(db: Db, which: SQL | undefined) {
   // A scheduled offer whose promotion was ended before its time is never shown.
   const held = or(isNull(promotions.id), gt(promotions.endsAt, sentAt));
   return db
@@ -28,18 +29,24 @@ function selectItems(db: Db, userId: string, which: SQL | undefined) {
     .from(notifications)
     .leftJoin(campaigns, eq(campaigns.id, notifications.campaignId))
     .leftJoin(promotions, eq(promotions.id, campaigns.promotionId))
-    .where(and(eq(owner, userId), held, which))
+    .where(and(eq(owner, given('userId')), held, which))
     .orderBy(desc(sentAt), desc(id));
 }
 export type ItemRow = Awaited<ReturnType<typeof selectItems>>[number];
 
-/** Each row's `unread` counts this page and all older ones. */
-export function listSent(db: Db, userId: string, now: Date, limit: number, cursor?: string) {
-  const older = sql`(${sentAt}, ${id}) < (select sent_at, id from notifications where id = ${cursor} and user_id = ${userId})`;
-  return selectItems(db, userId, and(lte(sentAt, now), cursor ? older : undefined)).limit(limit);
-}
+const selectSent = (older?: SQL) =>
+  prepared((db) => selectItems(db, and(lte(sentAt, given('now')), older)).limit(sql.placeholder('limit')));
+const firstPage = selectSent();
+const laterPage = selectSent(sql`(${sentAt}, ${id}) < (
+  select sent_at, id from notifications where id = ${given('cursor')} and user_id = ${given('userId')})`);
 
-export const listScheduled = (db: Db, userId: string, now: Date) => selectItems(db, userId, gt(sentAt, now));
+/** Each row's `unread` counts this page and all older ones. */
+export const listSent = (db: Db, userId: string, now: Date, limit: number, cursor?: string) =>
+  (cursor ? laterPage : firstPage)(db, { userId, now, limit, cursor });
+
+const selectScheduled = prepared((db) => selectItems(db, gt(sentAt, given('now'))));
+
+export const listScheduled = (db: Db, userId: string, now: Date) => selectScheduled(db, { userId, now });
 
 /** Answers how many were unread. */
 export async function markRead(db: Db, userId: string, now: Date, ids?: number[]) {

@@ -84,9 +84,15 @@ async function reclaimOwnStock(shop: Shop, tx: Db, userId: string, cart: Cart, s
     .map(({ id }) => id);
   if (short.length === 0) return;
   const replaced = await lockUnopenedOrders(tx, userId, short);
-  const released = await linesOfOrders(tx, replaced.map(({ id }) => id));
+  const released = await linesOfOrders(
+    tx,
+    replaced.map(({ id }) => id),
+  );
   // All at once: releasing some and then taking others could deadlock with another checkout.
-  await lockStock(tx, [...released, ...cart.lines].map(({ variantId }) => variantId));
+  await lockStock(
+    tx,
+    [...released, ...cart.lines].map(({ variantId }) => variantId),
+  );
   for (const order of replaced) await moveOrder(shop, tx, order, 'cancel');
 }
 

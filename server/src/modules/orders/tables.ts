@@ -88,6 +88,9 @@ export const orders = pgTable(
     index().on(table.createdAt),
     index().on(table.addressId),
     index().on(table.trackingNo),
+    index()
+      .on(table.deliveredAt)
+      .where(sql`${table.deliveredAt} is not null`),
     check('total_adds_up', sql`${table.total} = ${table.subtotal} - ${table.discount} + ${table.shipping}`),
   ],
 );

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@giftshop/contract/calendar/dates';
 import type { Risk } from '@giftshop/contract/production/schemas';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
 import { orderLines, orders } from '../orders/tables';
 
@@ -73,6 +73,6 @@ export async function countDeliveries(db: Db, { siteId, today }: Workday, timeZo
         ),
       })
       .from(orders)
-      .where(and(eq(orders.siteId, siteId), inArray(orders.status, ['shipped', 'delivered']))),
+      .where(and(eq(orders.siteId, siteId), or(eq(orders.status, 'shipped'), recent))),
   );
 }

@@ -1,29 +1,30 @@
 import type { ProductSearch, ProductState } from '@giftshop/contract/products/schemas';
-import { maxPercentOff } from '@giftshop/contract/promotions/price';
 import { and, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
-import { products, variants } from '../catalog/tables';
-
-// Looks each id up in a set that is made once. Without statistics, a join may scan the styles for every product.
-const withStyle = (siteId: string, condition: SQL) => sql`(
-  select jsonb_object_agg(${variants.productId}, true) from ${variants}
-  where ${condition} and starts_with(${variants.id}, ${`${siteId}-`})
-) ? ${products.id}`;
+import { overstatesReduction, products, variants } from '../catalog/tables';
 
 const holds = (text: SQL, word: string) => sql`strpos(lower(${text}), lower(${word})) > 0`;
 
+const stylesWhere = (siteId: string, condition: SQL) =>
+  sql`from ${variants} where ${condition} and starts_with(${variants.productId}, ${`${siteId}-`})`;
+
+// Neither of these is a join, which without statistics may scan the styles for every product.
+const withRareStyle = (siteId: string, condition: SQL) =>
+  sql`${products.id} = any(array(select ${variants.productId} ${stylesWhere(siteId, condition)}))`;
+const withSku = (siteId: string, text: string) => sql`(
+  select jsonb_object_agg(${variants.productId}, true)
+  ${stylesWhere(siteId, sql`${variants.sku} is not null and ${holds(sql`${variants.sku}`, text)}`)}
+) ? ${products.id}`;
+
 function inState(siteId: string, state: ProductState) {
   const onSaleWith = (condition: SQL) =>
-    and(products.active, withStyle(siteId, sql`${variants.active} and ${condition}`));
-  const { stock, price, compareAtPrice } = variants;
+    and(products.active, withRareStyle(siteId, sql`${variants.active} and ${condition}`));
   return {
     active: sql`${products.active}`,
     inactive: not(products.active),
-    soldOut: onSaleWith(sql`${stock} = 0`),
-    unpriced: withStyle(siteId, sql`${price} = 0`),
-    compareAtHidden: onSaleWith(
-      sql`(${compareAtPrice} - ${price}) * 100 > ${maxPercentOff} * ${compareAtPrice}`,
-    ),
+    soldOut: onSaleWith(sql`${variants.stock} = 0`),
+    unpriced: withRareStyle(siteId, sql`${variants.price} = 0`),
+    compareAtHidden: onSaleWith(overstatesReduction(variants)),
   }[state];
 }
 
@@ -34,11 +35,7 @@ function matching({ site, q, category, state }: Omit<ProductSearch, 'page' | 'pa
     state && inState(site, state),
     category ? sql`${category} = any(${products.categoryIds})` : undefined,
     q
-      ? or(
-          and(...q.split(/\s+/).map((word) => holds(name, word))),
-          eq(products.id, q),
-          withStyle(site, holds(sql`${variants.sku}`, q)),
-        )
+      ? or(and(...q.split(/\s+/).map((word) => holds(name, word))), eq(products.id, q), withSku(site, q))
       : undefined,
   );
 }
@@ -47,15 +44,21 @@ export const countProducts = (db: Db, search: Parameters<typeof matching>[0]) =>
   db.$count(products, matching(search));
 
 /** Newest first. */
-export async function searchHandles(db: Db, search: ProductSearch): Promise<string[]> {
+export async function searchHandles(db: Db, search: ProductSearch) {
+  // Words need a scan, which then counts as well. Without them, an index answers the page and the count.
+  const counted = search.q ? sql<number>`(count(*) over ())::int` : sql<null>`null`;
   const rows = await db
-    .select({ handle: products.handle })
+    .select({ handle: products.handle, counted })
     .from(products)
     .where(matching(search))
     .orderBy(desc(products.createdAt), products.handle)
     .limit(search.pageSize)
     .offset((search.page - 1) * search.pageSize);
-  return rows.map(({ handle }) => handle);
+  const isEmpty = rows.length === 0 && search.page === 1;
+  return {
+    handles: rows.map(({ handle }) => handle),
+    total: isEmpty ? 0 : (rows[0]?.counted ?? (await countProducts(db, search))),
+  };
 }
 
 export async function allHandles(db: Db, siteId: string): Promise<string[]> {

@@ -135,7 +135,11 @@ async function write(shop: ShopData, tx: Db, siteId: string, changes: Changes, {
 }
 
 /** The one way to save products: all or none, only what differs, and with their price history. */
-export async function saveProducts(shop: ShopData, siteId: string, saving: Saving): Promise<Changes['counts']> {
+export async function saveProducts(
+  shop: ShopData,
+  siteId: string,
+  saving: Saving,
+): Promise<Changes['counts']> {
   if (saving.dryRun) return (await findChanges(shop.db, siteId, saving)).counts;
   const counts = await shop.db.transaction(async (tx) => {
     await lockCatalogue(tx, siteId);

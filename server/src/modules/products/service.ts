@@ -14,15 +14,15 @@ import { categoriesOf } from '../catalog/repository';
 import { siteOf } from '../sites/service';
 import { recordMaker, repeatedStyleName, styleMaker, type ProductRecord } from './record';
 import { findRecords } from './record-repository';
-import { countProducts, findHandle, searchHandles } from './repository';
+import { findHandle, searchHandles } from './repository';
 import { saveProducts } from './save';
 
 const viewOf = ({ product, styles }: ProductRecord): StaffProduct => ({ ...product, styles });
 
 export async function searchProducts(shop: Shop, search: ProductSearch): Promise<Page<StaffProduct>> {
   const site = siteOf(shop, search.site);
-  const records = await findRecords(shop.db, site.id, await searchHandles(shop.db, search));
-  return { items: records.map(viewOf), total: await countProducts(shop.db, search) };
+  const { handles, total } = await searchHandles(shop.db, search);
+  return { items: (await findRecords(shop.db, site.id, handles)).map(viewOf), total };
 }
 
 export async function readProduct(shop: Shop, id: string): Promise<StaffProduct> {

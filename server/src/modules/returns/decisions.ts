@@ -1,5 +1,5 @@
 import type { Page } from '@giftshop/contract/http/schemas';
-import { isKnownReason, isOpenReturn, movesOf, returnMoves } from '@giftshop/contract/returns/rules';
+import { isOpenReturn, movesOf, returnMoves } from '@giftshop/contract/returns/rules';
 import type {
   ReturnCommand,
   StaffReturn,
@@ -11,18 +11,10 @@ import { conflict, notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { queueUpdate } from '../notifications/updates';
 import { refundOrder } from '../orders/refunds';
-import { linesOfOrders, lockOrder, lockOrdersOf } from '../orders/repository';
-import { releaseStock, takeStock } from '../orders/stock';
-import {
-  findRequest,
-  findStyleOnSale,
-  pageOfRequests,
-  replacementsOf,
-  requestsOf,
-  updateRequest,
-} from './repository';
-import { describeRequest } from './service';
-import type { ReturnRow } from './tables';
+import { lockOrder } from '../orders/repository';
+import { holdReplacement, releaseReplacement } from './replacement-stock';
+import { findRequest, pageOfRequests, replacementsOf, updateRequest } from './repository';
+import { describeRequest, linesOf } from './service';
 
 const newsOf = {
   approve: 'returnApproved',
@@ -31,9 +23,6 @@ const newsOf = {
   shipExchange: 'exchangeShipped',
   refund: 'returnRefunded',
 } as const;
-
-const linesOf = async (db: Db, { orderId, lineIds }: ReturnRow) =>
-  (await linesOfOrders(db, [orderId])).filter(({ id }) => lineIds.includes(id));
 
 async function requireRequest(db: Db, id: string) {
   const request = await findRequest(db, id);
@@ -54,24 +43,6 @@ export async function readForStaff(db: Db, id: string): Promise<StaffReturn> {
 export async function listForStaff(shop: Shop, query: StaffReturnQuery): Promise<Page<StaffReturnSummary>> {
   const { rows, total } = await pageOfRequests(shop.db, query);
   return { items: rows.map(describeRequest), total };
-}
-
-const replacementUnits = async (tx: Db, request: ReturnRow) =>
-  (await linesOf(tx, request)).map((line) => ({
-    ...line,
-    variantId: request.exchangeVariantId ?? line.variantId,
-  }));
-
-/** Answers whether stock is now held: a style that is made to order has none. */
-async function holdReplacement(tx: Db, siteId: string, request: ReturnRow): Promise<boolean> {
-  const style = request.kind === 'exchange' && (await findStyleOnSale(tx, request.exchangeVariantId ?? ''));
-  if (!style || style.stock === null) return false;
-  await takeStock(tx, siteId, await replacementUnits(tx, request));
-  return true;
-}
-
-async function releaseReplacement(tx: Db, siteId: string, request: ReturnRow): Promise<void> {
-  if (request.holdsStock) await releaseStock(tx, siteId, await replacementUnits(tx, request));
 }
 
 /** The one function that changes a request's status. The refund and the stock move in the same transaction. */
@@ -105,25 +76,4 @@ export function decideReturn(
       await queueUpdate(shop, tx, { userId: order.userId, subjectId: order.id, update: newsOf[action] });
     return readForStaff(tx, id);
   });
-}
-
-/** An open exchange becomes a return: without the name and the address there is nothing to make or send. */
-export async function eraseReturnsOf(_shop: Shop, tx: Db, userId: string): Promise<void> {
-  for (const order of await lockOrdersOf(tx, userId)) {
-    for (const request of await requestsOf(tx, userId, order.id)) {
-      await releaseReplacement(tx, order.siteId, request);
-      await updateRequest(tx, request.id, {
-        ...(isOpenReturn(request.status) && {
-          kind: 'return',
-          exchangeVariantId: null,
-          exchangeStyleName: null,
-        }),
-        holdsStock: false,
-        reason: isKnownReason(request.reason) ? request.reason : 'other',
-        note: '',
-        reply: null,
-        trackingNo: null,
-      });
-    }
-  }
 }

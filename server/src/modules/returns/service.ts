@@ -23,6 +23,9 @@ export const describeRequest = <Row extends ReturnRow>(row: Row) => ({
   updatedAt: row.updatedAt.toISOString(),
 });
 
+export const linesOf = async (db: Db, { orderId, lineIds }: ReturnRow) =>
+  (await linesOfOrders(db, [orderId])).filter(({ id }) => lineIds.includes(id));
+
 export const listRequests = async (
   shop: Shop,
   { userId }: Shopper,

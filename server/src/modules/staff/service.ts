@@ -22,7 +22,10 @@ export async function openStaffSession(
   return token;
 }
 
-export async function signInStaff(shop: ShopData, { username, password }: StaffSignIn): Promise<StaffSession> {
+export async function signInStaff(
+  shop: ShopData,
+  { username, password }: StaffSignIn,
+): Promise<StaffSession> {
   const member = await repository.findStaff(shop.db, username);
   if (!(await passwordMatches(password, member?.passwordHash)) || !member) {
     throw new Refusal(401, 'wrongPassword', 'The username or password is wrong.');

@@ -1,40 +1,37 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { given, prepared } from '../../db/prepared';
-import { personalizationFields as fields, products, variants } from '../catalog/tables';
+import { products, variants } from '../catalog/tables';
 import { wishlistItems as items, wishlistShares as shares } from './tables';
 
 const itemOf = (userId: string, productId?: string) =>
   and(eq(items.userId, userId), productId === undefined ? undefined : eq(items.productId, productId));
 const liveShareOf = (userId: string) => and(eq(shares.userId, userId), eq(shares.revoked, false));
 
-function selectItems(db: Db, narrowed?: SQL) {
-  const requiredField = db
-    .select({ id: fields.id })
-    .from(fields)
-    .where(and(eq(fields.productId, items.productId), eq(fields.required, true)))
-    .limit(1);
-  return db
-    .select({
-      id: items.id,
-      productId: items.productId,
-      variantId: items.variantId,
-      addedAt: items.addedAt,
-      siteId: products.siteId,
-      title: products.title,
-      // As EXISTS, the planner may hash the required fields of the whole catalogue first.
-      needsPersonalization: sql<boolean>`${requiredField} is not null`,
-    })
-    .from(items)
-    .innerJoin(products, eq(products.id, items.productId))
-    .where(and(eq(items.userId, given('userId')), narrowed))
-    .orderBy(desc(items.sequence));
-}
-const selectAll = prepared((db) => selectItems(db));
-const selectOne = prepared((db) => selectItems(db, eq(items.productId, given('productId'))));
+const selectItems = (narrowed?: SQL) =>
+  prepared((db) =>
+    db
+      .select({
+        id: items.id,
+        productId: items.productId,
+        variantId: items.variantId,
+        addedAt: items.addedAt,
+      })
+      .from(items)
+      .where(and(eq(items.userId, given('userId')), narrowed))
+      .orderBy(desc(items.sequence)),
+  );
+const selectAll = selectItems();
+const selectOne = selectItems(eq(items.productId, given('productId')));
 
 export const listItems = (db: Db, userId: string, productId?: string) =>
   productId === undefined ? selectAll(db, { userId }) : selectOne(db, { userId, productId });
+
+export const findTitles = (db: Db, productIds: string[]) =>
+  db
+    .select({ id: products.id, title: products.title })
+    .from(products)
+    .where(inArray(products.id, productIds));
 
 export const countItems = (db: Db, userId: string, productId?: string) =>
   db.$count(items, itemOf(userId, productId));

@@ -9,10 +9,17 @@ import { conflict, notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { newToken } from '../../shop/tokens';
 import { lockAccount } from '../account/service';
-import { cardsOf } from '../catalog/service';
+import { cardsOf, locateProduct, siteIdOfProduct } from '../catalog/service';
+import { entryAt } from '../catalog/snapshot/catalogue';
 import { siteOf } from '../sites/service';
 import { recordEvents } from '../suggestions/events';
 import * as repository from './repository';
+
+async function hasRequiredField(shop: Shop, productId: string): Promise<boolean> {
+  const located = await locateProduct(shop, productId, false);
+  const fields = located ? entryAt(located.shelf.catalogue, located.product).form.fields : [];
+  return fields.some(({ required }) => required);
+}
 
 async function itemsOf(
   shop: Shop,
@@ -21,11 +28,23 @@ async function itemsOf(
 ): Promise<WishlistItem[]> {
   const rows = await repository.listItems(shop.db, userId, productId);
   const cards = new Map((await cardsOf(shop, rows, hasOffers)).map((card) => [card.id, card]));
-  return rows.map((row) => ({
-    ...row,
-    addedAt: row.addedAt.toISOString(),
-    offer: cards.get(row.productId) ?? null,
-  }));
+  // Only what is no longer on sale is missing from the catalogue in memory.
+  const goneIds = rows.flatMap((row) => (cards.has(row.productId) ? [] : row.productId));
+  const gone = goneIds.length > 0 ? await repository.findTitles(shop.db, goneIds) : [];
+  const goneTitles = new Map(gone.map(({ id, title }) => [id, title]));
+  const items: WishlistItem[] = [];
+  for (const row of rows) {
+    const offer = cards.get(row.productId) ?? null;
+    items.push({
+      ...row,
+      siteId: siteIdOfProduct(shop, row.productId) ?? '',
+      title: offer?.title ?? goneTitles.get(row.productId) ?? '',
+      addedAt: row.addedAt.toISOString(),
+      offer,
+      needsPersonalization: await hasRequiredField(shop, row.productId),
+    });
+  }
+  return items;
 }
 
 export async function readWishlist(shop: Shop, shopper: Shopper, site?: string): Promise<Wishlist> {

@@ -76,6 +76,7 @@ export async function scheduleCampaign(shop: Shop, draft: CampaignDraft): Promis
     await shop.jobs.send(tx, campaignQueue, { campaignId: inserted.id });
     return inserted;
   });
+  shop.jobs.hurry(campaignQueue);
   return describe(shop, { ...row, promotion });
 }
 
