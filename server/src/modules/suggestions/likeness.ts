@@ -1,9 +1,14 @@
-import { inSlices, numberIn } from '../catalog/snapshot/work';
+import { inSlices, numberIn, remember } from '../catalog/snapshot/work';
 import type { Signal } from './history';
 
-/** Every product's categories and tags as numbers, for the cosine between two products. */
+/**
+ * Every product's categories and tags as numbers, for the cosine between two products. A product has two groups of
+ * such features. Far fewer groups differ than products do, and each is held and summed once.
+ */
 export interface Likeness {
-  /** Product n has the features from `first[n]` up to `first[n + 1]`. */
+  /** Product n has the groups at 2n and 2n + 1. */
+  groups: Int32Array;
+  /** Group n has the features from `first[n]` up to `first[n + 1]`. */
   first: Int32Array;
   features: Int32Array;
   /** By feature: its squared inverse document frequency, so that rare tags count more. */
@@ -12,61 +17,90 @@ export interface Likeness {
   scale: Float64Array;
 }
 
+/** How a product's tags are parted changes no match, only the time that it takes. */
 export async function buildLikeness<Product>(
   products: Product[],
-  tagsOf: (product: Product) => string[],
+  tagsOf: (product: Product) => [string[], string[]],
 ): Promise<Likeness> {
-  const numbers = new Map<string, number>();
+  const featureNumbers = new Map<string, number>();
+  const groupNumbers = new Map<string, number>();
+  const groups = new Int32Array(products.length * 2);
   const counts: number[] = [];
   const features: number[] = [];
-  const first = new Int32Array(products.length + 1);
+  const first = [0];
   await inSlices(products, (product, index) => {
-    for (const tag of tagsOf(product)) {
-      const feature = numberIn(numbers, tag);
-      if (features.includes(feature, first[index])) continue;
-      features.push(feature);
-      counts[feature] = (counts[feature] ?? 0) + 1;
-    }
-    first[index + 1] = features.length;
+    const own: number[] = [];
+    tagsOf(product).forEach((tags, half) => {
+      const start = own.length;
+      for (const tag of tags) {
+        const feature = numberIn(featureNumbers, tag);
+        if (!own.includes(feature)) own.push(feature);
+      }
+      const group = own.slice(start);
+      groups[index * 2 + half] = remember(groupNumbers, group.join(), () => {
+        first.push(features.push(...group));
+        return groupNumbers.size;
+      });
+    });
+    for (const feature of own) counts[feature] = (counts[feature] ?? 0) + 1;
   });
-  const rarity = Float64Array.from(counts, (count) => Math.log((products.length + 1) / count) ** 2);
   const likeness = {
-    first,
+    groups,
+    first: Int32Array.from(first),
     features: Int32Array.from(features),
-    rarity,
+    rarity: Float64Array.from(counts, (count) => Math.log((products.length + 1) / count) ** 2),
     scale: new Float64Array(products.length),
   };
   await inSlices(products, (_, product) => {
-    likeness.scale[product] = 1 / (Math.sqrt(sumOver(likeness, product, rarity)) || 1);
+    likeness.scale[product] = 1 / (Math.sqrt(sumOverProduct(likeness, product, likeness.rarity)) || 1);
   });
   return likeness;
 }
 
-function sumOver({ first, features }: Likeness, product: number, values: Float64Array): number {
+function sumOverGroup({ first, features }: Likeness, group: number, values: Float64Array): number {
   let sum = 0;
-  for (let at = first[product] ?? 0, end = first[product + 1] ?? 0; at < end; at++)
+  for (let at = first[group] ?? 0, end = first[group + 1] ?? 0; at < end; at++)
     sum += values[features[at] ?? 0] ?? 0;
   return sum;
 }
 
+const sumOverProduct = (likeness: Likeness, product: number, values: Float64Array) =>
+  sumOverGroup(likeness, likeness.groups[product * 2] ?? 0, values) +
+  sumOverGroup(likeness, likeness.groups[product * 2 + 1] ?? 0, values);
+
+type Pull = Pick<Signal, 'product' | 'weight'>;
+
 /** The signals summed into one vector, so that a product is matched against all of them in one pass. */
-export function profileOf(
-  { first, features, rarity, scale }: Likeness,
-  signals: Pick<Signal, 'product' | 'weight'>[],
-): Float64Array {
+function profileOf({ groups, first, features, rarity, scale }: Likeness, signals: Pull[]): Float64Array {
   const profile = new Float64Array(rarity.length);
   for (const { product, weight } of signals) {
-    for (let at = first[product] ?? 0; at < (first[product + 1] ?? 0); at++) {
-      const feature = features[at] ?? 0;
-      profile[feature] = (profile[feature] ?? 0) + weight * (scale[product] ?? 0) * (rarity[feature] ?? 0);
+    for (const group of [groups[product * 2] ?? 0, groups[product * 2 + 1] ?? 0]) {
+      for (let at = first[group] ?? 0; at < (first[group + 1] ?? 0); at++) {
+        const feature = features[at] ?? 0;
+        profile[feature] = (profile[feature] ?? 0) + weight * (scale[product] ?? 0) * (rarity[feature] ?? 0);
+      }
     }
   }
   return profile;
 }
 
-/** The sum, over the profile's signals, of weight times match. A match runs from 0 to 1. */
-export const matchOf = (likeness: Likeness, profile: Float64Array, product: number) =>
-  sumOver(likeness, product, profile) * (likeness.scale[product] ?? 0);
+/** For each of the products the sum, over the signals, of weight times match. A match runs from 0 to 1. */
+export function matchesOf(likeness: Likeness, signals: Pull[], products: Int32Array): Float64Array {
+  const { groups, first, scale } = likeness;
+  const matches = new Float64Array(products.length);
+  if (signals.length === 0) return matches;
+  const profile = profileOf(likeness, signals);
+  const sums = new Float64Array(first.length).fill(-1);
+  for (let at = 0; at < products.length; at++) {
+    const product = products[at] ?? 0;
+    const shared = groups[product * 2] ?? 0;
+    const own = groups[product * 2 + 1] ?? 0;
+    if (sums[shared] === -1) sums[shared] = sumOverGroup(likeness, shared, profile);
+    if (sums[own] === -1) sums[own] = sumOverGroup(likeness, own, profile);
+    matches[at] = ((sums[shared] ?? 0) + (sums[own] ?? 0)) * (scale[product] ?? 0);
+  }
+  return matches;
+}
 
 /** Below this, "because you viewed" would puzzle more than it explains. */
 const tellingMatch = 0.2;
@@ -77,7 +111,8 @@ export function closestSignal(likeness: Likeness, signals: Signal[], product: nu
   let closest: Signal | undefined;
   let strongest = 0;
   for (const signal of signals) {
-    const match = signal.product === product ? 0 : matchOf(likeness, profile, signal.product);
+    if (signal.product === product) continue;
+    const match = sumOverProduct(likeness, signal.product, profile) * (likeness.scale[signal.product] ?? 0);
     const strength = signal.weight * match ** 2;
     if (match >= tellingMatch && strength > strongest) [closest, strongest] = [signal, strength];
   }

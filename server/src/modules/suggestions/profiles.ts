@@ -7,8 +7,16 @@ import { longestHistory, tasteOf, type Signal, type Taste } from './history';
 import { buildLikeness } from './likeness';
 import { historiesOf } from './repository';
 
-const tagsOf = ({ categoryIds, occasionTags, recipientTags, tags, shape, christmasCollection }: Entry) =>
-  categoryIds.concat(occasionTags, recipientTags, tags, shape, christmasCollection ?? []);
+/** What many products share, and what is more their own. */
+const tagsOf = (entry: Entry): [string[], string[]] => [
+  entry.categoryIds.concat(
+    entry.occasionTags,
+    entry.recipientTags,
+    entry.shape,
+    entry.christmasCollection ?? [],
+  ),
+  entry.tags,
+];
 
 export const likenessOf = derived(({ entries }: Catalogue) => buildLikeness(entries, tagsOf));
 

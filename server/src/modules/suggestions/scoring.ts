@@ -1,24 +1,26 @@
-import { add, emptySet, has } from '../catalog/snapshot/bitset';
 import type { Shapes } from '../catalog/snapshot/entries';
+import { firstPosition } from '../catalog/snapshot/work';
 import type { Signal } from './history';
-import { matchOf, profileOf, type Likeness } from './likeness';
+import { matchesOf, type Likeness } from './likeness';
 
-export type Scorer = (product: number) => number;
-
-/** The trend score plus each signal's weight times its match. A product earns nothing from matching itself. */
-export function scorerOf(likeness: Likeness, trends: Float64Array, signals: Signal[]): Scorer {
-  if (signals.length === 0) return (product) => trends[product] ?? 0;
-  const profile = profileOf(likeness, signals);
-  const sources = emptySet(trends.length);
-  const ownWeights = new Map<number, number>();
+/**
+ * For each candidate the trend score plus each signal's weight times its match. A product earns nothing from
+ * matching itself. The candidates come in rising order.
+ */
+export function scoresOf(
+  likeness: Likeness,
+  trends: Float64Array,
+  signals: Signal[],
+  candidates: Int32Array,
+): Float64Array {
+  const scores = matchesOf(likeness, signals, candidates);
   for (const { product, weight } of signals) {
-    add(sources, product);
-    ownWeights.set(product, (ownWeights.get(product) ?? 0) + weight);
+    const at = firstPosition(candidates.length, (position) => (candidates[position] ?? 0) >= product);
+    if (candidates[at] === product) scores[at] = Math.max(0, (scores[at] ?? 0) - weight);
   }
-  return (product) => {
-    const own = has(sources, product) ? (ownWeights.get(product) ?? 0) : 0;
-    return (trends[product] ?? 0) + Math.max(0, matchOf(likeness, profile, product) - own);
-  };
+  for (let at = 0; at < scores.length; at++)
+    scores[at] = (scores[at] ?? 0) + (trends[candidates[at] ?? 0] ?? 0);
+  return scores;
 }
 
 interface Scored {
@@ -36,15 +38,20 @@ function admit(best: Scored[], size: number, candidate: Scored): number {
 }
 
 /** The best candidates. No shape fills more than a third of the row while there are others to show. */
-export function pickRow(candidates: Int32Array, scoreOf: Scorer, shapes: Shapes, size: number): number[] {
+export function pickRow(
+  candidates: Int32Array,
+  scores: Float64Array,
+  shapes: Shapes,
+  size: number,
+): number[] {
   const perShape = Math.ceil(size / 3);
-  const byShape = Array.from({ length: shapes.sizes.length }, (): Scored[] => []);
-  const shapeBars = new Float64Array(shapes.sizes.length).fill(-Infinity);
+  const byShape = shapes.sizes.map((): Scored[] => []);
+  const shapeBars = new Float64Array(byShape.length).fill(-Infinity);
   const overall: Scored[] = [];
   let overallBar = -Infinity;
   for (let at = 0; at < candidates.length; at++) {
     const product = candidates[at] ?? 0;
-    const score = scoreOf(product);
+    const score = scores[at] ?? 0;
     const shape = shapes.numbers[product] ?? 0;
     if (score > (shapeBars[shape] ?? 0))
       shapeBars[shape] = admit(byShape[shape] ?? [], perShape, { product, score });

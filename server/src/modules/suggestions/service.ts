@@ -13,7 +13,7 @@ import { visitorKeyOf } from './events';
 import type { Signal, Taste } from './history';
 import { closestSignal } from './likeness';
 import { likenessOf, loadTastes, reasonOf } from './profiles';
-import { pickRow, scorerOf } from './scoring';
+import { pickRow, scoresOf } from './scoring';
 
 /** What is on screen weighs as much as a history of wishlist saves. */
 const contextWeight = 3;
@@ -65,11 +65,12 @@ export async function suggest(shop: Shop, query: SuggestionsQuery, caller: Calle
 
   const maxDays = arrivesBy ? daysLeftUntil(shop, site, arrivesBy) : inStock.maxDays;
   const wish = { ...inStock, maxPrice, maxDays };
-  const candidates = productsMeeting(shelf, wish).slice();
-  for (const product of [...bought, ...onScreen]) remove(candidates, product);
+  const offered = productsMeeting(shelf, wish).slice();
+  for (const product of [...bought, ...onScreen]) remove(offered, product);
+  const candidates = membersOf(offered);
   const row = pickRow(
-    membersOf(candidates),
-    scorerOf(likeness, trends.scores, signals),
+    candidates,
+    scoresOf(likeness, trends.scores, signals, candidates),
     catalogue.shapes,
     limit,
   );

@@ -7,7 +7,7 @@ import { catalogSettled } from '../catalog/snapshots';
 import { closestSignal } from './likeness';
 import { likenessOf, loadTastes, reasonOf } from './profiles';
 import { consentingUsers } from './repository';
-import { pickRow, scorerOf } from './scoring';
+import { pickRow, scoresOf } from './scoring';
 
 const usersPerQuery = 200;
 
@@ -47,7 +47,7 @@ export async function bestMatchesFor(
       const candidates = offered.filter((product) => !owned.has(product));
       const row = wanted
         ? [wanted.product]
-        : pickRow(candidates, scorerOf(likeness, trends.scores, signals), catalogue.shapes, 10);
+        : pickRow(candidates, scoresOf(likeness, trends.scores, signals, candidates), catalogue.shapes, 10);
       for (const product of row) {
         const signal = wanted ?? closestSignal(likeness, signals, product);
         if (!signal) continue;
