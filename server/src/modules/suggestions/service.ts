@@ -2,8 +2,8 @@ import type { Suggestion, SuggestionsQuery } from '@giftshop/contract/suggestion
 import { hasOffers, type Caller } from '../../shop/caller';
 import type { Shop } from '../../shop/shop';
 import { cardOf } from '../catalog/listing/cards';
-import { productsMeeting } from '../catalog/listing/price-bands';
 import { inStock, shownStyle } from '../catalog/listing/styles';
+import { productsMeeting } from '../catalog/listing/supply';
 import { bestOf, daysLeftUntil, searchShelf } from '../catalog/service';
 import { membersOf, remove } from '../catalog/snapshot/bitset';
 import { findProduct } from '../catalog/snapshot/catalogue';

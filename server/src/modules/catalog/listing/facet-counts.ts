@@ -1,13 +1,15 @@
 import type { Facets } from '@giftshop/contract/catalog/schemas';
 import { has, membersOf, overlaps, sharedCount, type Bitset } from '../snapshot/bitset';
+import type { Catalogue } from '../snapshot/catalogue';
 import { countValues, type FacetName } from '../snapshot/facets';
 import type { Shelf } from '../snapshot/shelf';
-import { lowestPricesOf, productsMeeting } from './price-bands';
+import { derived } from '../snapshot/work';
 import type { Selection } from './selection';
 import { anyPrice, shownStyle, takesAnyPrice, type StyleWish } from './styles';
+import { productsMeeting, supplyOf } from './supply';
 
 function priceRange(shelf: Shelf, products: Int32Array, wish: StyleWish): Facets['price'] {
-  const lowestPrices = lowestPricesOf(shelf, wish);
+  const { lowestPrices } = supplyOf(shelf, wish);
   const restyled = wish.styleFit?.products;
   let [min, max] = [2 ** 31 - 1, -1];
   for (let at = 0; at < products.length; at++) {
@@ -27,10 +29,15 @@ function daysRange({ stock }: Shelf, matches: Bitset): Facets['productionDays'] 
   return fewest && most ? { min: fewest[0], max: most[0] } : null;
 }
 
+/** Holds one list of products at a time: making it for each would keep the garbage collector busy. */
+const roomOf = derived(({ entries }: Catalogue) => new Int32Array(entries.length));
+
 export function countFacets(shelf: Shelf, { wish, matches, without }: Selection): Facets {
   const { facets, familySets } = shelf.catalogue;
-  const members = membersOf(matches);
+  const room = roomOf(shelf.catalogue);
+  const members = membersOf(matches, room);
   const countInMatches = countValues(facets, members);
+  const atAnyPrice = takesAnyPrice(wish) ? members : membersOf(without('style'), room);
   const countsOf = (facet: FacetName) => {
     const others = without(facet);
     const counts: Record<string, number> = {};
@@ -46,7 +53,7 @@ export function countFacets(shelf: Shelf, { wish, matches, without }: Selection)
     personalizationTypes: countsOf('personalizationTypes'),
     discountOnly: sharedCount(matches, productsMeeting(shelf, { ...wish, discountOnly: true })),
     familySet: sharedCount(matches, familySets),
-    price: priceRange(shelf, takesAnyPrice(wish) ? members : membersOf(without('style')), {
+    price: priceRange(shelf, atAnyPrice, {
       ...wish,
       ...anyPrice,
     }),

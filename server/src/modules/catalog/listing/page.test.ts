@@ -208,3 +208,12 @@ test.each([
     expect(items.map(({ variantId }) => variantId)).toEqual([shown]);
   }
 });
+
+test('cards stay whole while their store grows, fills up and starts again', async () => {
+  const titles = Array.from({ length: 40 }, (_, n) => `${n} ${'ü'.repeat(n < 20 ? 2000 : 1_000_000)}`);
+  const shelf = await shelfWith(titles.map((title) => ({ title })));
+  for (const limit of [1, 20, 40, 3]) {
+    const { items } = JSON.parse(writePage(shelf, { criteria: {}, sort: 'trending', limit }));
+    expect(items.map(({ title }, n) => title === titles[n])).toEqual(Array(limit).fill(true));
+  }
+});

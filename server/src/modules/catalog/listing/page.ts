@@ -4,12 +4,12 @@ import type { Found } from '../search/search';
 import { sizeOf } from '../snapshot/bitset';
 import type { Shelf } from '../snapshot/shelf';
 import { derived, remember } from '../snapshot/work';
-import { cardOf } from './cards';
+import { cardStoreOf } from './card-store';
 import { readCursor, writeCursor } from './cursor';
 import { countFacets } from './facet-counts';
 import { firstPlaces, rankingOf } from './ranking';
 import { select, type Criteria } from './selection';
-import { shownStyle } from './styles';
+import { shownStyle, takesAnyPrice } from './styles';
 
 export interface PageRequest {
   criteria: Criteria;
@@ -19,12 +19,8 @@ export interface PageRequest {
   limit: number;
 }
 
-const memoryOf = derived((_: Shelf) => ({
-  /** By style, each behind its comma. Writing 24 cards takes longer than finding them, and most are soon on another page. */
-  cards: new LRUCache<number, Buffer>({ max: 16_000 }),
-  /** By criteria: they are the same on every page of a list and in every sort. */
-  facets: new LRUCache<string, Facets>({ max: 500 }),
-}));
+/** By criteria: they are the same on every page of a list and in every sort. */
+const facetsOn = derived((_: Shelf) => new LRUCache<string, Facets>({ max: 500 }));
 
 const opening = Buffer.from('{"items":[');
 
@@ -36,19 +32,16 @@ export function writePage(shelf: Shelf, { criteria, found, sort, cursor, limit }
   const places = firstPlaces(rankingOf(shelf, sort, wish, found), matches, limit + 1, from);
   const last = places.length > limit ? places[limit - 1] : undefined;
 
-  const memory = memoryOf(shelf);
-  const items = places.slice(0, limit).map(({ product }, index) => {
-    const style = shownStyle(shelf, product, wish);
-    const card = remember(memory.cards, style, (): Buffer =>
-      Buffer.from(`,${JSON.stringify(cardOf(shelf, style))}`),
-    );
-    return index === 0 ? card.subarray(1) : card;
-  });
+  const cards = cardStoreOf(shelf);
+  const items = places.slice(0, limit).map(({ product }) => cards.jsonOf(shownStyle(shelf, product, wish)));
+  if (items[0]) items[0] = items[0].subarray(1);
+  // Searches and price ranges are too many to be worth keeping.
+  const isCommon = !found && takesAnyPrice(wish);
   const count = () => countFacets(shelf, selection);
   const rest: Omit<ProductPage, 'items'> = {
     total: sizeOf(matches),
     nextCursor: last ? writeCursor(shelf.catalogue, sort, last) : null,
-    facets: found ? count() : remember(memory.facets, JSON.stringify(criteria), count),
+    facets: isCommon ? remember(facetsOn(shelf), JSON.stringify(criteria), count) : count(),
     rewrite: found?.rewrite ?? null,
     pricesChangeAt: shelf.prices.changesAt,
   };

@@ -5,8 +5,8 @@ import { intersection, union, type Bitset } from '../snapshot/bitset';
 import type { Catalogue } from '../snapshot/catalogue';
 import { facetNames, type FacetName } from '../snapshot/facets';
 import type { Shelf } from '../snapshot/shelf';
-import { productsMeeting } from './price-bands';
 import { anyStyle, type StyleWish } from './styles';
+import { productsMeeting } from './supply';
 
 /** Filters with `arrivesBy` turned into the production days that are left. */
 export type Criteria = Omit<Filters, 'arrivesBy'> & { maxDays?: number };

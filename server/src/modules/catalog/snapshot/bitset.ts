@@ -82,12 +82,12 @@ export function sharedCount(a: Bitset, b: Bitset): number {
 
 export const sizeOf = (set: Bitset) => sharedCount(set, set);
 
-/** In rising order. */
-export function membersOf(set: Bitset): Int32Array {
-  const members = new Int32Array(sizeOf(set));
-  for (let at = 0, found = 0; at < set.length; at++) {
+/** In rising order. With `room`, they are written at its start and no array is made. */
+export function membersOf(set: Bitset, room: Int32Array = new Int32Array(sizeOf(set))): Int32Array {
+  let found = 0;
+  for (let at = 0; at < set.length; at++) {
     for (let bits = set[at] ?? 0; bits !== 0; bits &= bits - 1)
-      members[found++] = at * 32 + 31 - Math.clz32(bits & -bits);
+      room[found++] = at * 32 + 31 - Math.clz32(bits & -bits);
   }
-  return members;
+  return room.subarray(0, found);
 }
