@@ -4,8 +4,8 @@ import { radius } from '@giftshop/contract/tokens/scale';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { App, ConfigProvider, type ThemeConfig } from 'antd';
 import { createRoot } from 'react-dom/client';
-import { BrowserRouter } from 'react-router';
-import { ConsoleRoutes } from './layouts/ConsoleRoutes';
+import { RouterProvider } from 'react-router/dom';
+import { router } from './layouts/router';
 import { queryClient } from './services/query-client';
 
 const theme: ThemeConfig = {
@@ -26,9 +26,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
   <ConfigProvider theme={theme}>
     <App>
       <QueryClientProvider client={queryClient}>
-        <BrowserRouter basename="/admin">
-          <ConsoleRoutes />
-        </BrowserRouter>
+        <RouterProvider router={router} />
       </QueryClientProvider>
     </App>
   </ConfigProvider>,

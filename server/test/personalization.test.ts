@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { crc32 } from 'node:zlib';
+import { dayMs } from '@giftshop/contract/calendar/dates';
 import { layerUrl, pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -10,7 +11,6 @@ import { addDesignedProduct, colourAt, phonePhoto, quartersPhoto, upload } from 
 import { startTestShop } from './support/test-shop';
 
 const t = await startTestShop();
-const dayMs = 86_400_000;
 const small = await quartersPhoto(40, 30).jpeg().toBuffer();
 const nameSlot = { kind: 'text', x: 0, y: 200, width: 700, height: 150, size: 140, text: '{name}' };
 const photoSlot = {

@@ -113,3 +113,39 @@ test('staff rename a category, and the record says who did', async ({ page, t })
     "Set a site's categories",
   );
 });
+
+test('the editors ask before unsaved changes are left behind', async ({ page, t }) => {
+  const { id } = await addProduct(t.shop, { title: 'Quokka Mug' });
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const keepEditing = async () => {
+    await button('Keep editing').click();
+    await expect(button('Keep editing')).toBeHidden();
+  };
+  await openConsole(page, t, '/products');
+  await page.getByLabel('Search', { exact: true }).fill('quokka');
+  await page.keyboard.press('Enter');
+  await page.getByRole('link', { name: 'Quokka Mug' }).click();
+  await page.getByLabel('Title').fill('Wombat Mug');
+  await page.evaluate(() => history.back());
+  await keepEditing();
+  await expect(page.getByLabel('Title')).toHaveValue('Wombat Mug');
+  await button('Personalization and design').click();
+  await button('Discard').click();
+  await expect(page).toHaveURL(new RegExp(`${id}/personalization$`));
+
+  await button('Add field').click();
+  await page.getByRole('menuitem', { name: 'Name', exact: true }).click();
+  await page.getByRole('link', { name: 'Orders' }).click();
+  await keepEditing();
+  await page.getByLabel('Site').click();
+  await page.getByTitle(/GBP/).click();
+  await keepEditing();
+  await button('Save').click();
+  await expect(button('Save')).toBeDisabled();
+  await page.getByRole('link', { name: 'Orders' }).click();
+  await expect(page.getByRole('heading', { name: 'Orders' })).toBeVisible();
+  expect((await t.anonymous.get(`/products/${id}`)).body).toMatchObject({
+    title: 'Quokka Mug',
+    fields: [{ id: 'name' }],
+  });
+});

@@ -19,6 +19,9 @@ export function PagedTable<Row extends object>({ path, filters, emptyText, onOpe
   const [position, setPosition] = useState({ filterKey, page: 1 });
   const page = position.filterKey === filterKey ? position.page : 1;
   const query = useRead<Page<Row>>(path, { ...filters, page, pageSize });
+  // Finishing the last row of the last page takes that page away.
+  const lastPage = Math.max(1, Math.ceil((query.data?.total ?? Infinity) / pageSize));
+  if (page > lastPage && !query.isPlaceholderData) setPosition({ filterKey, page: lastPage });
   return (
     <Card>
       <Loaded query={query}>

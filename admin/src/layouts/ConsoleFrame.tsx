@@ -9,6 +9,8 @@ import { menuGroups } from '../pages/console-page';
 import { api } from '../services/api';
 import { useConsoleStore } from '../services/console-store';
 import { useSites } from '../services/site';
+import { useLeave } from '../services/unsaved';
+import { useLeaveGuard } from './leave-guard';
 
 const menuItems = menuGroups.map((group) => ({
   type: 'group' as const,
@@ -25,6 +27,8 @@ const signOut = () => api.delete('/admin/session').finally(() => useConsoleStore
 export function ConsoleFrame({ username, children }: { username: string; children: ReactNode }) {
   const section = `/${useLocation().pathname.split('/')[1] ?? ''}`;
   const { sites, chosen } = useSites();
+  const leave = useLeave();
+  useLeaveGuard();
   return (
     <Layout style={{ minHeight: '100vh' }}>
       <Layout.Sider width={consoleSidebarWidth} breakpoint="lg" collapsedWidth={0}>
@@ -45,11 +49,11 @@ export function ConsoleFrame({ username, children }: { username: string; childre
                 value: id,
                 label: `${region} (${currency})`,
               }))}
-              onChange={(siteId) => useConsoleStore.setState({ siteId })}
+              onChange={(siteId) => leave(() => useConsoleStore.setState({ siteId }))}
             />
             <Flex align="center" gap={space.sm}>
               <Typography.Text type="secondary">{username}</Typography.Text>
-              <Button onClick={() => void signOut()}>Sign out</Button>
+              <Button onClick={() => leave(() => void signOut())}>Sign out</Button>
             </Flex>
           </Flex>
         </Layout.Header>

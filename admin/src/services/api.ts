@@ -26,8 +26,10 @@ api.interceptors.response.use(
   },
   async ({ response }: AxiosError<ErrorBody | Blob>) => {
     if (response?.status === 401) useConsoleStore.setState({ session: null });
-    const body =
-      response?.data instanceof Blob ? (JSON.parse(await response.data.text()) as ErrorBody) : response?.data;
+    // A proxy's error page is not JSON.
+    const data = response?.data;
+    const isJsonFile = data instanceof Blob && data.type.includes('json');
+    const body = (isJsonFile ? JSON.parse(await data.text()) : data) as Partial<ErrorBody> | undefined;
     throw new Error(body?.message ?? 'The shop did not answer. Try again.', { cause: body });
   },
 );

@@ -12,6 +12,14 @@ export function useRead<Data>(path: string | null, params?: object) {
   });
 }
 
+/** Reads what a form starts from. Never from the cache: a form filled from an old copy would save old values. */
+export const useFreshCopy = <Data>(path: string | null) =>
+  useQuery({
+    queryKey: [path, 'to edit'],
+    queryFn: async ({ signal }) => (path ? (await api.get<Data>(path, { signal })).data : null),
+    gcTime: 0,
+  });
+
 /** Makes a change, says how it went, and reloads what is on the screen. */
 export function useChange<Input = void, Result = unknown>(
   change: (input: Input) => Promise<Result>,

@@ -6,6 +6,7 @@ import { Page } from '../../components/Page';
 import { api, shopNow } from '../../services/api';
 import { useChange } from '../../services/hooks';
 import { useSite } from '../../services/site';
+import { useUnsavedChanges } from '../../services/unsaved';
 import { PromisePreview } from './PromisePreview';
 import { ShippingMethods } from './ShippingMethods';
 
@@ -18,8 +19,9 @@ export default function Delivery() {
   const site = useSite();
   const [form] = Form.useForm<DeliveryTerms>();
   const draft = deliveryTermsSchema.safeParse(Form.useWatch([], form) ?? site);
+  const setUnsaved = useUnsavedChanges();
   const save = useChange(
-    (terms: DeliveryTerms) => api.put(`/admin/sites/${site.id}/delivery`, terms),
+    (terms: DeliveryTerms) => api.put(`/admin/sites/${site.id}/delivery`, terms).then(() => setUnsaved(false)),
     'Saved. Shoppers see the new dates now.',
   );
   return (
@@ -33,7 +35,7 @@ export default function Delivery() {
       }
     >
       <PromisePreview site={site} draft={draft} />
-      <Form form={form} layout="vertical" initialValues={site} onFinish={save.mutate}>
+      <Form form={form} layout="vertical" initialValues={site} onValuesChange={() => setUnsaved(true)} onFinish={save.mutate}>
         <Flex vertical gap={space.md}>
           <Card title="Workshop">
             <Flex gap={space.xl} wrap>

@@ -121,8 +121,7 @@ export default function Import() {
         </Button>
       }
     >
-      {/* A file that was checked for one site must not be applied to another. */}
-      <Importer key={site.id} site={site} />
+      <Importer site={site} />
     </Page>
   );
 }

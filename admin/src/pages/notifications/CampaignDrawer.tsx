@@ -2,8 +2,9 @@ import { wallClock } from '@giftshop/contract/calendar/site-time';
 import type { Campaign } from '@giftshop/contract/notifications/campaigns';
 import { consentWording } from '@giftshop/contract/notifications/consent';
 import { space } from '@giftshop/contract/tokens/scale';
-import { Button, Descriptions, Drawer, Flex, Popconfirm, Tag } from 'antd';
+import { Button, Drawer, Flex, Popconfirm, Tag } from 'antd';
 import { useEffect } from 'react';
+import { Facts } from '../../components/Facts';
 import { Figures } from '../../components/Figures';
 import { Loaded } from '../../components/Loaded';
 import { api } from '../../services/api';
@@ -38,13 +39,9 @@ function Report({ campaign }: { campaign: Campaign }) {
         ]}
       />
       <Flex gap={space.lg} wrap>
-        <Descriptions
-          column={1}
-          style={{ flex: '1 1 380px' }}
-          items={Object.entries(facts).flatMap(([label, children]) =>
-            children ? [{ label, children }] : [],
-          )}
-        />
+        <div style={{ flex: '1 1 380px' }}>
+          <Facts facts={facts} />
+        </div>
         {content && (
           <PhonePreview content={content} time={wallClock(new Date(sendAt), site.timeZone).slice(11)} />
         )}

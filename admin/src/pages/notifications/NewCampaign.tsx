@@ -15,7 +15,6 @@ import { space } from '@giftshop/contract/tokens/scale';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import {
   Alert,
-  App,
   Button,
   Drawer,
   Flex,
@@ -31,6 +30,7 @@ import { api, shopNow } from '../../services/api';
 import { useChange, useRead } from '../../services/hooks';
 import { optionsOf } from '../../services/labels';
 import { useSite } from '../../services/site';
+import { useLeave, useUnsavedChanges } from '../../services/unsaved';
 import { Audience } from './Audience';
 import { PhonePreview } from './PhonePreview';
 
@@ -71,13 +71,13 @@ function usePreview(draft: CampaignDraft | undefined) {
       (await api.post<CampaignPreview>('/admin/campaigns/preview', JSON.parse(settled), { signal })).data,
     enabled: !!settled,
     placeholderData: keepPreviousData,
-    retry: false,
   });
 }
 
 export function NewCampaign({ onClose }: { onClose(created?: Campaign): void }) {
   const site = useSite();
-  const { modal } = App.useApp();
+  const leave = useLeave();
+  const setUnsaved = useUnsavedChanges();
   const [form] = Form.useForm<Values>();
   const values: Values = Form.useWatch([], form) ?? {};
   const draft = draftOf(site.id, values);
@@ -93,16 +93,6 @@ export function NewCampaign({ onClose }: { onClose(created?: Campaign): void }) 
   const waits = goesOut > wallClock(shopNow(), site.timeZone);
   const action = waits || values.sendAt ? 'Schedule' : 'Send now';
   const isReady = !!draft && preview.isSuccess;
-
-  function leave() {
-    if (!values.title && !values.body) return onClose();
-    modal.confirm({
-      title: 'Discard this campaign?',
-      okText: 'Discard',
-      cancelText: 'Keep writing',
-      onOk: () => onClose(),
-    });
-  }
 
   const footer = (
     <Flex justify="space-between" gap={space.md}>
@@ -131,13 +121,14 @@ export function NewCampaign({ onClose }: { onClose(created?: Campaign): void }) 
   );
 
   return (
-    <Drawer open title="New campaign" size={920} onClose={leave} footer={footer}>
+    <Drawer open title="New campaign" size={920} onClose={() => leave(onClose)} footer={footer}>
       <Flex gap={space.lg} wrap>
         <Form
           form={form}
           layout="vertical"
           requiredMark={false}
           initialValues={{ kind: 'offers' }}
+          onValuesChange={() => setUnsaved(true)}
           style={{ flex: '1 1 380px', minWidth: 0 }}
         >
           <Form.Item name="kind" label="For shoppers who have switched on">

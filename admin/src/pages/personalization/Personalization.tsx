@@ -9,21 +9,13 @@ import { useEffect, useState } from 'react';
 import { useParams } from 'react-router';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { api } from '../../services/api';
-import { useChange, useRead } from '../../services/hooks';
-import { ArtworkEditor } from './ArtworkEditor';
 import { PictureUpload } from '../../components/PictureUpload';
+import { api } from '../../services/api';
+import { useChange, useFreshCopy } from '../../services/hooks';
+import { useUnsavedChanges } from '../../services/unsaved';
+import { ArtworkEditor } from './ArtworkEditor';
 import { newArtwork, withExamples } from './draft';
 import { FieldsCard } from './FieldsCard';
-
-function useWarningOnLeave(hasChanges: boolean) {
-  useEffect(() => {
-    if (!hasChanges) return;
-    const warn = (event: Event) => event.preventDefault();
-    addEventListener('beforeunload', warn);
-    return () => removeEventListener('beforeunload', warn);
-  }, [hasChanges]);
-}
 
 /** Such as "fields › 2 › label: Too small". */
 function firstProblem(draft: Setup): string | undefined {
@@ -43,10 +35,12 @@ function Editor({ path, stored }: { path: string; stored: Setup }) {
   const [styleId, setStyleId] = useState(stored.styles[0]?.id);
   const [shareLayout, setShareLayout] = useState(layoutCount(stored) <= 1);
   const save = useChange(async (setup: Setup) => {
-    await api.put(path, setup);
-    setSaved(setup);
+    const { data } = await api.put<Setup>(path, setup);
+    setSaved(data);
+    setDraft((now) => (now === setup ? data : now));
   }, 'Saved. Placed orders keep the design that they were ordered with.');
-  useWarningOnLeave(draft !== saved);
+  const setUnsaved = useUnsavedChanges();
+  useEffect(() => setUnsaved(draft !== saved));
 
   const { fields, styles } = draft;
   const artwork = styles.find(({ id }) => id === styleId)?.artwork;
@@ -137,8 +131,8 @@ function Editor({ path, stored }: { path: string; stored: Setup }) {
 export default function Personalization() {
   const path = `/admin/products/${encodeURIComponent(useParams().id ?? '')}/personalization`;
   return (
-    <Loaded query={useRead<Setup>(path)}>
-      {(stored) => <Editor key={path} path={path} stored={stored} />}
+    <Loaded query={useFreshCopy<Setup>(path)}>
+      {(stored) => stored && <Editor key={path} path={path} stored={stored} />}
     </Loaded>
   );
 }

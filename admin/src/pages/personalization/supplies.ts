@@ -6,7 +6,7 @@ import type { DraftArtwork } from '@giftshop/contract/personalization/staff-sche
 import { useQueries } from '@tanstack/react-query';
 import { api } from '../../services/api';
 
-const unchanging = { staleTime: 'static', retry: false, structuralSharing: false } as const;
+const unchanging = { staleTime: 'static', structuralSharing: false } as const;
 
 /** Loads the fonts and motifs that the artwork uses. `missing` names those that could not be had. */
 export function useSupplies({ design, preset }: DraftArtwork): Supplies & { missing: string[] } {

@@ -1,12 +1,11 @@
 import type { ProductForm, StaffProduct } from '@giftshop/contract/products/schemas';
-import { App, Button, Drawer, Flex, Form } from 'antd';
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { Button, Drawer, Flex, Form } from 'antd';
 import { useNavigate } from 'react-router';
 import { Loaded } from '../../components/Loaded';
 import { api } from '../../services/api';
-import { useChange } from '../../services/hooks';
+import { useChange, useFreshCopy } from '../../services/hooks';
 import { useSite, useSites } from '../../services/site';
+import { useUnsavedChanges } from '../../services/unsaved';
 import { Details } from './Details';
 import { newStyle, Styles } from './Styles';
 
@@ -31,19 +30,14 @@ const formOf = (product: StaffProduct) =>
     styles: product.styles.map((style) => ({ ...style, stockWas: style.stock })),
   }) as ProductForm;
 
+/** `onClose` navigates, so the frame asks before edits are lost. */
 export function ProductDrawer({ id, onClose }: { id: string; onClose(): void }) {
   const [form] = Form.useForm<ProductForm>();
-  const [isEdited, setEdited] = useState(false);
-  const { modal } = App.useApp();
+  const setUnsaved = useUnsavedChanges();
   const navigate = useNavigate();
   const isNew = id === newProductId;
   const path = `/admin/products/${encodeURIComponent(id)}`;
-  // Never from the cache: a form filled from an old copy would save old prices.
-  const query = useQuery({
-    queryKey: [path],
-    queryFn: async () => (isNew ? null : (await api.get<StaffProduct>(path)).data),
-    gcTime: 0,
-  });
+  const query = useFreshCopy<StaffProduct>(isNew ? null : path);
   const chosen = useSite();
   const site = useSites().sites.find((it) => it.id === query.data?.siteId) ?? chosen;
 
@@ -52,30 +46,21 @@ export function ProductDrawer({ id, onClose }: { id: string; onClose(): void }) 
     const values = form.getFieldsValue(true) as ProductForm;
     const body = { ...values, christmasCollection: values.christmasCollection ?? null };
     await (isNew ? api.post('/admin/products', body, { params: { site: site.id } }) : api.put(path, body));
+    setUnsaved(false);
     onClose();
   }, 'Saved');
-
-  const leave = (go: () => void) =>
-    isEdited
-      ? modal.confirm({
-          title: 'Discard your changes?',
-          okText: 'Discard',
-          cancelText: 'Keep editing',
-          onOk: go,
-        })
-      : go();
 
   return (
     <Drawer
       open
       size={820}
       title={isNew ? 'New product' : (query.data?.title ?? 'Product')}
-      onClose={() => leave(onClose)}
+      onClose={onClose}
       footer={
         <Flex justify="space-between">
           <Button
             disabled={isNew}
-            onClick={() => leave(() => void navigate(`/products/${id}/personalization`))}
+            onClick={() => void navigate(`/products/${encodeURIComponent(id)}/personalization`)}
           >
             Personalization and design
           </Button>
@@ -99,7 +84,7 @@ export function ProductDrawer({ id, onClose }: { id: string; onClose(): void }) 
             requiredMark={false}
             scrollToFirstError
             initialValues={product ? formOf(product) : emptyForm}
-            onValuesChange={() => setEdited(true)}
+            onValuesChange={() => setUnsaved(true)}
             onFinish={() => save.mutate()}
           >
             <Details siteId={site.id} handle={product?.handle} />

@@ -76,9 +76,8 @@ export default function Products() {
   const [linked] = useSearchParams();
   const [state, setState] = useState(productStates.find((it) => it === linked.get('state')));
   const [q, setQuery] = useState('');
-  const [chosenCategory, setCategory] = useState<string>();
+  const [category, setCategory] = useState<string>();
   const categories = useCategoryOptions(site.id);
-  const category = categories.find(({ value }) => value === chosenCategory)?.value;
   const { openId, open, close } = useOpenRow();
   return (
     <Page

@@ -6,6 +6,7 @@ import { Alert, Button, Drawer, Flex, Form, Input, InputNumber, Radio } from 'an
 import { api, shopNow } from '../../services/api';
 import { useChange } from '../../services/hooks';
 import { useSite } from '../../services/site';
+import { useLeave, useUnsavedChanges } from '../../services/unsaved';
 import { PriceCheck } from './PriceCheck';
 import { ProductChoice, selectionOf, type ProductChoiceValues } from './ProductChoice';
 import { audienceNames } from './wording';
@@ -17,6 +18,8 @@ const required = [{ required: true }];
 export function NewPromotion({ onClose }: { onClose(): void }) {
   const site = useSite();
   const [form] = Form.useForm<Values>();
+  const leave = useLeave();
+  const setUnsaved = useUnsavedChanges();
   const check = useMutation({
     mutationFn: async (draft: PromotionDraft) =>
       (await api.post<PromotionPreview>('/admin/promotions/preview', draft)).data,
@@ -37,8 +40,7 @@ export function NewPromotion({ onClose }: { onClose(): void }) {
       open
       title="New promotion"
       size={760}
-      mask={{ closable: false }}
-      onClose={onClose}
+      onClose={() => leave(onClose)}
       footer={
         <Flex justify="end" gap={space.xs}>
           <Button
@@ -64,7 +66,10 @@ export function NewPromotion({ onClose }: { onClose(): void }) {
         layout="vertical"
         requiredMark={false}
         initialValues={initialValues}
-        onValuesChange={check.reset}
+        onValuesChange={() => {
+          setUnsaved(true);
+          check.reset();
+        }}
         onFinish={(values) => check.mutate({ ...values, siteId: site.id, products: selectionOf(values) })}
       >
         <Flex gap={space.md}>

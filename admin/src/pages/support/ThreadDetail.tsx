@@ -2,12 +2,14 @@ import { maxMessageLength } from '@giftshop/contract/support/limits';
 import type { SupportMessage, SupportThread } from '@giftshop/contract/support/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import { Button, Card, Flex, Form, Input, theme, Typography } from 'antd';
+import { useEffect } from 'react';
 import { Loaded } from '../../components/Loaded';
 import { PersonalizationValues } from '../../components/PersonalizationValues';
 import { ShopperPhoto } from '../../components/ShopperPhoto';
 import { api } from '../../services/api';
 import { useChange, useRead } from '../../services/hooks';
 import { formatSiteTime, useSite } from '../../services/site';
+import { useUnsavedChanges } from '../../services/unsaved';
 import { OrderLink } from '../orders/OrderLink';
 import { ThreadStatusLabel, topics } from './labels';
 
@@ -27,6 +29,9 @@ function Message({ message: { fromStaff, body, photoKey, at } }: { message: Supp
 
 function Reply({ path, closed }: { path: string; closed: boolean }) {
   const [form] = Form.useForm<{ body: string }>();
+  const setUnsaved = useUnsavedChanges();
+  const typed = Form.useWatch('body', form);
+  useEffect(() => setUnsaved(!!typed?.trim()));
   const reply = useChange((message: object) => api.post(`${path}/messages`, message), 'Reply sent');
   const close = useChange(() => api.post(`${path}/close`), 'Thread closed');
   return (

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { dayMs } from '@giftshop/contract/calendar/dates';
 import type { Upload } from '@giftshop/contract/media/schemas';
 import type { Db } from '../../db/database';
 import type { Queue } from '../../jobs/queue';
@@ -19,8 +20,7 @@ import {
 
 type Viewer = Visitor | StaffMember;
 
-const hourMs = 3_600_000;
-const dayMs = 24 * hourMs;
+const halfHourMs = 1_800_000;
 /** How long a photo may wait in a draft on the phone. */
 const draftDays = 14;
 const uploadsPerDay = { guest: 30, shopper: 200, staff: Infinity };
@@ -92,7 +92,7 @@ async function expireBatch(shop: Shop, tx: Db): Promise<number> {
   await keepPhotos(tx, keys, fromNow(shop, draftDays * dayMs));
   // A deleted account's photo goes as soon as its last order lets go of it.
   const ownerless = due.filter(({ userId, deviceId }) => !userId && !deviceId).map(({ key }) => key);
-  await keepPhotos(tx, ownerless, fromNow(shop, hourMs / 2));
+  await keepPhotos(tx, ownerless, fromNow(shop, halfHourMs));
   return due.length;
 }
 
