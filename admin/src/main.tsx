@@ -7,6 +7,7 @@ import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
 import { router } from './layouts/router';
 import { queryClient } from './services/query-client';
+import { prefetchSites } from './services/site';
 
 const theme: ThemeConfig = {
   token: {
@@ -21,6 +22,8 @@ const theme: ThemeConfig = {
     Menu: { darkItemBg: consolePalette.sidebar },
   },
 };
+
+void prefetchSites();
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <ConfigProvider theme={theme}>

@@ -23,13 +23,13 @@ export function PagedTable<Row extends object>({ path, filters, emptyText, onOpe
   const lastPage = Math.max(1, Math.ceil((query.data?.total ?? Infinity) / pageSize));
   if (page > lastPage && !query.isPlaceholderData) setPosition({ filterKey, page: lastPage });
   return (
-    <Card>
+    // The table's own scrolling measures every column, and then draws all rows again.
+    <Card styles={{ body: { overflowX: 'auto' } }}>
       <Loaded query={query}>
         {({ items, total }) => (
           <Table<Row>
             rowKey="id"
             size="middle"
-            scroll={{ x: true }}
             dataSource={items}
             loading={query.isPlaceholderData}
             locale={{ emptyText }}

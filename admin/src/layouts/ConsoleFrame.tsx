@@ -15,9 +15,17 @@ import { useLeaveGuard } from './leave-guard';
 const menuItems = menuGroups.map((group) => ({
   type: 'group' as const,
   label: group,
-  children: pages.flatMap(({ path, menu }) =>
+  children: pages.flatMap(({ path, menu, load }) =>
     menu?.group === group
-      ? [{ key: path, icon: <menu.icon size={16} />, label: <Link to={path}>{menu.label}</Link> }]
+      ? [
+          {
+            key: path,
+            icon: <menu.icon size={16} />,
+            label: <Link to={path}>{menu.label}</Link>,
+            // The page's code is fetched while the pointer is still on its way.
+            onMouseEnter: () => void load().catch(() => undefined),
+          },
+        ]
       : [],
   ),
 }));

@@ -1,6 +1,6 @@
 import { Button, Empty, Result } from 'antd';
 import type { ComponentType } from 'react';
-import { createBrowserRouter, Navigate, Outlet } from 'react-router';
+import { createBrowserRouter, Outlet, replace } from 'react-router';
 import { Loaded } from '../components/Loaded';
 import { pages } from '../pages';
 import { SignIn } from '../pages/sign-in/SignIn';
@@ -48,7 +48,9 @@ const pageRoutes = pages.map(({ path, load, needsNoSite }) => ({
   path,
   hydrateFallbackElement: <></>,
   errorElement: failure,
-  lazy: async () => ({ element: <ForChosenSite Content={(await load()).default} needsNoSite={needsNoSite} /> }),
+  lazy: async () => ({
+    element: <ForChosenSite Content={(await load()).default} needsNoSite={needsNoSite} />,
+  }),
 }));
 
 export const router = createBrowserRouter(
@@ -57,7 +59,7 @@ export const router = createBrowserRouter(
       Component: ForStaff,
       children: [
         ...pageRoutes,
-        { index: true, element: <Navigate to={pages[0]?.path ?? ''} replace /> },
+        { index: true, hydrateFallbackElement: <></>, loader: () => replace(pages[0]?.path ?? '') },
         { path: '*', element: <Result status="404" title="There is no such page" /> },
       ],
     },

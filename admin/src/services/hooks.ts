@@ -1,16 +1,17 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { App } from 'antd';
 import { api } from './api';
 
-/** Reads a path; a null path waits. A list keeps its rows while the next page or filter loads. */
-export function useRead<Data>(path: string | null, params?: object) {
-  return useQuery({
+export const reading = <Data>(path: string | null, params?: object) =>
+  queryOptions({
     queryKey: [path, params],
     queryFn: async ({ signal }) => (await api.get<Data>(path ?? '', { params, signal })).data,
     enabled: path !== null,
-    placeholderData: params ? keepPreviousData : undefined,
   });
-}
+
+/** Reads a path; a null path waits. A list keeps its rows while the next page or filter loads. */
+export const useRead = <Data>(path: string | null, params?: object) =>
+  useQuery({ ...reading<Data>(path, params), placeholderData: params ? keepPreviousData : undefined });
 
 /** Reads what a form starts from. Never from the cache: a form filled from an old copy would save old values. */
 export const useFreshCopy = <Data>(path: string | null) =>

@@ -2,11 +2,19 @@ import { formatCalendarDate } from '@giftshop/contract/calendar/format';
 import { wallClock } from '@giftshop/contract/calendar/site-time';
 import type { Category } from '@giftshop/contract/catalog/schemas';
 import type { Site } from '@giftshop/contract/sites/schemas';
+import { useQuery } from '@tanstack/react-query';
 import { useConsoleStore } from './console-store';
-import { useRead } from './hooks';
+import { reading, useRead } from './hooks';
+import { queryClient } from './query-client';
+
+// Nearly every part of a page asks for the sites, and each would otherwise load them again.
+const sitesQuery = { ...reading<Site[]>('/sites'), staleTime: 10_000 };
+
+/** No page shows without them, so they are asked for before anything is drawn. */
+export const prefetchSites = () => queryClient.prefetchQuery(sitesQuery);
 
 export function useSites() {
-  const query = useRead<Site[]>('/sites');
+  const query = useQuery(sitesQuery);
   const siteId = useConsoleStore((state) => state.siteId);
   const sites = query.data ?? [];
   return { query, sites, chosen: sites.find(({ id }) => id === siteId) ?? sites[0] };

@@ -1,8 +1,11 @@
 import { encodings } from '@giftshop/contract/import/protocol';
 import { Command, Option } from 'commander';
 import { StartupError } from '../config/startup-error';
+import { fixImageThreads } from '../modules/media/image-threads';
 import { Refusal } from '../shop/refusal';
 import type { ImportFlags } from './import';
+
+fixImageThreads();
 
 const program = new Command('giftshop').description('Runs and maintains the gift shop.');
 

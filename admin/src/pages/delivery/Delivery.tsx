@@ -21,7 +21,8 @@ export default function Delivery() {
   const draft = deliveryTermsSchema.safeParse(Form.useWatch([], form) ?? site);
   const setUnsaved = useUnsavedChanges();
   const save = useChange(
-    (terms: DeliveryTerms) => api.put(`/admin/sites/${site.id}/delivery`, terms).then(() => setUnsaved(false)),
+    (terms: DeliveryTerms) =>
+      api.put(`/admin/sites/${site.id}/delivery`, terms).then(() => setUnsaved(false)),
     'Saved. Shoppers see the new dates now.',
   );
   return (
@@ -35,7 +36,13 @@ export default function Delivery() {
       }
     >
       <PromisePreview site={site} draft={draft} />
-      <Form form={form} layout="vertical" initialValues={site} onValuesChange={() => setUnsaved(true)} onFinish={save.mutate}>
+      <Form
+        form={form}
+        layout="vertical"
+        initialValues={site}
+        onValuesChange={() => setUnsaved(true)}
+        onFinish={save.mutate}
+      >
         <Flex vertical gap={space.md}>
           <Card title="Workshop">
             <Flex gap={space.xl} wrap>

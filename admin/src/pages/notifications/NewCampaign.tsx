@@ -13,18 +13,7 @@ import { consentWording } from '@giftshop/contract/notifications/consent';
 import type { Promotion } from '@giftshop/contract/promotions/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import {
-  Alert,
-  Button,
-  Drawer,
-  Flex,
-  Form,
-  Input,
-  Popconfirm,
-  Radio,
-  Select,
-  type FormRule,
-} from 'antd';
+import { Alert, Button, Drawer, Flex, Form, Input, Popconfirm, Radio, Select, type FormRule } from 'antd';
 import { useEffect, useState } from 'react';
 import { api, shopNow } from '../../services/api';
 import { useChange, useRead } from '../../services/hooks';
