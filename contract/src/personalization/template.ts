@@ -1,4 +1,5 @@
 import type { Design, Slot, SlotOf } from './design';
+import { recent } from './engine/recent';
 import { maxFamily } from './limits';
 import { type FontName, fontNames } from './options';
 import type { DesignValues } from './values';
@@ -12,8 +13,9 @@ const valueOf = (values: DesignValues, key: string) => (Object.hasOwn(values, ke
 
 /** The template with its holes filled, or null if one has no value. */
 export function fill(template: string | undefined, values: DesignValues): string | null {
+  if (!template?.includes('{')) return template || null;
   let complete = true;
-  const text = template?.replace(hole, (_, keys: string) => {
+  const text = template.replace(hole, (_, keys: string) => {
     const value = keys
       .split('|')
       .map((key) => valueOf(values, key))
@@ -24,9 +26,10 @@ export function fill(template: string | undefined, values: DesignValues): string
   return complete && text ? text : null;
 }
 
-export function keysOf(template: string | undefined): string[] {
-  return [...(template ?? '').matchAll(hole)].flatMap(([, keys = '']) => keys.split('|'));
-}
+const keysByTemplate = recent<readonly string[]>(500);
+
+export const keysOf = (template = '') =>
+  keysByTemplate(template, () => [...template.matchAll(hole)].flatMap(([, keys = '']) => keys.split('|')));
 
 export function motifIdOf(template: string | undefined, values: DesignValues): string | null {
   return (

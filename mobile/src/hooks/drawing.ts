@@ -2,7 +2,7 @@ import type { Design } from '@giftshop/contract/personalization/design';
 import { drawDesign, type Supplies } from '@giftshop/contract/personalization/engine/draw';
 import { needsOf } from '@giftshop/contract/personalization/needs';
 import type { DesignValues } from '@giftshop/contract/personalization/values';
-import { useId, useMemo } from 'react';
+import { useCallback, useId, useMemo } from 'react';
 import { useMotifs, useTypefaces } from './personalization';
 
 /** A prefix for the ids inside one drawing, since a web page shares them among all of its drawings. */
@@ -14,9 +14,10 @@ export function useDrawing(design: Design | undefined, values: DesignValues, pho
   const needs = useMemo(() => design && needsOf(design, values), [design, values]);
   const fonts = useTypefaces(needs?.fonts ?? []);
   const { motifs, loaded } = useMotifs(needs?.motifIds ?? []);
-  const shapes = useMemo(
-    () => (design ? drawDesign(design, values, { fonts, motifs, photos, idPrefix }) : []),
-    [design, values, fonts, motifs, photos, idPrefix],
+  const draw = useCallback(
+    (drawn: DesignValues) => (design ? drawDesign(design, drawn, { fonts, motifs, photos, idPrefix }) : []),
+    [design, fonts, motifs, photos, idPrefix],
   );
-  return { shapes, fonts, complete: !!needs && loaded && needs.fonts.every((name) => fonts[name]) };
+  const shapes = useMemo(() => draw(values), [draw, values]);
+  return { shapes, draw, fonts, complete: !!needs && loaded && needs.fonts.every((name) => fonts[name]) };
 }

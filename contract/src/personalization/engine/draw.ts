@@ -64,12 +64,16 @@ function drawSlot(
   return [...motifs, ...text];
 }
 
+const isLettering = (slot: Slot) => slot.kind === 'text' || slot.kind === 'arc' || slot.kind === 'monogram';
+
 /** One print area, upright and centred on 0,0, as the workshop makes it. */
 export function drawArea(area: PrintArea, values: DesignValues, supplies: Supplies): Shape[] {
   const prefix = supplies.idPrefix ?? 'art';
   const slots = area.slots.map((slot, index) =>
     group({}, drawSlot(slot, area, values, supplies, `${prefix}s${index}`)),
   );
+  // Lettering never leaves its area, and a mask costs more to draw than the lettering does.
+  if (area.slots.every(isLettering)) return slots;
   return masked(area.shape, { ...area, x: 0, y: 0 }, `${prefix}area`, group({}, slots));
 }
 

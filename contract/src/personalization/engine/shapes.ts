@@ -24,25 +24,26 @@ export function group(attributes: Shape['attributes'], children: readonly Shape[
 
 const escape = (text: string) => text.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
-// Cutter and print software often reads only SVG 1.1, which has no plain `href`.
-const irregularNames: Record<string, string> = {
-  href: 'xlink:href',
-  gradientUnits: 'gradientUnits',
-  preserveAspectRatio: 'preserveAspectRatio',
-};
+const capitalsKept = new Set(['gradientUnits', 'preserveAspectRatio']);
 
-const svgName = (name: string) =>
-  irregularNames[name] ?? name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+/** An attribute as SVG itself names it. */
+export const svgName = (name: string) =>
+  capitalsKept.has(name) ? name : name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+
+// Cutter and print software often reads only SVG 1.1, which has no plain `href`.
+const nameInFile = (name: string) => (name === 'href' ? 'xlink:href' : svgName(name));
+
+export const viewBoxOf = ({ x, y, width, height }: Box) =>
+  `${x - width / 2} ${y - height / 2} ${width} ${height}`;
 
 function markup({ tag, attributes, children = [] }: Shape): string {
   const written = Object.entries(attributes).map(
-    ([name, value]) => ` ${svgName(name)}="${escape(String(value))}"`,
+    ([name, value]) => ` ${nameInFile(name)}="${escape(String(value))}"`,
   );
   return `<${tag}${written.join('')}>${children.map(markup).join('')}</${tag}>`;
 }
 
 /** An SVG file that shows `view`. The size is in pixels, or a length such as `80mm`. */
 export function toSvg(shapes: readonly Shape[], view: Box, width: number | string, height = width): string {
-  const viewBox = [view.x - view.width / 2, view.y - view.height / 2, view.width, view.height].join(' ');
-  return `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${width}" height="${height}" viewBox="${viewBox}">${shapes.map(markup).join('')}</svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${width}" height="${height}" viewBox="${viewBoxOf(view)}">${shapes.map(markup).join('')}</svg>`;
 }

@@ -12,7 +12,7 @@ export interface Inscription {
   lettering: Lettering;
   pen: Pen;
   /** The values that it shows. */
-  keys: string[];
+  keys: readonly string[];
   /** False if it had to shrink below what the workshop can make. */
   fits: boolean;
 }

@@ -107,6 +107,7 @@ export function ProductGrid({ query, header, empty, interlude, noteOf }: Props) 
       maintainVisibleContentPosition={noAnchoring}
       onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadMore : undefined}
       drawDistance={500}
+      scrollEventThrottle={48}
       onEndReachedThreshold={3}
       refreshing={pulled && !query.isPaused}
       onRefresh={refresh}

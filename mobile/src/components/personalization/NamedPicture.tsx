@@ -6,7 +6,6 @@ import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import type { Artwork } from '@giftshop/contract/personalization/schemas';
 import { wholeCanvas } from '@giftshop/contract/personalization/views';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { useDrawing } from '../../hooks/drawing';
 import { useDesign } from '../../hooks/personalization';
 import { Picture, type PictureProps } from '../primitives/Picture';
@@ -35,9 +34,9 @@ export function NamedPicture({ card, artwork, person, style }: Props) {
   const { shapes, fonts, complete } = useDrawing(design, values);
   const named = applies && (design ? !complete || canLetter(design, values, fonts) : query.isFetching);
   return (
-    <View testID={named && complete ? 'named-picture' : undefined}>
+    <>
       <Picture url={named ? pictureUrl(artwork, 'base') : card.imageUrl} style={style} />
-      <Drawing shapes={named ? shapes : []} view={wholeCanvas} />
-    </View>
+      <Drawing shapes={named ? shapes : []} view={wholeCanvas} testID={named && complete ? 'named-picture' : undefined} />
+    </>
   );
 }

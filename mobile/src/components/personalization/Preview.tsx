@@ -1,6 +1,6 @@
 import type { Design } from '@giftshop/contract/personalization/design';
 import { canvasSize } from '@giftshop/contract/personalization/limits';
-import type { Box } from '@giftshop/contract/personalization/engine/shapes';
+import type { Box, Shape } from '@giftshop/contract/personalization/engine/shapes';
 import { blankLayers, layerUrl, type PictureWidth } from '@giftshop/contract/personalization/picture-urls';
 import type { DesignValues } from '@giftshop/contract/personalization/values';
 import { wholeCanvas } from '@giftshop/contract/personalization/views';
@@ -12,7 +12,7 @@ import { absoluteUrl } from '../../config/server';
 import { useDrawing } from '../../hooks/drawing';
 import { usePhotos } from '../../hooks/media';
 import { Picture } from '../primitives/Picture';
-import { Drawing } from './Drawing';
+import { Drawing, type Follow } from './Drawing';
 
 export const prefetchBlank = (blank: string) =>
   void Image.prefetch(blankLayers.map((layer) => absoluteUrl(layerUrl(blank, layer)))).catch(() => undefined);
@@ -42,6 +42,8 @@ export interface PreviewProps {
   /** Without one, the design is drawn on paper. */
   blank: string | undefined;
   values: DesignValues;
+  /** Brings newer values while they are being typed. */
+  follow?: Follow<DesignValues>;
   photoKeys: readonly string[];
   /** Fills an empty photo slot with the shop's example, which is never made. */
   examplePhotos?: boolean;
@@ -61,6 +63,7 @@ export function Preview({
   design,
   blank,
   values,
+  follow,
   photoKeys,
   examplePhotos,
   view = wholeCanvas,
@@ -76,7 +79,11 @@ export function Preview({
     [design, examplePhotos],
   );
   const photos = usePhotos(photoKeys, pictureWidth);
-  const drawing = useDrawing(drawn, values, photos);
+  const { draw, ...drawing } = useDrawing(drawn, values, photos);
+  const followShapes = useMemo(
+    (): Follow<readonly Shape[]> | undefined => follow && ((show) => follow((newer) => show(draw(newer)))),
+    [follow, draw],
+  );
   const [blankArrived, onBlankLoad] = useReducer(() => true, false);
   const lettered = drawing.complete && (blankArrived || !blank);
   const complete = lettered && photoKeys.every((key) => photos[key]);
@@ -92,7 +99,7 @@ export function Preview({
       style={[styles.frame, { aspectRatio: view.width / view.height }, !blank && styles.paper, style]}
     >
       {!!blank && <Layer url={layerUrl(blank, 'blank', pictureWidth)} onLoad={onBlankLoad} {...view} />}
-      <Drawing shapes={drawing.shapes} view={view} />
+      <Drawing shapes={drawing.shapes} follow={followShapes} view={view} />
       {!!blank && <Layer url={layerUrl(blank, 'lighting', pictureWidth)} {...view} />}
       {revealed || !cover ? children : cover}
     </View>

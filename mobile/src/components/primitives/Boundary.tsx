@@ -6,6 +6,13 @@ export const { contained } = StyleSheet.create({
   contained: { ...StyleSheet.absoluteFill, ...Platform.select({ web: { contain: 'strict' } }) },
 });
 
+/** For a block of a long page. While it is out of sight, a browser leaves it out of every frame. */
+export const { skippedOutOfSight } = StyleSheet.create({
+  skippedOutOfSight: {
+    ...(Platform.OS === 'web' && ({ contentVisibility: 'auto', containIntrinsicHeight: 'auto 400px' } as object)),
+  },
+});
+
 /** For what changes with every keystroke. In a browser `style` must give it its size; on a phone it adds nothing. */
 export function Boundary({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }) {
   if (Platform.OS !== 'web') return children;

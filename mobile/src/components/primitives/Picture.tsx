@@ -2,15 +2,16 @@ import { Image, type ImageProps } from 'expo-image';
 import { absoluteUrl } from '../../config/server';
 import { makeStyles } from '../../theme/theme';
 
-export interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit' | 'onLoad'> {
+export interface PictureProps extends Pick<ImageProps, 'style'> {
   url: string | null | undefined;
   /** Leave out where the text or control around the picture already says it. */
   label?: string;
   /** For a private picture, which is then kept off the disk. */
   headers?: Record<string, string>;
+  onLoad?: () => void;
 }
 
-export function Picture({ url, label = '', headers, style, contentFit = 'cover', ...rest }: PictureProps) {
+export function Picture({ url, label = '', headers, style, ...rest }: PictureProps) {
   return (
     <Image
       source={url ? { uri: absoluteUrl(url), headers } : null}
@@ -19,7 +20,7 @@ export function Picture({ url, label = '', headers, style, contentFit = 'cover',
       cachePolicy={headers ? 'none' : 'memory-disk'}
       accessible={!!label}
       accessibilityLabel={label}
-      contentFit={contentFit}
+      contentFit="cover"
       style={[useStyles().picture, style]}
       {...rest}
     />

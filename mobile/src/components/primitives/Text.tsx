@@ -1,7 +1,7 @@
 import { fontSize } from '@giftshop/contract/tokens/scale';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { fontFamily, type Weight } from '../../theme/fonts';
-import { useColors, type Colour } from '../../theme/theme';
+import { makeStyles, type Colour } from '../../theme/theme';
 
 const variants = StyleSheet.create({
   caption: { fontSize: fontSize.caption, lineHeight: 16 },
@@ -26,6 +26,11 @@ const headingWeights: Partial<Record<TextVariant, Weight>> = {
   tabTitle: 'heavy',
 };
 
+/** A browser merges styles from sheets once, but one written in place at every render. */
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 interface Props extends TextProps {
   variant?: TextVariant;
   weight?: Weight;
@@ -34,12 +39,12 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', weight, color = 'ink', center, style, ...rest }: Props) {
-  const colors = useColors();
+  const inks = useInks();
   const face = weights[weight ?? headingWeights[variant] ?? 'regular'];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[variants[variant], face, { color: colors[color] }, center && styles.center, style]}
+      style={[variants[variant], face, inks[color], center && styles.center, style]}
       {...rest}
     />
   );

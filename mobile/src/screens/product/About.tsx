@@ -7,6 +7,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SimilarGifts } from '../../components/catalog/Suggestions';
+import { skippedOutOfSight } from '../../components/primitives/Boundary';
 import { Row, RowGroup } from '../../components/primitives/Rows';
 import { Text } from '../../components/primitives/Text';
 import { attachDesignDraft } from '../../store/support';
@@ -40,7 +41,7 @@ export const About = memo(function About({ product, variant, live }: Props) {
           <Text color="mutedOnGrey">{product.description}</Text>
         </Section>
       )}
-      <View style={styles.rest}>
+      <View style={[styles.rest, skippedOutOfSight]}>
         <RowGroup>
           <ShippingRows variant={variant} live={live && variant.stock !== 0} />
           <Row icon={Undo2} label={t('product.returns.title')} hint={t('product.returns.hint')} />

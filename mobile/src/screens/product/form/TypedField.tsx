@@ -12,7 +12,7 @@ import { Icon } from '../../../components/primitives/Icon';
 import { TextField } from '../../../components/primitives/TextField';
 import { useFieldError, useForm, useValue } from './context';
 import { Lettering } from './Lettering';
-import { enter } from './state';
+import { useInputText } from './useInputText';
 
 const inputs: Partial<Record<FieldType, Partial<ComponentProps<typeof TextField>>>> = {
   initials: { autoCapitalize: 'characters', style: { letterSpacing: 2 } },
@@ -69,8 +69,8 @@ export function TypedField({ field, member, style }: Props) {
       placeholder={example && t('personalization.forExample', { example })}
       hint={optional && !value ? t('personalization.leftOff') : undefined}
       error={error}
-      value={value}
-      onChangeText={(text) => enter(form.store, { [field.id]: text })}
+      {...useInputText(field)}
+      onChangeText={(text) => form.store.type(field.id, text)}
       onFocus={() => form.onFocus(field.id)}
       autoCorrect={false}
       autoComplete="off"

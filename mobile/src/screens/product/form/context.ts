@@ -6,7 +6,8 @@ import type { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { TextFieldHandle } from '../../../components/primitives/TextField';
 import { useOpenTypefaces } from '../../../store/typefaces';
-import type { EntriesStore, rulesOf, Subject } from './state';
+import type { rulesOf, Subject } from './rules';
+import type { EntriesStore } from './state';
 
 export interface Form extends Subject, ReturnType<typeof rulesOf> {
   store: EntriesStore;

@@ -1,11 +1,5 @@
-import type { Design } from '@giftshop/contract/personalization/design';
-import { validateForMaking } from '@giftshop/contract/personalization/engine/makeable';
-import type { Fonts } from '@giftshop/contract/personalization/engine/run';
 import type { FieldErrors } from '@giftshop/contract/personalization/errors';
-import { isStyling, optionsOf, type Field } from '@giftshop/contract/personalization/fields';
-import type { Artwork, Personalization } from '@giftshop/contract/personalization/schemas';
-import { validateFields, type Validation } from '@giftshop/contract/personalization/validate';
-import type { Personalized } from '@giftshop/contract/personalization/values';
+import type { Personalization } from '@giftshop/contract/personalization/schemas';
 import { createStore } from 'zustand';
 
 export interface Entries {
@@ -19,59 +13,40 @@ export interface Entries {
   refused: FieldErrors;
 }
 
-/** Each control subscribes to its own value, so a keystroke redraws one field and the preview. */
-export const createEntries = (values: Personalization) =>
-  createStore<Entries>(() => ({ values, submitted: false, uploading: [], refused: {} }));
-
-export type EntriesStore = ReturnType<typeof createEntries>;
+const frameMs = 17;
 
 export const forgive = (refused: FieldErrors, fieldIds: string[]): FieldErrors =>
   Object.fromEntries(Object.entries(refused).filter(([id]) => !fieldIds.includes(id)));
 
-export function enter(store: EntriesStore, changes: Personalization): void {
-  store.setState(({ values, refused }) => ({
-    values: { ...values, ...changes },
-    refused: forgive(refused, Object.keys(changes)),
-  }));
+const withChanges = (changes: Personalization) => (entries: Entries) => ({
+  values: { ...entries.values, ...changes },
+  refused: forgive(entries.refused, Object.keys(changes)),
+});
+
+/**
+ * What is read is always current. But of a key only `onKey` hears at once, so that the next frame holds
+ * the preview's lettering and little else. Checks, counters and the draft follow when it has been painted.
+ */
+export function createEntries(values: Personalization) {
+  const current = createStore<Entries>(() => ({ values, submitted: false, uploading: [], refused: {} }));
+  const told = createStore(current.getState);
+  const tell = () => told.setState(current.getState(), true);
+  return {
+    getState: current.getState,
+    getInitialState: current.getInitialState,
+    subscribe: told.subscribe,
+    onKey: current.subscribe,
+    setState(change: Partial<Entries> | ((entries: Entries) => Partial<Entries>)) {
+      current.setState(change);
+      tell();
+    },
+    type(fieldId: string, text: string) {
+      current.setState(withChanges({ [fieldId]: text }));
+      requestAnimationFrame(() => setTimeout(tell, frameMs));
+    },
+  };
 }
 
-export interface Subject {
-  fields: readonly Field[];
-  artwork: Artwork | null;
-  /** Undefined while it loads. */
-  design: Design | undefined;
-  locale: string;
-}
+export type EntriesStore = ReturnType<typeof createEntries>;
 
-/** The rules of one style of a product. */
-export function rulesOf({ fields, artwork, design, locale }: Subject) {
-  const preset = artwork?.preset ?? {};
-
-  /** A font, colour or material follows the style until the shopper chooses one. */
-  function valueOf(field: Field, values: Personalization): string {
-    const given = Object.hasOwn(values, field.id) ? values[field.id] : undefined;
-    const standard = isStyling(field) && optionsOf(field)?.find((option) => option === preset[field.id]);
-    return given || standard || '';
-  }
-
-  const personalize = (values: Personalization): Personalized => ({
-    fields,
-    preset,
-    locale,
-    values: Object.fromEntries(fields.map((field) => [field.id, valueOf(field, values)])),
-  });
-
-  // Every field asks after every keystroke.
-  let last: { values: Personalization; fonts: Fonts; result: Validation } | undefined;
-  function check(values: Personalization, fonts: Fonts): Validation {
-    if (last?.values === values && last.fonts === fonts) return last.result;
-    const personalized = personalize(values);
-    const result = design
-      ? validateForMaking(personalized, design, fonts)
-      : validateFields(fields, personalized.values);
-    last = { values, fonts, result };
-    return result;
-  }
-
-  return { preset, valueOf, personalize, check };
-}
+export const enter = (store: EntriesStore, changes: Personalization) => store.setState(withChanges(changes));

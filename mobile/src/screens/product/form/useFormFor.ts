@@ -5,7 +5,8 @@ import { useMemo, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useDesign } from '../../../hooks/personalization';
 import type { Form } from './context';
-import { createEntries, rulesOf, type Subject } from './state';
+import { rulesOf, type Subject } from './rules';
+import { createEntries } from './state';
 
 interface Options extends Omit<Subject, 'design'> {
   initialValues: () => Personalization;

@@ -1,5 +1,6 @@
 import type { Personalization } from '@giftshop/contract/personalization/schemas';
-import { useCallback, useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { useForm } from './context';
 
 const pauseMs = 400;
@@ -7,20 +8,22 @@ const pauseMs = 400;
 /** The form's values, for what need not follow every key: while `patient`, it is redrawn when typing pauses. */
 export function useSettledValues(patient = true): Personalization {
   const { store } = useForm();
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      if (!patient) return store.subscribe(notify);
-      let timer: ReturnType<typeof setTimeout>;
-      const unsubscribe = store.subscribe(() => {
-        clearTimeout(timer);
-        timer = setTimeout(notify, pauseMs);
-      });
-      return () => {
-        unsubscribe();
-        clearTimeout(timer);
-      };
-    },
-    [store, patient],
-  );
-  return useSyncExternalStore(subscribe, () => store.getState().values);
+  const [settled, setSettled] = useState(store.getState().values);
+  const latest = useStore(store, ({ values }) => (patient ? undefined : values));
+  if (latest && latest !== settled) setSettled(latest);
+  useEffect(() => {
+    if (!patient) return;
+    let timer: ReturnType<typeof setTimeout>;
+    function wait() {
+      clearTimeout(timer);
+      timer = setTimeout(() => startTransition(() => setSettled(store.getState().values)), pauseMs);
+    }
+    wait();
+    const unsubscribe = store.subscribe(wait);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store, patient]);
+  return latest ?? settled;
 }

@@ -1,17 +1,24 @@
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
-import { displayValue, photoKeysOf, previewValues } from '@giftshop/contract/personalization/values';
-import { createContext, memo, useContext, useMemo } from 'react';
+import type { Personalization } from '@giftshop/contract/personalization/schemas';
+import { displayValue, photoKeysOf, previewValues, type DesignValues } from '@giftshop/contract/personalization/values';
+import { createContext, memo, useCallback, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Follow } from '../../../components/personalization/Drawing';
 import { Preview, type PreviewProps } from '../../../components/personalization/Preview';
 import { Picture } from '../../../components/primitives/Picture';
 import { useOpenTypefaces } from '../../../store/typefaces';
-import { useForm } from '../form/context';
+import { useForm, type Form } from '../form/context';
 import { useSettledValues } from '../form/useSettledValues';
 import { StandingLabel, standingOf } from './Standing';
 
 /** No field takes more, and a pasted page would only slow the drawing. */
 const longestDrawn = 600;
+
+function drawnOf(entered: Personalization, personalize: Form['personalize']): DesignValues {
+  const bounded = Object.entries(entered).map(([id, value]) => [id, value.slice(0, longestDrawn)]);
+  return previewValues(personalize(Object.fromEntries(bounded)));
+}
 
 /** True around a preview that has been scrolled away, which can then wait for a pause in the typing. */
 export const OutOfSight = createContext(false);
@@ -25,13 +32,15 @@ interface Props extends Pick<PreviewProps, 'view' | 'style' | 'testID'> {
 export const LivePreview = memo(function LivePreview({ captioned, ...props }: Props) {
   const { t } = useTranslation();
   const form = useForm();
-  const { fields, artwork, design, locale, personalize, check } = form;
-  const entered = useSettledValues(useContext(OutOfSight));
+  const { store, fields, artwork, design, locale, personalize, check } = form;
+  const outOfSight = useContext(OutOfSight);
+  const entered = useSettledValues(outOfSight);
   const validation = check(entered, useOpenTypefaces());
-  const drawn = useMemo(() => {
-    const bounded = Object.entries(entered).map(([id, value]) => [id, value.slice(0, longestDrawn)]);
-    return previewValues(personalize(Object.fromEntries(bounded)));
-  }, [entered, personalize]);
+  const drawn = useMemo(() => drawnOf(entered, personalize), [entered, personalize]);
+  const follow = useCallback<Follow<DesignValues>>(
+    (show) => store.onKey(({ values }) => show(drawnOf(values, personalize))),
+    [store, personalize],
+  );
 
   const { given, examples, standing } = standingOf(form, validation);
   const spoken = given.map(
@@ -52,6 +61,7 @@ export const LivePreview = memo(function LivePreview({ captioned, ...props }: Pr
       design={design}
       blank={artwork?.blank}
       values={drawn}
+      follow={outOfSight ? undefined : follow}
       photoKeys={photoKeysOf(fields, validation.values)}
       examplePhotos={examples.some(({ type }) => type === 'photo')}
       label={[t(`personalization.preview.${standing}`), ...spoken].join(', ')}

@@ -1,0 +1,18 @@
+import { unstable_createElement as createElement } from 'react-native-web';
+import { absoluteUrl } from '../../config/server';
+import { makeStyles } from '../../theme/theme';
+import type { PictureProps } from './Picture';
+
+/** The browser's own element: expo-image measures and animates each picture, which a scrolling grid cannot afford. */
+export function Picture({ url, label = '', style, onLoad }: PictureProps) {
+  const styles = useStyles();
+  const place = [styles.picture, style];
+  if (!url) return createElement('div', { style: place });
+  // Keyed, or a recycled card would show its last picture until the new one arrives.
+  const source = { key: url, src: absoluteUrl(url), alt: label, decoding: 'async', draggable: false };
+  return createElement('img', { ...source, onLoad, style: place });
+}
+
+const useStyles = makeStyles((colors) => ({
+  picture: { flexShrink: 0, objectFit: 'cover', backgroundColor: colors.inset, color: 'transparent' },
+}));
