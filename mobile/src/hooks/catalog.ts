@@ -1,6 +1,6 @@
 import { hourMs } from '@giftshop/contract/calendar/dates';
 import type { ProductCard, ProductPage } from '@giftshop/contract/catalog/schemas';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { fetchCategories, fetchProducts, fetchSearchHints, type Listing } from '../services/api/catalog';
 import { shopNow } from '../store/clock';
 import { useSite } from '../store/site';
@@ -23,15 +23,28 @@ export function useCategories() {
   });
 }
 
-export function useProductList(listing: Listing) {
-  const site = useSite().id;
-  return useInfiniteQuery({
+const listQuery = (site: string, listing: Listing) =>
+  infiniteQueryOptions({
     queryKey: ['catalog', site, 'list', listing],
     queryFn: ({ pageParam, signal }) => fetchProducts(site, listing, { cursor: pageParam }, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    refetchInterval: ({ state }) => untilPricesChange(state.data?.pages[0]?.pricesChangeAt),
     meta: { persist: 'recent' },
+  });
+
+export function useProductList(listing: Listing) {
+  return useInfiniteQuery({
+    ...listQuery(useSite().id, listing),
+    refetchInterval: ({ state }) => untilPricesChange(state.data?.pages[0]?.pricesChangeAt),
+  });
+}
+
+/** The total and counts of a list, for the screen around it, which then stays as it is while more pages arrive. */
+export function useFirstPage(listing: Listing) {
+  return useInfiniteQuery({
+    ...listQuery(useSite().id, listing),
+    select: ({ pages }) => pages[0],
+    notifyOnChangeProps: ['data', 'isStale', 'isRefetchError'],
   });
 }
 

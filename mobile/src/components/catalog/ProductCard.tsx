@@ -1,10 +1,11 @@
 import type { ProductCard as Card } from '@giftshop/contract/catalog/schemas';
 import { radius, space } from '@giftshop/contract/tokens/scale';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { rememberCard } from '../../hooks/catalog';
 import { useFormat } from '../../hooks/format';
+import { useValueInTurn } from '../../hooks/turns';
 import { navigationRef } from '../../navigation/root';
 import { hairline, makeStyles } from '../../theme/theme';
 import { CardPicture } from '../personalization/CardPicture';
@@ -25,7 +26,7 @@ export function openProduct(card: Card): void {
  */
 function LatePicture({ card }: { card: Card }) {
   const styles = useStyles();
-  const pictured = useDeferredValue(card);
+  const pictured = useValueInTurn(card);
   const picture = useMemo(() => <CardPicture card={pictured} style={styles.picture} />, [pictured, styles]);
   return <View style={pictured.id !== card.id && styles.hidden}>{picture}</View>;
 }

@@ -2,12 +2,13 @@ import type { ProductCard as Card } from '@giftshop/contract/catalog/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { cardsOf, type useProductList } from '../../hooks/catalog';
+import { cardsOf, useProductList } from '../../hooks/catalog';
 import { useChristmasBadge } from '../../hooks/christmas';
 import { useDesignsAhead } from '../../hooks/personalization';
+import type { Listing } from '../../services/api/catalog';
 import { columnWidth } from '../../theme/theme';
 import { QueryState, RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
@@ -34,8 +35,22 @@ const typeOf = (row: GridRow) => (row === 'interlude' ? row : 'cards');
 const keyOf = (_row: GridRow, index: number) => String(index);
 const noAnchoring = { disabled: true };
 
+const SkeletonRows = memo(function SkeletonRows({ count, columns }: { count: number; columns: number[] }) {
+  return (
+    <Loading>
+      {Array.from({ length: count }, (_, row) => (
+        <View key={row} style={styles.row}>
+          {columns.map((column) => (
+            <CardSkeleton key={column} />
+          ))}
+        </View>
+      ))}
+    </Loading>
+  );
+});
+
 interface Props {
-  query: ReturnType<typeof useProductList>;
+  listing: Listing;
   header?: ReactNode;
   empty?: ReactNode;
   /** Spans the grid after its first rows. */
@@ -44,7 +59,8 @@ interface Props {
 }
 
 /** An endless grid of cards, with its loading and failed states. */
-export function ProductGrid({ query, header, empty, interlude, noteOf }: Props) {
+export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props) {
+  const query = useProductList(listing);
   const columns = useColumns();
   const insets = useSafeAreaInsets();
   const badgeOf = useChristmasBadge(query);
@@ -84,17 +100,6 @@ export function ProductGrid({ query, header, empty, interlude, noteOf }: Props) 
     void query.refetch().finally(() => setPulled(false));
   };
   const loadMore = () => void query.fetchNextPage({ cancelRefetch: false });
-  const skeletons = (count: number) => (
-    <Loading>
-      {Array.from({ length: count }, (_, row) => (
-        <View key={row} style={styles.row}>
-          {columns.map((column) => (
-            <CardSkeleton key={column} />
-          ))}
-        </View>
-      ))}
-    </Loading>
-  );
 
   return (
     <FlashList
@@ -114,12 +119,12 @@ export function ProductGrid({ query, header, empty, interlude, noteOf }: Props) 
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
-          <QueryState query={query} skeleton={skeletons(3)}>
+          <QueryState query={query} skeleton={<SkeletonRows count={3} columns={columns} />}>
             {() => {
               if (rows.length === 0) return empty;
               if (query.isFetchNextPageError || (query.hasNextPage && query.isPaused))
                 return <RetryNotice error={query.error} onRetry={loadMore} />;
-              return query.hasNextPage && skeletons(1);
+              return query.hasNextPage && <SkeletonRows count={1} columns={columns} />;
             }}
           </QueryState>
         </View>

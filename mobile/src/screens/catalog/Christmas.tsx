@@ -13,7 +13,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Chip } from '../../components/primitives/Chip';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Strip } from '../../components/primitives/Strip';
-import { useProductList, useProductSample } from '../../hooks/catalog';
+import { useFirstPage, useProductSample } from '../../hooks/catalog';
 import { fastestMethod } from '../../hooks/christmas';
 import { useNow } from '../../hooks/clock';
 import { useFormat } from '../../hooks/format';
@@ -26,6 +26,7 @@ import { christmasOnly, useChristmasState } from './christmas/state';
 import { useFilterLabels } from './filters/labels';
 import { budgets, toggled } from './filters/rules';
 
+const listing = { filters: christmasOnly };
 const lastMinuteProductionDays = 2;
 
 function FilteredShelf({ filters, ...title }: SectionTitleProps & { filters: Filters }) {
@@ -48,9 +49,9 @@ export function Christmas() {
   const { choices, priceLabel } = useFilterLabels();
   const state = useChristmasState();
   const inSeason = state.phase === 'inSeason';
-  const query = useProductList({ filters: christmasOnly });
+  const query = useFirstPage(listing);
   const live = useIsLive(query);
-  const first = query.data?.pages[0];
+  const first = query.data;
   const open = (filters: Filters) => navigation.navigate('Results', { ...christmasOnly, ...filters });
 
   const method = fastestMethod(site);
@@ -130,7 +131,7 @@ export function Christmas() {
         />
       }
     >
-      <ProductGrid query={query} header={header} />
+      <ProductGrid listing={listing} header={header} />
     </Screen>
   );
 }

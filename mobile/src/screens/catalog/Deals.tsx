@@ -10,7 +10,7 @@ import { Chip } from '../../components/primitives/Chip';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Strip } from '../../components/primitives/Strip';
 import { Text } from '../../components/primitives/Text';
-import { useCategories, useProductList } from '../../hooks/catalog';
+import { useCategories, useFirstPage } from '../../hooks/catalog';
 import { dealsListing, useDealEnd } from '../../hooks/deals';
 import { useFormat } from '../../hooks/format';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,9 +22,9 @@ export function Deals({ navigation }: ScreenProps<'Deals'>) {
   const { euPriceRule } = useSite();
   const categories = useCategories().data ?? [];
   const [category, setCategory] = useState<string>();
-  const query = useProductList(dealsListing(category));
+  const listing = dealsListing(category);
   const endOf = useDealEnd();
-  const first = query.data?.pages[0];
+  const first = useFirstPage(listing).data;
   const percent = first?.items[0]?.shownPercent;
 
   const toolbar = (
@@ -68,7 +68,7 @@ export function Deals({ navigation }: ScreenProps<'Deals'>) {
   );
   return (
     <Screen wide scroll={false} title={t('catalog.deals.title')} toolbar={toolbar}>
-      <ProductGrid key={category} query={query} header={header} empty={empty} noteOf={endOf} />
+      <ProductGrid key={category} listing={listing} header={header} empty={empty} noteOf={endOf} />
     </Screen>
   );
 }

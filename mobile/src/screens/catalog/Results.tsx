@@ -19,7 +19,7 @@ import { IconButton } from '../../components/primitives/IconButton';
 import { Notice } from '../../components/primitives/Notice';
 import { Strip } from '../../components/primitives/Strip';
 import { Text } from '../../components/primitives/Text';
-import { useProductList } from '../../hooks/catalog';
+import { useFirstPage } from '../../hooks/catalog';
 import { useFormat } from '../../hooks/format';
 import { useOnline } from '../../hooks/network';
 import type { ScreenProps } from '../../navigation/routes';
@@ -44,8 +44,7 @@ export function Results({ route: { params = {} }, navigation }: ScreenProps<'Res
   const q = params.q?.trim() || undefined;
   const filters = setFiltersOf(params);
   const listing = { q, sort: params.sort, filters };
-  const query = useProductList(listing);
-  const first = query.data?.pages[0];
+  const first = useFirstPage(listing).data;
   const applied = useFilterLabels().applied(filters);
   const setFilters = (next: Filters) => navigation.setParams({ ...noFilters, ...setFiltersOf(next) });
   const search = () => navigation.navigate('Search', { q });
@@ -136,7 +135,7 @@ export function Results({ route: { params = {} }, navigation }: ScreenProps<'Res
     >
       <ProductGrid
         key={JSON.stringify(listing)}
-        query={query}
+        listing={listing}
         header={summary}
         empty={empty}
         interlude={ideas}

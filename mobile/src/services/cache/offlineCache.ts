@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
 import { useSession } from '../../store/session';
 import { serializeWithinBudget } from './budget';
 import { queryClient } from './queryClient';
@@ -14,7 +15,7 @@ const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'giftshop.cache',
   serialize: serializeWithinBudget,
-  throttleTime: 1000,
+  throttleTime: 0,
 });
 
 // The stored cache names its owner, and is thrown away unread when someone else starts the app.
@@ -25,7 +26,21 @@ const options = () => ({
 });
 
 const shouldDehydrateQuery = (query: Query) => !!query.meta?.persist && query.state.data !== undefined;
-const save = () => void persistQueryClientSave({ ...options(), dehydrateOptions: { shouldDehydrateQuery } });
+
+/** Writing takes a frame or more, so it waits until the shopper pauses or leaves. */
+const pauseMs = 2500;
+let nextSave: ReturnType<typeof setTimeout> | undefined;
+
+function save(): void {
+  clearTimeout(nextSave);
+  nextSave = undefined;
+  void persistQueryClientSave({ ...options(), dehydrateOptions: { shouldDehydrateQuery } });
+}
+
+function saveSoon(): void {
+  clearTimeout(nextSave);
+  nextSave = setTimeout(save, pauseMs);
+}
 
 const personal = { predicate: (query: Query) => !query.meta?.public };
 
@@ -45,8 +60,9 @@ export async function startOfflineCache(): Promise<void> {
   await persistQueryClientRestore({ ...options(), maxAge }).catch(() => undefined);
   queryClient.getQueryCache().subscribe((event) => {
     const changed = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
-    if (changed && event.query.meta?.persist) save();
+    if (changed && event.query.meta?.persist) saveSoon();
   });
+  AppState.addEventListener('change', (state) => state !== 'active' && nextSave && save());
   useSession.subscribe((session, previous) => {
     if (session.token === previous.token) return;
     if (previous.token) forgetAccount();
