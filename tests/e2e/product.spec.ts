@@ -205,7 +205,7 @@ test('a saved name shows on the cards and fills the form, and no request carries
   }
   await shopFor('Shop for someone', 'Wren');
   const card = page.getByTestId('product-grid').getByTestId('product-card').first();
-  await expect(card.getByTestId('named-picture').locator('svg path[fill]').first()).toBeVisible();
+  await expect(card.getByTestId('named-picture').locator('path[fill]').first()).toBeVisible();
   await shopFor('Add or remove people', '李明');
   await expect(card.getByTestId('named-picture')).toHaveCount(0);
 
