@@ -48,7 +48,11 @@ export function Drawing({ shapes, follow, view, style = StyleSheet.absoluteFill,
   const shown = ahead?.of === shapes ? ahead.shapes : shapes;
   return (
     <View aria-hidden testID={testID} style={[style, styles.untouchable]}>
-      {createElement(Svg, { width: '100%', height: '100%', viewBox: viewBoxOf(view) }, ...shown.map(elementOf))}
+      {createElement(
+        Svg,
+        { width: '100%', height: '100%', viewBox: viewBoxOf(view) },
+        ...shown.map(elementOf),
+      )}
     </View>
   );
 }

@@ -36,7 +36,11 @@ export function NamedPicture({ card, artwork, person, style }: Props) {
   return (
     <>
       <Picture url={named ? pictureUrl(artwork, 'base') : card.imageUrl} style={style} />
-      <Drawing shapes={named ? shapes : []} view={wholeCanvas} testID={named && complete ? 'named-picture' : undefined} />
+      <Drawing
+        shapes={named ? shapes : []}
+        view={wholeCanvas}
+        testID={named && complete ? 'named-picture' : undefined}
+      />
     </>
   );
 }

@@ -9,7 +9,8 @@ export const { contained } = StyleSheet.create({
 /** For a block of a long page. While it is out of sight, a browser leaves it out of every frame. */
 export const { skippedOutOfSight } = StyleSheet.create({
   skippedOutOfSight: {
-    ...(Platform.OS === 'web' && ({ contentVisibility: 'auto', containIntrinsicHeight: 'auto 400px' } as object)),
+    ...(Platform.OS === 'web' &&
+      ({ contentVisibility: 'auto', containIntrinsicHeight: 'auto 400px' } as object)),
   },
 });
 

@@ -29,6 +29,11 @@ export function useKeepDraft(store: EntriesStore, { productId, id: variantId }: 
     const save = () =>
       saveDraft({ productId, variantId, values: store.getState().values, personId: chosenPerson()?.id });
     if (draftOf(productId)) save();
-    return store.subscribe((now, before) => now.values === before.values || save());
+    const unsubscribe = store.subscribe((now, before) => now.values === before.values || save());
+    return () => {
+      // The last key may not have been told yet.
+      store.tell();
+      unsubscribe();
+    };
   }, [store, productId, variantId]);
 }

@@ -36,6 +36,7 @@ export function createEntries(values: Personalization) {
     getInitialState: current.getInitialState,
     subscribe: told.subscribe,
     onKey: current.subscribe,
+    tell,
     setState(change: Partial<Entries> | ((entries: Entries) => Partial<Entries>)) {
       current.setState(change);
       tell();

@@ -1,6 +1,11 @@
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import type { Personalization } from '@giftshop/contract/personalization/schemas';
-import { displayValue, photoKeysOf, previewValues, type DesignValues } from '@giftshop/contract/personalization/values';
+import {
+  displayValue,
+  photoKeysOf,
+  previewValues,
+  type DesignValues,
+} from '@giftshop/contract/personalization/values';
 import { createContext, memo, useCallback, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
