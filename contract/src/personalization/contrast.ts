@@ -1,3 +1,4 @@
+import { channels } from './colour';
 import { inkOf } from './inks';
 import type { DesignValues } from './values';
 
@@ -6,8 +7,8 @@ const leastContrast = 2;
 
 /** Relative luminance, as WCAG defines it. */
 function luminanceOf(colour: string): number {
-  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((at) => {
-    const level = Number.parseInt(colour.slice(at, at + 2), 16) / 255;
+  const [red = 0, green = 0, blue = 0] = channels(colour).map((channel) => {
+    const level = channel / 255;
     return level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4;
   });
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;

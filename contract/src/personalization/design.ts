@@ -80,7 +80,7 @@ const familySlotSchema = z.object({
   arrangement: z.enum(['grid', 'list']),
 });
 
-export const slotSchema = z.discriminatedUnion('kind', [
+const slotSchema = z.discriminatedUnion('kind', [
   textSlotSchema,
   arcSlotSchema,
   monogramSlotSchema,
@@ -91,7 +91,7 @@ export const slotSchema = z.discriminatedUnion('kind', [
 export type Slot = z.infer<typeof slotSchema>;
 export type SlotOf<Kind extends Slot['kind']> = Extract<Slot, { kind: Kind }>;
 
-export const printAreaSchema = z.object({
+const printAreaSchema = z.object({
   /** The centre on the canvas. */
   x: z.number().min(0).max(canvasSize),
   y: z.number().min(0).max(canvasSize),

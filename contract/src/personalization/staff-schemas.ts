@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { idSchema } from '../http/schemas';
 import { designSchema } from './design';
+import { maxPresetValues } from './limits';
 import { artworkSchema, fieldSchema } from './schemas';
 
 const draftArtworkSchema = z.object({
   design: designSchema,
   blank: artworkSchema.shape.blank.min(1),
-  // A preset travels in each picture's address.
   preset: artworkSchema.shape.preset.refine(
-    (preset) => Object.keys(preset).length <= 60 && encodeURIComponent(JSON.stringify(preset)).length <= 6000,
+    ({ surface: _measured, ...own }) =>
+      Object.keys(own).length <= maxPresetValues && encodeURIComponent(JSON.stringify(own)).length <= 6000,
     'The examples are too long',
   ),
 });

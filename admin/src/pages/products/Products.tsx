@@ -24,7 +24,7 @@ const stateNames: Record<ProductState, string> = {
 const onSale = ({ styles }: StaffProduct) => styles.filter(({ active }) => active);
 
 function pictureOf({ styles: [first] }: StaffProduct) {
-  return first?.artwork ? pictureUrl(first.artwork, 'front', 200) : first?.imageUrls[0];
+  return first?.imageUrls[0] ?? (first?.artwork && pictureUrl(first.artwork, 'front', 200));
 }
 
 function priceRange(product: StaffProduct, site: Site): string {

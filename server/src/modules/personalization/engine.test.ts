@@ -5,12 +5,12 @@ import { validateForMaking } from '@giftshop/contract/personalization/engine/mak
 import { toSvg } from '@giftshop/contract/personalization/engine/shapes';
 import { inscribe } from '@giftshop/contract/personalization/engine/text-slots';
 import { errorMessage } from '@giftshop/contract/personalization/errors';
+import { fieldOf } from '@giftshop/contract/personalization/fields';
 import { needsOf } from '@giftshop/contract/personalization/needs';
 import { fontNames, standardOptions } from '@giftshop/contract/personalization/options';
 import { membersOf, motifIdOf } from '@giftshop/contract/personalization/template';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { fieldOf } from '@giftshop/contract/personalization/fields';
 import { describe, expect, it, vi } from 'vitest';
 import { fonts, fontFile } from './fonts';
 import { optionMotif } from './option-art/option-motifs';

@@ -1,5 +1,5 @@
 import { designSchema, motifSchema } from '@giftshop/contract/personalization/design';
-import { maxDesignsAtOnce } from '@giftshop/contract/personalization/limits';
+import { maxDesignsAtOnce, maxPresetValues } from '@giftshop/contract/personalization/limits';
 import { blankLayers, pictureViews, presetPrefix } from '@giftshop/contract/personalization/picture-urls';
 import { artworkSchema } from '@giftshop/contract/personalization/schemas';
 import { z } from 'zod';
@@ -14,7 +14,8 @@ const { blank, designId } = artworkSchema.shape;
 
 function presetIn(query: Record<string, string>) {
   const entries = Object.entries(query).filter(([name]) => name.startsWith(presetPrefix));
-  if (entries.length > 60) throw invalid('invalid', 'A picture takes at most 60 values.');
+  if (entries.length > maxPresetValues + 1)
+    throw invalid('invalid', `A picture takes at most ${maxPresetValues} values.`);
   return Object.fromEntries(entries.map(([name, value]) => [name.slice(presetPrefix.length), value]));
 }
 

@@ -1,5 +1,6 @@
+import { mix } from '@giftshop/contract/personalization/colour';
 import { materials } from './finishes';
-import { brighten, deepen, mix, umber, white } from './paint/colour';
+import { brighten, deepen, umber, white } from './paint/colour';
 import { bend, box, wholeCanvas } from './paint/geometry';
 import { rumples } from './paint/heights';
 import type { Random } from './paint/random';

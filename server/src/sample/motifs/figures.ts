@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { repeat } from '../blanks/paint/svg';
 import { fir, sprig, starrySky, type Drawing, type Palette } from './foliage';
-import { dot, line, place, put, solid, times, twinkle, type Art } from './pen';
+import { dot, line, place, put, solid, twinkle, type Art } from './pen';
 
 // The silhouettes come from game-icons.net (CC BY 3.0); their settings are drawn here.
 
@@ -47,7 +48,7 @@ const inSprigs = set((figure, { green, gold }) => [
 ]);
 
 const crests = (count: number, y: number) =>
-  times(count, (crest) => place('M0 0Q7 8 14 0', { x: (crest - count / 2) * 14, y }));
+  repeat(count, (crest) => place('M0 0Q7 8 14 0', { x: (crest - count / 2) * 14, y }));
 
 const overWaves = set((figure, { blue, gold }) => [
   ...put(figure, { y: -10, scale: 0.8 }),

@@ -1,5 +1,6 @@
+import { repeat } from '../blanks/paint/svg';
 import { fraction } from '../chance';
-import { dot, leaf, line, petal, place, radial, solid, times, twinkle, type Art } from './pen';
+import { dot, leaf, line, petal, place, radial, solid, twinkle, type Art } from './pen';
 
 /** Muted colours for pale products; engraving, foil and dark products take the one ink. */
 export interface Palette {
@@ -54,11 +55,11 @@ export function fir(seed: number): string {
 /** A needled twig that grows upwards from the origin, to be stroked. */
 export const firTwig = (length: number) =>
   `M0 0L0 ${-length}` +
-  times(Math.floor(length / 2.2), (row) => place('M-3.2 -4.2L0 0L3.2 -4.2', { y: -2 - row * 2.2 }));
+  repeat(Math.floor(length / 2.2), (row) => place('M-3.2 -4.2L0 0L3.2 -4.2', { y: -2 - row * 2.2 }));
 
 /** A leafy stem about 60 long that curves up and to the right from the origin. */
 export function sprig(colour: string, blade = leaf(15, 6.5)): Art {
-  const leaves = times(6, (pair) => {
+  const leaves = repeat(6, (pair) => {
     const along = (pair + 1) / 6.6;
     const pose = { x: 12 * along * along, y: -50 * along, scale: 1.05 - along * 0.3 };
     return (

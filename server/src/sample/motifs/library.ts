@@ -2,7 +2,7 @@ import type { Motif } from '@giftshop/contract/personalization/design';
 import { figures } from './figures';
 import { muted, oneInk } from './foliage';
 import { nature } from './nature';
-import { heart, line, mirrored, solid, toMotif, twinkle, dot } from './pen';
+import { heart, line, mirrored, solid, toMotif } from './pen';
 import { snapshots } from './snapshots';
 import { winter } from './winter';
 import { wreaths } from './wreaths';
@@ -13,7 +13,7 @@ export type MotifId = keyof typeof drawings;
 
 export const inColour = (id: string) => `${id}-colour`;
 
-/** Every motif of the sample shop by id: each drawing in one ink and in colour, and the small parts. */
+/** Every motif of the sample shop by id: each drawing in one ink and in colour, the stand-ins for photos, and a divider. */
 export function drawMotifs(): Map<string, Motif> {
   const motifs = new Map<string, Motif>();
   for (const [id, draw] of Object.entries(drawings)) {
@@ -22,9 +22,5 @@ export function drawMotifs(): Map<string, Motif> {
   }
   for (const [id, art] of Object.entries(snapshots)) motifs.set(id, toMotif(art));
   motifs.set('heart-rule', toMotif([line(mirrored('M10 0L48 0'), 0.9), solid(heart(0, 0, 5))], 100, 12));
-  motifs.set(
-    'twinkles',
-    toMotif([solid(twinkle(0, 4, 9) + twinkle(6, -13, 5) + dot(-7, -9, 1.2) + dot(6, 16, 1.2))], 24, 40),
-  );
   return motifs;
 }

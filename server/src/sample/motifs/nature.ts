@@ -1,3 +1,4 @@
+import { repeat } from '../blanks/paint/svg';
 import { fraction } from '../chance';
 import { blossom, fir, sprig, starrySky, type Drawing } from './foliage';
 import {
@@ -15,7 +16,6 @@ import {
   radial,
   solid,
   star,
-  times,
   twinkle,
 } from './pen';
 
@@ -27,7 +27,7 @@ const arch = (radius: number) => {
   );
 };
 
-const spike = times(7, (row) =>
+const spike = repeat(7, (row) =>
   place(mirrored(place(petal(8, 3.6), { turn: 42 })), { y: -row * 5.4, scale: 1 - row * 0.06 }),
 );
 
@@ -56,7 +56,7 @@ export const nature = {
     line('M-49 20L-25 -12L-16 -2L3 -34L24 -2L31 -10L49 18M-8 -15L-2 -10L3 -17L8 -9L14 -16', 2, deep),
     solid('M3 -34L24 -2L35 18L15 4L18 -3L8 -9L3 -17ZM-25 -12L-16 -2L-4 16L-21 6L-20 1Z', deep, 0.55),
     solid(
-      times(7, (index) =>
+      repeat(7, (index) =>
         place(fir(index), { x: -39 + index * 13, y: 44, scale: 0.22 + fraction(index, 5) * 0.1 }),
       ),
       deep,
@@ -66,13 +66,13 @@ export const nature = {
   seaside: ({ gold, blue }) => [
     solid('M-20 6C-20 -21 20 -21 20 6Z', gold),
     line(
-      times(11, (ray) => place(`M0 -26L0 ${ray % 2 ? -36 : -46}`, { y: 5, turn: -80 + ray * 16 })),
+      repeat(11, (ray) => place(`M0 -26L0 ${ray % 2 ? -36 : -46}`, { y: 5, turn: -80 + ray * 16 })),
       1.8,
       gold,
     ),
     line(
-      times(3, (row) =>
-        times(6 - row * 2, (crest) =>
+      repeat(3, (row) =>
+        repeat(6 - row * 2, (crest) =>
           place('M0 0Q8 9 16 0', { x: -48 + row * 16 + crest * 16, y: 13 + row * 11 }),
         ),
       ),
@@ -85,7 +85,7 @@ export const nature = {
     line(arch(27), 5.5, green),
     line(arch(18), 2, gold),
     solid(
-      times(13, (index) => place(dot(0, -36, 2.1), { y: 10, turn: -90 + index * 15 })) +
+      repeat(13, (index) => place(dot(0, -36, 2.1), { y: 10, turn: -90 + index * 15 })) +
         mirrored(dot(36, 20, 2.1) + dot(36, 30, 2.1)),
       gold,
     ),
@@ -112,7 +112,7 @@ export const nature = {
   ],
   lavender: ({ deep, green, blue }) => {
     const fan = (d: string) =>
-      times(5, (stem) => place(d, { y: 28, turn: -36 + stem * 18, scale: 1 - Math.abs(stem - 2) * 0.07 }));
+      repeat(5, (stem) => place(d, { y: 28, turn: -36 + stem * 18, scale: 1 - Math.abs(stem - 2) * 0.07 }));
     return [
       line(fan('M0 20L0 -38'), 1.1, deep),
       solid(mirrored(place(leaf(26, 4.5), { x: 3, y: 27, turn: 62 })), green),
@@ -127,7 +127,7 @@ export const nature = {
   ],
   'tree-of-life': ({ deep, green }) => {
     const crown = (radius: number, count: number) =>
-      times(count, (index) => {
+      repeat(count, (index) => {
         const angle = -116 + (232 * index) / (count - 1);
         const { x, y } = polar(radius + fraction(index, radius) * 3, angle);
         return place(leaf(10, 5), { x, y: y + 1, turn: angle + (fraction(radius, index) - 0.5) * 50 });

@@ -1,4 +1,5 @@
 import type { Motif, MotifPath } from '@giftshop/contract/personalization/design';
+import { repeat } from '../blanks/paint/svg';
 
 /** Paths around the origin. A finished motif spans about -50 to 50. */
 export type Art = MotifPath[];
@@ -15,9 +16,6 @@ export interface Pose {
 
 const round = (value: number) => Math.round(value * 10) / 10;
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
-
-export const times = (count: number, draw: (index: number) => string) =>
-  Array.from({ length: count }, (_, index) => draw(index)).join('');
 
 /**
  * Moves path data that uses only M, L, Q, C and Z. Baking the pose into the numbers lets a whole
@@ -46,7 +44,7 @@ export const polar = (radius: number, degrees: number) => ({
 export const mirrored = (d: string) => d + place(d, { flip: true });
 
 export const radial = (count: number, d: string, offset = 0) =>
-  times(count, (index) => place(d, { turn: offset + (index * 360) / count }));
+  repeat(count, (index) => place(d, { turn: offset + (index * 360) / count }));
 
 const circlePath =
   'M0 -10C5.5 -10 10 -5.5 10 0C10 5.5 5.5 10 0 10C-5.5 10 -10 5.5 -10 0C-10 -5.5 -5.5 -10 0 -10Z';
@@ -65,7 +63,7 @@ export const petal = (length: number, width: number) =>
   place(`C${width * 0.6} ${-length} ${width} ${-length * 0.7} 0 0Z`, {});
 
 export function star(x: number, y: number, radius: number, points = 5, waist = 0.42): string {
-  const corners = times(points * 2, (index) => {
+  const corners = repeat(points * 2, (index) => {
     const corner = polar(index % 2 ? radius * waist : radius, (index * 180) / points);
     return `${index ? 'L' : 'M'}${corner.x} ${corner.y}`;
   });

@@ -1,6 +1,7 @@
+import { repeat } from '../blanks/paint/svg';
 import { fraction } from '../chance';
 import { fir } from './foliage';
-import { block, dot, heart, line, place, put, solid, times, type Art } from './pen';
+import { block, dot, heart, line, place, put, solid, type Art } from './pen';
 
 // Painted scenes that stand where the shopper's photo will go.
 
@@ -35,14 +36,14 @@ const snowyWood: Art = [
   ...sky('#8fa9c4', '#a9bed2', '#cbd3dc', '#f0dccd'),
   hill(8, '#dde6ee'),
   solid(
-    times(8, (index) =>
+    repeat(8, (index) =>
       place(fir(index), { x: -49 + index * 14, y: 18, scale: 0.24 + Math.abs(index - 3.5) * 0.09 }),
     ),
     '#43665c',
   ),
   hill(21, '#fbfcfd'),
   solid(
-    times(36, (index) => dot(fraction(index, 1) * 100 - 50, fraction(index, 2) * 66 - 50, 0.8)),
+    repeat(36, (index) => dot(fraction(index, 1) * 100 - 50, fraction(index, 2) * 66 - 50, 0.8)),
     '#ffffff',
   ),
 ];
@@ -61,7 +62,7 @@ const meadow: Art = [
   hill(4, '#a9bf94'),
   hill(20, '#7fa070'),
   solid(
-    times(22, (index) => dot(fraction(index, 3) * 100 - 50, 26 + fraction(index, 4) * 24, 1)),
+    repeat(22, (index) => dot(fraction(index, 3) * 100 - 50, 26 + fraction(index, 4) * 24, 1)),
     '#fdf6e3',
   ),
 ];

@@ -1,3 +1,4 @@
+import { repeat } from '../blanks/paint/svg';
 import { berries, bowPath, fir, firTwig, hollyLeafPath, starrySky, type Drawing } from './foliage';
 import {
   block,
@@ -13,15 +14,14 @@ import {
   radial,
   solid,
   star,
-  times,
   twinkle,
 } from './pen';
 
 const house = (x: number, width: number, height: number) =>
   `M${x} 36L${x} ${36 - height}L${x + width / 2} ${36 - height - width * 0.7}L${x + width} ${36 - height}L${x + width} 36Z` +
   dot(x + width / 2, 36 - height - width * 0.18, 1.8) +
-  times(Math.floor(height / 10), (floor) =>
-    times(2, (side) => block(x + width / 2 - 5.5 + side * 7, 39 - height + floor * 9.5, 4, 5.5)),
+  repeat(Math.floor(height / 10), (floor) =>
+    repeat(2, (side) => block(x + width / 2 - 5.5 + side * 7, 39 - height + floor * 9.5, 4, 5.5)),
   );
 
 const bellPath =
@@ -32,7 +32,7 @@ const mittenPath =
   'M-13 0L13 0L15 10C24 4 30 14 22 22L16 28C17 52 -17 52 -17 28Z' +
   block(-14, -13, 28, 11) +
   star(-1, 24, 10, 8, 0.5) +
-  times(5, (index) => dot(-9 + index * 4.5, 6, 1.1));
+  repeat(5, (index) => dot(-9 + index * 4.5, 6, 1.1));
 
 export const winter = {
   snowflake: ({ blue }) => [
@@ -60,9 +60,9 @@ export const winter = {
   'christmas-tree': ({ deep, gold, berry }) => {
     const bough = (tier: number) => place(firTwig(7 + tier * 5), { y: -27 + tier * 9.6, turn: 112 });
     return [
-      line(`M0 -33L0 48${mirrored(times(7, bough))}`, 1.2, deep),
+      line(`M0 -33L0 48${mirrored(repeat(7, bough))}`, 1.2, deep),
       solid(
-        times(6, (tier) => dot((tier % 2 ? 1 : -1) * (13 + tier * 5), -9 + tier * 11, 2.4)),
+        repeat(6, (tier) => dot((tier % 2 ? 1 : -1) * (13 + tier * 5), -9 + tier * 11, 2.4)),
         berry,
       ),
       solid(star(0, -41, 9), gold),
@@ -138,7 +138,7 @@ export const winter = {
     cutOut(
       'M-5 -14Q0 -11 5 -14C12 4 18 24 27 42Q0 54 -27 42C-18 24 -12 4 -5 -14Z' +
         heart(0, 8, 6) +
-        times(5, (index) => star(-16 + index * 8, 41 - Math.abs(index - 2) * 1.5, 2.6)),
+        repeat(5, (index) => star(-16 + index * 8, 41 - Math.abs(index - 2) * 1.5, 2.6)),
       gold,
     ),
     solid(dot(0, -25, 10), gold),
@@ -162,7 +162,7 @@ export const winter = {
       berry,
     ),
     solid(
-      times(7, (index) => dot(-29 + index * 9, 27 + (index - 3) ** 2 * 0.4, 1.3)),
+      repeat(7, (index) => dot(-29 + index * 9, 27 + (index - 3) ** 2 * 0.4, 1.3)),
       berry,
     ),
     solid(twinkle(-38, -20, 7) + twinkle(-26, -38, 4), gold),

@@ -1,3 +1,4 @@
+import { repeat } from '../blanks/paint/svg';
 import { fraction } from '../chance';
 import { berries, blossom, bowPath, firTwig, hollyLeafPath, type Drawing } from './foliage';
 import {
@@ -13,7 +14,6 @@ import {
   radial,
   solid,
   star,
-  times,
   twinkle,
 } from './pen';
 
@@ -21,7 +21,7 @@ import {
 
 /** Repeats `d` along an arc, lying clockwise along it and leaning by `lean` degrees. */
 const along = (d: string, count: number, lean: number, { from = 0, to = 360, radius = 42 } = {}) =>
-  times(count, (index) => {
+  repeat(count, (index) => {
     const angle = from + ((to - from) * index) / count;
     const wobble = fraction(index, lean) - 0.5;
     return place(d, {

@@ -1,10 +1,10 @@
+import { mix } from '@giftshop/contract/personalization/colour';
 import {
   blade,
   curve,
   disc,
   fan,
   jitter,
-  mix,
   type Part,
   type Point,
   profiles,

@@ -26,14 +26,6 @@ export function step([x, y]: Point, angle: number, distance: number): Point {
 /** From -1 to 1, always the same for the same number, so that no two petals are quite alike. */
 export const jitter = (seed: number) => Math.sin(seed * 12.9898 + 4.1) * Math.cos(seed * 3.71);
 
-export function mix(from: string, to: string, share: number): string {
-  const channel = (colour: string, index: number) => parseInt(colour.slice(1 + 2 * index, 3 + 2 * index), 16);
-  const mixed = times(3, (index) =>
-    Math.round(channel(from, index) * (1 - share) + channel(to, index) * share),
-  );
-  return `#${mixed.map((value) => value.toString(16).padStart(2, '0')).join('')}`;
-}
-
 export type Curve = (t: number) => Point;
 
 export const curve =

@@ -1,5 +1,6 @@
+import { mix } from '@giftshop/contract/personalization/colour';
 import type { Motif, MotifPath } from '@giftshop/contract/personalization/design';
-import { mix, type Part, type Point, times } from './botany';
+import { type Part, type Point, times } from './botany';
 import { flowerSize } from './flowers';
 
 const tolerance = 0.3;

@@ -1,6 +1,7 @@
+import { mix } from '@giftshop/contract/personalization/colour';
 import type { Motif, MotifPath } from '@giftshop/contract/personalization/design';
 import type { birthstones } from '@giftshop/contract/personalization/options';
-import { mix, type Point, step, times } from './botany';
+import { type Point, step, times } from './botany';
 
 const bodyColours: Record<(typeof birthstones)[number], string> = {
   Garnet: '#8c1c2e',

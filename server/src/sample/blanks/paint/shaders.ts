@@ -1,4 +1,5 @@
-import { brighten, channels, deepen, isDark, mix, white, type Rgb } from './colour';
+import { channels, mix, type Rgb } from '@giftshop/contract/personalization/colour';
+import { brighten, deepen, isDark, white } from './colour';
 
 /** A place on the canvas and the unit normal of the surface there. */
 export interface SurfacePoint {

@@ -1,4 +1,5 @@
-import { channels, umber, white } from './colour';
+import { channels } from '@giftshop/contract/personalization/colour';
+import { umber, white } from './colour';
 import { coverages, gridImage, soften } from './grid';
 import { sharedImage } from './shared';
 import { fill, place } from './svg';

@@ -1,4 +1,5 @@
-import { brighten, deepen, isDark, mix, umber, white } from './colour';
+import { mix } from '@giftshop/contract/personalization/colour';
+import { brighten, deepen, isDark, umber, white } from './colour';
 import { box, circle, sliver, trace, fullTurn, xy } from './geometry';
 import { seeded, type Random } from './random';
 import { fill, linear, place, radial, repeat, stroke, tile, within } from './svg';

@@ -1,4 +1,5 @@
-import { brighten, deepen, mix, umber, white } from '../paint/colour';
+import { mix } from '@giftshop/contract/personalization/colour';
+import { brighten, deepen, umber, white } from '../paint/colour';
 import { along, bend, circle, sliver, trace, xy, type Curve } from '../paint/geometry';
 import type { Random } from '../paint/random';
 import { fill, linear, place, radial, repeat, stroke } from '../paint/svg';

@@ -1,5 +1,6 @@
+import { mix } from '@giftshop/contract/personalization/colour';
 import { materials } from '../finishes';
-import { brighten, deepen, mix, umber, white } from '../paint/colour';
+import { brighten, deepen, umber, white } from '../paint/colour';
 import { along, box, circle, ellipse, star, trace, type Curve } from '../paint/geometry';
 import type { Random } from '../paint/random';
 import { metalTones } from '../paint/shaders';

@@ -1,4 +1,5 @@
-import { cream, deepen, isDark, mix } from '../../paint/colour';
+import { mix } from '@giftshop/contract/personalization/colour';
+import { cream, deepen, isDark } from '../../paint/colour';
 import { dome, groove, type HeightLayer } from '../../paint/heights';
 import { relief } from '../../paint/relief';
 import { matte } from '../../paint/shaders';

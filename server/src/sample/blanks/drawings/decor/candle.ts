@@ -1,5 +1,6 @@
+import { mix } from '@giftshop/contract/personalization/colour';
 import type { Draw } from '../../drawing';
-import { cream, deepen, mix } from '../../paint/colour';
+import { cream, deepen } from '../../paint/colour';
 import { ellipse } from '../../paint/geometry';
 import { fill, linear, radial, stroke, within } from '../../paint/svg';
 import { flecks } from '../../paint/textures';

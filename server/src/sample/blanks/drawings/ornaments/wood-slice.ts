@@ -1,5 +1,6 @@
+import { mix } from '@giftshop/contract/personalization/colour';
 import type { Draw } from '../../drawing';
-import { brighten, deepen, mix } from '../../paint/colour';
+import { brighten, deepen } from '../../paint/colour';
 import { box, polar, fullTurn, xy } from '../../paint/geometry';
 import { shadow } from '../../paint/shadows';
 import { fill, place, radial, repeat, stroke, within } from '../../paint/svg';
