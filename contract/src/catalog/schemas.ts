@@ -123,7 +123,7 @@ const filtersParameterSchema = z
   .max(4000)
   .transform((text, context): unknown => {
     try {
-      return JSON.parse(text || '{}');
+      return JSON.parse(text);
     } catch {
       context.addIssue({ code: 'custom', message: 'Not valid JSON' });
       return z.NEVER;
@@ -183,7 +183,7 @@ export const productPageSchema = z.object({
   total: z.int(),
   nextCursor: z.string().nullable(),
   facets: facetsSchema,
-  /** Null unless a word was corrected or dropped. */
+  /** Null unless a word was corrected, replaced or dropped. */
   rewrite: rewriteSchema.nullable(),
   pricesChangeAt: pricesChangeAtSchema,
 });

@@ -1,13 +1,15 @@
 import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
 import { apiPrefix } from '@giftshop/contract/http/protocol';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { paths } from '../config/paths';
 import { notFound } from '../shop/refusal';
 import type { Shop } from '../shop/shop';
 import { protectPages } from './security-headers';
 
 const hashedName = /[.-][\w-]{8,}\.(js|css|ttf|png)$/;
+
+const isHashed = ({ url }: FastifyRequest) => hashedName.test(url.split('?', 1)[0] ?? '');
 
 /** Serves the app's web build and the console. Each is one page that handles its own paths. */
 export async function serveWebPages(app: FastifyInstance, shop: Shop) {
@@ -23,12 +25,12 @@ export async function serveWebPages(app: FastifyInstance, shop: Shop) {
         await protectPages(pages, shop);
         await pages.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
         pages.addHook('onSend', async (request, reply) => {
-          const lasting = reply.statusCode < 400 && hashedName.test(request.url);
+          const lasting = reply.statusCode < 400 && isHashed(request);
           reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
         });
         pages.setNotFoundHandler((request, reply) => {
           if (request.url.startsWith(`${apiPrefix}/`)) throw notFound('That route');
-          if (request.method !== 'GET' || hashedName.test(request.url)) throw notFound('That file');
+          if (!['GET', 'HEAD'].includes(request.method) || isHashed(request)) throw notFound('That file');
           return reply.code(200).sendFile('index.html');
         });
       },

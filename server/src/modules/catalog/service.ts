@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@giftshop/contract/calendar/dates';
+import { minuteMs, type CalendarDate } from '@giftshop/contract/calendar/dates';
 import type {
   Category,
   Filters,
@@ -32,7 +32,7 @@ const daysLeftOf = derived((_: SiteRow) => new LRUCache<string, number>({ max: 5
 /** The production days that still meet a date. They change only on the hour, and no time zone is finer than 15 minutes. */
 export function daysLeftUntil(shop: Shop, siteId: string, date: CalendarDate): number {
   const [site, now] = [siteOf(shop, siteId), shop.clock.now()];
-  const key = `${date} ${Math.floor(now.getTime() / (15 * 60_000))}`;
+  const key = `${date} ${Math.floor(now.getTime() / (15 * minuteMs))}`;
   return remember(daysLeftOf(site), key, () => productionDaysAvailable(site, date, now));
 }
 

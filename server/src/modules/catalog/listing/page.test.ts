@@ -198,6 +198,7 @@ test.each([
   ['gold stocking', {}, 'Gold'],
   ['red stocking', { maxPrice: 1100 }, 'Forest Green'],
   ['rose stocking', {}, 'Forest Green'],
+  ['rose gold stocking', {}, 'Rose Gold'],
 ])('a search for "%s" with %j shows the style %s', async (query, criteria, shown) => {
   const names = ['Forest Green', 'Rose Gold', 'Gold', 'Red'];
   const styles = names.map((styleName, index) => ({ id: styleName, styleName, price: 1000 + index * 100 }));

@@ -1,5 +1,5 @@
 import { correctionOf } from './corrections';
-import { isProminent, type Term, type Word, type WordIndex } from './word-index';
+import { isProminent, shortestPart, type Term, type Word, type WordIndex } from './word-index';
 
 /** What one word of a query stands for. */
 export interface Meaning {
@@ -20,7 +20,6 @@ export interface Reading {
   meanings: Meaning[];
 }
 
-const shortestPart = 3;
 const longestWord = 40;
 /** "framed" is a form of "frame", but "cupcake" is none of "cup". */
 const longestEnding = 3;
@@ -39,13 +38,12 @@ function isPartOf(part: string, whole: string): boolean {
 }
 
 function compoundsWith(index: WordIndex, text: string): Term[] {
-  if (index.compounds.length === 0) return [];
-  const parts = [...new Set([index.reader.stemOf(text), index.reader.termOf(text)])].filter(
-    ({ length }) => length >= shortestPart,
+  if (!index.reader.compounds) return [];
+  return [...new Set([index.reader.stemOf(text), index.reader.termOf(text)])].flatMap((part) =>
+    [...(index.compounds.get(part.slice(0, shortestPart)) ?? [])]
+      .filter(({ stem }) => isPartOf(part, stem))
+      .map(({ term }) => term),
   );
-  return index.compounds
-    .filter(([stem]) => parts.some((part) => isPartOf(part, stem)))
-    .map(([, term]) => term);
 }
 
 /** A word of a title is taken as finished, unless the shopper is still typing it. */
@@ -94,12 +92,15 @@ function splitCompound(index: WordIndex, text: string, partsLeft = 3): Meaning[]
 
 /** The known word inside one that is unknown: "golf" in "golfer", and "Tasse" at the end of "Kaffeetasse". */
 function coreOf(index: WordIndex, text: string): Meaning[] | undefined {
-  const { compounds, derivedEnding } = index.reader;
+  const { compounds, derivedEnding, spellingOf, stemOf } = index.reader;
   const bare = derivedEnding.test(text) && meaningOf(index, text.replace(derivedEnding, ''));
   if (bare && [bare.exact, ...bare.near].some((term) => term?.title.count)) return [bare];
   for (let cut = shortestPart + 1; compounds && cut < text.length - shortestPart; cut++) {
-    const tail = meaningsOfPart(index, text.slice(cut));
-    if (tail?.some(({ isFiller }) => !isFiller)) return tail;
+    const tail = text.slice(cut);
+    // So short a stem is often there by chance, unless it is spelled out: "Glücksbringer" ends in no ring.
+    const isSpelled = [tail, tail.slice(0, -1)].some((word) => index.bySpelling.has(spellingOf(word)));
+    const meanings = isSpelled || stemOf(tail).length > 4 ? meaningsOfPart(index, tail) : undefined;
+    if (meanings?.some(({ isFiller }) => !isFiller)) return meanings;
   }
   return undefined;
 }

@@ -134,7 +134,7 @@ describe('what shoppers mean', async () => {
     ['unique dog lover gifts', [dog], undefined],
     ['golfer', [ring], 'golf'],
     ['cup', [zodiac, dog], undefined],
-    ['ring with birthstone', [ring], 'ring with'],
+    ['ring with birthstone', [ring], 'ring'],
     ['50 birthday', [poppy, locket], 'birthday'],
     ['glass', [candle], undefined],
     ['wine glass', [], undefined],
@@ -198,6 +198,12 @@ describe('German', async () => {
     ['Omatasse', 'tasse'],
   ])('%s falls back to its last part', (query, instead) => {
     expect(find(query)).toMatchObject({ titles: [cup], rewrite: { query: instead } });
+  });
+
+  test('an ending that only looks like a word is not searched for', async () => {
+    const own = await searcherOf([{ title: 'Ring' }], 'de');
+    expect(own.find('Heilsbringer').titles).toEqual([]);
+    expect(own.find('Edelstahlringe').titles).toEqual(['Ring']);
   });
 
   test('a compound that only a description has also finds what has its parts', async () => {

@@ -80,14 +80,20 @@ function bestNarrowing(index: WordIndex, matches: Match[]) {
   );
 }
 
+/** A compound that was only split is as it was typed. */
+function textOf({ typed, hits }: Match): string {
+  const texts = hits.map(({ meaning }) => meaning.text);
+  return texts.join('') === typed ? typed : texts.join(' ');
+}
+
 function rewriteOf(used: Match[], dropped: string[]): Rewrite | null {
-  const changes = used.map(({ typed, hits }) => {
-    const texts = hits.map(({ meaning }) => meaning.text);
-    return { from: typed, to: texts.join('') === typed ? typed : texts.join(' ') };
-  });
-  const corrected = changes.filter(({ from, to }) => from !== to);
+  const corrected = used
+    .map((match) => ({ from: match.typed, to: textOf(match) }))
+    .filter(({ from, to }) => from !== to);
   if (corrected.length + dropped.length === 0) return null;
-  const words = changes.flatMap(({ to }) => to.split(' '));
+  // "locket with photo" without its last word is "locket".
+  const said = used.filter(({ hits }) => dropped.length === 0 || required(hits).length > 0);
+  const words = said.flatMap((match) => textOf(match).split(' '));
   return { query: [...new Set(words)].join(' '), corrected, dropped };
 }
 

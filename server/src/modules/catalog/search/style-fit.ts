@@ -7,7 +7,7 @@ import type { Term, WordIndex } from './word-index';
 export interface StyleFit {
   /** Only these have a style that fits at all. */
   products: Bitset;
-  /** The share of the style's name that was searched for. */
+  /** The share of the style's name that was searched for, and more for a whole name of several words. */
   of(product: number, style: number): number;
 }
 
@@ -26,6 +26,7 @@ export function styleFitOf(index: WordIndex, hits: Hits[]): StyleFit | undefined
     ),
     of(product, style) {
       const name = index.styleTerms[style] ?? [];
+      if (name.length > 1 && name.every((term) => titlesByTerm.has(term))) return name.length;
       let found = 0;
       for (const term of name) {
         const titles = titlesByTerm.get(term);

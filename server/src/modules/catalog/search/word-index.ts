@@ -28,6 +28,14 @@ export interface Word {
   isUsed: boolean;
 }
 
+interface Compound {
+  stem: string;
+  term: Term;
+}
+
+/** In letters. */
+export const shortestPart = 3;
+
 /** The part of a catalogue that search reads. */
 interface Indexed {
   entries: Entry[];
@@ -42,8 +50,8 @@ export interface WordIndex extends Omit<Indexed, 'categories'> {
   terms: Map<string, Term>;
   bySpelling: SearchableMap<Word>;
   bySound: Map<string, Word[]>;
-  /** The words of titles and labels with their stems, in a language that builds compounds. */
-  compounds: [stem: string, term: Term][];
+  /** In a language that builds compounds: the words of titles and labels, by each shortest part of their stems. */
+  compounds: Map<string, Set<Compound>>;
   /** By style: the terms in its name. */
   styleTerms: Term[][];
 }
@@ -125,14 +133,18 @@ export async function buildWordIndex(
     terms,
     bySpelling: new SearchableMap(),
     bySound: new Map(),
-    compounds: [],
+    compounds: new Map(),
     styleTerms,
   };
   await inSlices([...words.values()], (word) => {
     index.bySpelling.set(word.spelling, word);
     remember(index.bySound, soundOf(word.spelling), (): Word[] => []).push(word);
-    if (reader.compounds && word.isUsed && isProminent(word.term))
-      index.compounds.push([reader.stemOf(word.text), word.term]);
+    if (!reader.compounds || !word.isUsed || !isProminent(word.term)) return;
+    const compound = { stem: reader.stemOf(word.text), term: word.term };
+    for (let end = shortestPart; end <= compound.stem.length; end++) {
+      const part = compound.stem.slice(end - shortestPart, end);
+      remember(index.compounds, part, () => new Set<Compound>()).add(compound);
+    }
   });
   return index;
 }

@@ -1,5 +1,9 @@
 import type { LanguageRules } from './rules';
 
+const months = 'january february march april may june july august september october november december'.split(
+  ' ',
+);
+
 export const english: LanguageRules = {
   respell: (word) =>
     word
@@ -12,7 +16,7 @@ export const english: LanguageRules = {
     'jewelry jewellery',
     'mom mum mommy mummy mother mama',
     'dad daddy father papa',
-    'grandma grandmother granny gran nan nana nanna',
+    'grandma grandmother granny gran nan nana nanna nanny',
     'grandpa grandfather grandad granddad gramps',
     'kid child children',
     'pillow cushion',
@@ -54,7 +58,14 @@ export const english: LanguageRules = {
     zodiac: 'star sign, sun sign, birth sign, zodiac sign, astrology sign, horoscope sign, constellation',
     ornament: 'tree decoration, hanging decoration, tree hanger',
     'secret santa': 'stocking filler, stocking stuffer, white elephant, kris kringle',
-    'christmas newlyweds': 'first christmas married, first married christmas',
+    'christmas newlyweds': 'our first christmas, first christmas married, first married christmas',
+    santa: 'father christmas, santa claus',
+    'birth flower': months.map((month) => `${month} birth flower`).join(),
+    box: 'crate',
+    music: 'musician',
+    baby: 'nursery',
+    brother: 'brother in law',
+    sister: 'sister in law',
     gingerbread: 'gingerbread man',
     'cutting board':
       'chopping board, cheese board, serving board, charcuterie board, bread board, charcuterie',
@@ -79,7 +90,7 @@ export const english: LanguageRules = {
     'new baby': 'baby shower, pregnancy, expecting, gender reveal',
     'new home': 'new house, first home, house warming, moving house',
     'thank you': 'teacher, coach, nurse, retirement, farewell, leaving, appreciation, hostess, thanks',
-    friends: 'coworker, co worker, colleague, boss, neighbor, roommate',
+    friends: 'friendship, coworker, co worker, colleague, boss, neighbor, roommate',
     'best friend': 'bff, bestie',
     grandchildren: 'grandson, granddaughter',
     kids: 'teen, teenage, teenager, toddler, tween',
