@@ -1,7 +1,7 @@
 export const maxImportBytes = 200 * 1024 * 1024;
 export const importTooLarge = 'This file is over 200 MB. Split it and import the parts one by one.';
 
-/** A byte order mark, as on UTF-16 files, overrides the choice. */
+/** A UTF-16 file is known by its byte order mark, whatever the choice. */
 export const encodings = ['utf-8', 'windows-1252', 'macintosh'] as const;
 export type Encoding = (typeof encodings)[number];
 

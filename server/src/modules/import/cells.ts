@@ -16,6 +16,10 @@ export const or =
 /** A blank cell says nothing, like a column that the file lacks. */
 export const optional = <Value>(parse: (text: string) => Value) => or(parse, undefined);
 
+/** Null is a value, unlike for `??`. */
+export const given = <Value>(value: Value | undefined, stored: Value) =>
+  value === undefined ? stored : value;
+
 export function line(text: string): string {
   if (text.length > productLimits.line)
     throw new CellError(`It is over ${productLimits.line} characters long.`);

@@ -21,6 +21,7 @@ export const headers = {
   stylePicture: ['Variant Image', 'Variant image URL'],
   status: ['Status'],
   taxonomy: ['Product Category'],
+  giftCard: ['Gift Card'],
   // The shop's own.
   categories: ['Categories'],
   occasions: ['Occasions'],

@@ -15,7 +15,7 @@ import { stylePictures } from './pictures';
 
 type Cells = Partial<Record<Column, string | number | null>>;
 
-const readOnly: Column[] = ['option2', 'option3', 'taxonomy'];
+const readOnly: Column[] = ['option2', 'option3', 'taxonomy', 'giftCard'];
 const exported = columns.filter((column) => !readOnly.includes(column));
 // A spreadsheet that splits at semicolons or tabs must not find the start of a formula there.
 const dialect = { record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ } as const;

@@ -2,7 +2,19 @@ import { tidyText } from '@giftshop/contract/products/text';
 import { Parser } from 'htmlparser2';
 
 const markup = /<[a-z!/][^<>]*>|&#?\w+;/i;
-const unseen = new Set(['script', 'style', 'title', 'iframe', 'noscript', 'template', 'svg', 'object']);
+const unseen = new Set([
+  'script',
+  'style',
+  'title',
+  'iframe',
+  'noscript',
+  'template',
+  'svg',
+  'object',
+  'video',
+  'audio',
+  'xml',
+]);
 const paragraphs = new Set([
   'p',
   'ul',

@@ -1,5 +1,4 @@
-import { priceSchema } from '@giftshop/contract/http/schemas';
-import { currencyDecimals, toMajorUnits } from '@giftshop/contract/money/format';
+import { currencyDecimals } from '@giftshop/contract/money/format';
 import { CellError, quoted } from './findings';
 
 const plain = /^-?\d+(?:\.\d\d?)?$/;
@@ -55,7 +54,6 @@ const signOf = (currency: string, currencyDisplay: 'symbol' | 'narrowSymbol') =>
 export function priceReader(currency: string): (text: string) => number {
   const signs = [currency, signOf(currency, 'symbol'), signOf(currency, 'narrowSymbol')];
   const unit = 10 ** currencyDecimals(currency);
-  const highest = priceSchema.maxValue ?? 0;
   return (text) => {
     const [sign = ''] = text.length > longest ? [] : (/[a-z]{0,2}\p{Sc}|\b[A-Z]{3}\b/iu.exec(text) ?? []);
     const major = onlyReading(text, readingsOf(text.replace(sign, '').trim()), 'a price');
@@ -64,8 +62,7 @@ export function priceReader(currency: string): (text: string) => number {
     const minor = Math.round(major * unit);
     // Spreadsheets write 19.99 as 19.989999999999998.
     if (Math.abs(major * unit - minor) > 1e-3) throw new CellError(`${quoted(text)} has too many decimals.`);
-    if (minor < 0 || minor > highest)
-      throw new CellError(`${quoted(text)} is not between 0 and ${toMajorUnits(highest, currency)}.`);
+    if (minor < 0) throw new CellError(`${quoted(text)} is below 0.`);
     return minor;
   };
 }

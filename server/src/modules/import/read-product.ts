@@ -3,12 +3,25 @@ import { productLimits } from '@giftshop/contract/products/limits';
 import { pool } from '../catalog/snapshot/work';
 import type { ProductRow } from '../catalog/tables';
 import type { ProductRecord } from '../products/record';
-import { choice, fields, instant, isActiveStatus, line, listOf, oneOf, optional, or, truth } from './cells';
+import {
+  choice,
+  fields,
+  given,
+  instant,
+  isActiveStatus,
+  line,
+  listOf,
+  oneOf,
+  optional,
+  or,
+  truth,
+} from './cells';
 import type { Column } from './columns';
+import { quoted } from './findings';
 import { guessPlace } from './guess';
 import { htmlToText } from './html';
 import { share } from './numbers';
-import { given, readStyles, type StyleContext } from './read-styles';
+import { readStyles, type StyleContext } from './read-styles';
 import type { Row } from './sheet';
 
 interface Context extends StyleContext {
@@ -66,13 +79,17 @@ export function productReader(context: Context) {
       sheet.read(rowWith(column) ?? lead, column, parse);
 
     if (isNew && !sheet.line(lead, 'title'))
-      sheet.fail(lead, 'title', 'The handle is new, and a new product needs a title.');
+      sheet.fail(lead, 'title', `The handle ${quoted(stored.handle)} is new, and a new product needs a title.`);
     const rival = rows.find(
       (row) =>
         row !== lead && sheet.cell(row, 'title') && sheet.line(row, 'title') !== sheet.line(lead, 'title'),
     );
     if (rival) sheet.warn(rival, 'title', `Row ${lead.number} has the same handle, and its title is used.`);
     const switches = [read('published', optional(truth)), read('status', optional(isActiveStatus))];
+    if (read('giftCard', optional(truth))) {
+      sheet.warn(lead, 'giftCard', 'The shop issues no gift cards, so this one is inactive.');
+      switches.push(false);
+    }
     const categoryIds = read('categories', categoryList);
     const product: ProductRow = {
       ...stored,

@@ -1,3 +1,4 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
@@ -78,6 +79,9 @@ export async function readSheet(
 ) {
   if (workbookSignatures.includes(file.toString('hex', 0, 4)))
     sheet.giveUp('This is an Excel workbook or a ZIP archive, not a CSV file. Save it as "CSV UTF-8".');
+  // Any bytes are valid in the older encodings, so "Café" would be stored as "CafÃ©" without a word.
+  if (encoding !== 'utf-8' && !isAscii(file) && isUtf8(file))
+    sheet.giveUp(`This file is UTF-8, not ${encoding}. Choose UTF-8 as its encoding.`);
   const csv = Buffer.from(legacyHookDecode(file, encoding));
   // A replacement character that the file itself spells is only text.
   const hasUnreadable = csv.includes('\uFFFD') && !file.includes('\uFFFD');

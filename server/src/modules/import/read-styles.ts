@@ -1,13 +1,13 @@
 import { onlyStyleName, productLimits } from '@giftshop/contract/products/limits';
 import { styleNameFrom } from '@giftshop/contract/products/text';
-import { isHonestCompareAt, maxPercentOff } from '@giftshop/contract/promotions/price';
 import type { VariantRow } from '../catalog/tables';
 import { styleMaker, type ProductRecord } from '../products/record';
-import { artwork, line, optional, or, sellsWithoutStock, truth } from './cells';
+import { artwork, given, line, optional, or, sellsWithoutStock, truth } from './cells';
 import type { Column } from './columns';
 import { quoted } from './findings';
 import { wholeNumber } from './numbers';
 import { readGallery, readStylePictures } from './pictures';
+import { readPrices } from './prices';
 import type { Row, Sheet } from './sheet';
 
 export interface StyleContext {
@@ -22,10 +22,6 @@ const styleColumns: Column[] = [...optionColumns, 'sku', 'price', 'compareAtPric
 
 export const styleRowsOf = (sheet: Sheet, rows: Row[]) =>
   rows.filter((row) => styleColumns.some((column) => sheet.cell(row, column)));
-
-/** Null is a value, unlike for `??`. */
-export const given = <Value>(value: Value | undefined, stored: Value) =>
-  value === undefined ? stored : value;
 
 function nameOf(sheet: Sheet, row: Row): string | undefined {
   const values = optionColumns.map((column) => sheet.line(row, column)).filter(Boolean);
@@ -61,14 +57,7 @@ function readArtwork({ sheet, designIds }: StyleContext, row: Row, stored: Varia
 
 function readStyle(context: StyleContext, row: Row, stored: VariantRow, gallery?: string[]): VariantRow {
   const { sheet } = context;
-  const price = sheet.read(row, 'price', optional(context.price)) ?? stored.price;
-  const compareAtPrice =
-    given(sheet.read(row, 'compareAtPrice', or(context.price, null)), stored.compareAtPrice) || null;
-  if (price === 0) sheet.warn(row, 'price', 'The style has no price, so it is not on sale.');
-  else if (sheet.cell(row, 'price') === '')
-    sheet.warn(row, 'price', 'The cell is blank, so the price stays as it is.');
-  else if (compareAtPrice && compareAtPrice > price && !isHonestCompareAt(price, compareAtPrice))
-    sheet.warn(row, 'compareAtPrice', `That is over ${maxPercentOff}% off, so shoppers will not see it.`);
+  const { price, compareAtPrice } = readPrices(context, row, stored);
   // A file that describes whole products sells what it lists; a price or stock list switches nothing on.
   const isWanted =
     sheet.read(row, 'styleActive', optional(truth)) ??

@@ -1,11 +1,11 @@
 import { PassThrough, Readable } from 'node:stream';
-import { idSchema } from '@giftshop/contract/http/schemas';
 import {
   encodings,
   importTooLarge,
   maxImportBytes,
   type ImportLine,
 } from '@giftshop/contract/import/protocol';
+import { siteQuerySchema } from '@giftshop/contract/sites/schemas';
 import { z } from 'zod';
 import { staffOf } from '../../http/callers';
 import { invalid, Refusal } from '../../shop/refusal';
@@ -14,8 +14,6 @@ import { siteOf } from '../sites/service';
 import { recordChange } from '../staff/changes';
 import { exportProducts } from './export';
 import { failedImport, importProducts } from './service';
-
-const siteQuery = z.object({ site: idSchema });
 
 export function importRoutes(api: Api, shop: Shop) {
   api.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
@@ -33,7 +31,7 @@ export function importRoutes(api: Api, shop: Shop) {
       schema: {
         summary: 'Import a product CSV. Answers lines of JSON: progress, and last the report',
         consumes: ['text/csv'],
-        querystring: siteQuery.extend({
+        querystring: siteQuerySchema.extend({
           dryRun: z.stringbool().default(false),
           encoding: z.enum(encodings).default('utf-8'),
         }),
@@ -76,7 +74,10 @@ export function importRoutes(api: Api, shop: Shop) {
 
   api.get(
     '/admin/export',
-    { config: { access: 'staff' }, schema: { summary: "A site's products as CSV", querystring: siteQuery } },
+    {
+      config: { access: 'staff' },
+      schema: { summary: "A site's products as CSV", querystring: siteQuerySchema },
+    },
     ({ query }, reply) => {
       const csv = Readable.from(exportProducts(shop, siteOf(shop, query.site)), { objectMode: false });
       return reply.type('text/csv; charset=utf-8').header('content-disposition', 'attachment').send(csv);
