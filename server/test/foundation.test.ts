@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+import { priceMemoryMs } from '@giftshop/contract/promotions/price';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createLog } from '../src/config/log';
@@ -5,7 +7,9 @@ import { copyRows } from '../src/db/copy-rows';
 import { createJobRunner } from '../src/jobs/runner';
 import { products } from '../src/modules/catalog/tables';
 import { loadPriceBook } from '../src/modules/promotions/price-book';
+import { formerPrices } from '../src/modules/promotions/tables';
 import { siteOf } from '../src/modules/sites/service';
+import { ago } from '../src/shop/clock';
 import { addProduct, addPromotion } from './support/fixtures';
 import { quartersPhoto, upload } from './support/personalization';
 import { startTestShop } from './support/test-shop';
@@ -118,6 +122,35 @@ describe('the database', () => {
     await runner.drain();
     await runner.stop();
     expect(seen).toEqual([{ n: 1 }]);
+  });
+
+  it('has a working process take up a job by itself, and finish it before it stops', async () => {
+    const steps = [];
+    const runner = createJobRunner(t.shop.database, t.shop.log);
+    const run = async () => {
+      steps.push('begun');
+      await setTimeout(200);
+      steps.push('done');
+    };
+    await runner.open([{ name: 'slow-note', run }]);
+    await runner.startWorking();
+    await runner.send(t.shop.db, { name: 'slow-note' }, {});
+    await expect.poll(() => steps, { timeout: 20_000 }).toContain('begun');
+    await runner.stop();
+    expect(steps).toEqual(['begun', 'done']);
+  });
+
+  it('forgets a former price once no quote can depend on it', async () => {
+    const rows = [priceMemoryMs + 1, priceMemoryMs - 1].map((age, price) => ({
+      siteId: 'de',
+      productId: 'de-1',
+      variantId: 'de-1-1',
+      price,
+      until: ago(t.shop, age),
+    }));
+    await t.shop.db.insert(formerPrices).values(rows);
+    await t.runSweeps('forget-old-prices');
+    expect(await t.shop.db.select().from(formerPrices)).toEqual([rows[1]]);
   });
 
   it('prices from the stored promotions', async () => {

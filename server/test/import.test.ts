@@ -1,54 +1,11 @@
 import { text } from 'node:stream/consumers';
-import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { exportProducts } from '../src/modules/import/export';
-import { importProducts } from '../src/modules/import/service';
-import { findRecords, updateStyles } from '../src/modules/products/record-repository';
-import { allHandles } from '../src/modules/products/repository';
 import { formerPrices } from '../src/modules/promotions/tables';
 import { siteOf } from '../src/modules/sites/service';
-import { seedSampleShop } from '../src/sample/seed';
-import { addToCart, placeOrder } from './support/orders';
-import { startTestShop } from './support/test-shop';
+import { addToCart } from './support/orders';
+import { startImportingShop } from './support/importing-shop';
 
-const t = await startTestShop();
-await seedSampleShop(t.shop, 60);
-const staff = await t.staff();
-
-const linesOf = (body) =>
-  body
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line));
-const post = (file, query = 'site=us') =>
-  staff.post(`/admin/import?${query}`, Buffer.from(file), { 'content-type': 'text/csv' });
-const send = async (file, query?) => linesOf((await post(file, query)).body).at(-1).report;
-const stored = async (handle, site = 'us') => (await findRecords(t.shop.db, site, [handle]))[0];
-const listed = async (query) => (await t.anonymous.get(`/products?site=us&${query}`)).body.items;
-
-/** A site's products without what ties them to the site. */
-async function catalogueOf(site) {
-  const records = await findRecords(t.shop.db, site, await allHandles(t.shop.db, site));
-  return records.map(({ product, styles, fields }) => ({
-    product: {
-      ...product,
-      id: '',
-      siteId: '',
-      categoryIds: product.categoryIds.map((id) => id.slice(site.length)),
-    },
-    styles: styles.map((style) => ({ ...style, id: '', productId: '' })),
-    fields,
-  }));
-}
-
-let sites = 0;
-async function emptySite() {
-  const id = `copy${'abcdefghij'[sites++]}`;
-  const added = await staff.post('/admin/sites', { ...(await t.anonymous.get('/sites')).body[0], id });
-  expect(added.status).toBeLessThan(300);
-  return id;
-}
+const { t, staff, linesOf, post, send, stored, listed } = await startImportingShop();
 
 const shopifyExport = `Handle,Title,Body (HTML),Type,Tags,Published,Option1 Value,Option2 Value,Variant SKU,Variant Inventory Tracker,Variant Inventory Qty,Variant Inventory Policy,Variant Price,Variant Compare At Price,Image Src,Variant Image
 fir-mug,Quokka Christmas Mug,"<p>Tea &amp; <b>cake</b></p><script>x()</script>
@@ -146,6 +103,30 @@ describe("Shopify's export", () => {
     ]);
   });
 
+  it('may hold a gift card, a placeholder price, markets, metafields and pasted markup', async () => {
+    const { warnings, errors } = await send(
+      [
+        'Handle,Title,Body (HTML),Gift Card,Variant Price,Variant Compare At Price,Price / International,Included / Germany,Occasions (product.metafields.custom.occasions),Google Shopping / Custom Product',
+        'voucher,Voucher,,true,25.00,,27.00,true,,FALSE',
+        'tiara,Tiara,,false,99999.00,,,true,gala,',
+        'cameo,Cameo,"<meta charset=""utf-8""><!--[if gte mso 9]><xml>Normal</xml><![endif]--><p>Carved<o:p></o:p></p><p>&nbsp;</p><video>No video</video><img src=""data:image/png;base64,AAAA"">",false,30.00,99999999999.00,,,,',
+      ].join('\n'),
+    );
+    expect([errors, warnings]).toEqual([
+      [],
+      [
+        expect.stringMatching(/^Row 2, column "Gift Card": .* inactive/),
+        expect.stringMatching(/^Row 3, column "Variant Price": .* not on sale/),
+        expect.stringMatching(/^Row 4, column "Variant Compare At Price": .* left out/),
+      ],
+    ]);
+    expect(await Promise.all(['voucher', 'tiara', 'cameo'].map((handle) => stored(handle)))).toMatchObject([
+      { product: { active: false }, styles: [{ price: 2500 }] },
+      { product: { occasionTags: [] }, styles: [{ price: 0, active: false }] },
+      { product: { description: 'Carved' }, styles: [{ price: 3000, compareAtPrice: null }] },
+    ]);
+  });
+
   it('may have the newer headers, our own, and 100 styles', async () => {
     const rows = Array.from({ length: 99 }, (_, size) => `big,,,${size},5,3,shopify,CONTINUE,,,,,`);
     const file = [
@@ -193,13 +174,14 @@ describe('a file as people save it', async () => {
       expect.stringMatching(/^Row 2, column "Title": .*windows-1252/),
     ]);
     expect(await send(file, 'site=us&encoding=windows-1252')).toMatchObject({ unchanged: 1 });
+    expect((await send(clean, 'site=us&encoding=windows-1252')).errors).toEqual([expect.stringContaining('Choose UTF-8')]);
   });
 
   it.each([
     ['b,B,1.234', /^Row 3, column "Price": "1.234" could mean 1.234 or 1234/],
     ['b,B,12 €', /^Row 3, column "Price": .* not in USD/],
     ['b,B,twelve', /^Row 3, column "Price": .* not a price/],
-    ['b,B,-5', /^Row 3, column "Price": .* not between/],
+    ['b,B,-5', /^Row 3, column "Price": .* below 0/],
     ['b,B,12,50', /^Row 3: .* more cells than the header/],
     ['b,"B,12', /^Row 3, column "Title": .* none closes it/],
     ['b,,12', /^Row 3, column "Title": .* needs a title/],
@@ -221,159 +203,5 @@ describe('a file as people save it', async () => {
   it('gets a list of errors that is bounded', async () => {
     const { errors } = await send(`Handle,Title,Price\n${',,1\n'.repeat(1500)}`);
     expect([errors.length, errors.at(-1)]).toEqual([101, '… and 1,400 more.']);
-  });
-});
-
-const styleForm = {
-  styleName: 'Oak',
-  sku: null,
-  imageUrls: [],
-  price: 2000,
-  compareAtPrice: null,
-  stock: null,
-  productionDays: 2,
-  active: true,
-};
-const productForm = {
-  title: 'Numbat Board',
-  description: '',
-  shape: 'board',
-  categoryIds: ['us-home'],
-  occasionTags: [],
-  recipientTags: [],
-  tags: [],
-  christmasCollection: null,
-  active: true,
-  styles: [styleForm],
-};
-
-describe('the editor', () => {
-  const create = async (...styles) =>
-    (
-      await staff.post('/admin/products?site=us', {
-        ...productForm,
-        styles: styles.map((it) => ({ ...styleForm, ...it })),
-      })
-    ).body;
-  const edit = (product, change) =>
-    staff.put(`/admin/products/${product.id}`, {
-      ...product,
-      styles: [{ ...product.styles[0], stockWas: product.styles[0].stock, ...change }],
-    });
-
-  it('does not undo what was sold while the form was open', async () => {
-    const product = await create({ stock: 10 });
-    const shopper = await t.shopper();
-    await addToCart(shopper, product.styles[0].id, { quantity: 3 });
-    expect((await placeOrder(shopper)).status).toBeLessThan(300);
-    expect((await edit(product, { price: 2500 })).body.styles).toMatchObject([{ price: 2500, stock: 7 }]);
-    expect((await edit(product, { stock: 15 })).body.styles).toMatchObject([{ stock: 12 }]);
-    expect((await edit(product, { stock: null })).body.styles).toMatchObject([{ stock: null }]);
-  });
-
-  it('keeps a sale that lands between reading the stock and writing it', async () => {
-    const { handle } = await create({ stock: 7 });
-    const [style] = (await stored(handle)).styles;
-    await updateStyles(t.shop.db, [{ ...style, stock: 10, stockRead: 10 }]);
-    expect((await stored(handle)).styles).toEqual([style]);
-  });
-
-  it('refuses a free style, two of one name, a script as a picture and a foreign category', async () => {
-    const product = await create({}, { styleName: 'Ash' });
-    expect(product.handle).toMatch(/^numbat-board-\w+$/);
-    const answers = [
-      await edit(product, { price: 0 }),
-      await edit(product, { styleName: 'Ash' }),
-      await edit(product, { imageUrls: ['javascript:alert(1)'] }),
-      await edit({ ...product, categoryIds: ['de-home'] }, {}),
-    ];
-    expect(answers.map(({ status }) => status)).toEqual([400, 400, 400, 404]);
-    expect((await staff.get(`/admin/products/${product.id}`)).body).toEqual(product);
-  });
-
-  it('finds what needs attention, as the dashboard counts it', async () => {
-    const soldOut = await create({ stock: 0, sku: 'NB-100%' });
-    const hidden = await create({ price: 6999, compareAtPrice: 10_000 });
-    await create({ price: 7000, compareAtPrice: 10_000 });
-    const find = async (query) => (await staff.get(`/admin/products?site=us&${query}`)).body;
-    expect((await find('q=board+numbat&state=soldOut')).items).toEqual([soldOut]);
-    expect((await find('q=nb-100%25')).items).toEqual([soldOut]);
-    expect((await find('q=numbat&state=compareAtHidden')).items).toEqual([hidden]);
-    expect((await find('q=wombat&state=inactive')).items).toMatchObject([{ handle: 'hidden-hat' }]);
-    expect((await staff.get('/admin/dashboard?site=us')).body.todo).toMatchObject({
-      productsSoldOut: (await find('state=soldOut')).total,
-      compareAtHidden: 2,
-    });
-  });
-});
-
-describe('an export', () => {
-  it('gives the same catalogue, with fields and artwork, on the same site and on an empty one', async () => {
-    const file = (await staff.get('/admin/export?site=us')).bytes;
-    expect(await send(file)).toMatchObject({ created: 0, changed: 0, errors: [] });
-    const copy = await emptySite();
-    await send(file, `site=${copy}`);
-    expect(await catalogueOf(copy)).toEqual(await catalogueOf('us'));
-    expect(
-      (await catalogueOf(copy)).filter(({ fields, styles }) => fields.length && styles[0].artwork).length,
-    ).toBe(60);
-  });
-
-  it('brings back whatever staff typed, and holds no formula', async () => {
-    const pieces = [
-      ...`=+-@'",;<>&\t\n\r \u00a0\\/07aé😀\uFFFD`,
-      '<b>',
-      '&amp;',
-      'none',
-      'Default Title',
-      'Handle',
-    ];
-    const typed = fc.array(fc.constantFrom(...pieces), { maxLength: 6 }).map((parts) => parts.join(''));
-    const style = fc.record({
-      styleName: typed,
-      sku: fc.option(typed),
-      imageUrls: fc.shuffledSubarray([
-        'https://cdn.example/a,b.jpg',
-        'http://cdn.example/"c"',
-        '/api/v1/uploads/d',
-      ]),
-      price: fc.integer({ min: 1, max: 4_000_000 }),
-      compareAtPrice: fc.option(fc.nat(4_000_000)),
-      stock: fc.option(fc.nat(5000)),
-      productionDays: fc.nat(60),
-      active: fc.boolean(),
-    });
-    const forms = fc.record({
-      title: typed,
-      description: fc.tuple(typed, typed, typed).map((parts) => parts.join('')),
-      shape: typed,
-      tags: fc.array(
-        typed.map((tag) => `${tag.replaceAll(',', '')}x`),
-        { maxLength: 3 },
-      ),
-      active: fc.boolean(),
-      styles: fc.array(style, { minLength: 1, maxLength: 3 }),
-    });
-    const [source, copy] = [await emptySite(), await emptySite()];
-    for (const form of fc.sample(forms, { seed: 2027, numRuns: 100 }))
-      await staff.post(`/admin/products?site=${source}`, {
-        ...productForm,
-        categoryIds: [`${source}-home`],
-        ...form,
-      });
-    const catalogue = await catalogueOf(source);
-    expect(catalogue.length).toBeGreaterThan(30);
-
-    const file = await text(exportProducts(t.shop, siteOf(t.shop, source)));
-    expect(
-      parse(file)
-        .flat()
-        .filter((cell) => /^\s*[=+\-@]/.test(cell)),
-    ).toEqual([]);
-    const report = await importProducts(t.shop, siteOf(t.shop, copy), Buffer.from(file), {
-      encoding: 'utf-8',
-    });
-    expect(report.errors).toEqual([]);
-    expect(await catalogueOf(copy)).toEqual(catalogue);
   });
 });
