@@ -1,6 +1,7 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import { queryRows, type RawSql } from '../db/database';
+import { repeat } from '../shop/repeat';
 import type { Jobs } from './queue';
 
 export interface Task {
@@ -19,15 +20,16 @@ export interface JobRunner extends Jobs {
 }
 
 const batchSize = 25;
+const pollMs = 300;
 
 export function createJobRunner(database: RawSql, log: Logger): JobRunner {
   // Maintenance is what hands a killed process's jobs to another.
   const boss = new PgBoss({ db: database, maintenanceIntervalSeconds: 20 });
   boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
   let known: Task[] = [];
-  let working = false;
-  const loops: Promise<void>[] = [];
-  const sleepers = new Map<string, () => void>();
+  /** Set while this process works. */
+  let stopPolling: (() => Promise<void>) | undefined;
+  const busy = new Map<string, Promise<void>>();
 
   /** Jobs fail one by one: pg-boss's own workers would fail the whole batch with them. */
   async function runBatch(task: Task, onError: (error: unknown) => void): Promise<number> {
@@ -47,23 +49,26 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
     return jobs.length;
   }
 
-  const rest = (name: string, ms: number) =>
-    new Promise<void>((resolve) => {
-      const wake = () => {
-        clearTimeout(timer);
-        sleepers.delete(name);
-        resolve();
-      };
-      const timer = setTimeout(wake, ms);
-      sleepers.set(name, wake);
-    });
-
-  async function work(task: Task) {
+  async function workOff(task: Task) {
     const report = (err: unknown) => log.error({ err, job: task.name }, 'A job failed');
-    while (working) {
-      const count = await runBatch(task, report).catch(report);
-      if (working) await rest(task.name, count === batchSize ? 0 : task.cron ? 5000 : 400);
-    }
+    while (stopPolling && (await runBatch(task, report).catch(report)) === batchSize);
+  }
+
+  function hurry({ name }: { name: string }) {
+    const task = known.find((it) => it.name === name);
+    if (!task || busy.has(name)) return;
+    busy.set(
+      name,
+      workOff(task).finally(() => busy.delete(name)),
+    );
+  }
+
+  /** One question for all queues: a fetch from each would keep an idle shop busy. */
+  async function poll() {
+    const { rows } = await database.executeSql(
+      `select distinct name from pgboss.job where state < 'active' and start_after < now()`,
+    );
+    (rows as { name: string }[]).forEach(hurry);
   }
 
   return {
@@ -91,17 +96,14 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
           { db },
         );
     },
-    hurry: ({ name }) => sleepers.get(name)?.(),
+    hurry,
     backlog: () =>
       Promise.all(
         known.map(async ({ name }): Promise<[string, number]> => [name, await boss.getQueueSize(name)]),
       ),
     async startWorking() {
-      working = true;
-      for (const task of known) {
-        if (task.cron) await boss.schedule(task.name, task.cron);
-        loops.push(work(task));
-      }
+      for (const { name, cron } of known) if (cron) await boss.schedule(name, cron);
+      stopPolling = repeat({ log }, pollMs, poll);
     },
     async drain() {
       const rethrow = (error: unknown) => {
@@ -113,9 +115,9 @@ export function createJobRunner(database: RawSql, log: Logger): JobRunner {
       }
     },
     async stop() {
-      working = false;
-      sleepers.forEach((wake) => wake());
-      await Promise.all(loops);
+      const stopped = stopPolling?.();
+      stopPolling = undefined;
+      await Promise.all([stopped, ...busy.values()]);
       await boss.stop({ graceful: false, wait: true });
     },
   };

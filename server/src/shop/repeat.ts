@@ -1,7 +1,11 @@
 import type { Shop } from './shop';
 
 /** Runs `step` again and again with a pause between, never twice at once, and answers how to stop. */
-export function repeat(shop: Shop, pauseMs: number, step: () => Promise<unknown>): () => Promise<void> {
+export function repeat(
+  shop: Pick<Shop, 'log'>,
+  pauseMs: number,
+  step: () => Promise<unknown>,
+): () => Promise<void> {
   let stopped = false;
   let running = Promise.resolve();
   const timer = setTimeout(() => {
