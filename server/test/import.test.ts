@@ -174,7 +174,9 @@ describe('a file as people save it', async () => {
       expect.stringMatching(/^Row 2, column "Title": .*windows-1252/),
     ]);
     expect(await send(file, 'site=us&encoding=windows-1252')).toMatchObject({ unchanged: 1 });
-    expect((await send(clean, 'site=us&encoding=windows-1252')).errors).toEqual([expect.stringContaining('Choose UTF-8')]);
+    expect((await send(clean, 'site=us&encoding=windows-1252')).errors).toEqual([
+      expect.stringContaining('Choose UTF-8'),
+    ]);
   });
 
   it.each([

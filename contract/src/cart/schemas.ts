@@ -37,10 +37,10 @@ export const totalsSchema = z.object({
 export type Totals = z.infer<typeof totalsSchema>;
 
 /** Why a line cannot be ordered as it is. */
-export const lineProblems = ['unavailable', 'soldOut', 'notEnoughStock', 'needsEdit'] as const;
+const lineProblems = ['unavailable', 'soldOut', 'notEnoughStock', 'needsEdit'] as const;
 export type LineProblem = (typeof lineProblems)[number];
 
-export const cartLineSchema = lineItemSchema.extend({
+const cartLineSchema = lineItemSchema.extend({
   wasPrice: z.int().nullable(),
   shownPercent: z.int(),
   stock: z.int().nullable(),
@@ -54,7 +54,7 @@ export type CartLine = z.infer<typeof cartLineSchema>;
 
 const notice = { id: z.string(), title: z.string(), message: z.string() };
 
-export const cartNoticeSchema = z.discriminatedUnion('kind', [
+const cartNoticeSchema = z.discriminatedUnion('kind', [
   z.object({ ...notice, kind: z.literal('priceChanged'), lineId: z.uuid(), from: z.int(), to: z.int() }),
   z.object({ ...notice, kind: z.enum(lineProblems), lineId: z.uuid() }),
   /** `quantity` of this gift did not fit. */
@@ -63,7 +63,7 @@ export const cartNoticeSchema = z.discriminatedUnion('kind', [
 export type CartNotice = z.infer<typeof cartNoticeSchema>;
 
 /** The whole cart by one method: its slowest line sets the dates. */
-export const cartMethodSchema = deliveryOptionSchema.extend({ shipping: z.int(), total: z.int() });
+const cartMethodSchema = deliveryOptionSchema.extend({ shipping: z.int(), total: z.int() });
 export type CartMethod = z.infer<typeof cartMethodSchema>;
 
 /** The totals are by the first method, and leave out lines that are unavailable or sold out. */
@@ -77,7 +77,7 @@ export type Cart = z.infer<typeof cartSchema>;
 
 const id = idSchema.describe('Chosen by the client. A change with an id that the cart has seen is skipped.');
 
-export const cartChangeSchema = z.discriminatedUnion('kind', [
+const cartChangeSchema = z.discriminatedUnion('kind', [
   z.object({
     id,
     kind: z.literal('add'),

@@ -10,16 +10,10 @@ export const orderStatusSchema = z.enum(orderStatuses);
 export const orderLineSchema = lineItemSchema.extend({ orderId: z.uuid(), photoKeys: z.array(z.string()) });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export const timelineKinds = [
-  ...orderStatuses,
-  'tracking',
-  'estimateRevised',
-  'lineEdited',
-  'refund',
-] as const;
+const timelineKinds = [...orderStatuses, 'tracking', 'estimateRevised', 'lineEdited', 'refund'] as const;
 export type TimelineKind = (typeof timelineKinds)[number];
 
-export const timelineEntrySchema = z.object({
+const timelineEntrySchema = z.object({
   kind: z.enum(timelineKinds),
   at: instantSchema,
   /** Written by staff, for the shopper. */
@@ -121,12 +115,16 @@ export type StaffOrderQuery = z.infer<typeof staffOrderQuerySchema>;
 
 const noteSchema = z.string().trim().min(1, 'Write a few words for the shopper').max(maxOrderNoteLength);
 
+export const parcelShape = {
+  carrier: z.string().trim().min(1, 'Name the carrier').max(60),
+  trackingNo: z.string().trim().min(1, 'Enter the tracking number').max(60),
+};
+
 export const staffCommandSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('startProduction') }),
   z.object({
     action: z.literal(['ship', 'correctTracking']),
-    carrier: z.string().trim().min(1, 'Name the carrier').max(60),
-    trackingNo: z.string().trim().min(1, 'Enter the tracking number').max(60),
+    ...parcelShape,
   }),
   z.object({
     action: z.literal('track'),

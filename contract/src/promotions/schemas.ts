@@ -24,7 +24,7 @@ export const promotionDraftSchema = z.object({
 });
 export type PromotionDraft = z.infer<typeof promotionDraftSchema>;
 
-export const promotionStates = ['scheduled', 'live', 'ended', 'cancelled'] as const;
+const promotionStates = ['scheduled', 'live', 'ended', 'cancelled'] as const;
 export type PromotionState = (typeof promotionStates)[number];
 
 export const promotionSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { maxCartLines } from '../cart/limits';
 import { idSchema, instantSchema, pageQuerySchema } from '../http/schemas';
-import { orderLineSchema, staffOrderSchema } from '../orders/schemas';
+import { orderLineSchema, parcelShape, staffOrderSchema } from '../orders/schemas';
 import { siteIdSchema } from '../sites/schemas';
 import { maxReturnNoteLength, returnKinds, returnMoves, returnStatuses, type ReturnMove } from './rules';
 
@@ -8,7 +9,7 @@ import { maxReturnNoteLength, returnKinds, returnMoves, returnStatuses, type Ret
 export const newReturnSchema = z
   .object({
     orderId: z.uuid(),
-    lineIds: z.array(z.uuid()).min(1, 'Pick at least one line').max(50),
+    lineIds: z.array(z.uuid()).min(1, 'Pick at least one line').max(maxCartLines),
     kind: z.enum(returnKinds),
     exchangeVariantId: idSchema.nullish(),
     reason: z.string().trim().min(1, 'Give a reason').max(200),
@@ -76,8 +77,7 @@ export const returnCommandSchema = z.discriminatedUnion('action', [
   z.object({ action: z.enum(['receive', 'refund']) }),
   z.object({
     action: z.literal('shipExchange'),
-    carrier: z.string().trim().min(1, 'Name the carrier').max(60),
-    trackingNo: z.string().trim().min(1, 'Enter the tracking number').max(60),
+    ...parcelShape,
   }),
 ]);
 export type ReturnCommand = z.infer<typeof returnCommandSchema>;

@@ -9,7 +9,7 @@ const countrySchema = z.string().regex(/^[A-Z]{2}$/, 'Use a two-letter country c
 
 const workingDaysSchema = z.int().min(0).max(90);
 
-export const shippingMethodSchema = z
+const shippingMethodSchema = z
   .object({
     id: z.string().regex(/^[a-z][a-z0-9-]{0,29}$/, 'Use lower-case letters, digits and hyphens'),
     name: z.string().trim().min(1).max(60),

@@ -18,7 +18,7 @@ export const newMessageSchema = z.object({
 export type NewMessage = z.infer<typeof newMessageSchema>;
 
 /** The product form as the shopper left it. Its values need not be valid: that is often why they ask. */
-export const designDraftSchema = z.object({
+const designDraftSchema = z.object({
   productId: idSchema,
   variantId: idSchema.optional(),
   personalization: personalizationSchema.default({}),
@@ -37,7 +37,7 @@ export type NewThread = z.infer<typeof newThreadSchema>;
 export const staffReplySchema = z.object({ body: bodySchema });
 
 /** The thread's own copy of the gift that it is about. */
-export const attachedDesignSchema = lineItemSchema.pick({
+const attachedDesignSchema = lineItemSchema.pick({
   productId: true,
   variantId: true,
   title: true,
@@ -49,7 +49,7 @@ export const attachedDesignSchema = lineItemSchema.pick({
 });
 export type AttachedDesign = z.infer<typeof attachedDesignSchema>;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.uuid(),
   threadId: z.uuid(),
   fromStaff: z.boolean(),

@@ -1,4 +1,4 @@
-import { isLoopback } from '../config/loopback';
+import { isSecure } from '../config/loopback';
 import { StartupError } from '../config/startup-error';
 import { gatewayOver, type GatewayCall, type PaymentGateway } from './payment-gateway';
 
@@ -10,10 +10,8 @@ interface GatewaySettings {
   callbackSecret: string;
 }
 
-const isEncrypted = (url: URL) => url.protocol === 'https:' || isLoopback(url);
-
 export function httpPaymentGateway({ url, apiKey, callbackSecret }: GatewaySettings): PaymentGateway {
-  if (!isEncrypted(new URL(url)))
+  if (!isSecure(new URL(url)))
     throw new StartupError("The payment gateway's address must start with https://.");
 
   const call: GatewayCall = async (path, idempotencyKey, body) => {
@@ -39,8 +37,7 @@ export function httpPaymentGateway({ url, apiKey, callbackSecret }: GatewaySetti
     ...gateway,
     async createPayment(idempotencyKey, request) {
       const page = await gateway.createPayment(idempotencyKey, request);
-      if (!isEncrypted(new URL(page.url)))
-        throw new Error('The payment gateway gave a page that is not HTTPS');
+      if (!isSecure(new URL(page.url))) throw new Error('The payment gateway gave a page that is not HTTPS');
       return page;
     },
   };

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { isLoopback } from './loopback';
+import { isSecure } from './loopback';
 import { commonSettings, databaseUrl, ifGiven } from './settings';
 
 const encryptedUrl = z
   .url({ protocol: /^https?$/, abort: true, error: ifGiven('must be an https:// address') })
-  .refine((url) => /^https:/i.test(url) || isLoopback(new URL(url)), 'must be an https:// address');
+  .refine((url) => isSecure(new URL(url)), 'must be an https:// address');
 
 const storageSettings = {
   S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
@@ -40,7 +40,7 @@ const storeShape = {
   S3_REGION: z.string().default('us-east-1'),
 };
 
-/** What reaches the shop's data: enough for every command but `serve`. */
+/** What reaches the shop's data: enough for a backup. */
 export const storeSettings = commonSettings.extend(storeShape).check(allOrNone(storageSettings));
 export type StoreSettings = z.infer<typeof storeSettings>;
 

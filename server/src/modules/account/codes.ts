@@ -9,17 +9,17 @@ import {
 } from '@giftshop/contract/account/sign-in';
 import { hourMs, minuteMs } from '@giftshop/contract/calendar/dates';
 import type { Identity } from '../../adapters/sign-in';
+import { ago } from '../../shop/clock';
 import { conflict, invalid, Refusal } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { hashToken, newToken } from '../../shop/tokens';
-import { countCodesSince, deleteCode, deleteCodesUntil, insertCode, tryCode } from './repository';
+import { countCodesSince, deleteCode, deleteCodesUntil, insertCode, tryCode } from './code-repository';
 
 const triesPerCode = 5;
 const codesPerHour = 5;
 
 const hashCode = (challenge: string, email: string, code: string) =>
   hashToken(`${challenge} ${email} ${code}`);
-const ago = (shop: Shop, ms: number) => new Date(shop.clock.now().getTime() - ms);
 
 /** Never looks at the accounts, so neither the answer nor its timing tells whether the address has one. */
 export async function sendCode(shop: Shop, { email, language }: CodeRequest): Promise<Challenge> {

@@ -6,7 +6,8 @@ import { hashToken } from '../../shop/tokens';
 import { followAccountChange } from '../notifications/consent';
 import { siteOf } from '../sites/service';
 import { forgetEvents } from '../suggestions/events';
-import { deleteCodesOf, deleteUser, findUser, lockUser, updateUser } from './repository';
+import { deleteCodesOf } from './code-repository';
+import { deleteUser, findUser, lockUser, updateUser } from './repository';
 import type { UserRow } from './tables';
 
 const describeUser = (row: UserRow): User => ({

@@ -1,10 +1,12 @@
 import type { Credentials, Session } from '@giftshop/contract/account/sign-in';
 import { dayMs } from '@giftshop/contract/calendar/dates';
 import type { Shopper } from '../../shop/caller';
+import { later } from '../../shop/clock';
 import type { Shop } from '../../shop/shop';
 import { hashToken, newToken } from '../../shop/tokens';
 import { redeemCode } from './codes';
-import { deleteExpiredSessions, deleteSession, findSession, insertSession, upsertUser } from './repository';
+import { upsertUser } from './repository';
+import { deleteExpiredSessions, deleteSession, findSession, insertSession } from './session-repository';
 
 const sessionLifeMs = 180 * dayMs;
 
@@ -16,7 +18,7 @@ export async function signIn(shop: Shop, credentials: Credentials): Promise<Sess
   const now = shop.clock.now();
   const user = await upsertUser(shop.db, { authSubject: subject, email, createdAt: now });
   const token = newToken('shopper_');
-  const expiresAt = new Date(now.getTime() + sessionLifeMs);
+  const expiresAt = later(now, sessionLifeMs);
   await insertSession(shop.db, { tokenHash: hashToken(token), userId: user.id, expiresAt });
   return { token, userId: user.id };
 }

@@ -3,6 +3,7 @@ import { withoutBought } from '@giftshop/contract/cart/lines';
 import type { Cart, CartChange, LineItem } from '@giftshop/contract/cart/schemas';
 import type { Db } from '../../db/database';
 import { hasOffers, type Visitor } from '../../shop/caller';
+import { ago } from '../../shop/clock';
 import type { Shop } from '../../shop/shop';
 import { checkPersonalization } from '../personalization/service';
 import { siteOf } from '../sites/service';
@@ -72,4 +73,4 @@ export async function removeBought(
 }
 
 export const forgetIdleGuestCarts = (shop: Shop) =>
-  deleteGuestCartsBefore(shop.db, new Date(shop.clock.now().getTime() - guestCartLifeMs));
+  deleteGuestCartsBefore(shop.db, ago(shop, guestCartLifeMs));

@@ -79,7 +79,11 @@ export function productReader(context: Context) {
       sheet.read(rowWith(column) ?? lead, column, parse);
 
     if (isNew && !sheet.line(lead, 'title'))
-      sheet.fail(lead, 'title', `The handle ${quoted(stored.handle)} is new, and a new product needs a title.`);
+      sheet.fail(
+        lead,
+        'title',
+        `The handle ${quoted(stored.handle)} is new, and a new product needs a title.`,
+      );
     const rival = rows.find(
       (row) =>
         row !== lead && sheet.cell(row, 'title') && sheet.line(row, 'title') !== sheet.line(lead, 'title'),

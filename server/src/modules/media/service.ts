@@ -4,6 +4,7 @@ import type { Upload } from '@giftshop/contract/media/schemas';
 import type { Db } from '../../db/database';
 import type { Queue } from '../../jobs/queue';
 import type { StaffMember, Visitor } from '../../shop/caller';
+import { fromNow } from '../../shop/clock';
 import { notFound, Refusal } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { cleanImage, shrinkToWebp } from './clean-image';
@@ -25,8 +26,6 @@ const halfHourMs = 1_800_000;
 const draftDays = 14;
 const uploadsPerDay = { guest: 30, shopper: 200, staff: Infinity };
 const batchSize = 200;
-
-const fromNow = (shop: Shop, ms: number) => new Date(shop.clock.now().getTime() + ms);
 
 export async function savePhoto(shop: Shop, owner: Viewer, upload: Buffer): Promise<Upload> {
   const quota = uploadsPerDay[owner.kind];

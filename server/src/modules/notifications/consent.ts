@@ -3,6 +3,7 @@ import { dayMs } from '@giftshop/contract/calendar/dates';
 import { consentWording } from '@giftshop/contract/notifications/consent';
 import { marketingKinds, notificationKinds } from '@giftshop/contract/notifications/kinds';
 import type { Db } from '../../db/database';
+import { later } from '../../shop/clock';
 import type { Shop } from '../../shop/shop';
 import { siteOfShopper } from './gate';
 import { signalInboxes } from './live/repository';
@@ -31,7 +32,7 @@ export async function followAccountChange(shop: Shop, tx: Db, before: User, afte
     });
     if (notifyPrefs[kind]) continue;
     await withdrawScheduled(tx, now, { userId, kind });
-    await markOptedOut(tx, userId, kind, new Date(now.getTime() - optOutWindowMs), now);
+    await markOptedOut(tx, userId, kind, later(now, -optOutWindowMs), now);
   }
   if (moved) await withdrawScheduled(tx, now, { userId });
   if (marketingKinds.some((kind) => notifyPrefs[kind] && (moved || flipped.includes(kind)))) {

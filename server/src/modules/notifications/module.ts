@@ -1,12 +1,8 @@
 import { worker, type ShopModule } from '../../shop/shop';
+import { welcomeSubscriber } from './campaigns/one-shopper';
+import { planDigests } from './campaigns/planning';
 import { campaignRoutes } from './campaigns/routes';
-import {
-  planDigests,
-  resumeCampaigns,
-  sendCampaign,
-  sendDueCampaigns,
-  welcomeSubscriber,
-} from './campaigns/sending';
+import { resumeCampaigns, sendCampaign, sendDueCampaigns } from './campaigns/sending';
 import { startHub } from './live/hub';
 import { liveRoutes } from './live/routes';
 import { campaignQueue, updateQueue, welcomeQueue } from './queues';

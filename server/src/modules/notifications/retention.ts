@@ -1,7 +1,7 @@
 import { dayMs, minuteMs } from '@giftshop/contract/calendar/dates';
 import { longestReductionMs } from '@giftshop/contract/promotions/price';
+import { ago } from '../../shop/clock';
 import type { Shop } from '../../shop/shop';
-import { later } from './campaigns/planning';
 import { deleteCampaignsEndedBefore } from './campaigns/repository';
 import { deleteSignalsBefore } from './live/repository';
 import { deleteNotificationsBefore } from './repository';
@@ -10,10 +10,9 @@ import { deleteNotificationsBefore } from './repository';
 const keptMs = longestReductionMs + 34 * dayMs;
 
 export async function forgetOldNotifications(shop: Shop): Promise<void> {
-  const before = later(shop.clock.now(), -keptMs);
+  const before = ago(shop, keptMs);
   await deleteNotificationsBefore(shop.db, before);
   await deleteCampaignsEndedBefore(shop.db, before);
 }
 
-export const forgetOldSignals = (shop: Shop) =>
-  deleteSignalsBefore(shop.db, later(shop.clock.now(), -10 * minuteMs));
+export const forgetOldSignals = (shop: Shop) => deleteSignalsBefore(shop.db, ago(shop, 10 * minuteMs));

@@ -3,7 +3,7 @@ import type { Inbox, InboxItem, NotificationSettings } from '@giftshop/contract/
 import { notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { lockAccount, readUser } from '../account/service';
-import { reserveUpcoming } from './campaigns/sending';
+import { reserveUpcoming } from './campaigns/one-shopper';
 import { signalInboxes } from './live/repository';
 import * as repository from './repository';
 

@@ -3,8 +3,9 @@ import { siteDate } from '@giftshop/contract/calendar/site-time';
 import { isClosed } from '@giftshop/contract/orders/status';
 import type { Db } from '../../db/database';
 import type { Shop } from '../../shop/shop';
+import { anonymizeOrders, unscannedOrphansUpTo } from './erasure-repository';
 import { moveOrder } from './moves';
-import { anonymizeOrders, lockOrdersOf, unscannedOrphansUpTo } from './repository';
+import { lockOrdersOf } from './repository';
 
 /** A parcel with no scan this long after its estimate counts as delivered, for erasing. */
 const unscannedDays = 30;

@@ -12,10 +12,11 @@ import { canMove, type OrderStatus } from '@giftshop/contract/orders/status';
 import type { Db } from '../../db/database';
 import { invalid } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
+import { findUser } from '../account/repository';
 import { siteOf } from '../sites/service';
 import { moveOrder, withOrder, wrongStatus } from './moves';
 import { refundsOf } from './refund-repository';
-import { addToTimeline, emailOf, searchOrders, updateOrder, type OrderChange } from './repository';
+import { addToTimeline, searchOrders, updateOrder, type OrderChange } from './repository';
 import type { OrderRow } from './tables';
 import { announce } from './updates';
 import { summarizeOrders, viewOrder } from './view';
@@ -31,7 +32,7 @@ async function viewForStaff(shop: Shop, db: Db, order: OrderRow): Promise<StaffO
   const unsent = (await refundsOf(db, order.id)).filter(({ sentAt }) => !sentAt);
   return {
     ...(await viewOrder(shop, db, order)),
-    email: order.userId && (await emailOf(db, order.userId)),
+    email: order.userId && ((await findUser(db, order.userId))?.email ?? null),
     refundPending: unsent.reduce((sum, { amount }) => sum + amount, 0),
     actions: staffActions.filter((action) => isAllowed(order.status, action)),
   };

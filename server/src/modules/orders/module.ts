@@ -1,9 +1,9 @@
 import { worker, type ShopModule } from '../../shop/shop';
 import { addressRoutes } from './address-routes';
 import { eraseOrdersOf, eraseUnscannedOrders } from './erasure';
+import { photosInOrders } from './erasure-repository';
 import { expireUnpaidOrders } from './moves';
 import { refundQueue, retryOldRefunds, sendRefund } from './refunds';
-import { photosInOrders } from './repository';
 import { orderRoutes } from './routes';
 import { staffOrderRoutes } from './staff-routes';
 

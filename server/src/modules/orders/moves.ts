@@ -7,14 +7,15 @@ import {
   type OrderMove,
 } from '@giftshop/contract/orders/status';
 import type { Db } from '../../db/database';
+import { ago } from '../../shop/clock';
 import { conflict, notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { removeBought } from '../cart/service';
 import { recordEvents } from '../suggestions/events';
+import { anonymizeOrders } from './erasure-repository';
 import { refundOrder } from './refunds';
 import {
   addToTimeline,
-  anonymizeOrders,
   linesOfOrders,
   lockOrder,
   unpaidOrdersUpTo,
@@ -95,6 +96,6 @@ export function withOrder<Result>(
 export const expireIfOverdue = (shop: Shop, id: string) => withOrder(shop, id, (_tx, order) => order);
 
 export async function expireUnpaidOrders(shop: Shop): Promise<void> {
-  const overdue = await unpaidOrdersUpTo(shop.db, new Date(shop.clock.now().getTime() - paymentWindowMs));
+  const overdue = await unpaidOrdersUpTo(shop.db, ago(shop, paymentWindowMs));
   for (const { id } of overdue) await expireIfOverdue(shop, id);
 }

@@ -1,6 +1,7 @@
 import { hourMs } from '@giftshop/contract/calendar/dates';
 import type { Db } from '../../db/database';
 import type { Queue } from '../../jobs/queue';
+import { ago } from '../../shop/clock';
 import { notFound } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import {
@@ -76,7 +77,7 @@ export async function sendRefund(shop: Shop, { refundId }: { refundId: string })
 
 /** A job gives up after some hours, but money that is owed stays owed. */
 export async function retryOldRefunds(shop: Shop): Promise<void> {
-  const old = await unsentRefundsUpTo(shop.db, new Date(shop.clock.now().getTime() - hourMs));
+  const old = await unsentRefundsUpTo(shop.db, ago(shop, hourMs));
   for (const { id } of old) {
     await sendRefund(shop, { refundId: id }).catch((err: unknown) =>
       shop.log.error({ err, refundId: id }, 'A refund could not be sent'),

@@ -1,20 +1,7 @@
 import type { StaffOrderQuery, TimelineEntry } from '@giftshop/contract/orders/schemas';
 import type { OrderStatus } from '@giftshop/contract/orders/status';
-import {
-  and,
-  arrayOverlaps,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  isNotNull,
-  isNull,
-  lte,
-  or,
-  sql,
-} from 'drizzle-orm';
-import { onlyRow, type Db } from '../../db/database';
+import { and, desc, eq, getTableColumns, inArray, lte, or, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
 import { given, givenColumns, prepared } from '../../db/prepared';
 import { users } from '../account/tables';
 import { orderLines, orders, orderTimeline, type OrderLineRow, type OrderRow } from './tables';
@@ -204,12 +191,7 @@ export async function searchOrders(db: Db, { site, status, q, page, pageSize }: 
     .orderBy(...newestFirst)
     .limit(pageSize)
     .offset((page - 1) * pageSize);
-  const { total } = onlyRow(await db.select({ total: count() }).from(orders).where(where));
-  return { rows, total };
-}
-
-export async function emailOf(db: Db, userId: string): Promise<string | null> {
-  return (await db.select({ email: users.email }).from(users).where(eq(users.id, userId)))[0]?.email ?? null;
+  return { rows, total: await db.$count(orders, where) };
 }
 
 export const unpaidOrdersUpTo = (db: Db, createdAt: Date) =>
@@ -217,45 +199,3 @@ export const unpaidOrdersUpTo = (db: Db, createdAt: Date) =>
     .select({ id: orders.id })
     .from(orders)
     .where(and(eq(orders.status, 'pendingPayment'), lte(orders.createdAt, createdAt)));
-
-/** Parcels of deleted accounts that never got a delivery scan. */
-export const unscannedOrphansUpTo = (db: Db, etaTo: string) =>
-  db
-    .select({ id: orders.id })
-    .from(orders)
-    .where(
-      and(
-        eq(orders.status, 'shipped'),
-        isNull(orders.userId),
-        isNotNull(orders.address),
-        lte(orders.etaTo, etaTo),
-      ),
-    );
-
-/** Removes all that could point to a person. Amounts, titles and dates stay for the accounts. */
-export async function anonymizeOrders(tx: Db, ids: string[]): Promise<void> {
-  await tx
-    .update(orders)
-    .set({
-      userId: null,
-      addressId: null,
-      address: null,
-      trackingNo: null,
-      idempotencyKey: null,
-      requestHash: null,
-    })
-    .where(inArray(orders.id, ids));
-  await tx
-    .update(orderLines)
-    .set({ personalization: {}, photoKeys: [] })
-    .where(inArray(orderLines.orderId, ids));
-  await tx.update(orderTimeline).set({ note: null }).where(inArray(orderTimeline.orderId, ids));
-}
-
-export async function photosInOrders(db: Db, keys: string[]): Promise<string[]> {
-  const rows = await db
-    .select({ keys: orderLines.photoKeys })
-    .from(orderLines)
-    .where(arrayOverlaps(orderLines.photoKeys, keys));
-  return rows.flatMap((row) => row.keys);
-}

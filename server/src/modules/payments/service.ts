@@ -2,6 +2,7 @@ import { apiPrefix } from '@giftshop/contract/http/protocol';
 import { paymentWindowMs } from '@giftshop/contract/orders/status';
 import type { PaymentEvent } from '../../adapters/payment-gateway';
 import type { Shopper } from '../../shop/caller';
+import { later } from '../../shop/clock';
 import { conflict, Refusal } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { orderingUnavailable } from '../orders/checkout';
@@ -33,7 +34,7 @@ export async function openPayment(
       amount: order.total,
       currency: order.currency,
       locale: order.locale,
-      expiresAt: new Date(order.createdAt.getTime() + paymentWindowMs).toISOString(),
+      expiresAt: later(order.createdAt, paymentWindowMs).toISOString(),
       returnUrl: `${base}/return/${order.id}?to=${returnTo}&language=${language}`,
       callbackUrl: `${base}/callback`,
     })

@@ -1,10 +1,10 @@
-import { idParamsSchema, idSchema, pageOf } from '@giftshop/contract/http/schemas';
+import { idParamsSchema, pageOf } from '@giftshop/contract/http/schemas';
 import {
   productFormSchema,
   productSearchSchema,
   staffProductSchema,
 } from '@giftshop/contract/products/schemas';
-import { z } from 'zod';
+import { siteQuerySchema } from '@giftshop/contract/sites/schemas';
 import type { Api, Shop } from '../../shop/shop';
 import { createProduct, editProduct, readProduct, searchProducts } from './service';
 
@@ -40,7 +40,7 @@ export function productRoutes(api: Api, shop: Shop) {
       bodyLimit,
       schema: {
         summary: 'Add a product',
-        querystring: z.object({ site: idSchema }),
+        querystring: siteQuerySchema,
         body: productFormSchema,
         response,
       },

@@ -7,8 +7,10 @@ import {
 } from '@giftshop/contract/promotions/price';
 import type { Site } from '@giftshop/contract/sites/schemas';
 import type { Db } from '../../db/database';
+import { ago, later } from '../../shop/clock';
+import type { Shop } from '../../shop/shop';
 import type { VariantRow } from '../catalog/tables';
-import { formerPricesSince, promotionsSince } from './repository';
+import { deleteFormerPricesBefore, formerPricesSince, promotionsSince } from './repository';
 import type { PromotionRow } from './tables';
 
 export type PricedVariant = Pick<VariantRow, 'id' | 'productId' | 'price' | 'compareAtPrice'>;
@@ -37,7 +39,7 @@ export async function loadPriceBook(
   now: Date,
   productIds?: string[],
 ): Promise<PriceBook> {
-  const since = euPriceRule ? new Date(now.getTime() - priceMemoryMs) : now;
+  const since = euPriceRule ? later(now, -priceMemoryMs) : now;
   const rows = await promotionsSince(db, siteId, since, productIds);
   const byProduct = new Map<string, PromotionTerms[]>();
   const changes: number[] = [];
@@ -74,3 +76,6 @@ export async function loadPriceBook(
     nextChangeAfter: (at) => Math.min(...changes.filter((change) => change > at.getTime())),
   };
 }
+
+/** A shop that reprices by import every day would otherwise keep millions. */
+export const forgetOldPrices = (shop: Shop) => deleteFormerPricesBefore(shop.db, ago(shop, priceMemoryMs));

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
 import { given, prepared } from '../../db/prepared';
 import { formerPrices, promotionProducts, promotions } from './tables';
@@ -33,6 +33,10 @@ export function formerPricesSince(db: Db, siteId: string, since: Date, productId
       ),
     )
     .orderBy(formerPrices.until);
+}
+
+export async function deleteFormerPricesBefore(db: Db, before: Date) {
+  await db.delete(formerPrices).where(lt(formerPrices.until, before));
 }
 
 /** The caller raises the site's price revision. */

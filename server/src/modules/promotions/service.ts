@@ -88,8 +88,10 @@ export async function reportPromotions(shop: Shop, query: PromotionQuery): Promi
     now,
   );
   const ids = rows.map(({ id }) => id);
-  const counts = await repository.countPromotedProducts(shop.db, ids);
-  const sales = await repository.salesOfPromotions(shop.db, ids);
+  const [counts, sales] = await Promise.all([
+    repository.countPromotedProducts(shop.db, ids),
+    repository.salesOfPromotions(shop.db, ids),
+  ]);
   const items = rows.map((row) => ({
     ...(sales.find(({ id }) => id === row.id) ?? { orders: 0, units: 0, revenue: 0, discount: 0 }),
     ...describe(row, now),

@@ -1,5 +1,5 @@
 import type { PromotionQuery } from '@giftshop/contract/promotions/schemas';
-import { and, asc, desc, eq, gt, inArray, isNotNull, lt, ne, not, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, lt, not, notExists, sql, type SQLWrapper } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
 import { products, variants } from '../catalog/tables';
 import { orderLines, orders } from '../orders/tables';
@@ -33,18 +33,24 @@ export function countPromotedProducts(db: Db, promotionIds: string[]) {
 }
 
 export function salesOfPromotions(db: Db, promotionIds: string[]) {
-  const { quantity, listPrice, unitPrice, promotionId } = orderLines;
+  const { orderId, quantity, listPrice, unitPrice, promotionId } = orderLines;
+  // Orders that never became a sale are few, so leaving them out is cheaper than joining all the others.
+  const unsold = db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(
+      and(eq(orders.id, orderId), inArray(orders.status, ['pendingPayment', 'paymentFailed', 'cancelled'])),
+    );
   return db
     .select({
       id: promotionId,
-      orders: sql<number>`count(distinct ${orders.id})::int`,
+      orders: sql<number>`count(distinct ${orderId})::int`,
       units: sql<number>`sum(${quantity})::int`,
       revenue: sql`sum(${quantity} * ${unitPrice})`.mapWith(Number),
       discount: sql`sum(${quantity} * (${listPrice} - ${unitPrice}))`.mapWith(Number),
     })
     .from(orderLines)
-    .innerJoin(orders, eq(orders.id, orderLines.orderId))
-    .where(and(inArray(promotionId, promotionIds), isNotNull(orders.paidAt), ne(orders.status, 'cancelled')))
+    .where(and(inArray(promotionId, promotionIds), notExists(unsold)))
     .groupBy(promotionId);
 }
 

@@ -1,6 +1,7 @@
 import { hourMs } from '@giftshop/contract/calendar/dates';
 import type { StaffSession, StaffSignIn } from '@giftshop/contract/staff/schemas';
 import type { StaffMember } from '../../shop/caller';
+import { later } from '../../shop/clock';
 import { Refusal } from '../../shop/refusal';
 import type { ShopData } from '../../shop/shop';
 import { hashToken, newToken } from '../../shop/tokens';
@@ -17,7 +18,7 @@ export async function openStaffSession(
 ) {
   const token = newToken(staffTokenPrefix);
   const now = shop.clock.now();
-  const expiresAt = new Date(now.getTime() + lifeMs);
+  const expiresAt = later(now, lifeMs);
   await repository.insertStaffSession(shop.db, { ...holder, tokenHash: hashToken(token), expiresAt }, now);
   return token;
 }

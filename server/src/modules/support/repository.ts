@@ -52,7 +52,7 @@ export async function insertThread(db: Db, thread: typeof threads.$inferInsert) 
   return onlyRow(await db.insert(threads).values(thread).returning({ id: threads.id })).id;
 }
 
-/** Answers whether there is such a thread. */
+/** Answers whose thread it is, or nothing if there is none. */
 export async function updateThread(db: Db, id: string, change: Partial<typeof threads.$inferSelect>) {
   return (
     await db.update(threads).set(change).where(eq(threads.id, id)).returning({ userId: threads.userId })
@@ -69,14 +69,6 @@ export async function threadIdOfMessage(db: Db, id: string) {
 
 export async function insertMessage(db: Db, message: typeof messages.$inferInsert) {
   await db.insert(messages).values(message);
-}
-
-export async function findOwnOrder(db: Db, id: string, userId: string) {
-  const rows = await db
-    .select({ siteId: orders.siteId })
-    .from(orders)
-    .where(and(eq(orders.id, id), eq(orders.userId, userId)));
-  return rows[0];
 }
 
 export async function photosInThreads(db: Db, keys: string[]): Promise<string[]> {

@@ -13,12 +13,14 @@ import type {
 } from '@giftshop/contract/support/schemas';
 import type { Db } from '../../db/database';
 import type { Shopper } from '../../shop/caller';
+import { later } from '../../shop/clock';
 import { conflict, invalid, notFound, Refusal } from '../../shop/refusal';
 import type { Shop } from '../../shop/shop';
 import { lockAccount } from '../account/service';
 import { productDetail } from '../catalog/service';
 import { claimPhotos } from '../media/service';
 import { queueUpdate } from '../notifications/updates';
+import { findOrder } from '../orders/repository';
 import { allSites, siteOf } from '../sites/service';
 import * as repository from './repository';
 
@@ -107,12 +109,10 @@ export async function openThread(shop: Shop, shopper: Shopper, thread: NewThread
   const { topic, orderId = null } = thread;
   const gift = thread.design && (await copyDesign(shop, shopper, thread.design));
   return receiveMessage(shop, shopper, thread, async (tx, accountSiteId) => {
-    const order = orderId ? await repository.findOwnOrder(tx, orderId, userId) : undefined;
-    if (orderId && !order) throw notFound('That order');
+    const order = orderId ? await findOrder(tx, orderId) : undefined;
+    if (orderId && order?.userId !== userId) throw notFound('That order');
     const now = shop.clock.now();
-    if (
-      (await repository.countThreadsSince(tx, userId, new Date(now.getTime() - dayMs))) >= maxThreadsPerDay
-    ) {
+    if ((await repository.countThreadsSince(tx, userId, later(now, -dayMs))) >= maxThreadsPerDay) {
       throw new Refusal(429, 'tooManyThreads', `You can open ${maxThreadsPerDay} threads a day.`);
     }
     const siteId =

@@ -1,19 +1,12 @@
 import { instantOfWallClock, wallClock } from '@giftshop/contract/calendar/site-time';
 import type { CampaignDraft } from '@giftshop/contract/notifications/campaigns';
 import { afterQuietHours } from '@giftshop/contract/notifications/restraint';
+import { later, latest } from '../../../shop/clock';
 import { invalid } from '../../../shop/refusal';
 import type { Shop } from '../../../shop/shop';
 import { hashToken } from '../../../shop/tokens';
 import { siteOf } from '../../sites/service';
-import {
-  campaignLifeMs,
-  later,
-  latest,
-  newestLink,
-  promotionLink,
-  promotionTopic,
-  showcaseOf,
-} from './planning';
+import { campaignLifeMs, newestLink, promotionLink, promotionTopic, showcaseOf } from './planning';
 import { findPromotion } from './repository';
 
 async function promotionOf(shop: Shop, { siteId, kind }: CampaignDraft, id: string) {

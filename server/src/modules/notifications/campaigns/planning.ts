@@ -2,16 +2,24 @@ import { dayMs, hourMs } from '@giftshop/contract/calendar/dates';
 import { siteDate, startOfSiteDay } from '@giftshop/contract/calendar/site-time';
 import { christmasDeadline } from '@giftshop/contract/delivery/calculator';
 import { christmasPhase } from '@giftshop/contract/delivery/season';
+import { campaignSources } from '@giftshop/contract/notifications/campaigns';
 import { scheduleAheadMs } from '@giftshop/contract/notifications/restraint';
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
+import { later, latest } from '../../../shop/clock';
 import type { Shop } from '../../../shop/shop';
 import type { PromotionRow } from '../../promotions/tables';
-import { takesOrders } from '../../sites/service';
+import { allSites, takesOrders } from '../../sites/service';
 import type { SiteRow } from '../../sites/tables';
 import type { NewCampaign } from '../tables';
 import { wordDigest, wordExclusiveOffer } from '../wording/marketing';
 import { leadingProduct, type Showcase } from './gift-repository';
-import { insertPlanned, lastDigestAt, promotionsBetween, unfinishedCampaigns } from './repository';
+import {
+  insertPlanned,
+  lastDigestAt,
+  promotionsBetween,
+  unfinishedCampaigns,
+  type JoinedCampaign,
+} from './repository';
 
 /** How long a campaign with no end of its own keeps trying those who were at their cap. */
 export const campaignLifeMs = 3 * dayMs;
@@ -22,8 +30,6 @@ const digestPauseMs = 7 * dayMs;
 export const promotionTopic = (id: string) => `promotion:${id}`;
 export const promotionLink = (id: string) => `/search?promotionId=${id}`;
 export const newestLink = '/search?sort=newest';
-export const latest = (...instants: Date[]) => new Date(Math.max(...instants.map(Number)));
-export const later = (instant: Date, ms: number) => new Date(instant.getTime() + ms);
 
 export async function showcaseOf(shop: Shop, siteId: string, showcase: Showcase) {
   const product = await leadingProduct(shop.db, siteId, showcase);
@@ -96,7 +102,7 @@ export async function planCampaigns(shop: Shop, site: SiteRow): Promise<void> {
 }
 
 /** One digest of all that was added since the last, at most once a week. */
-export async function planDigest(shop: Shop, site: SiteRow): Promise<void> {
+async function planDigest(shop: Shop, site: SiteRow): Promise<void> {
   const now = shop.clock.now();
   const weekAgo = later(now, -digestPauseMs);
   const after = (await lastDigestAt(shop.db, site.id)) ?? weekAgo;
@@ -120,4 +126,19 @@ export async function planDigest(shop: Shop, site: SiteRow): Promise<void> {
       createdAt: now,
     },
   ]);
+}
+
+export async function planDigests(shop: Shop): Promise<void> {
+  for (const site of allSites(shop)) await planDigest(shop, site);
+}
+
+const rankOf = ({ source }: JoinedCampaign) => campaignSources.indexOf(source);
+
+/** Best claim first. An exclusive offer that staff announce themselves is left to them. */
+export async function campaignsInLine(shop: Shop, site: SiteRow): Promise<JoinedCampaign[]> {
+  const all = await unfinishedCampaigns(shop.db, site.id, shop.clock.now());
+  const staffTopics = new Set(all.filter(({ source }) => source === 'staff').map(({ topic }) => topic));
+  return all
+    .filter(({ source, topic }) => source !== 'exclusiveOffer' || !staffTopics.has(topic))
+    .sort((a, b) => rankOf(a) - rankOf(b));
 }

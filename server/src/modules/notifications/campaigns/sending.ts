@@ -1,39 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
 import { siteDate } from '@giftshop/contract/calendar/site-time';
-import { campaignSources } from '@giftshop/contract/notifications/campaigns';
-import { afterQuietHours, scheduleAheadMs } from '@giftshop/contract/notifications/restraint';
+import { later } from '../../../shop/clock';
 import type { Shop } from '../../../shop/shop';
 import { allSites } from '../../sites/service';
 import type { SiteRow } from '../../sites/tables';
-import { maySendAt, rulesOf, sendMarketing, siteOfShopper } from '../gate';
+import { maySendAt, rulesOf, sendMarketing } from '../gate';
 import { nextAdmitted } from '../gate-repository';
 import { signalInboxes } from '../live/repository';
 import { campaignQueue } from '../queues';
 import { withdrawScheduled } from '../repository';
 import { lettersFor } from './letters';
-import { later, latest, planCampaigns, planDigest } from './planning';
-import {
-  campaignsCutShort,
-  findCampaign,
-  lockCampaign,
-  saveRound,
-  unfinishedCampaigns,
-  type JoinedCampaign,
-} from './repository';
+import { campaignsInLine, planCampaigns } from './planning';
+import { campaignsCutShort, findCampaign, lockCampaign, saveRound, unfinishedCampaigns } from './repository';
 
 /** Shoppers in one transaction. Their switches wait for it, so it stays short. */
 const batchSize = 2000;
-
-const rankOf = ({ source }: JoinedCampaign) => campaignSources.indexOf(source);
-
-/** Best claim first. An exclusive offer that staff announce themselves is left to them. */
-async function campaignsInLine(shop: Shop, site: SiteRow): Promise<JoinedCampaign[]> {
-  const all = await unfinishedCampaigns(shop.db, site.id, shop.clock.now());
-  const staffTopics = new Set(all.filter(({ source }) => source === 'staff').map(({ topic }) => topic));
-  return all
-    .filter(({ source, topic }) => source !== 'exclusiveOffer' || !staffTopics.has(topic))
-    .sort((a, b) => rankOf(a) - rankOf(b));
-}
 
 /** Answers whether today's round goes on. The rows and the cursor commit together, so a crash loses or doubles none. */
 async function sendBatch(shop: Shop, id: string): Promise<boolean> {
@@ -95,42 +76,4 @@ export async function resumeCampaigns(shop: Shop): Promise<void> {
     );
     await shop.jobs.send(shop.db, campaignQueue, ...halfSent.map(({ id }) => ({ campaignId: id })));
   }
-}
-
-async function sendToOne(shop: Shop, campaign: JoinedCampaign, userId: string, scheduledFor?: Date) {
-  const letters = await lettersFor(shop, campaign, [userId]);
-  return shop.db.transaction((tx) => sendMarketing(shop, tx, campaign.id, letters, scheduledFor));
-}
-
-/** Someone who has just switched on need not wait for tomorrow's round. An exclusive offer comes first. */
-export async function welcomeSubscriber(shop: Shop, { userId }: { userId: string }): Promise<void> {
-  const site = await siteOfShopper(shop, shop.db, userId);
-  if (!site) return;
-  await planCampaigns(shop, site);
-  const now = shop.clock.now();
-  const isExclusive = ({ kind, promotion }: JoinedCampaign) =>
-    Number(kind === 'offers' && promotion?.audience === 'offers');
-  const open = (await campaignsInLine(shop, site))
-    .filter(
-      (campaign) =>
-        (campaign.sendAt <= now || campaign.source === 'exclusiveOffer') && maySendAt(shop, campaign, now),
-    )
-    .sort((a, b) => isExclusive(b) - isExclusive(a));
-  for (const campaign of open) if (await sendToOne(shop, campaign, userId)) return;
-}
-
-/** Holds a place for each campaign that this shopper is due to get within a day, so that their phone can show it. */
-export async function reserveUpcoming(shop: Shop, userId: string): Promise<void> {
-  const site = await siteOfShopper(shop, shop.db, userId);
-  if (!site) return;
-  const now = shop.clock.now();
-  for (const campaign of await campaignsInLine(shop, site)) {
-    const at = afterQuietHours(latest(campaign.sendAt, now), site.timeZone);
-    if (campaign.content && at > now && at <= later(now, scheduleAheadMs))
-      await sendToOne(shop, campaign, userId, at);
-  }
-}
-
-export async function planDigests(shop: Shop): Promise<void> {
-  for (const site of allSites(shop)) await planDigest(shop, site);
 }

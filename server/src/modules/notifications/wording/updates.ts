@@ -1,4 +1,5 @@
 import { formatDateWindow } from '@giftshop/contract/calendar/format';
+import { returnDays } from '@giftshop/contract/returns/rules';
 import type { Language, Site } from '@giftshop/contract/sites/schemas';
 import type { OrderRow } from '../../orders/tables';
 
@@ -16,7 +17,7 @@ const english = (number: string, window: string) =>
     shipped: [`Order ${number} has shipped`, `It’s on its way. Expected delivery: ${window}.`],
     delivered: [
       `Order ${number} was delivered`,
-      'We hope it’s just right. If not, you have 99 days to return it.',
+      `We hope it’s just right. If not, you have ${returnDays} days to return it.`,
     ],
     cancelled: [`Order ${number} was called off`, 'Anything you paid goes back to your original payment.'],
     expired: [
@@ -60,7 +61,7 @@ const german = (number: string, window: string): Record<OrderNews, Words> => ({
   ],
   delivered: [
     `Bestellung ${number} wurde zugestellt`,
-    'Wir hoffen, alles passt. Wenn nicht, hast du 99 Tage Zeit für die Rückgabe.',
+    `Wir hoffen, alles passt. Wenn nicht, hast du ${returnDays} Tage Zeit für die Rückgabe.`,
   ],
   cancelled: [
     `Bestellung ${number} wurde storniert`,
