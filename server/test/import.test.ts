@@ -1,4 +1,3 @@
-import { text } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { formerPrices } from '../src/modules/promotions/tables';
 import { siteOf } from '../src/modules/sites/service';

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { dayMs, hourMs } from '@giftshop/contract/calendar/dates';
 import { siteDate, siteHour } from '@giftshop/contract/calendar/site-time';
 import { consentWording } from '@giftshop/contract/notifications/consent';

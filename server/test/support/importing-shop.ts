@@ -1,4 +1,3 @@
-import { text } from 'node:stream/consumers';
 import { findRecords } from '../../src/modules/products/record-repository';
 import { startTestShop } from './test-shop';
 

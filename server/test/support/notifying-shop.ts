@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect } from 'vitest';
 import { queryRows } from '../../src/db/database';
 import { startTestShop } from './test-shop';
 

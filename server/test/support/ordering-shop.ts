@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { Webhook } from 'standardwebhooks';
-import { beforeEach, test, vi } from 'vitest';
+import { beforeEach, vi } from 'vitest';
 import { variants } from '../../src/modules/catalog/tables';
 import { addProduct } from './fixtures';
 import { addToCart } from './orders';
