@@ -19,7 +19,6 @@ const {
   scheduled,
   sweep,
   draft,
-  audience,
   subscriber,
   campaign,
 } = await startNotifyingShop();
