@@ -1,8 +1,8 @@
 import type { Site } from '@giftshop/contract/sites/schemas';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
@@ -69,9 +69,12 @@ export function serve(routes: Record<string, unknown>): InternalAxiosRequestConf
   return requests;
 }
 
-// Without timers of its own, the cache lets Jest exit.
+// The cache tells its screens of an answer from a timer, which no test is there to wrap.
+notifyManager.setNotifyFunction((notify) => act(notify));
+// Some queries set a timer for their own removal, which would keep Jest from exiting. Mutations cannot be cleared so.
+afterAll(() => queryClient.clear());
 queryClient.setDefaultOptions({
-  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity, retry: false },
+  queries: { ...queryClient.getDefaultOptions().queries, retry: false },
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
 startTranslations();

@@ -3,16 +3,17 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../services/api/client';
 import { revokeSignedOutTokens } from '../services/api/revocations';
+import { keepAnswer } from '../services/cache/keepAnswer';
 import { queryClient } from '../services/cache/queryClient';
 import { useGuestPrivacy } from '../store/privacy';
 import { useRevocations } from '../store/revocations';
 import { endSession, useSession, useSignedIn } from '../store/session';
 import { useSite } from '../store/site';
 import { toastError } from './errors';
-import { useOnline } from './network';
+import { useOnline, useResending } from './network';
 
 export const meKey = ['me'];
-const resendMs = 5000;
+
 
 export const useMe = () =>
   useQuery({
@@ -24,8 +25,7 @@ export const useMe = () =>
 
 export async function changeMe(change: UserChange): Promise<User> {
   const user = await api.patch<User>('/me', change);
-  await queryClient.cancelQueries({ queryKey: meKey });
-  queryClient.setQueryData(meKey, user);
+  await keepAnswer(meKey, user);
   return user;
 }
 
@@ -77,12 +77,7 @@ export function useAccountUpkeep(): void {
   const { mutate } = useChangeMe();
   const hasSignOuts = useRevocations(({ tokens }) => tokens.length > 0);
   const onOtherSite = me !== undefined && me.siteId !== siteId;
-  useEffect(() => {
-    if (!online || !hasSignOuts) return;
-    void revokeSignedOutTokens();
-    const timer = setInterval(revokeSignedOutTokens, resendMs);
-    return () => clearInterval(timer);
-  }, [online, hasSignOuts]);
+  useResending(revokeSignedOutTokens, hasSignOuts);
   useEffect(() => {
     if (online && onOtherSite) mutate({ siteId });
   }, [online, onOtherSite, siteId, mutate]);

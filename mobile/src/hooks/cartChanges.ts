@@ -13,12 +13,12 @@ import { toast } from '../store/overlays';
 import { useSession } from '../store/session';
 import { useSiteStore } from '../store/site';
 import { errorText, toastError } from './errors';
-import { useOnline } from './network';
+import { useResending } from './network';
 import { expireSuggestions } from './suggestions';
 
 /** How long a form waits for the server before it tells the shopper that the gift is queued. */
 const patienceMs = 4000;
-const resendMs = 10_000;
+
 
 /** A failure leaves the queue as it is, and the cart shows that. */
 const trySync = () => syncCart().catch(() => undefined);
@@ -101,14 +101,6 @@ function hearAnswer({ change, gift, siteId, ofAccount }: QueuedChange, refusal?:
 
 /** Keeps trying for as long as the server has something to be told. */
 export function useCartSync(): void {
-  const online = useOnline();
-  const queued = useCartQueue(({ queue }) => queue.length > 0);
-  const guestDeviceId = useSession((session) => session.guestDeviceId);
   useEffect(() => onCartAnswer(hearAnswer), []);
-  useEffect(() => {
-    if (!online || !(queued || guestDeviceId)) return;
-    void trySync();
-    const timer = setInterval(trySync, resendMs);
-    return () => clearInterval(timer);
-  }, [online, queued, guestDeviceId]);
+  useResending(trySync, useSession((session) => session.guestDeviceId));
 }

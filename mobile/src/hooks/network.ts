@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
 const isOnline = () => onlineManager.isOnline();
@@ -11,4 +11,17 @@ const launchedAt = Date.now();
 /** Whether a query's data may carry a promise: fetched since launch, not failing since, and still online. */
 export function useIsLive(query: { dataUpdatedAt: number; isRefetchError: boolean }): boolean {
   return useOnline() && query.dataUpdatedAt >= launchedAt && !query.isRefetchError;
+}
+
+const resendMs = 5000;
+
+/** Calls `send` while online: at once, whenever `cause` changes, and again every few seconds. It must never reject. */
+export function useResending(send: () => Promise<void>, cause: unknown): void {
+  const online = useOnline();
+  useEffect(() => {
+    if (!online) return;
+    void send();
+    const timer = setInterval(send, resendMs);
+    return () => clearInterval(timer);
+  }, [online, send, cause]);
 }

@@ -4,6 +4,7 @@ import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tan
 import { openPath } from '../navigation/root';
 import { api } from '../services/api/client';
 import { syncInbox } from '../services/api/inbox';
+import { keepAnswer } from '../services/cache/keepAnswer';
 import { queryClient } from '../services/cache/queryClient';
 import { testMessageId, type PushMessage } from '../services/device/push/pushService';
 import { useSignedIn } from '../store/session';
@@ -73,8 +74,8 @@ export const useMuteOccasion = () =>
     scope: { id: 'muted' },
     mutationFn: ({ occasion, muted }: { occasion: Occasion; muted: boolean }) =>
       api[muted ? 'put' : 'delete']<NotificationSettings>(`/notifications/muted/${occasion}`),
-    onSuccess(settings) {
-      queryClient.setQueryData(settingsKey, settings);
+    async onSuccess(settings) {
+ await keepAnswer(settingsKey, settings);
       refreshInbox();
     },
     onError: toastError,

@@ -2,6 +2,7 @@ import type { Order, OrderList } from '@giftshop/contract/orders/schemas';
 import type { Personalization } from '@giftshop/contract/personalization/schemas';
 import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api/client';
+import { keepAnswer } from '../services/cache/keepAnswer';
 import { queryClient } from '../services/cache/queryClient';
 import { useSignedIn } from '../store/session';
 
@@ -36,8 +37,7 @@ export const useOrder = (id: string | undefined) =>
   });
 
 export async function keepOrder(order: Order): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: orderKey(order.id) });
-  queryClient.setQueryData(orderKey(order.id), order);
+  await keepAnswer(orderKey(order.id), order);
   void queryClient.invalidateQueries({ queryKey: listKey });
 }
 

@@ -1,6 +1,7 @@
 import type { NewMessage, NewThread, SupportThread, ThreadSummary } from '@giftshop/contract/support/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api/client';
+import { keepAnswer } from '../services/cache/keepAnswer';
 import { queryClient } from '../services/cache/queryClient';
 import { useSignedIn } from '../store/session';
 
@@ -26,8 +27,7 @@ export const useThread = (id: string) =>
   });
 
 async function showThread(thread: SupportThread): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: threadKey(thread.id) });
-  queryClient.setQueryData(threadKey(thread.id), thread);
+  await keepAnswer(threadKey(thread.id), thread);
   void queryClient.invalidateQueries({ queryKey: listKey });
 }
 

@@ -1,14 +1,9 @@
-import type {
-  Offer,
-  SharedWishlist,
-  Wishlist,
-  WishlistItem,
-  WishlistShare,
-} from '@giftshop/contract/wishlist/schemas';
+import type { Offer, SharedWishlist, Wishlist, WishlistItem, WishlistShare } from '@giftshop/contract/wishlist/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 import { api } from '../services/api/client';
 import { queryClient } from '../services/cache/queryClient';
+import { takingTurns } from '../services/turns';
 import { useHearts } from '../store/hearts';
 import { useSession, useSignedIn } from '../store/session';
 import { addToCart } from './cartChanges';
@@ -60,7 +55,7 @@ async function send(productId: string, wanted: boolean, variantId?: string | nul
   });
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 /**
  * Shows the change at once, and takes it back with a message if it fails. Changes are sent in the order of the
@@ -70,7 +65,7 @@ function changeWishlist(productId: string, wanted: boolean, variantId?: string |
   const { token } = useSession.getState();
   const tap = { wanted };
   useHearts.setState(({ pending }) => ({ pending: { ...pending, [productId]: tap } }));
-  const change = lastChange.then(async () => {
+  return inTurn(async () => {
     try {
       if (token !== useSession.getState().token) return false;
       await send(productId, wanted, variantId);
@@ -83,8 +78,7 @@ function changeWishlist(productId: string, wanted: boolean, variantId?: string |
       if (latest === tap) useHearts.setState({ pending: others });
     }
   });
-  lastChange = change;
-  return change;
+  
 }
 
 export const addToWishlist = (productId: string, variantId?: string | null) =>

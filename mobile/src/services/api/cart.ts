@@ -3,7 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { advanceQueue, useCartQueue, type QueuedChange } from '../../store/cartQueue';
 import { forgetGuestDevice, useSession } from '../../store/session';
 import { useSiteStore } from '../../store/site';
-import { queryClient } from '../cache/queryClient';
+import { keepAnswer } from '../cache/keepAnswer';
+import { takingTurns } from '../turns';
 import { api } from './client';
 import { ApiError, isRefusal } from './errors';
 
@@ -18,10 +19,8 @@ export function onCartAnswer(listener: AnswerListener): () => void {
 }
 
 async function keep(cart: Cart, answeredId?: string): Promise<void> {
-  // A read that started earlier would put the cart back as it was.
-  await queryClient.cancelQueries({ queryKey: cartKey(cart.siteId) });
-  queryClient.setQueryData(cartKey(cart.siteId), cart);
-  advanceQueue(cart.lines, answeredId);
+  await keepAnswer(cartKey(cart.siteId), cart);
+advanceQueue(cart.lines, answeredId);
 }
 
 async function send(queued: QueuedChange): Promise<void> {
@@ -54,16 +53,13 @@ async function sendAll(): Promise<void> {
   }
 }
 
-let sending = Promise.resolve();
+const inTurn = takingTurns();
 
 /**
  * Merges the guest's cart if that is due, then sends the queued changes in order. It rejects when the server cannot
  * be reached; the server skips a change that it has seen, so whatever is left is safe to send again.
  */
-export function syncCart(): Promise<void> {
-  sending = sending.then(sendAll, sendAll);
-  return sending;
-}
+export const syncCart = () => inTurn(sendAll);
 
 /** Reads after the queue is empty, so that no change is counted both in the answer and in the queue. */
 export async function fetchCart(site: string, signal: AbortSignal): Promise<Cart> {

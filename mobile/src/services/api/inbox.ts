@@ -7,16 +7,11 @@ import { useHandled } from '../../store/notifications';
 import { onSessionEnd, useSession } from '../../store/session';
 import { useSiteStore } from '../../store/site';
 import { push } from '../device/push/push';
+import { takingTurns } from '../turns';
 import { api } from './client';
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 /** One at a time, so that an older answer never schedules what a newer one has cancelled. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = takingTurns();
 
 /** A place under the cap is held only by a phone that can show it. */
 async function fetchUpcoming(): Promise<InboxItem[]> {
