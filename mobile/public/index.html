@@ -27,7 +27,8 @@
       /* The navigator hides a covered screen with display: none, so its lists lose their place and Back lays it out anew.
          It only stacks the other tabs behind the open one, where they are painted and take the keyboard's focus. */
       @supports (content-visibility: hidden) {
-        #root div[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+        #root div[aria-hidden='true'][style*='display: none'],
+        #root [style*='z-index: -1'] > div[aria-hidden='true'] {
           display: flex !important;
           content-visibility: hidden;
           pointer-events: none;

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { Product } from '../src/screens/product/Product';
-import { queryClient } from '../src/services/cache/queryClient';
 import { draftOf, dropDraft } from '../src/store/productDrafts';
 import { endSession, startSession } from '../src/store/session';
+import { loadTypeface } from '../src/store/typefaces';
 import { Refusal, renderScreen, serve } from './support';
 
 jest.mock('expo-image-picker', () => ({
@@ -88,8 +88,8 @@ async function openProduct(fields, routes = {}) {
   return (name) => requests.filter(({ method, url }) => `${method!.toUpperCase()} ${url}` === name);
 }
 
-// Dates and photos leave the cache by timers of their own, which would keep Jest waiting.
-afterAll(() => queryClient.clear());
+// Otherwise it would arrive between the steps of whichever test is running.
+beforeAll(() => loadTypeface('Cinzel'));
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 

@@ -7,9 +7,8 @@ import { startMailServer } from '../../server/test/support/mail-server';
 import { makeOrder } from '../../server/test/support/orders';
 import { quartersPhoto } from '../../server/test/support/personalization';
 import { expectAccessible, openApp, openConsole, test } from './support/fixtures';
+import { button, tab } from './support/locators';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 const gifts = (page: Page) => page.getByTestId('wishlist-gift').filter({ visible: true });
 
 /** The shop stops answering, while the app's own files can still be loaded, as they can on a phone. */

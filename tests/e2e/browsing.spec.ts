@@ -1,12 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { expectAccessible, openApp, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 const cards = (scope: Pick<Page, 'getByTestId'>) =>
   scope.getByTestId('product-card').filter({ visible: true });
-const button = (scope: Pick<Page, 'getByRole'>, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const grid = (page: Page) => page.getByTestId('product-grid').filter({ visible: true });
 const list = async (t, params) =>
   (await t.anonymous.get(`/products?${new URLSearchParams({ site: 'us', ...params })}`)).body;
@@ -116,7 +114,7 @@ test('a view changes Home’s suggestions, and Back from a link leads there', as
   await openApp(page, t, `/product/${gift.id}`);
   await recorded;
   await button(page, 'Back').click();
-  await expect(shown(page, `Because you viewed ${gift.title}`).first()).toBeVisible();
+  await expect(shown(page, `Because you viewed ${gift.title}`)).toBeVisible();
   await expect(page.getByRole('group', { name: 'Recently viewed' })).toContainText(gift.title);
 });
 
@@ -146,7 +144,7 @@ test('an open list shows a deal’s last day, and drops the deal as it ends', as
   await addPromotion(t.shop, [id], { percentOff: 30, endsAt: new Date('2027-12-01T05:00:00Z') });
   await openApp(page, t, '/deals');
   await expect(page.getByRole('heading', { name: 'Up to 30% off' })).toBeVisible();
-  await expect(shown(page, /^Ends \w+ \d+$/).first()).toBeVisible();
+  await expect(shown(page, /^Ends \w+ \d+$/)).toBeVisible();
   await expectAccessible(page);
 
   t.setTime('2027-12-01T04:59:00Z');
@@ -167,7 +165,7 @@ test('the Christmas tab is right in every season', async ({ page, t }) => {
   };
   await visit('2027-12-10', 'Under the tree by Dec 24');
   await expect(page.getByText('Last order dates')).toBeVisible();
-  await expect(shown(page, 'Arrives by Christmas').first()).toBeAttached();
+  await expect(shown(page, 'Arrives by Christmas')).toBeAttached();
   await expectAccessible(page);
   for (const [day, heading] of [
     ['2027-12-23', 'Too late for this Christmas'],
@@ -190,7 +188,7 @@ test.describe(() => {
     const picture = cards(page).first().locator('img').first();
     const pictureWidth = () => picture.evaluate((image: HTMLImageElement) => image.naturalWidth);
     await openApp(page, t, '/search?collections=ornaments');
-    await expect(shown(page, 'Arrives by Christmas').first()).toBeVisible();
+    await expect(shown(page, 'Arrives by Christmas')).toBeVisible();
     await expect.poll(pictureWidth).toBeGreaterThan(0);
     await page.evaluate(() => navigator.serviceWorker.ready);
     await page.waitForFunction(() => localStorage['giftshop.cache']?.includes('"list"'));
@@ -202,7 +200,7 @@ test.describe(() => {
     await expect(shown(page, 'Arrives by Christmas')).toHaveCount(0);
 
     await context.setOffline(false);
-    await expect(shown(page, 'Arrives by Christmas').first()).toBeVisible();
+    await expect(shown(page, 'Arrives by Christmas')).toBeVisible();
     await expect(shown(page, 'Offline')).toHaveCount(0);
   });
 });

@@ -2,10 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { addToCart, makeOrder } from '../../server/test/support/orders';
 import { expectAccessible, openApp, test } from './support/fixtures';
+import { button, shown, textbox } from './support/locators';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const textbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
 const amount = (page: Page, name: string) => page.getByRole('group', { name });
 const cartOf = async (client) => (await client.get('/cart?site=us')).body;
 const statusesOf = async (shopper) => (await shopper.get('/orders')).body.items.map(({ status }) => status);

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { spawnShop } from '../../scripts/shop-process';
 import { quartersPhoto } from '../../server/test/support/personalization';
 import { openApp, openConsole, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const file = (price: string) => ({
   name: 'products.csv',
@@ -21,20 +22,19 @@ test('staff import a file and edit a product, and a shopper adds it to the cart'
   await page.route('https://cdn.example/**', (route) =>
     route.fulfill({ body: photo, contentType: 'image/jpeg' }),
   );
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
   const fileInput = page.locator('input[type=file]');
 
   await openConsole(page, t, '/import', 'gb');
   await fileInput.first().setInputFiles(file('1.234'));
   await expect(page.getByText('Row 2, column "Variant Price": "1.234" could mean')).toBeVisible();
-  await expect(button('Apply import')).toBeHidden();
+  await expect(button(page, 'Apply import')).toBeHidden();
   await fileInput.first().setInputFiles(file('24,50'));
   await expect(page.getByText('That is over 30% off')).toBeVisible();
-  await button('Apply import').click();
+  await button(page, 'Apply import').click();
   await expect(page.getByText('The products are imported.')).toBeVisible();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    button('Export all products').click(),
+    button(page, 'Export all products').click(),
   ]);
   expect(readFileSync(await download.path(), 'utf8')).toContain('axolotl,Axolotl Lantern,');
 
@@ -44,31 +44,31 @@ test('staff import a file and edit a product, and a shopper adds it to the cart'
   await page.getByLabel('Price', { exact: true }).first().fill('22');
   await fileInput.first().setInputFiles({ name: 'lantern.jpg', mimeType: 'image/jpeg', buffer: photo });
   await expect(page.getByRole('img', { name: 'Picture 2' })).toBeVisible();
-  await button('Add a style').click();
+  await button(page, 'Add a style').click();
   await page.getByLabel('Style name').last().fill('Giant');
-  await button('Save').click();
+  await button(page, 'Save').click();
   await expect(page.getByRole('row', { name: /Axolotl Lantern/ })).toContainText('3£22.00 – £39.00');
   await page.getByRole('link', { name: 'Axolotl Lantern' }).click();
   await expect(page.getByLabel('Price', { exact: true }).first()).toHaveValue('22.00');
   const id = new URL(page.url()).searchParams.get('id');
-  await button('Close').click();
+  await button(page, 'Close').click();
 
-  await button('New product').click();
+  await button(page, 'New product').click();
   await page.getByLabel('Title').fill('Axolotl Coaster');
-  await button('Save').click();
+  await button(page, 'Save').click();
   await expect(page.getByText('Enter a price')).toBeVisible();
   await page.getByLabel('Price', { exact: true }).fill('6');
   await page.getByLabel('Categories').fill('Home');
   await page.keyboard.press('Enter');
-  await button('Save').click();
+  await button(page, 'Save').click();
   await expect(page.getByRole('row', { name: /Axolotl Coaster/ })).toContainText('£6.00Made to order');
 
   const shopper = await t.shopper();
   await page.setViewportSize({ width: 390, height: 844 });
   await openApp(page, t, `/product/${id}`, { siteId: 'gb', shopper });
   await expect(page.getByTestId('product-price')).toContainText('£22.00');
-  await button('Add to cart').click();
-  await expect(button('View cart')).toBeVisible();
+  await button(page, 'Add to cart').click();
+  await expect(button(page, 'View cart')).toBeVisible();
   expect((await shopper.get('/cart?site=gb')).body.lines).toMatchObject([{ styleName: 'Small' }]);
 });
 

@@ -3,9 +3,8 @@ import sharp from 'sharp';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { makeOrder } from '../../server/test/support/orders';
 import { expectAccessible, openApp, test } from './support/fixtures';
+import { button, textbox } from './support/locators';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const textbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const drawn = (page: Page) => page.locator('[data-testid=live-preview][aria-busy=false]');
 const linesOf = async (shopper) => (await shopper.get('/cart?site=us')).body.lines;
 

@@ -54,14 +54,14 @@ const chosen = {
   material: 'Copper foil',
   font: 'Great Vibes',
 };
-const [WIDTH, HEIGHT] = [800, 600];
+const [areaWidth, areaHeight] = [800, 600];
 
 /** The share of a box's pixels in which two pictures of the print area differ by more than antialiasing does. */
 function difference(a: Buffer, b: Buffer, { x, y, width, height }) {
   let count = 0;
-  for (let row = HEIGHT / 2 + y - height / 2; row < HEIGHT / 2 + y + height / 2; row++) {
-    for (let column = WIDTH / 2 + x - width / 2; column < WIDTH / 2 + x + width / 2; column++) {
-      const at = (row * WIDTH + column) * 3;
+  for (let row = areaHeight / 2 + y - height / 2; row < areaHeight / 2 + y + height / 2; row++) {
+    for (let column = areaWidth / 2 + x - width / 2; column < areaWidth / 2 + x + width / 2; column++) {
+      const at = (row * areaWidth + column) * 3;
       if ([0, 1, 2].some((channel) => Math.abs(a[at + channel] - b[at + channel]) > 48)) count++;
     }
   }
@@ -105,7 +105,7 @@ test.describe(() => {
       .resize(1000, 1000, { fit: 'fill' })
       .toBuffer();
     const seen = await sharp(canvas)
-      .extract({ left: 100, top: 200, width: WIDTH, height: HEIGHT })
+      .extract({ left: 100, top: 200, width: areaWidth, height: areaHeight })
       .removeAlpha()
       .raw()
       .toBuffer();
@@ -123,10 +123,10 @@ test.describe(() => {
     const file = await (await t.staff()).get(`/admin/order-lines/${line.id}/workshop/0/png`);
     const made = await sharp(file.bytes)
       .flatten({ background: '#fff' })
-      .resize(WIDTH, HEIGHT)
+      .resize(areaWidth, areaHeight)
       .raw()
       .toBuffer();
-    const overall = difference(seen, made, { x: 0, y: 0, width: WIDTH, height: HEIGHT });
+    const overall = difference(seen, made, { x: 0, y: 0, width: areaWidth, height: areaHeight });
     test
       .info()
       .annotations.push({ type: 'pixels that differ', description: `${(overall * 100).toFixed(3)}%` });

@@ -33,7 +33,7 @@ function createFormats({ locale, timeZone, currency: siteCurrency }: Site) {
   };
 }
 
-export type Formats = ReturnType<typeof createFormats>;
+type Formats = ReturnType<typeof createFormats>;
 
 const formatsBySite = new WeakMap<Site, Formats>();
 

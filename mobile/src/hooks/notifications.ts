@@ -5,6 +5,7 @@ import { openPath } from '../navigation/root';
 import { api } from '../services/api/client';
 import { syncInbox } from '../services/api/inbox';
 import { keepAnswer } from '../services/cache/keepAnswer';
+import { dropLaterPages } from '../services/cache/pages';
 import { queryClient } from '../services/cache/queryClient';
 import { testMessageId, type PushMessage } from '../services/device/push/pushService';
 import { useSignedIn } from '../store/session';
@@ -23,6 +24,8 @@ export const useInbox = () =>
     enabled: useSignedIn(),
     meta: { persist: 'recent' },
   });
+
+export const dropOlderMessages = () => dropLaterPages(inboxKey);
 
 export const useUnreadCount = () => useInbox().data?.pages[0]?.unread ?? 0;
 
@@ -75,7 +78,7 @@ export const useMuteOccasion = () =>
     mutationFn: ({ occasion, muted }: { occasion: Occasion; muted: boolean }) =>
       api[muted ? 'put' : 'delete']<NotificationSettings>(`/notifications/muted/${occasion}`),
     async onSuccess(settings) {
- await keepAnswer(settingsKey, settings);
+      await keepAnswer(settingsKey, settings);
       refreshInbox();
     },
     onError: toastError,

@@ -3,6 +3,7 @@ import type { Personalization } from '@giftshop/contract/personalization/schemas
 import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api/client';
 import { keepAnswer } from '../services/cache/keepAnswer';
+import { dropLaterPages } from '../services/cache/pages';
 import { queryClient } from '../services/cache/queryClient';
 import { useSignedIn } from '../store/session';
 
@@ -21,6 +22,8 @@ export const useOrders = () =>
     staleTime: 0,
     meta: { persist: 'recent' },
   });
+
+export const dropOlderOrders = () => dropLaterPages(listKey);
 
 /** A callback usually comes within seconds of paying. After some minutes the shopper has probably left the page. */
 const pollMs = (reads: number) => (reads < 180 ? 1000 : 10_000);

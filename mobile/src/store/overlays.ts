@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Tone } from '../theme/theme';
 
-export interface Question {
+interface Question {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -5,7 +5,7 @@ import { onShopperLeft } from './session';
 
 export const maxPeople = 8;
 
-export interface SavedPerson extends Person {
+interface SavedPerson extends Person {
   id: string;
 }
 

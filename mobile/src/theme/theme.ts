@@ -3,7 +3,7 @@ import { controlHeight } from '@giftshop/contract/tokens/scale';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-export type Scheme = keyof typeof palettes;
+type Scheme = keyof typeof palettes;
 export type Colour = keyof Palette;
 
 /** One subscription to the system's scheme feeds every component. */

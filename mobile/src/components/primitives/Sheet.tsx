@@ -13,7 +13,7 @@ interface Props {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** Pinned under the content, in a row that wraps. */
+  /** Pinned under the content, in a row. */
   footer?: ReactNode;
   /** False for content that handles its own gestures. */
   scroll?: boolean;
@@ -91,9 +91,7 @@ const useStyles = makeStyles((colors) => ({
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    rowGap: space.xs,
+    gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderTopWidth: hairline,

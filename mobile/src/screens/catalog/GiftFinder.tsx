@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/primitives/Button';
+import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { Card } from '../../components/primitives/Card';
 import { Text } from '../../components/primitives/Text';
 import type { ScreenProps } from '../../navigation/routes';
@@ -33,23 +34,26 @@ export function GiftFinder({ navigation }: ScreenProps<'GiftFinder'>) {
 
   const forward = isSectionSet(draft.filters, step) ? t('home.finder.next') : t('home.finder.skip');
   const footer = (
-    <View style={styles.row}>
-      {index > 0 && (
+    <ButtonRow
+      lesser={
+        index > 0 && (
+          <Button
+            variant="secondary"
+            size="large"
+            label={t('home.finder.previous')}
+            onPress={() => goTo(index - 1)}
+          />
+        )
+      }
+      main={
         <Button
-          variant="secondary"
           size="large"
-          label={t('home.finder.previous')}
-          onPress={() => goTo(index - 1)}
+          label={isLast ? draft.applyLabel : forward}
+          disabled={!draft.valid}
+          onPress={isLast ? showGifts : () => goTo(index + 1)}
         />
-      )}
-      <Button
-        size="large"
-        label={isLast ? draft.applyLabel : forward}
-        disabled={!draft.valid}
-        onPress={isLast ? showGifts : () => goTo(index + 1)}
-        style={styles.fill}
-      />
-    </View>
+      }
+    />
   );
   return (
     <Screen title={t('home.finder.title')} footer={footer}>
@@ -84,8 +88,7 @@ export function GiftFinder({ navigation }: ScreenProps<'GiftFinder'>) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  fill: { flexGrow: 1 },
+  row: { flexDirection: 'row', gap: space.xs },
   segment: { flex: 1, height: 4, borderRadius: radius.pill, backgroundColor: colors.border },
   reached: { backgroundColor: colors.gold },
   question: { gap: space.xxs, minHeight: 76 },

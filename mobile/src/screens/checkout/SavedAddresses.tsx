@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
+import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { Choice } from '../../components/primitives/Choice';
 import { Notice } from '../../components/primitives/Notice';
 import { Sheet } from '../../components/primitives/Sheet';
@@ -43,20 +44,19 @@ function EditSheet({
       title={t('checkout.editAddress')}
       onClose={onClose}
       footer={
-        <>
-          <Button
-            label={t('common.remove')}
-            variant="danger"
-            busy={remove.isPending}
-            onPress={() => remove.mutate(undefined, { onSettled: onClose })}
-          />
-          <Button
-            label={t('common.save')}
-            busy={edit.isPending}
-            onPress={() => void form.handleSubmit()}
-            style={styles.fill}
-          />
-        </>
+        <ButtonRow
+          lesser={
+            <Button
+              label={t('common.remove')}
+              variant="danger"
+              busy={remove.isPending}
+              onPress={() => remove.mutate(undefined, { onSettled: onClose })}
+            />
+          }
+          main={
+            <Button label={t('common.save')} busy={edit.isPending} onPress={() => void form.handleSubmit()} />
+          }
+        />
       }
     >
       {edit.error && <Notice tone="danger" message={errorText(edit.error)} />}
@@ -111,4 +111,4 @@ export function SavedAddresses({ addresses, chosen, countries }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ choices: { gap: space.xs }, fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({ choices: { gap: space.xs } });

@@ -2,7 +2,7 @@ import type { OrderSummary } from '@giftshop/contract/orders/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
 import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
@@ -18,7 +18,7 @@ import { QueryState } from '../../components/primitives/QueryState';
 import { Tappable } from '../../components/primitives/Tappable';
 import { Text } from '../../components/primitives/Text';
 import { useFormat } from '../../hooks/format';
-import { useOrders } from '../../hooks/orders';
+import { dropOlderOrders, useOrders } from '../../hooks/orders';
 import { openTab } from '../../navigation/root';
 import { useSignedIn } from '../../store/session';
 
@@ -69,6 +69,7 @@ export function Orders() {
   const { t } = useTranslation();
   const signedIn = useSignedIn();
   const query = useOrders();
+  useEffect(() => dropOlderOrders, []);
   const hasOrders = signedIn && !!query.data?.pages[0]?.items.length;
 
   function content() {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gradually } from '../../../components/layout/Gradually';
 import { Button } from '../../../components/primitives/Button';
+import { ButtonRow } from '../../../components/primitives/ButtonRow';
 import { Chip, ChipGroup } from '../../../components/primitives/Chip';
 import { Sheet } from '../../../components/primitives/Sheet';
 import { Text } from '../../../components/primitives/Text';
@@ -38,19 +39,18 @@ export function FilterSheet({ section, q, filters, onApply, onClose }: Props) {
     name === 'occasions' && isChristmas ? [name, 'collections'] : [name],
   );
   const footer = (
-    <>
-      <Button
-        variant="secondary"
-        label={t('catalog.filters.reset')}
-        onPress={() => draft.reset(section === 'all' ? {} : without(draft.filters, section))}
-      />
-      <Button
-        label={draft.applyLabel}
-        disabled={!draft.valid}
-        onPress={() => onApply(draft.filters)}
-        style={styles.apply}
-      />
-    </>
+    <ButtonRow
+      lesser={
+        <Button
+          variant="secondary"
+          label={t('catalog.filters.reset')}
+          onPress={() => draft.reset(section === 'all' ? {} : without(draft.filters, section))}
+        />
+      }
+      main={
+        <Button label={draft.applyLabel} disabled={!draft.valid} onPress={() => onApply(draft.filters)} />
+      }
+    />
   );
   return (
     <Sheet
@@ -90,4 +90,4 @@ export function FilterSheet({ section, q, filters, onApply, onClose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ apply: { flexGrow: 1 }, section: { gap: space.xs } });
+const styles = StyleSheet.create({ section: { gap: space.xs } });

@@ -12,14 +12,14 @@ import {
   type PriceRange,
 } from './rules';
 
-export interface Choice {
+interface Choice {
   value: string;
   label: string;
   /** What the server's counts call it. */
   countKey: string;
 }
 
-export interface AppliedFilter {
+interface AppliedFilter {
   label: string;
   /** The filters without this one. */
   rest: Filters;
