@@ -24,14 +24,11 @@
       #root {
         display: flex;
       }
-      /* The navigator hides a covered screen with display: none, so its lists lose their place and Back lays it out anew.
-         It only stacks the other tabs behind the open one, where they are painted and take the keyboard's focus. */
+      /* The navigator hides a covered screen with display: none, so that its lists lose their place and Back lays it out
+         anew. navigation/coverable.tsx hides it instead. */
       @supports (content-visibility: hidden) {
-        #root div[aria-hidden='true'][style*='display: none'],
-        #root [style*='z-index: -1'] > div[aria-hidden='true'] {
+        #root div[aria-hidden='true'][style*='display: none'] {
           display: flex !important;
-          content-visibility: hidden;
-          pointer-events: none;
         }
       }
     </style>

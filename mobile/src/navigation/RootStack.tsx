@@ -9,6 +9,7 @@ import { useSiteRefresh } from '../hooks/sites';
 import { useHeartsFromWishlist } from '../hooks/wishlist';
 import { onSessionExpired } from '../services/api/client';
 import { SchemeContext, useColors } from '../theme/theme';
+import { coverable } from './coverable';
 import { linking } from './links';
 import { navigationRef, onNavigatorReady, openSignIn } from './root';
 import type { StackParams } from './routes';
@@ -45,7 +46,7 @@ export function RootStack() {
       documentTitle={documentTitle}
       onReady={onNavigatorReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+      <Stack.Navigator screenLayout={coverable} screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screens.map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen} />

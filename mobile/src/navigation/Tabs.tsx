@@ -13,6 +13,7 @@ import { Tappable } from '../components/primitives/Tappable';
 import { Text } from '../components/primitives/Text';
 import { useCartCount } from '../hooks/cart';
 import { columnWidth, hairline, makeStyles } from '../theme/theme';
+import { coverable } from './coverable';
 import type { TabParams } from './routes';
 import { tabScreens } from './screens';
 
@@ -70,7 +71,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 export function Tabs() {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator screenLayout={coverable} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {names.map((name) => {
         const screen = tabScreens[name];
         return (
