@@ -69,8 +69,10 @@ export function serve(routes: Record<string, unknown>): InternalAxiosRequestConf
   return requests;
 }
 
-// The cache tells its screens of an answer from a timer, which no test is there to wrap.
+// The cache tells screens of an answer from a timer, and a list ends its first layout a frame later. No test is there to wrap them.
 notifyManager.setNotifyFunction((notify) => act(notify));
+const nextFrame = global.requestAnimationFrame;
+global.requestAnimationFrame = (draw) => nextFrame((time) => act(() => void draw(time)));
 // Some queries set a timer for their own removal, which would keep Jest from exiting. Mutations cannot be cleared so.
 afterAll(() => queryClient.clear());
 queryClient.setDefaultOptions({

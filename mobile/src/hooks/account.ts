@@ -14,7 +14,6 @@ import { useOnline, useResending } from './network';
 
 export const meKey = ['me'];
 
-
 export const useMe = () =>
   useQuery({
     queryKey: meKey,

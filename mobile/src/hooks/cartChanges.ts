@@ -19,7 +19,6 @@ import { expireSuggestions } from './suggestions';
 /** How long a form waits for the server before it tells the shopper that the gift is queued. */
 const patienceMs = 4000;
 
-
 /** A failure leaves the queue as it is, and the cart shows that. */
 const trySync = () => syncCart().catch(() => undefined);
 
@@ -102,5 +101,8 @@ function hearAnswer({ change, gift, siteId, ofAccount }: QueuedChange, refusal?:
 /** Keeps trying for as long as the server has something to be told. */
 export function useCartSync(): void {
   useEffect(() => onCartAnswer(hearAnswer), []);
-  useResending(trySync, useSession((session) => session.guestDeviceId));
+  useResending(
+    trySync,
+    useSession((session) => session.guestDeviceId),
+  );
 }

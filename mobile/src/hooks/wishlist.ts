@@ -1,4 +1,10 @@
-import type { Offer, SharedWishlist, Wishlist, WishlistItem, WishlistShare } from '@giftshop/contract/wishlist/schemas';
+import type {
+  Offer,
+  SharedWishlist,
+  Wishlist,
+  WishlistItem,
+  WishlistShare,
+} from '@giftshop/contract/wishlist/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 import { api } from '../services/api/client';
@@ -78,7 +84,6 @@ function changeWishlist(productId: string, wanted: boolean, variantId?: string |
       if (latest === tap) useHearts.setState({ pending: others });
     }
   });
-  
 }
 
 export const addToWishlist = (productId: string, variantId?: string | null) =>

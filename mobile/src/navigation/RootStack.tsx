@@ -46,7 +46,10 @@ export function RootStack() {
       documentTitle={documentTitle}
       onReady={onNavigatorReady}
     >
-      <Stack.Navigator screenLayout={coverable} screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+      <Stack.Navigator
+        screenLayout={coverable}
+        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         {screens.map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen} />

@@ -71,7 +71,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 export function Tabs() {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator screenLayout={coverable} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={coverable}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {names.map((name) => {
         const screen = tabScreens[name];
         return (

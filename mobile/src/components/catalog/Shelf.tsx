@@ -4,13 +4,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useChristmasBadge } from '../../hooks/christmas';
+import { useCramped } from '../../theme/textRoom';
 import { RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
 import { Strip } from '../primitives/Strip';
 import { CardSkeleton, ProductCard } from './ProductCard';
 import { SectionTitle, type SectionTitleProps } from './SectionTitle';
 
-const cardWidth = 156;
+const cardWidths = { usual: 156, forLargeText: 250 };
 
 interface Props<Item> extends SectionTitleProps {
   query: UseQueryResult<{ items: Item[] }>;
@@ -22,6 +23,8 @@ export function Shelf<Item extends Card>({ query, noteOf, ...title }: Props<Item
   const badgeOf = useChristmasBadge(query);
   // Most rows are never swiped, so the cards out of sight are drawn only once this one moves.
   const [moved, setMoved] = useState(false);
+  const cardWidth = useCramped() ? cardWidths.forLargeText : cardWidths.usual;
+  const slot = [styles.slot, { width: cardWidth }];
   const inSight = Math.ceil(useWindowDimensions().width / cardWidth) + 1;
   const items = query.data?.items;
   if (items ? items.length === 0 : query.isPaused) return null;
@@ -31,7 +34,7 @@ export function Shelf<Item extends Card>({ query, noteOf, ...title }: Props<Item
       {items ? (
         <Strip gap={space.sm} scrollEventThrottle={100} onScroll={moved ? undefined : () => setMoved(true)}>
           {items.map((item, index) => (
-            <View key={item.id} style={styles.slot}>
+            <View key={item.id} style={slot}>
               {(moved || index < inSight) && (
                 <ProductCard card={item} badge={badgeOf(item)} note={noteOf?.(item)} />
               )}
@@ -43,7 +46,7 @@ export function Shelf<Item extends Card>({ query, noteOf, ...title }: Props<Item
       ) : (
         <Loading style={styles.loading}>
           {Array.from({ length: inSight }, (_, index) => (
-            <View key={index} style={styles.slot}>
+            <View key={index} style={slot}>
               <CardSkeleton />
             </View>
           ))}
@@ -54,6 +57,6 @@ export function Shelf<Item extends Card>({ query, noteOf, ...title }: Props<Item
 }
 
 const styles = StyleSheet.create({
-  slot: { width: cardWidth, flexDirection: 'row' },
+  slot: { flexDirection: 'row' },
   loading: { flexDirection: 'row', overflow: 'hidden', marginRight: -space.md },
 });

@@ -13,6 +13,9 @@ const variants = StyleSheet.create({
 });
 export type TextVariant = keyof typeof variants;
 
+/** As on both systems, what is large already grows less. */
+const mostGrowth = { caption: 2, body: 2, lead: 2, section: 1.8, heading: 1.65, tabTitle: 1.4 };
+
 const weights = StyleSheet.create({
   regular: { fontFamily: fontFamily('regular') },
   medium: { fontFamily: fontFamily('medium') },
@@ -43,7 +46,7 @@ export function Text({ variant = 'body', weight, color = 'ink', center, style, .
   const face = weights[weight ?? headingWeights[variant] ?? 'regular'];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostGrowth[variant]}
       style={[variants[variant], face, inks[color], center && styles.center, style]}
       {...rest}
     />

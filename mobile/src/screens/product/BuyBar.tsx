@@ -118,6 +118,6 @@ export function BuyBar({ product, variant, onAdded }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  grow: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  grow: { flexGrow: 1 },
 });

@@ -20,7 +20,7 @@ export function onCartAnswer(listener: AnswerListener): () => void {
 
 async function keep(cart: Cart, answeredId?: string): Promise<void> {
   await keepAnswer(cartKey(cart.siteId), cart);
-advanceQueue(cart.lines, answeredId);
+  advanceQueue(cart.lines, answeredId);
 }
 
 async function send(queued: QueuedChange): Promise<void> {

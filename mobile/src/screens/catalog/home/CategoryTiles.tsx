@@ -9,7 +9,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Sofa from 'lucide-react-native/icons/sofa';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/primitives/Icon';
 import { Picture } from '../../../components/primitives/Picture';
 import { RetryNotice } from '../../../components/primitives/QueryState';
@@ -17,6 +17,7 @@ import { Loading, Skeleton } from '../../../components/primitives/Skeleton';
 import { Tappable } from '../../../components/primitives/Tappable';
 import { Text } from '../../../components/primitives/Text';
 import { useCategories } from '../../../hooks/catalog';
+import { useCramped, useTextRoom } from '../../../theme/textRoom';
 import { makeStyles } from '../../../theme/theme';
 
 const icons: Record<string, LucideIcon> = {
@@ -33,7 +34,7 @@ export function CategoryTiles() {
   const styles = useStyles();
   const navigation = useNavigation();
   const query = useCategories();
-  const tile = [styles.tile, useWindowDimensions().width >= 720 && styles.inOneRow];
+  const tile = [styles.tile, useTextRoom() >= 720 && styles.inOneRow, useCramped() && styles.inPairs];
   if (!query.data && (query.isError || query.isPaused))
     return <RetryNotice error={query.error} onRetry={query.refetch} />;
   if (!query.data) {
@@ -76,6 +77,7 @@ export function CategoryTiles() {
 const useStyles = makeStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, rowGap: space.sm, marginHorizontal: -space.xs },
   tile: { width: '33.33%', alignItems: 'center', gap: 6 },
+  inPairs: { width: '50%' },
   inOneRow: { width: '16.66%' },
   disc: {
     width: 72,

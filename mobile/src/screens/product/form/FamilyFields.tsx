@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/primitives/Button';
 import { Icon } from '../../../components/primitives/Icon';
@@ -15,6 +15,7 @@ import { Sheet } from '../../../components/primitives/Sheet';
 import { Tappable } from '../../../components/primitives/Tappable';
 import { Text } from '../../../components/primitives/Text';
 import { FieldError } from '../../../components/primitives/TextField';
+import { useCramped } from '../../../theme/textRoom';
 import { makeStyles } from '../../../theme/theme';
 import { Options } from './ChoiceField';
 import { useFieldError, useForm, useValue } from './context';
@@ -23,7 +24,7 @@ import { enter } from './state';
 import { TypedField } from './TypedField';
 
 /** Eight grids of twelve would bury the names, so a member's flower or stone is chosen in a sheet. */
-function MemberChoice({ field }: { field: Field }) {
+function MemberChoice({ field, style }: { field: Field; style: ViewStyle }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { store } = useForm();
@@ -32,7 +33,7 @@ function MemberChoice({ field }: { field: Field }) {
   const [open, setOpen] = useState(false);
   const shown = value ? optionName(value, i18n.language) : t('personalization.choose');
   return (
-    <View style={styles.choice}>
+    <View style={[style, styles.choice]}>
       <Text weight="medium" numberOfLines={1}>
         {field.label}
       </Text>
@@ -70,6 +71,8 @@ export function FamilyFields({ members }: { members: Field[][] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { store, places, inputs } = useForm();
+  const cramped = useCramped();
+  const part = cramped ? styles.ownRow : styles.grow;
   const upToLast = (has: (field: Field) => unknown) =>
     members.map((fields) => fields.some(has)).lastIndexOf(true) + 1;
   const least = Math.max(
@@ -111,13 +114,13 @@ export function FamilyFields({ members }: { members: Field[][] }) {
           key={index}
           ref={(row) => fields.forEach(({ id }) => places.set(id, row))}
           collapsable={false}
-          style={styles.member}
+          style={[styles.member, cramped && styles.stacked]}
         >
           {fields.map((field) =>
             optionsOf(field) ? (
-              <MemberChoice key={field.id} field={field} />
+              <MemberChoice key={field.id} field={field} style={part} />
             ) : (
-              <TypedField key={field.id} field={field} member style={styles.grow} />
+              <TypedField key={field.id} field={field} member style={part} />
             ),
           )}
           {count > least && (
@@ -154,7 +157,9 @@ const useStyles = makeStyles((colors) => ({
   family: { gap: space.sm },
   member: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   grow: { flex: 1 },
-  choice: { flex: 1, gap: 6 },
+  stacked: { flexWrap: 'wrap' },
+  ownRow: { flexGrow: 1, flexBasis: '80%' },
+  choice: { gap: 6 },
   select: {
     flexDirection: 'row',
     alignItems: 'center',
