@@ -1,7 +1,7 @@
 import { svgName, viewBoxOf, type Shape } from '@giftshop/contract/personalization/engine/shapes';
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { unstable_createElement as createElement } from 'react-native-web';
+import createElement from 'react-native-web/dist/exports/createElement';
 import { contained } from '../primitives/Boundary';
 import type { DrawingProps } from './Drawing';
 

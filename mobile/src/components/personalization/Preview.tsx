@@ -5,17 +5,15 @@ import { blankLayers, layerUrl, type PictureWidth } from '@giftshop/contract/per
 import type { DesignValues } from '@giftshop/contract/personalization/values';
 import { wholeCanvas } from '@giftshop/contract/personalization/views';
 import { palettes } from '@giftshop/contract/tokens/palette';
-import { Image } from 'expo-image';
 import { memo, useMemo, useReducer, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { absoluteUrl } from '../../config/server';
 import { useDrawing } from '../../hooks/drawing';
 import { usePhotos } from '../../hooks/media';
-import { Picture } from '../primitives/Picture';
+import { Picture, prefetchPicture } from '../primitives/Picture';
 import { Drawing, type Follow } from './Drawing';
 
 export const prefetchBlank = (blank: string) =>
-  void Image.prefetch(blankLayers.map((layer) => absoluteUrl(layerUrl(blank, layer)))).catch(() => undefined);
+  blankLayers.forEach((layer) => prefetchPicture(layerUrl(blank, layer)));
 
 type LayerProps = Box & { url: string; onLoad?: () => void };
 

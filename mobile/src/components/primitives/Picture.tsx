@@ -27,4 +27,6 @@ export function Picture({ url, label = '', headers, style, ...rest }: PicturePro
   );
 }
 
+export const prefetchPicture = (url: string) => void Image.prefetch(absoluteUrl(url)).catch(() => undefined);
+
 const useStyles = makeStyles((colors) => ({ picture: { backgroundColor: colors.inset } }));

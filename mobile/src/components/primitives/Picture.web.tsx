@@ -1,4 +1,4 @@
-import { unstable_createElement as createElement } from 'react-native-web';
+import createElement from 'react-native-web/dist/exports/createElement';
 import { absoluteUrl } from '../../config/server';
 import { makeStyles } from '../../theme/theme';
 import type { PictureProps } from './Picture';
@@ -12,6 +12,8 @@ export function Picture({ url, label = '', style, onLoad }: PictureProps) {
   const source = { key: url, src: absoluteUrl(url), alt: label, decoding: 'async', draggable: false };
   return createElement('img', { ...source, onLoad, style: place });
 }
+
+export const prefetchPicture = (url: string) => void (new Image().src = absoluteUrl(url));
 
 const useStyles = makeStyles((colors) => ({
   picture: { flexShrink: 0, objectFit: 'cover', backgroundColor: colors.inset, color: 'transparent' },
