@@ -1,4 +1,6 @@
 import { Platform } from 'react-native';
+import { prefetchCategories } from './hooks/catalog';
+import { prefetchTrending } from './hooks/suggestions';
 import { startTranslations } from './i18n/setup';
 import { preloadScreens } from './navigation/lazyScreen';
 import { startOfflineCache } from './services/cache/offlineCache';
@@ -8,6 +10,7 @@ import { keepFilesForOffline } from './services/device/offlineFiles';
 // Read before the first screen, and cleared by a sign-out even if no product has been opened yet.
 import './store/productDrafts';
 import { storesLoaded } from './store/persisted';
+import { useSiteStore } from './store/site';
 import { loadFonts } from './theme/fonts';
 
 /** How long the first screen and its pictures have the network to themselves. */
@@ -17,6 +20,11 @@ async function restore(): Promise<void> {
   await storesLoaded();
   startTranslations();
   await startOfflineCache();
+  // Home's answers are on their way while it is first drawn.
+  const { site } = useSiteStore.getState();
+  if (!site) return;
+  prefetchTrending(site.id);
+  prefetchCategories(site.id);
 }
 
 /** Everything that the first screen needs. None of it waits for the network. */

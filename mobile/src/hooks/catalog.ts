@@ -1,7 +1,14 @@
 import { hourMs } from '@giftshop/contract/calendar/dates';
 import type { ProductCard, ProductPage } from '@giftshop/contract/catalog/schemas';
-import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { fetchCategories, fetchProducts, fetchSearchHints, type Listing } from '../services/api/catalog';
+import { queryClient } from '../services/cache/queryClient';
 import { shopNow } from '../store/clock';
 import { useSite } from '../store/site';
 
@@ -13,15 +20,17 @@ export function untilPricesChange(changeAt: string | null | undefined): number |
 
 export const cardsOf = (pages: ProductPage[] = []) => pages.flatMap((page) => page.items);
 
-export function useCategories() {
-  const site = useSite().id;
-  return useQuery({
+const categoriesQuery = (site: string) =>
+  queryOptions({
     queryKey: ['catalog', site, 'categories'],
     queryFn: ({ signal }) => fetchCategories(site, signal),
     staleTime: hourMs,
     meta: { persist: 'always', public: true },
   });
-}
+
+export const useCategories = () => useQuery(categoriesQuery(useSite().id));
+
+export const prefetchCategories = (site: string) => void queryClient.prefetchQuery(categoriesQuery(site));
 
 const listQuery = (site: string, listing: Listing) =>
   infiniteQueryOptions({

@@ -1,7 +1,7 @@
 import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import type { NewEvent, Suggestions, SuggestionsQuery } from '@giftshop/contract/suggestions/schemas';
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../services/api/client';
 import { queryClient } from '../services/cache/queryClient';
@@ -16,19 +16,27 @@ const untilFirstDealEnds = (cards: ProductCard[] = []) =>
 
 const rowLength = 12;
 
-/** `shown` are cards that the shopper sees beside the row, and that it should not repeat. */
-export function useSuggestions(context: SuggestionContext = {}, shown: ProductCard[] = []) {
-  const params = { site: useSite().id, limit: rowLength + shown.length, ...context };
-  return useQuery({
+function suggestionsQuery(site: string, context: SuggestionContext = {}, spare = 0) {
+  const params = { site, limit: rowLength + spare, ...context };
+  return queryOptions({
     queryKey: ['suggestions', params],
     queryFn: ({ signal }) => api.get<Suggestions>('/suggestions', { params, signal }),
+    ...(context.productId ? { gcTime: 60_000 } : { meta: { persist: 'recent' } }),
+  });
+}
+
+export const prefetchTrending = (site: string) => void queryClient.prefetchQuery(suggestionsQuery(site));
+
+/** `shown` are cards that the shopper sees beside the row, and that it should not repeat. */
+export function useSuggestions(context: SuggestionContext = {}, shown: ProductCard[] = []) {
+  return useQuery({
+    ...suggestionsQuery(useSite().id, context, shown.length),
     select: ({ items }) => ({
       items: items.filter(({ id }) => !shown.some((card) => card.id === id)).slice(0, rowLength),
     }),
     // Coming back to a screen fetches what the shopper's last steps have changed.
     enabled: useIsFocused(),
     refetchInterval: ({ state }) => untilFirstDealEnds(state.data?.items),
-    ...(context.productId ? { gcTime: 60_000 } : { meta: { persist: 'recent' } }),
   });
 }
 

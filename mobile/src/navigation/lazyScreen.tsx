@@ -1,37 +1,22 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { Screen } from '../components/layout/Screen';
 import { ErrorState } from '../components/primitives/QueryState';
 import { Loading } from '../components/primitives/Skeleton';
-import { useOnline } from '../hooks/network';
+import { lazyPart } from '../hooks/lazyPart';
 
 const preloads: (() => Promise<unknown>)[] = [];
 
-/**
- * On the web the screen's code is a chunk of its own; on a phone it first runs when the screen opens.
- * `React.lazy` would hold the skeleton for 300 ms and could never retry a download that failed.
- */
+/** A screen whose code is loaded when it opens, or by `preloadScreens`. */
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
-  let loaded: ComponentType<Props> | undefined;
-  const preload = async () => (loaded ??= await load());
-  preloads.push(preload);
+  const useContent = lazyPart(load);
+  preloads.push(useContent.preload);
 
   return function LazyScreen(props: Props) {
-    const [Content, setContent] = useState(() => loaded);
-    const [failure, setFailure] = useState<unknown>();
-    const [attempt, setAttempt] = useState(0);
-    const online = useOnline();
-    useEffect(() => {
-      preload().then((screen) => setContent(() => screen), setFailure);
-    }, [attempt, online]);
-
+    const { part: Content, failure, retry } = useContent();
     if (Content) return <Content {...props} />;
-    return (
-      <Screen>
-        {failure ? <ErrorState error={failure} onRetry={() => setAttempt(attempt + 1)} /> : <Loading />}
-      </Screen>
-    );
+    return <Screen>{failure ? <ErrorState error={failure} onRetry={retry} /> : <Loading />}</Screen>;
   };
 }
 

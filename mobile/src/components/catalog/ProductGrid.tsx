@@ -10,6 +10,7 @@ import { useChristmasBadge } from '../../hooks/christmas';
 import { useDesignsAhead } from '../../hooks/personalization';
 import type { Listing } from '../../services/api/catalog';
 import { columnWidth } from '../../theme/theme';
+import { followTheTop } from '../layout/List';
 import { QueryState, RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
 import { CardSkeleton, ProductCard } from './ProductCard';
@@ -33,7 +34,6 @@ function inRows(cards: Card[], columns: number, withInterlude: boolean): GridRow
 
 const typeOf = (row: GridRow) => (row === 'interlude' ? row : 'cards');
 const keyOf = (_row: GridRow, index: number) => String(index);
-const noAnchoring = { disabled: true };
 
 const SkeletonRows = memo(function SkeletonRows({ count, columns }: { count: number; columns: number[] }) {
   return (
@@ -109,7 +109,7 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
       renderItem={renderRow}
       getItemType={typeOf}
       keyExtractor={keyOf}
-      maintainVisibleContentPosition={noAnchoring}
+      maintainVisibleContentPosition={followTheTop}
       onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadMore : undefined}
       drawDistance={500}
       scrollEventThrottle={48}

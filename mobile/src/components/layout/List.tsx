@@ -8,7 +8,7 @@ import { Loading } from '../primitives/Skeleton';
 import { useBottomInset } from './insets';
 
 /** FlashList would hold its place, and so hide what was just added at the top. */
-const followTheTop = { disabled: true };
+export const followTheTop = { disabled: true };
 
 interface Props<Item> {
   items: readonly Item[];

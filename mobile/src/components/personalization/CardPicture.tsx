@@ -13,7 +13,7 @@ interface Props {
 /** A card's picture, with the name of whoever the shopper is shopping for. */
 export function CardPicture({ card, style }: Props) {
   const person = useChosenPerson();
-  const NamedPicture = useNamedPicture(!!person)?.NamedPicture;
+  const NamedPicture = useNamedPicture(!!person).part?.NamedPicture;
   if (!person || !card.artwork || !NamedPicture) return <Picture url={card.imageUrl} style={style} />;
   return <NamedPicture card={card} artwork={card.artwork} person={person} style={style} />;
 }

@@ -22,7 +22,7 @@ export function ShopForBar() {
   const styles = useStyles();
   const { people, chosenId } = usePeople();
   const [open, setOpen] = useState(false);
-  const PeopleSheet = usePeopleSheet(open)?.PeopleSheet;
+  const PeopleSheet = usePeopleSheet(open).part?.PeopleSheet;
   return (
     <View>
       {people.length === 0 ? (

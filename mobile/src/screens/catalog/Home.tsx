@@ -3,7 +3,7 @@ import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/n
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useDeferredValue, useRef, useState } from 'react';
+import { memo, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { PhraseChips } from '../../components/catalog/PhraseChips';
@@ -124,23 +124,28 @@ function FurtherDown() {
   );
 }
 
-function Shopfront() {
+/** What is out of sight waits for the first products. */
+function AfterTrending({ children }: { children: ReactNode }) {
+  return useDeferredValue(!useSuggestions().isLoading, false) && children;
+}
+
+const Shopfront = memo(function Shopfront() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
-  // What is out of sight waits for the first products.
-  const trendingShown = useDeferredValue(!useSuggestions().isLoading, false);
   return (
     <Screen wide header={<HomeHeader />} scrollRef={scroller}>
       <SeasonBanner />
       <CategoryTiles />
       <ShopForBar />
       <SuggestionShelf title={t('home.trending')} onSeeAll={() => navigation.navigate('Results')} />
-      {trendingShown && <FurtherDown />}
+      <AfterTrending>
+        <FurtherDown />
+      </AfterTrending>
     </Screen>
   );
-}
+});
 
 /** Home lies under every link. Until the shopper comes back to it, it would only slow down what they opened. */
 export function Home() {

@@ -32,7 +32,7 @@ export function Stage({ reserved, children, ...adjustments }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const window = useWindowDimensions();
-  const Gestures = useGestures()?.Gestures;
+  const Gestures = useGestures().part?.Gestures;
   const widest = Math.min(window.width, columnWidth.narrow) - 2 * space.md;
   const size = Math.min(widest, Math.max(140, window.height - reserved));
   const { onMove, onZoom, onTurn } = adjustments;
