@@ -47,11 +47,13 @@ export const countProducts = (db: Db, search: Parameters<typeof matching>[0]) =>
 export async function searchHandles(db: Db, search: ProductSearch) {
   // Words need a scan, which then counts as well. Without them, an index answers the page and the count.
   const counted = search.q ? sql<number>`(count(*) over ())::int` : sql<null>`null`;
+  // Adding nothing keeps that scan off the index, through which it would read the rows at random.
+  const age = search.q ? sql`${products.createdAt} + interval '0'` : products.createdAt;
   const rows = await db
     .select({ handle: products.handle, counted })
     .from(products)
     .where(matching(search))
-    .orderBy(desc(products.createdAt), products.handle)
+    .orderBy(desc(age), products.handle)
     .limit(search.pageSize)
     .offset((search.page - 1) * search.pageSize);
   const isEmpty = rows.length === 0 && search.page === 1;

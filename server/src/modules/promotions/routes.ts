@@ -7,7 +7,8 @@ import {
   promotionSchema,
 } from '@giftshop/contract/promotions/schemas';
 import type { Api, Shop } from '../../shop/shop';
-import { endPromotion, previewPromotion, reportPromotions, schedulePromotion } from './service';
+import { previewPromotion } from './preview';
+import { endPromotion, reportPromotions, schedulePromotion } from './service';
 
 export function promotionRoutes(api: Api, shop: Shop) {
   api.get(

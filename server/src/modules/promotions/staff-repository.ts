@@ -1,7 +1,7 @@
 import type { PromotionQuery } from '@giftshop/contract/promotions/schemas';
-import { and, asc, desc, eq, gt, inArray, lt, not, notExists, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, not, notExists, sql, type SQLWrapper } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../db/database';
-import { products, variants } from '../catalog/tables';
+import { products } from '../catalog/tables';
 import { orderLines, orders } from '../orders/tables';
 import { promotionProducts, promotions } from './tables';
 
@@ -60,39 +60,6 @@ export async function findProductIds(db: Db, siteId: string, ids: string[]): Pro
     .from(products)
     .where(and(eq(products.siteId, siteId), amongIds(products.id, ids)));
   return onlyRow(rows).ids ?? [];
-}
-
-export function firstStylesOf(db: Db, productIds: string[]) {
-  const { id, productId, styleName, price, compareAtPrice } = variants;
-  return db
-    .selectDistinctOn([productId], { id, productId, styleName, price, compareAtPrice, title: products.title })
-    .from(variants)
-    .innerJoin(products, eq(products.id, productId))
-    .where(and(amongIds(productId, productIds), variants.active))
-    .orderBy(productId, variants.position);
-}
-
-export function overlappingPromotions(
-  db: Db,
-  siteId: string,
-  startsAt: Date,
-  endsAt: Date,
-  productIds: string[],
-) {
-  return db
-    .select({ promotion: promotions, sharedProducts: sql<number>`count(*)::int` })
-    .from(promotions)
-    .innerJoin(promotionProducts, eq(promotionProducts.promotionId, promotions.id))
-    .where(
-      and(
-        eq(promotions.siteId, siteId),
-        stillToRun(startsAt),
-        lt(promotions.startsAt, endsAt),
-        amongIds(promotionProducts.productId, productIds),
-      ),
-    )
-    .groupBy(promotions.id)
-    .orderBy(desc(promotions.percentOff), promotions.startsAt);
 }
 
 /** One that has not started ends at its own start, so it never applies. Answers nothing if it is over already. */

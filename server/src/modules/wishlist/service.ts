@@ -36,7 +36,9 @@ async function itemsOf(
   for (const row of rows) {
     const offer = cards.get(row.productId) ?? null;
     items.push({
-      ...row,
+      id: row.id,
+      productId: row.productId,
+      variantId: row.variantId,
       siteId: siteIdOfProduct(shop, row.productId) ?? '',
       title: offer?.title ?? goneTitles.get(row.productId) ?? '',
       addedAt: row.addedAt.toISOString(),

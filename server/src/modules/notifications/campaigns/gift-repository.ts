@@ -19,28 +19,29 @@ const promoted = (db: Db, promotionId: string) =>
 export const promotedProductIds = async (db: Db, promotionId: string) =>
   (await promoted(db, promotionId)).map(({ id }) => id);
 
-/** The product to picture, and how many there are to choose from. */
-export async function leadingProduct(
-  db: Db,
-  siteId: string,
-  { productId, promotionId, occasion, added }: Showcase,
-) {
+const inShowcase = (db: Db, siteId: string, { productId, promotionId, added }: Showcase) =>
+  and(
+    eq(products.siteId, siteId),
+    products.active,
+    productId ? eq(products.id, productId) : undefined,
+    promotionId ? inArray(products.id, promoted(db, promotionId)) : undefined,
+    added && and(gt(products.createdAt, added.after), lte(products.createdAt, added.until)),
+  );
+
+export const countShowcase = (db: Db, siteId: string, showcase: Showcase) =>
+  db.$count(products, inShowcase(db, siteId, showcase));
+
+/** The product to picture. */
+export async function leadingProduct(db: Db, siteId: string, showcase: Showcase) {
+  const { occasion } = showcase;
   // A message for everyone does not open on an occasion that some would rather not be reminded of.
   const suits: SQL = occasion
     ? sql`${occasion} = any(${products.occasionTags})`
     : sql`not ${products.occasionTags} && array['mothersDay', 'fathersDay', 'valentines', 'newBaby']`;
   const [product] = await db
-    .select({ id: products.id, title: products.title, total: sql<number>`(count(*) over ())::int` })
+    .select({ id: products.id, title: products.title })
     .from(products)
-    .where(
-      and(
-        eq(products.siteId, siteId),
-        products.active,
-        productId ? eq(products.id, productId) : undefined,
-        promotionId ? inArray(products.id, promoted(db, promotionId)) : undefined,
-        added && and(gt(products.createdAt, added.after), lte(products.createdAt, added.until)),
-      ),
-    )
+    .where(inShowcase(db, siteId, showcase))
     .orderBy(desc(suits), desc(products.trendScore), products.id)
     .limit(1);
   if (!product) return undefined;

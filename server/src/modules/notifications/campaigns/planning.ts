@@ -12,7 +12,7 @@ import { allSites, takesOrders } from '../../sites/service';
 import type { SiteRow } from '../../sites/tables';
 import type { NewCampaign } from '../tables';
 import { wordDigest, wordExclusiveOffer } from '../wording/marketing';
-import { leadingProduct, type Showcase } from './gift-repository';
+import { countShowcase, leadingProduct, type Showcase } from './gift-repository';
 import {
   insertPlanned,
   lastDigestAt,
@@ -106,10 +106,12 @@ async function planDigest(shop: Shop, site: SiteRow): Promise<void> {
   const now = shop.clock.now();
   const weekAgo = later(now, -digestPauseMs);
   const after = (await lastDigestAt(shop.db, site.id)) ?? weekAgo;
-  const showcase = after <= weekAgo && (await showcaseOf(shop, site.id, { added: { after, until: now } }));
+  const fresh = { added: { after, until: now } };
+  const showcase = after <= weekAgo && (await showcaseOf(shop, site.id, fresh));
   if (!showcase) return;
+  const others = (await countShowcase(shop.db, site.id, fresh)) - 1;
   const content = {
-    ...wordDigest(site, showcase.title, showcase.total - 1),
+    ...wordDigest(site, showcase.title, others),
     link: newestLink,
     imageUrl: showcase.imageUrl,
   };
