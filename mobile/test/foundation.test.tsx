@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { inBritishSpelling } from '../src/i18n/spelling';
 import { stateOfPath } from '../src/navigation/links';
 import { api, onSessionExpired } from '../src/services/api/client';
@@ -15,9 +16,21 @@ const load = (name: string, data: unknown, meta?: any) =>
 const whenStored = (text: string) =>
   waitFor(async () => expect((await stored()).includes(text)).toBe(true), { timeout: 10_000 });
 
+const leaveApp = () =>
+  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));
+
 beforeAll(async () => {
   await storesLoaded();
   await startOfflineCache();
+});
+
+// A save that waits for a pause would keep Jest from exiting.
+afterAll(leaveApp);
+
+test('leaving the app saves the cache without waiting for a pause', async () => {
+  await load('cart', 'just added', { persist: 'always' });
+  leaveApp();
+  await waitFor(async () => expect(await stored()).toContain('just added'), { timeout: 1000 });
 });
 
 test('after 3,000 products the stored cache is under 2 MB and holds the wishlist and the recent pages', async () => {

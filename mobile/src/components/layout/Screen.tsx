@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, hairline, makeStyles } from '../../theme/theme';
+import { FittedScroll } from '../primitives/FittedScroll';
 import { Header, type HeaderProps } from './Header';
 import { useBottomInset, useOnTab } from './insets';
 import { OfflineBanner } from './OfflineBanner';
@@ -72,13 +73,7 @@ export function Screen({
       )}
       {!!footer && (
         <View style={[styles.bottom, { paddingBottom: bottom }]}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.footer]}
-          >
-            {footer}
-          </ScrollView>
+          <FittedScroll contentContainerStyle={[column, styles.footer]}>{footer}</FittedScroll>
         </View>
       )}
     </KeyboardAvoidingView>

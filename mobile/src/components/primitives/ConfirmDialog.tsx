@@ -1,9 +1,10 @@
 import { space } from '@giftshop/contract/tokens/scale';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useOverlays } from '../../store/overlays';
 import { makeStyles } from '../../theme/theme';
 import { Button } from './Button';
+import { FittedScroll } from './FittedScroll';
 import { Text } from './Text';
 
 /** Shows the question that `confirm()` asked. */
@@ -23,7 +24,7 @@ export function ConfirmDialog() {
     >
       <View style={styles.scrim}>
         <View style={styles.dialog} onAccessibilityEscape={decline}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+          <FittedScroll contentContainerStyle={styles.words}>
             <Text role="heading" variant="section" center>
               {question.title}
             </Text>
@@ -32,7 +33,7 @@ export function ConfirmDialog() {
                 {question.message}
               </Text>
             )}
-          </ScrollView>
+          </FittedScroll>
           <View style={styles.buttons}>
             <Button
               label={question.confirmLabel}

@@ -2,10 +2,11 @@ import { radius, space } from '@giftshop/contract/tokens/scale';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../theme/motion';
 import { columnWidth, hairline, makeStyles } from '../../theme/theme';
+import { FittedScroll } from './FittedScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -56,9 +57,7 @@ function Panel({ title, onClose, footer, scroll = true, children }: Omit<Props, 
           <IconButton icon={X} variant="inset" label={t('common.close')} onPress={onClose} />
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FittedScroll contentContainerStyle={styles.content}>{children}</FittedScroll>
         ) : (
           <View style={styles.content}>{children}</View>
         )}

@@ -15,6 +15,7 @@ import { addToCart } from '../../hooks/cartChanges';
 import { openTab } from '../../navigation/root';
 import { haptics } from '../../services/device/haptics';
 import { toast } from '../../store/overlays';
+import { useCramped } from '../../theme/textRoom';
 import { useForm } from './form/context';
 import { enter } from './form/state';
 import { SubmitError, useSubmit } from './form/submit';
@@ -24,9 +25,13 @@ const names = new Set<FieldType>(['name', 'petName', 'initials']);
 /** These belong to the person, so the next gift must not inherit them. */
 const ofOnePerson = new Set<FieldType>([...names, 'birthMonth', 'birthFlower', 'zodiac']);
 
+/** With large text, what does not fit takes a row of its own. */
+const useGrow = () => (useCramped() ? styles.growOrWrap : styles.grow);
+
 function Added({ onAnother }: { onAnother: () => void }) {
   const { t } = useTranslation();
   const { store, fields, inputs, show } = useForm();
+  const grow = useGrow();
   const name = fields.find(({ type }) => names.has(type));
 
   function addAnother() {
@@ -42,7 +47,7 @@ function Added({ onAnother }: { onAnother: () => void }) {
     <>
       <View style={styles.row}>
         <Icon icon={CircleCheck} color="success" active />
-        <Text role="alert" variant="lead" weight="semibold" style={styles.grow}>
+        <Text role="alert" variant="lead" weight="semibold" style={grow}>
           {t('product.added')}
         </Text>
         <Button label={t('product.viewCart')} onPress={() => openTab('Cart')} />
@@ -67,6 +72,7 @@ interface Props {
 export function BuyBar({ product, variant, onAdded }: Props) {
   const { t } = useTranslation();
   const { store } = useForm();
+  const grow = useGrow();
   const [wanted, setWanted] = useState(1);
   const [addedStyleId, setAddedStyleId] = useState<string>();
   const most = Math.min(maxQuantity, variant.stock ?? maxQuantity);
@@ -110,7 +116,7 @@ export function BuyBar({ product, variant, onAdded }: Props) {
           label={t('product.addToCart')}
           busy={submission.busy}
           onPress={submission.start}
-          style={styles.grow}
+          style={grow}
         />
       </View>
     </>
@@ -119,5 +125,6 @@ export function BuyBar({ product, variant, onAdded }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  grow: { flexGrow: 1 },
+  grow: { flex: 1 },
+  growOrWrap: { flexGrow: 1 },
 });
