@@ -30,6 +30,7 @@ export function PagedTable<Row extends object>({ path, filters, emptyText, onOpe
           <Table<Row>
             rowKey="id"
             size="middle"
+            style={{ minWidth: 900 }}
             dataSource={items}
             loading={query.isPlaceholderData}
             locale={{ emptyText }}
