@@ -3,7 +3,8 @@ import rateLimit from '@fastify/rate-limit';
 import { minuteMs } from '@giftshop/contract/calendar/dates';
 import { apiPrefix, shopTimeHeader } from '@giftshop/contract/http/protocol';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { enforceAccess } from './http/access';
 import { recordStaffChanges } from './http/change-record';
 import { takeEmptyAsAbsent } from './http/empty-input';
@@ -54,7 +55,12 @@ export async function buildApp(shop: Shop): Promise<FastifyInstance> {
     routerOptions: { maxParamLength: 1000 },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The provider's own serializer encodes, which checks the same and takes three times as long.
+  app.setSerializerCompiler(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify((schema as ZodType).parse(answer)),
+  );
   app.setErrorHandler(answerError);
   await describeApi(app);
   await app.register((api) => mountApi(api, shop), { prefix: apiPrefix });
