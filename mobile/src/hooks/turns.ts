@@ -2,22 +2,27 @@ import { useEffect, useState } from 'react';
 
 /** A frame that starts this late follows one that had too much to do. */
 const lateMs = 6;
-/** On a device that is always late, those who wait must not starve. */
-const maxSkippedFrames = 3;
+/** On a device that is always late, or in a fast fling, nobody waits longer than this. */
+const patienceMs = 130;
 
-const waiting = new Set<() => void>();
+/** Each turn, with the time at which it began to wait. */
+const waiting = new Map<() => void, number>();
 let running = false;
 
-function nextFrame(skipped: number): void {
+/** The frame after a change has to paint it, so it takes no turn unless one is overdue. */
+function nextFrame(afterChange: boolean): void {
   requestAnimationFrame((dueAt) => {
-    const [turn] = waiting;
-    running = !!turn;
-    if (!turn) return;
-    const busy = skipped === 0 || performance.now() - dueAt > lateMs;
-    if (busy && skipped < maxSkippedFrames) return nextFrame(skipped + 1);
-    waiting.delete(turn);
-    turn();
-    nextFrame(waiting.size > 2 ? 1 : 0);
+    const now = performance.now();
+    const hasRoom = !afterChange && now - dueAt < lateMs;
+    const turns = [...waiting].filter(
+      ([, since], index) => (hasRoom && index === 0) || now - since > patienceMs,
+    );
+    for (const [turn] of turns) {
+      waiting.delete(turn);
+      turn();
+    }
+    running = waiting.size > 0;
+    if (running) nextFrame(turns.length > 0);
   });
 }
 
@@ -27,8 +32,8 @@ export function useValueInTurn<Value>(value: Value): Value {
   useEffect(() => {
     if (value === shown) return;
     const turn = () => setShown(value);
-    waiting.add(turn);
-    if (!running) nextFrame(0);
+    waiting.set(turn, performance.now());
+    if (!running) nextFrame(true);
     running = true;
     return () => void waiting.delete(turn);
   }, [value, shown]);

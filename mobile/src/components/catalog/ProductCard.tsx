@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { rememberCard } from '../../hooks/catalog';
 import { useFormat } from '../../hooks/format';
 import { useValueInTurn } from '../../hooks/turns';
-import { navigationRef } from '../../navigation/root';
+import { openProduct } from '../../navigation/root';
 import { hairline, makeStyles } from '../../theme/theme';
 import { CardPicture } from '../personalization/CardPicture';
 import { Price } from '../primitives/Price';
@@ -15,9 +15,9 @@ import { Tappable } from '../primitives/Tappable';
 import { Text } from '../primitives/Text';
 import { HeartButton } from '../wishlist/HeartButton';
 
-export function openProduct(card: Card): void {
+export function openCard(card: Card): void {
   rememberCard(card);
-  navigationRef.navigate('Product', { productId: card.id, variantId: card.variantId });
+  openProduct({ productId: card.id, variantId: card.variantId });
 }
 
 /**
@@ -60,11 +60,7 @@ export const ProductCard = memo(function ProductCard({ card, badge, note }: Prop
   const reduction = [percent && t('catalog.card.badge', { percent }), exclusive].filter(Boolean).join(' ');
   return (
     <View testID="product-card" style={styles.card}>
-      <Tappable
-        label={spoken.filter(Boolean).join(', ')}
-        onPress={() => openProduct(card)}
-        style={styles.body}
-      >
+      <Tappable label={spoken.filter(Boolean).join(', ')} onPress={() => openCard(card)} style={styles.body}>
         <View style={styles.blank}>
           <LatePicture card={card} />
           {!!reduction && (

@@ -11,7 +11,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PhraseChips } from '../../components/catalog/PhraseChips';
-import { openProduct } from '../../components/catalog/ProductCard';
+import { openCard } from '../../components/catalog/ProductCard';
 import { BackButton } from '../../components/layout/Header';
 import { Illustrated } from '../../components/layout/Illustrated';
 import { Screen } from '../../components/layout/Screen';
@@ -86,7 +86,7 @@ function Match({ card }: { card: ProductCard }) {
   return (
     <Tappable
       label={`${card.title}, ${money(card.price)}`}
-      onPress={() => openProduct(card)}
+      onPress={() => openCard(card)}
       style={styles.match}
     >
       <Illustrated centred picture={<Picture url={card.imageUrl} style={styles.thumbnail} />}>

@@ -1,0 +1,37 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { useValueInTurn } from '../src/hooks/turns';
+
+let now = 0;
+let frameCallbacks: ((dueAt: number) => void)[] = [];
+
+beforeAll(() => {
+  jest.spyOn(performance, 'now').mockImplementation(() => now);
+  jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation((run) => frameCallbacks.push(run));
+});
+
+function frame(lateMs: number) {
+  const [dueAt, due] = [now + 17, frameCallbacks];
+  [now, frameCallbacks] = [dueAt + lateMs, []];
+  act(() => due.forEach((run) => run(dueAt)));
+}
+
+/** What three users of the hook show after each frame, once their value has changed from "-" to "x". */
+function framesOf(count: number, lateMs: number) {
+  const { result, rerender } = renderHook(
+    (value: string) => useValueInTurn(value) + useValueInTurn(value) + useValueInTurn(value),
+    { initialProps: '-' },
+  );
+  rerender('x');
+  return Array.from({ length: count }, () => {
+    frame(lateMs);
+    return result.current;
+  });
+}
+
+test('changes that come together take turns, with a frame to paint each', () => {
+  expect(framesOf(6, 0)).toEqual(['---', 'x--', 'x--', 'xx-', 'xx-', 'xxx']);
+});
+
+test('on a device whose every frame is late, they all come after a short wait', () => {
+  expect(framesOf(3, 30)).toEqual(['---', '---', 'xxx']);
+});
