@@ -1,15 +1,6 @@
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
-/** As high as its content, and scrolls only when that does not fit. On a phone a plain `ScrollView` takes all the room. */
+/** For content that mostly fits, as in a sheet or a footer: it neither bounces then nor swallows a tap to close the keyboard. */
 export function FittedScroll(props: ScrollViewProps) {
-  return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.fitted}
-      {...props}
-    />
-  );
+  return <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" {...props} />;
 }
-
-const styles = StyleSheet.create({ fitted: { flexGrow: 0 } });
