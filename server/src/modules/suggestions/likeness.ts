@@ -84,11 +84,15 @@ function profileOf({ groups, first, features, rarity, scale }: Likeness, signals
   return profile;
 }
 
-/** For each of the products the sum, over the signals, of weight times match. A match runs from 0 to 1. */
-export function matchesOf(likeness: Likeness, signals: Pull[], products: Int32Array): Float64Array {
+/** Writes for each of the products the sum, over the signals, of weight times match. A match runs from 0 to 1. */
+export function writeMatches(
+  likeness: Likeness,
+  signals: Pull[],
+  products: Int32Array,
+  matches: Float64Array,
+): void {
   const { groups, first, scale } = likeness;
-  const matches = new Float64Array(products.length);
-  if (signals.length === 0) return matches;
+  if (signals.length === 0) return void matches.fill(0);
   const profile = profileOf(likeness, signals);
   const sums = new Float64Array(first.length).fill(-1);
   for (let at = 0; at < products.length; at++) {
@@ -99,7 +103,6 @@ export function matchesOf(likeness: Likeness, signals: Pull[], products: Int32Ar
     if (sums[own] === -1) sums[own] = sumOverGroup(likeness, own, profile);
     matches[at] = ((sums[shared] ?? 0) + (sums[own] ?? 0)) * (scale[product] ?? 0);
   }
-  return matches;
 }
 
 /** Below this, "because you viewed" would puzzle more than it explains. */

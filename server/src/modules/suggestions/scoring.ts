@@ -1,19 +1,21 @@
 import type { Shapes } from '../catalog/snapshot/entries';
 import { firstPosition } from '../catalog/snapshot/work';
 import type { Signal } from './history';
-import { matchesOf, type Likeness } from './likeness';
+import { writeMatches, type Likeness } from './likeness';
 
 /**
  * For each candidate the trend score plus each signal's weight times its match. A product earns nothing from
- * matching itself. The candidates come in rising order.
+ * matching itself. The candidates come in rising order. With `room`, the scores are written at its start.
  */
 export function scoresOf(
   likeness: Likeness,
   trends: Float64Array,
   signals: Signal[],
   candidates: Int32Array,
+  room: Float64Array = new Float64Array(candidates.length),
 ): Float64Array {
-  const scores = matchesOf(likeness, signals, candidates);
+  const scores = room.subarray(0, candidates.length);
+  writeMatches(likeness, signals, candidates, scores);
   for (const { product, weight } of signals) {
     const at = firstPosition(candidates.length, (position) => (candidates[position] ?? 0) >= product);
     if (candidates[at] === product) scores[at] = Math.max(0, (scores[at] ?? 0) - weight);

@@ -6,8 +6,9 @@ import { inStock, shownStyle } from '../catalog/listing/styles';
 import { productsMeeting } from '../catalog/listing/supply';
 import { bestOf, daysLeftUntil, searchShelf } from '../catalog/service';
 import { membersOf, remove } from '../catalog/snapshot/bitset';
-import { findProduct } from '../catalog/snapshot/catalogue';
+import { findProduct, type Catalogue } from '../catalog/snapshot/catalogue';
 import type { Shelf } from '../catalog/snapshot/shelf';
+import { derived } from '../catalog/snapshot/work';
 import { shelfOf } from '../catalog/snapshots';
 import { visitorKeyOf } from './events';
 import type { Signal, Taste } from './history';
@@ -19,6 +20,12 @@ import { pickRow, scoresOf } from './scoring';
 const contextWeight = 3;
 /** The first results stand for the rest, and are not suggested beside themselves. */
 const resultsOnScreen = 24;
+
+/** For one row at a time: megabytes made for each request would keep the garbage collector busy. */
+const roomOf = derived(({ entries }: Catalogue) => ({
+  candidates: new Int32Array(entries.length),
+  scores: new Float64Array(entries.length),
+}));
 
 async function productsOnScreen(
   shelf: Shelf,
@@ -67,10 +74,11 @@ export async function suggest(shop: Shop, query: SuggestionsQuery, caller: Calle
   const wish = { ...inStock, maxPrice, maxDays };
   const offered = productsMeeting(shelf, wish).slice();
   for (const product of [...bought, ...onScreen]) remove(offered, product);
-  const candidates = membersOf(offered);
+  const room = roomOf(catalogue);
+  const candidates = membersOf(offered, room.candidates);
   const row = pickRow(
     candidates,
-    scoresOf(likeness, trends.scores, signals, candidates),
+    scoresOf(likeness, trends.scores, signals, candidates, room.scores),
     catalogue.shapes,
     limit,
   );
