@@ -1,6 +1,6 @@
 import type { Product, Variant } from '@giftshop/contract/catalog/schemas';
 import { radius, space } from '@giftshop/contract/tokens/scale';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/primitives/Notice';
@@ -48,6 +48,8 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
   });
   useKeepDraft(form.store, variant);
   useRecordView(productId);
+  // The picture, the price and the button do not wait for what lies under them.
+  const topIsDrawn = useDeferredValue(true, false);
 
   function onAdded(outcome: 'saved' | 'queued') {
     dropDraft(productId);
@@ -63,7 +65,7 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
         shown={{ productId, variantId: variant.id, title }}
         gallery={<Gallery title={title} variant={variant} size={gallerySize} />}
         closeUp={hasForm && <CloseUp />}
-        below={<About product={product} variant={variant} live={live} />}
+        below={topIsDrawn && <About product={product} variant={variant} live={live} />}
         footer={<BuyBar product={product} variant={variant} onAdded={onAdded} />}
       >
         <Section>
@@ -94,7 +96,7 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
                 <CloseUp testID="live-preview" />
               </View>
             )}
-            <Fields />
+            {topIsDrawn && <Fields />}
           </Section>
         )}
       </ProductLayout>
