@@ -65,14 +65,14 @@ async function bundleServer(outdir: string) {
 // Hermes' compiler ships for x64 only.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
 
+// Not by `npm run -w`, which npm refuses while it prepares a git URL for a global install.
+const expoExport = (platform: string) =>
+  `cd mobile && expo export -p ${platform} --output-dir dist/${platform}`;
+
 const nativeBundle = (platform: string): Target => ({
   sources: ['mobile', 'contract'],
   output: `mobile/dist/${platform}`,
-  build: () =>
-    runStep(
-      `Bundling the app for ${platform}`,
-      `cd mobile && expo export -p ${platform} --output-dir dist/${platform} ${bytecode}`,
-    ),
+  build: () => runStep(`Bundling the app for ${platform}`, `${expoExport(platform)} ${bytecode}`),
 });
 
 const targets: Record<string, Target> = {
@@ -94,7 +94,7 @@ const targets: Record<string, Target> = {
     sources: ['mobile', 'contract'],
     output: 'mobile/dist/web',
     async build(output) {
-      await runStep('Building the app for the web', 'npm run build:web -w mobile');
+      await runStep('Building the app for the web', expoExport('web'));
       hintEagerCompile(output);
       precompress(output);
     },
