@@ -57,7 +57,7 @@ export function OrderActions({ order }: { order: StaffOrder }) {
             <Form.Item
               name="at"
               label="Time of the delivery scan"
-              extra={`${order.timeZone}. Leave it empty for now.`}
+              extra={`${order.timeZone}. Empty means now.`}
             >
               <Input type="datetime-local" max="9999-12-31T23:59" />
             </Form.Item>
