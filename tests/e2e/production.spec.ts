@@ -119,6 +119,11 @@ test('two processes share one shop, which survives a backup and restore', async 
 
   await test.step('a backup restores into an empty database only', async () => {
     const folder = testInfo.outputPath('backup');
+    const astray = { DATABASE_URL: postgres.url, DATA_DIR: testInfo.outputPath('astray') };
+    expect(await command(astray, 'backup', folder)).toEqual({
+      code: 1,
+      output: expect.stringContaining('Give the DATA_DIR'),
+    });
     expect(await command(env, 'backup', folder)).toMatchObject({
       code: 0,
       output: expect.stringContaining('1 pictures'),

@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { folderMediaStore } from '../adapters/folder-media-store';
 import type { MediaStore } from '../adapters/media-store';
 import { storeSettings } from '../config/production-settings';
-import { readSettings } from '../config/settings';
+import { mediaFolderOf, readSettings } from '../config/settings';
 import { StartupError } from '../config/startup-error';
 import { dumpDatabase, loadDump } from '../db/dump';
 import { openStores } from '../shop/open-stores';
@@ -28,6 +28,10 @@ async function copyMedia(from: MediaStore, to: MediaStore): Promise<number> {
 export async function runBackup(folder: string): Promise<void> {
   const settings = readSettings(storeSettings, process.env);
   if (existsSync(folder)) throw new StartupError(`${folder} exists already. Name a new folder.`);
+  // DATA_DIR is relative by default, so a backup run from elsewhere would save no picture and call it done.
+  const pictures = mediaFolderOf(settings);
+  if (!settings.S3_ENDPOINT && !existsSync(pictures))
+    throw new StartupError(`There is no ${pictures}. Give the DATA_DIR or S3 settings that the shop has.`);
   const { database, mediaStore } = await openStores(settings);
   await database.close();
   const { dump, media } = layoutOf(folder);

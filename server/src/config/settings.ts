@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
@@ -43,6 +44,8 @@ export const commonSettings = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });
 export type Settings = z.infer<typeof commonSettings>;
+
+export const mediaFolderOf = ({ DATA_DIR }: Pick<Settings, 'DATA_DIR'>) => resolve(DATA_DIR, 'media');
 
 export const demoSettings = commonSettings.extend({
   SAMPLE_PRODUCTS: wholeNumber(1_000_000).optional(),

@@ -1,9 +1,9 @@
-import { join } from 'node:path';
 import { folderMediaStore } from '../adapters/folder-media-store';
 import type { MediaStore } from '../adapters/media-store';
 import { s3MediaStore } from '../adapters/s3-media-store';
 import { createLog } from '../config/log';
 import type { StoreSettings } from '../config/production-settings';
+import { mediaFolderOf } from '../config/settings';
 import { openPostgres } from '../db/postgres';
 
 function openMediaStore(settings: StoreSettings): Promise<MediaStore> {
@@ -15,7 +15,7 @@ function openMediaStore(settings: StoreSettings): Promise<MediaStore> {
   } = settings;
   return endpoint && bucket && accessKey && secretKey
     ? s3MediaStore({ endpoint, bucket, accessKey, secretKey, region: settings.S3_REGION })
-    : folderMediaStore(join(settings.DATA_DIR, 'media'));
+    : folderMediaStore(mediaFolderOf(settings));
 }
 
 /** Where a production shop keeps its data. */
