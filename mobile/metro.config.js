@@ -10,4 +10,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
+// These are written into the cached code, so a build would otherwise keep the shop address of the one before.
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+  .join();
+
 module.exports = config;
