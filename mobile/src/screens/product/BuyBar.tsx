@@ -65,15 +65,17 @@ function Added({ onAnother }: { onAnother: () => void }) {
 interface Props {
   product: Product;
   variant: Variant;
+  /** The quantity is the page's, since this bar moves when the phone is turned. */
+  wanted: number;
+  onWant: (quantity: number) => void;
   onAdded: (outcome: 'saved' | 'queued') => void;
 }
 
 /** Quantity and Add to cart; then the next steps, until the form or the style changes. */
-export function BuyBar({ product, variant, onAdded }: Props) {
+export function BuyBar({ product, variant, wanted, onWant, onAdded }: Props) {
   const { t } = useTranslation();
   const { store } = useForm();
   const grow = useGrow();
-  const [wanted, setWanted] = useState(1);
   const [addedStyleId, setAddedStyleId] = useState<string>();
   const most = Math.min(maxQuantity, variant.stock ?? maxQuantity);
   const quantity = Math.min(wanted, most);
@@ -93,7 +95,7 @@ export function BuyBar({ product, variant, onAdded }: Props) {
     AccessibilityInfo.announceForAccessibility(t('product.added'));
     store.setState({ submitted: false });
     setAddedStyleId(variant.id);
-    setWanted(1);
+    onWant(1);
     onAdded(outcome);
   });
 
@@ -109,7 +111,7 @@ export function BuyBar({ product, variant, onAdded }: Props) {
       <SubmitError submission={submission} />
       <View style={styles.row}>
         <View>
-          <Stepper value={quantity} max={most} onChange={setWanted} />
+          <Stepper value={quantity} max={most} onChange={onWant} />
         </View>
         <Button
           size="large"

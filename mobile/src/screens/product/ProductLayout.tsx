@@ -3,11 +3,11 @@ import { useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   Animated,
   Platform,
-  ScrollView,
   useWindowDimensions,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  type ScrollView,
 } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { columnWidth, hairline, makeStyles } from '../../theme/theme';
@@ -43,9 +43,10 @@ interface Props {
   contentRef?: Ref<View>;
 }
 
-function OneColumn({ shown, gallery, children, below, closeUp, footer, scrollRef, contentRef }: Props) {
+/** One tree serves both widths, so that turning the phone keeps the focus, an open sheet and a running upload. */
+export function ProductLayout({ shown, gallery, children, below, closeUp, footer, scrollRef, contentRef }: Props) {
   const styles = useStyles();
-  const { gallerySize, covered } = useMeasures();
+  const { wide, gallerySize, covered } = useMeasures();
   const [scrolled] = useState(() => new Animated.Value(0));
   const [docked, setDocked] = useState(false);
   const formEnd = useRef(Infinity);
@@ -71,63 +72,53 @@ function OneColumn({ shown, gallery, children, below, closeUp, footer, scrollRef
   );
 
   return (
-    <Screen header={null} scroll={false} footer={footer}>
+    <Screen
+      wide={wide}
+      header={wide ? undefined : null}
+      actions={<ProductActions {...shown} />}
+      scroll={false}
+      footer={!wide && footer}
+    >
       {/* First in the reading order, though it lies on top. */}
-      <View style={styles.overlay}>
-        <TopBar opacity={opacity} {...shown} />
-        {docked && <View style={styles.dock}>{closeUp}</View>}
-      </View>
-      <Animated.ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onScroll={onScroll}
-      >
-        <View
-          ref={contentRef}
-          collapsable={false}
-          onLayout={({ nativeEvent }) => (formEnd.current = nativeEvent.layout.height)}
-        >
-          <OutOfSight value={docked}>{gallery}</OutOfSight>
-          {children}
+      {!wide && (
+        <View style={styles.overlay}>
+          <TopBar opacity={opacity} {...shown} />
+          {docked && <View style={styles.dock}>{closeUp}</View>}
         </View>
-        {below}
-      </Animated.ScrollView>
-    </Screen>
-  );
-}
-
-function TwoColumns({ shown, gallery, children, below, footer, scrollRef, contentRef }: Props) {
-  const styles = useStyles();
-  return (
-    <Screen wide scroll={false} actions={<ProductActions {...shown} />}>
-      <View style={styles.columns}>
-        <View style={styles.gallery}>{gallery}</View>
-        <View style={styles.details}>
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-            <View ref={contentRef} collapsable={false}>
+      )}
+      <View style={[styles.fill, wide && styles.columns]}>
+        {wide && <View style={styles.gallery}>{gallery}</View>}
+        <View style={[styles.fill, wide && styles.details]}>
+          <Animated.ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={16}
+            onScroll={onScroll}
+          >
+            <View
+              ref={contentRef}
+              collapsable={false}
+              onLayout={({ nativeEvent }) => (formEnd.current = nativeEvent.layout.height)}
+            >
+              {!wide && <OutOfSight value={docked}>{gallery}</OutOfSight>}
               {children}
             </View>
             {below}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.ScrollView>
+          {wide && footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
     </Screen>
   );
-}
-
-export function ProductLayout(props: Props) {
-  return useMeasures().wide ? <TwoColumns {...props} /> : <OneColumn {...props} />;
 }
 
 const useStyles = makeStyles((colors) => ({
   overlay: { zIndex: 1 },
   dock: { position: 'absolute', top: topBarHeight, left: 0, right: 0 },
-  columns: { flex: 1, flexDirection: 'row', gap: space.lg, padding: space.md },
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row', gap: space.lg, padding: space.md },
   gallery: { alignSelf: 'flex-start', overflow: 'hidden', borderRadius: radius.lg },
   details: {
-    flex: 1,
     overflow: 'hidden',
     borderRadius: radius.lg,
     borderWidth: hairline,

@@ -37,6 +37,7 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
   const { id: productId, title, fields, variants } = product;
   const [styleId, setStyleId] = useState(() => openingStyleId(product, linkedStyleId));
   const variant = variants.find(({ id }) => id === styleId) ?? firstStyle;
+  const [wanted, setWanted] = useState(1);
   const { wide, gallerySize, covered } = useMeasures();
   const { form, ...refs } = useFormFor({
     fields,
@@ -66,7 +67,7 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
         gallery={<Gallery title={title} variant={variant} size={gallerySize} />}
         closeUp={hasForm && <CloseUp />}
         below={topIsDrawn && <About product={product} variant={variant} live={live} />}
-        footer={<BuyBar product={product} variant={variant} onAdded={onAdded} />}
+        footer={<BuyBar product={product} variant={variant} wanted={wanted} onWant={setWanted} onAdded={onAdded} />}
       >
         <Section>
           <PriceBlock title={title} price={variant.salePrice} reduction={variant} />
