@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import sharp from 'sharp';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { makeOrder } from '../../server/test/support/orders';
@@ -146,6 +146,53 @@ test('a photo is checked, retried, turned upright and cropped, with a verdict fo
   const [, y, zoom, rotation] = crop.split(',').map(Number);
   expect([y < 0.5, zoom, rotation]).toEqual([true, 1.25, 90]);
   expect((await shopper.get(`/media/${key}/size`)).body).toEqual({ width: 900, height: 1500 });
+});
+
+test('turning the phone keeps the focus, the quantity and a running upload', async ({ page, t }) => {
+  const { id } = await addProduct(t.shop, { fields: [name, { type: 'photo' }] });
+  await openApp(page, t, `/product/${id}`);
+  await button(page, 'Increase quantity').click();
+  const held = new Promise<Route>((resolve) => void page.route('**/api/v1/media', resolve));
+  const photo = sharp({ create: { width: 900, height: 900, channels: 3, background: 'teal' } }).jpeg();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photo').click()]);
+  await chooser.setFiles({ name: 'photo', mimeType: 'image/jpeg', buffer: await photo.toBuffer() });
+  const upload = await held;
+  await textbox(page, 'Name').pressSequentially('Oli');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(async () => (await textbox(page, 'Name').boundingBox())?.x).toBeGreaterThan(300);
+  await page.keyboard.type('via');
+  await upload.continue();
+  await expect(button(page, 'Adjust')).toBeEnabled();
+  const sent = page.waitForRequest((request) => request.method() === 'PUT');
+  await button(page, 'Add to cart').click();
+  expect((await sent).postDataJSON().changes).toMatchObject([
+    { quantity: 2, personalization: { name: 'Olivia' } },
+  ]);
+});
+
+test('pictures that fail leave no broken icon, and load when the connection returns', async ({
+  page,
+  context,
+  t,
+}) => {
+  const [{ id }] = await sampleCards(t, 'name');
+  const layers = /\/(blank|lighting)\b/;
+  await page.route(layers, (route) => route.abort());
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openApp(page, t, `/product/${id}`);
+  // Only the card's picture is left, and it stands in for the whole preview.
+  const preview = page.getByTestId('live-preview');
+  await expect(preview.locator('img')).toHaveCount(1);
+  expect(await preview.locator('img').boundingBox()).toEqual(await preview.boundingBox());
+  await expect(preview).toHaveCSS('background-color', 'rgb(244, 244, 245)');
+
+  await context.setOffline(true);
+  await expect(page.getByText('Connect to see when it arrives')).toBeVisible();
+  await page.unroute(layers);
+  await context.setOffline(false);
+  await expect(drawn(page).locator('img')).toHaveCount(2);
 });
 
 test('a family grows and shrinks, each member with a flower, under a preview that stays in view', async ({

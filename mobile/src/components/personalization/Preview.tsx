@@ -94,7 +94,7 @@ export function Preview({
       aria-label={label}
       aria-busy={!complete}
       testID={testID}
-      style={[styles.frame, { aspectRatio: view.width / view.height }, !blank && styles.paper, style]}
+      style={[styles.frame, { aspectRatio: view.width / view.height }, style]}
     >
       {!!blank && <Layer url={layerUrl(blank, 'blank', pictureWidth)} onLoad={onBlankLoad} {...view} />}
       <Drawing shapes={drawing.shapes} follow={followShapes} view={view} />
@@ -105,8 +105,7 @@ export function Preview({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  // The inks are the product's, so their ground stays light in the dark scheme.
-  paper: { backgroundColor: palettes.light.inset },
+  // The inks are the product's, so their ground stays light in the dark scheme, also under a blank that fails.
+  frame: { overflow: 'hidden', backgroundColor: palettes.light.inset },
   layer: { position: 'absolute', backgroundColor: 'transparent' },
 });

@@ -1,5 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { absoluteUrl } from '../../config/server';
+import { usePictureSource } from '../../hooks/pictureSource';
 import { makeStyles } from '../../theme/theme';
 
 export interface PictureProps extends Pick<ImageProps, 'style'> {
@@ -12,9 +13,11 @@ export interface PictureProps extends Pick<ImageProps, 'style'> {
 }
 
 export function Picture({ url, label = '', headers, style, ...rest }: PictureProps) {
+  const { uri, onError } = usePictureSource(url);
   return (
     <Image
-      source={url ? { uri: absoluteUrl(url), headers } : null}
+      source={uri ? { uri, headers } : null}
+      onError={onError}
       // A recycled card must never show the picture of the product that it showed before.
       recyclingKey={url}
       cachePolicy={headers ? 'none' : 'memory-disk'}

@@ -1,5 +1,6 @@
 import createElement from 'react-native-web/dist/exports/createElement';
 import { absoluteUrl } from '../../config/server';
+import { usePictureSource } from '../../hooks/pictureSource';
 import { makeStyles } from '../../theme/theme';
 import type { PictureProps } from './Picture';
 
@@ -7,10 +8,11 @@ import type { PictureProps } from './Picture';
 export function Picture({ url, label = '', style, onLoad }: PictureProps) {
   const styles = useStyles();
   const place = [styles.picture, style];
-  if (!url) return createElement('div', { style: place });
+  const { uri, onError } = usePictureSource(url);
+  if (!uri) return createElement('div', { style: place });
   // Keyed, or a recycled card would show its last picture until the new one arrives.
-  const source = { key: url, src: absoluteUrl(url), alt: label, decoding: 'async', draggable: false };
-  return createElement('img', { ...source, onLoad, style: place });
+  const source = { key: url, src: uri, alt: label, decoding: 'async', draggable: false };
+  return createElement('img', { ...source, onLoad, onError, style: place });
 }
 
 export const prefetchPicture = (url: string) => void (new Image().src = absoluteUrl(url));

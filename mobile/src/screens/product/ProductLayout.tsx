@@ -44,7 +44,16 @@ interface Props {
 }
 
 /** One tree serves both widths, so that turning the phone keeps the focus, an open sheet and a running upload. */
-export function ProductLayout({ shown, gallery, children, below, closeUp, footer, scrollRef, contentRef }: Props) {
+export function ProductLayout({
+  shown,
+  gallery,
+  children,
+  below,
+  closeUp,
+  footer,
+  scrollRef,
+  contentRef,
+}: Props) {
   const styles = useStyles();
   const { wide, gallerySize, covered } = useMeasures();
   const [scrolled] = useState(() => new Animated.Value(0));

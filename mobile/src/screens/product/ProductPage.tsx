@@ -67,7 +67,9 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
         gallery={<Gallery title={title} variant={variant} size={gallerySize} />}
         closeUp={hasForm && <CloseUp />}
         below={topIsDrawn && <About product={product} variant={variant} live={live} />}
-        footer={<BuyBar product={product} variant={variant} wanted={wanted} onWant={setWanted} onAdded={onAdded} />}
+        footer={
+          <BuyBar product={product} variant={variant} wanted={wanted} onWant={setWanted} onAdded={onAdded} />
+        }
       >
         <Section>
           <PriceBlock title={title} price={variant.salePrice} reduction={variant} />

@@ -56,7 +56,7 @@ export const LivePreview = memo(function LivePreview({ captioned, ...props }: Pr
   // The card's own picture is at hand, so the page is never empty while the fonts and the blank load.
   const cover = artwork && !props.view && (
     <>
-      <Picture url={pictureUrl(artwork)} style={StyleSheet.absoluteFill} />
+      <Picture url={pictureUrl(artwork)} style={styles.cover} />
       <StandingLabel of="example" />
     </>
   );
@@ -76,3 +76,6 @@ export const LivePreview = memo(function LivePreview({ captioned, ...props }: Pr
     </Preview>
   );
 });
+
+// Its edges alone would not stretch a browser's image.
+const styles = StyleSheet.create({ cover: { position: 'absolute', width: '100%', height: '100%' } });
