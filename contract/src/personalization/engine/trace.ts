@@ -3,7 +3,8 @@ import { boundsOfOutline, type Outline, type PlacedGlyph } from './run';
 import { round } from './shapes';
 
 // Both tracers answer null if the text leaves the print area. Testing control points is enough,
-// since a curve stays within them and an area is convex.
+// since a curve stays within them and an area is convex. Paths are joined from parts: a string grown
+// by `+=` keeps every piece, at many times the memory.
 
 /** Writes the path. Checking whether text fits never needs to. */
 export type Traced = () => string;
@@ -25,19 +26,19 @@ function isInside({ width, height, shape }: Frame, x: number, y: number): boolea
 function relativePath({ commands, points }: Outline, size: number): string {
   // Whole hundredths, so that the steps add up without drift.
   const at = (index: number) => Math.round((points[index] ?? 0) * size * 100);
-  let d = '';
+  const parts: (string | number)[] = [];
   let [next, penX, penY, startX, startY] = [2, at(0), at(1), at(0), at(1)];
   for (const command of commands.slice(1)) {
-    d += command.toLowerCase();
+    parts.push(command.toLowerCase());
     const count = pointsPerCommand[command] ?? 0;
     for (let point = 0; point < count; point++, next += 2) {
-      d += `${point ? ' ' : ''}${(at(next) - penX) / 100} ${(at(next + 1) - penY) / 100}`;
+      parts.push((at(next) - penX) / 100, (at(next + 1) - penY) / 100);
     }
     penX = count ? at(next - 2) : startX;
     penY = count ? at(next - 1) : startY;
     if (command === 'M') [startX, startY] = [penX, penY];
   }
-  return d;
+  return parts.join(' ');
 }
 
 // Writing numbers is most of a keystroke's cost, and a text repeats few letters at one size.
@@ -66,32 +67,32 @@ export function traceStraight(
 }
 
 function writeStraight(inked: readonly PlacedGlyph[], x: number, y: number, size: number): string {
-  let d = '';
+  const parts: string[] = [];
   for (const glyph of inked) {
     let traced = lastTraced.get(glyph.outline);
     if (traced?.size !== size)
       lastTraced.set(glyph.outline, (traced = { size, d: relativePath(glyph.outline, size) }));
     const [firstX = 0, firstY = 0] = glyph.outline.points;
-    d += `M${round(x + (glyph.x + firstX) * size)} ${round(y + (glyph.y + firstY) * size)}${traced.d}`;
+    parts.push(`M${round(x + (glyph.x + firstX) * size)} ${round(y + (glyph.y + firstY) * size)}`, traced.d);
   }
-  return d;
+  return parts.join('');
 }
 
 type Warp = (x: number, y: number, glyph: PlacedGlyph) => readonly [number, number];
 
 export function traceWarped(glyphs: readonly PlacedGlyph[], frame: Frame, warp: Warp): Traced | null {
-  let d = '';
+  const parts: (string | number)[] = [];
   for (const glyph of glyphs) {
     const { commands, points } = glyph.outline;
     let next = 0;
     for (const command of commands) {
-      d += command;
+      parts.push(command);
       for (let point = 0; point < (pointsPerCommand[command] ?? 0); point++, next += 2) {
         const [x, y] = warp(glyph.x + (points[next] ?? 0), glyph.y + (points[next + 1] ?? 0), glyph);
         if (!isInside(frame, x, y)) return null;
-        d += `${point ? ' ' : ''}${round(x)} ${round(y)}`;
+        parts.push(round(x), round(y));
       }
     }
   }
-  return () => d;
+  return () => parts.join(' ');
 }
