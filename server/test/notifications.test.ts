@@ -136,6 +136,16 @@ describe('order updates', () => {
     expect(await inbox(silent.shopper)).toEqual([]);
   });
 
+  test.each([
+    [[], '/stocking.jpg'],
+    [[{ type: 'name', required: false }], null],
+  ])('an order update never shows the example on a personalized gift: %j', async (fields, imageUrl) => {
+    const product = await addProduct(t.shop, { fields, variants: [{ imageUrls: ['/stocking.jpg'] }] });
+    const { shopper } = await makeOrder(t, { product });
+    await t.runJobs();
+    expect(await inbox(shopper)).toMatchObject([{ imageUrl }]);
+  });
+
   test('a payment at minute 61 tells the shopper of its refund', async () => {
     const { order, shopper } = await makeOrder(t, { status: 'pendingPayment' });
     const pay = await openPaymentPage(t, shopper, order.id);

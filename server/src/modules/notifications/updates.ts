@@ -26,7 +26,9 @@ async function contentOf(shop: Shop, { userId, update, subjectId }: UpdateJob): 
   if (!order) return undefined;
   const [line] = await linesOfOrders(shop.db, [order.id]);
   const words = wordOrderUpdate(siteOf(shop, order.siteId), order, update);
-  return { ...words, link: `/orders/${order.id}`, imageUrl: line?.imageUrl ?? null };
+  // A personalized gift's catalogue picture bears an example's name, which would look like a wrong order.
+  const imageUrl = line?.fields.length === 0 ? line.imageUrl : null;
+  return { ...words, link: `/orders/${order.id}`, imageUrl };
 }
 
 export async function sendUpdate(shop: Shop, job: UpdateJob): Promise<void> {
