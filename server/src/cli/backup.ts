@@ -8,6 +8,7 @@ import { mediaFolderOf, readSettings } from '../config/settings';
 import { StartupError } from '../config/startup-error';
 import { dumpDatabase, loadDump } from '../db/dump';
 import { openStores } from '../shop/open-stores';
+import { counted } from './counted';
 
 const layoutOf = (folder: string) => ({
   dump: resolve(folder, 'database.dump'),
@@ -40,7 +41,7 @@ export async function runBackup(folder: string): Promise<void> {
   await dumpDatabase(settings.DATABASE_URL, `${dump}.unfinished`);
   const copied = await copyMedia(mediaStore, await folderMediaStore(media));
   await rename(`${dump}.unfinished`, dump);
-  console.log(`Saved the database and ${copied} pictures in ${folder}.`);
+  console.log(`Saved the database and ${counted(copied, 'picture')} in ${folder}.`);
 }
 
 export async function runRestore(folder: string): Promise<void> {
@@ -58,5 +59,5 @@ export async function runRestore(folder: string): Promise<void> {
   // The database goes last and in one transaction, so that an interrupted restore can be repeated.
   const copied = await copyMedia(await folderMediaStore(media), mediaStore);
   await loadDump(settings.DATABASE_URL, dump);
-  console.log(`Restored the database and ${copied} pictures.`);
+  console.log(`Restored the database and ${counted(copied, 'picture')}.`);
 }

@@ -13,6 +13,7 @@ import { exportProducts } from '../modules/import/export';
 import { failedImport, importProducts } from '../modules/import/service';
 import { siteOf } from '../modules/sites/service';
 import { Refusal } from '../shop/refusal';
+import { counted } from './counted';
 import { withShop } from './with-shop';
 
 export interface ImportFlags {
@@ -52,7 +53,7 @@ export async function runImport(path: string, flags: ImportFlags): Promise<void>
   for (const error of errors) console.error(`Error: ${error}`);
   if (errors.length > 0) return console.error('Nothing was stored.');
   console.log(
-    `${products} products with ${variants} styles: ${created} new, ${changed} changed, ${unchanged} unchanged.`,
+    `${counted(products, 'product')} with ${counted(variants, 'style')}: ${created} new, ${changed} changed, ${unchanged} unchanged.`,
   );
   if (flags.dryRun) console.log('This was a dry run, so nothing was stored.');
 }
