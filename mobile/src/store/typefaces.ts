@@ -5,7 +5,7 @@ import greatVibes from '@expo-google-fonts/great-vibes/400Regular/GreatVibes_400
 import montserrat from '@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf';
 import notoEmoji from '@expo-google-fonts/noto-emoji/500Medium/NotoEmoji_500Medium.ttf';
 import playfairDisplay from '@expo-google-fonts/playfair-display/500Medium/PlayfairDisplay_500Medium.ttf';
-import type { Fonts } from '@giftshop/contract/personalization/engine/run';
+import type { Fonts, Typeface } from '@giftshop/contract/personalization/engine/run';
 import type { TypefaceName } from '@giftshop/contract/personalization/options';
 import { create } from 'zustand';
 import { readAsset } from '../services/device/assets';
@@ -47,13 +47,26 @@ export async function loadTypeface(name: TypefaceName): Promise<void> {
       readAsset(files[name]),
     ]);
     await nextTurn();
-    const typeface = openTypeface(name, bytes);
-    useOpenTypefaces.setState({ [name]: typeface });
-    for (const letters of alphabet) {
-      await nextTurn();
-      typeface.shape(letters, 0);
-    }
+    useOpenTypefaces.setState({ [name]: openTypeface(name, bytes) });
   } catch {
     requested.delete(name);
   }
+}
+
+const rehearsed = new Set<Typeface>();
+
+async function rehearse(typeface: Typeface): Promise<void> {
+  if (rehearsed.has(typeface)) return;
+  rehearsed.add(typeface);
+  for (const letters of alphabet) {
+    await nextTurn();
+    typeface.shape(letters, 0);
+  }
+}
+
+/** Readies every font for typing as it opens, until the function that this returns is called. */
+export function rehearseTypefaces(): () => void {
+  const rehearseAll = (fonts: Fonts) => Object.values(fonts).forEach((typeface) => void rehearse(typeface));
+  rehearseAll(useOpenTypefaces.getState());
+  return useOpenTypefaces.subscribe(rehearseAll);
 }

@@ -1,7 +1,8 @@
 import { memberNumberOf, optionsOf, type Field } from '@giftshop/contract/personalization/fields';
 import { space } from '@giftshop/contract/tokens/scale';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { rehearseTypefaces } from '../../../store/typefaces';
 import { ChoiceField } from './ChoiceField';
 import { useForm } from './context';
 import { DateField } from './DateField';
@@ -26,6 +27,7 @@ function membersOf(fields: readonly Field[]): Field[][] {
 /** A control for each of the product's fields. */
 export const Fields = memo(function Fields() {
   const { fields, places } = useForm();
+  useEffect(rehearseTypefaces, []);
   const members = membersOf(fields);
   const family = members.flat();
   return (
