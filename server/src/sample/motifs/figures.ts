@@ -1,18 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
+import { pathsOf } from '../../modules/personalization/option-art/icons';
 import { repeat } from '../blanks/paint/svg';
 import { fir, sprig, starrySky, type Drawing, type Palette } from './foliage';
 import { dot, line, place, put, solid, twinkle, type Art } from './pen';
 
 // The silhouettes come from game-icons.net (CC BY 3.0); their settings are drawn here.
 
-let icons: Record<string, { body: string } | undefined> | undefined;
-
-/** The icon as art from -50 to 50. The set is 6 MB, so it is read only when motifs are drawn. */
+/** The icon as art from -50 to 50. */
 function silhouette(name: string, colour: string): Art {
-  const file = createRequire(import.meta.url).resolve('@iconify-json/game-icons/icons.json');
-  icons ??= (JSON.parse(readFileSync(file, 'utf8')) as { icons: typeof icons }).icons;
-  const d = / d="([^"]+)"/.exec(icons?.[name]?.body ?? '')?.[1];
+  const [d] = pathsOf('game-icons', name);
   if (!d) throw new Error(`The icon set has no "${name}"`);
   return put([solid(d, colour)], { x: -50, y: -50, scale: 0.195 });
 }

@@ -5,7 +5,7 @@ import type { charms } from '@giftshop/contract/personalization/options';
 const require = createRequire(import.meta.url);
 
 /** The sets are several megabytes each, so they are read at first use. */
-function pathsOf(set: 'ph' | 'tabler', icon: string): string[] {
+export function pathsOf(set: 'ph' | 'tabler' | 'game-icons', icon: string): string[] {
   const { icons } = require(`@iconify-json/${set}/icons.json`) as { icons: Record<string, { body: string }> };
   return [...(icons[icon]?.body ?? '').matchAll(/ d="([^"]+)"/g)].flatMap(([, d]) => d ?? []);
 }
