@@ -240,10 +240,10 @@ test('a saved name shows on the cards and fills the form, and no request carries
 }) => {
   const shopper = await t.shopper();
   const [{ artwork }] = await sampleCards(t, 'name');
-  await addProduct(t.shop, { title: 'Quokka Keepsake', variants: [{ artwork }], fields: [name] });
+  await addProduct(t.shop, { title: 'Numbat Keepsake', variants: [{ artwork }], fields: [name] });
   const sent: string[] = [];
   page.on('request', (request) => sent.push(request.url() + request.postData()));
-  await openApp(page, t, '/search?q=quokka', { shopper });
+  await openApp(page, t, '/search?q=numbat', { shopper });
   async function shopFor(opener: string, person: string) {
     await button(page, opener).click();
     await textbox(page, 'Their name').fill(person);
