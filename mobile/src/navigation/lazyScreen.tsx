@@ -3,6 +3,7 @@ import { Screen } from '../components/layout/Screen';
 import { ErrorState } from '../components/primitives/QueryState';
 import { Loading } from '../components/primitives/Skeleton';
 import { lazyPart } from '../hooks/lazyPart';
+import { untilLull } from '../services/device/lull';
 
 const preloads: (() => Promise<unknown>)[] = [];
 
@@ -22,6 +23,10 @@ export function lazyScreen<Props extends object>(
 
 /** Fetches the other screens one by one, so that they open at once and also offline. */
 export async function preloadScreens(): Promise<void> {
-  // A screen that fails here is fetched again, with a retry button, when it is opened.
-  for (const preload of preloads) await preload().catch(() => undefined);
+  for (const preload of preloads) {
+    // Running a chunk's code holds the page for several frames.
+    await untilLull();
+    // A screen that fails here is fetched again, with a retry button, when it is opened.
+    await preload().catch(() => undefined);
+  }
 }
