@@ -15,12 +15,12 @@ function frame(lateMs: number) {
   act(() => due.forEach((run) => run(dueAt)));
 }
 
-/** What three users of the hook show after each frame, once their value has changed from "-" to "x". */
-function framesOf(count: number, lateMs: number) {
-  const { result, rerender } = renderHook(
-    (value: string) => useValueInTurn(value) + useValueInTurn(value) + useValueInTurn(value),
-    { initialProps: '-' },
-  );
+const useThree = (value: string) => useValueInTurn(value) + useValueInTurn(value) + useValueInTurn(value);
+const useSix = (value: string) => useThree(value) + useThree(value);
+
+/** What the hook's users show after each frame, once their value has changed from "-" to "x". */
+function framesOf(count: number, lateMs: number, useUsers = useThree) {
+  const { result, rerender } = renderHook(useUsers, { initialProps: '-' });
   rerender('x');
   return Array.from({ length: count }, () => {
     frame(lateMs);
@@ -33,5 +33,9 @@ test('changes that come together take turns, with a frame to paint each', () => 
 });
 
 test('on a device whose every frame is late, they all come after a short wait', () => {
-  expect(framesOf(3, 30)).toEqual(['---', '---', 'xxx']);
+  expect(framesOf(5, 30)).toEqual(['---', '---', '---', '---', 'xxx']);
+});
+
+test('when more than four wait, the oldest come at once', () => {
+  expect(framesOf(3, 0, useSix)).toEqual(['xx----', 'xx----', 'xxx---']);
 });

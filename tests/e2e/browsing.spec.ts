@@ -74,9 +74,7 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
         .filter((card) => card.getBoundingClientRect().top > 100 && card.getBoundingClientRect().top < 600)
         .map((card) => ({
           label: card.querySelector('[aria-label]')!.ariaLabel!,
-          picture: card.querySelector('img')?.checkVisibility({ opacityProperty: true })
-            ? card.querySelector('img')!.src
-            : '',
+          picture: card.nextElementSibling ? '' : card.querySelector('img')?.src,
         }))
         .sort((a, b) => a.label.localeCompare(b.label)),
     );
@@ -86,7 +84,7 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
     })
     .toBe(9500);
   let before = await onScreen();
-  // A recycled card is blank for a moment, and the rows settle as they are measured.
+  // A recycled card is covered for a moment, and the rows settle as they are measured.
   await expect(async () => {
     const earlier = before;
     before = await onScreen();
@@ -106,6 +104,31 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
   await expect.poll(onScreen).toEqual(before);
   await grid(page).evaluate((list) => (list.scrollTop = 0));
   await expect(hearts.first()).toBeInViewport();
+});
+
+test('rows of different heights keep still while the shopper scrolls back up', async ({ page, t }) => {
+  // Only some cards then have a line that promises Christmas.
+  t.setTime('2027-12-20T15:00:00Z');
+  await openApp(page, t, '/search');
+  await expect(cards(page).first()).toBeVisible();
+  const { heights, slips } = await grid(page).evaluate(async (list) => {
+    const all = () => [...list.querySelectorAll<HTMLElement>('[data-testid=product-card]')];
+    const topOf = (card) => card.getBoundingClientRect().top;
+    const heights = new Set<number>();
+    const slips: number[] = [];
+    for (const step of [...Array(300).fill(20), ...Array(150).fill(-20)]) {
+      const card = all().find((card) => topOf(card) > 200 && topOf(card) < 600)!;
+      const place = topOf(card) + list.scrollTop;
+      list.scrollTop += step;
+      await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+      if (step > 0) continue;
+      heights.add(card.offsetHeight);
+      slips.push(Math.abs(topOf(card) + list.scrollTop - place));
+    }
+    return { heights: heights.size, slips };
+  });
+  expect(heights).toBeGreaterThan(1);
+  expect(Math.max(...slips)).toBeLessThanOrEqual(1);
 });
 
 test('a view changes Home’s suggestions, and Back from a link leads there', async ({ page, t }) => {

@@ -32,10 +32,13 @@ export const useCategories = () => useQuery(categoriesQuery(useSite().id));
 
 export const prefetchCategories = (site: string) => void queryClient.prefetchQuery(categoriesQuery(site));
 
+/** The first page is short, to show soon. Later ones are long, since each arrival redraws the list. */
+const pageAt = (cursor: string | null) => ({ cursor, limit: cursor ? 48 : 24 });
+
 const listQuery = (site: string, listing: Listing) =>
   infiniteQueryOptions({
     queryKey: ['catalog', site, 'list', listing],
-    queryFn: ({ pageParam, signal }) => fetchProducts(site, listing, { cursor: pageParam }, signal),
+    queryFn: ({ pageParam, signal }) => fetchProducts(site, listing, pageAt(pageParam), signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { persist: 'recent' },
@@ -45,6 +48,8 @@ export function useProductList(listing: Listing) {
   return useInfiniteQuery({
     ...listQuery(useSite().id, listing),
     refetchInterval: ({ state }) => untilPricesChange(state.data?.pages[0]?.pricesChangeAt),
+    // Asking for the next page changes nothing on screen, and so should cost no frame.
+    notifyOnChangeProps: ['data', 'dataUpdatedAt', 'error', 'isPaused'],
   });
 }
 

@@ -2,7 +2,7 @@ import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import { christmasDeadline, productionDaysAvailable } from '@giftshop/contract/delivery/calculator';
 import { christmasPhase } from '@giftshop/contract/delivery/season';
 import type { Site } from '@giftshop/contract/sites/schemas';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../store/site';
 import { useNow } from './clock';
@@ -27,13 +27,12 @@ export function useChristmasBadge(
       productionDaysAvailable(site, deadline, now),
     ];
   }, [live, site, now]);
-  return useCallback(
-    ({ soldOut, productionDays }) => {
+  return useMemo(() => {
+    const usual = t('catalog.card.byChristmas');
+    const fastest = t('catalog.card.byChristmasWith', { method: fastestMethod(site).name });
+    return ({ soldOut, productionDays }) => {
       if (soldOut || productionDays > byFastest) return undefined;
-      return productionDays <= byDefault
-        ? t('catalog.card.byChristmas')
-        : t('catalog.card.byChristmasWith', { method: fastestMethod(site).name });
-    },
-    [byDefault, byFastest, site, t],
-  );
+      return productionDays <= byDefault ? usual : fastest;
+    };
+  }, [byDefault, byFastest, site, t]);
 }

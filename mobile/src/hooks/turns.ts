@@ -1,41 +1,55 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /** A frame that starts this late follows one that had too much to do. */
 const lateMs = 6;
-/** On a device that is always late, or in a fast fling, nobody waits longer than this. */
-const patienceMs = 130;
+/** On a device that is always late, nobody waits longer than this. */
+const patienceMs = 200;
+/** Two rows of cards. In a fast fling any more would come into sight while they wait. */
+const mostWaiting = 4;
 
-/** Each turn, with the time at which it began to wait. */
-const waiting = new Map<() => void, number>();
+interface Turn {
+  since: number;
+  take: () => void;
+  begun?: boolean;
+}
+
+/** Oldest first. A turn stays until its change has been rendered. */
+const turns = new Set<Turn>();
 let running = false;
+/** The frame after a change has to paint it, and so has no room for a turn. */
+let unpainted = false;
 
-/** The frame after a change has to paint it, so it takes no turn unless one is overdue. */
-function nextFrame(afterChange: boolean): void {
+function nextFrame(): void {
   requestAnimationFrame((dueAt) => {
     const now = performance.now();
-    const hasRoom = !afterChange && now - dueAt < lateMs;
-    const turns = [...waiting].filter(
-      ([, since], index) => (hasRoom && index === 0) || now - since > patienceMs,
-    );
-    for (const [turn] of turns) {
-      waiting.delete(turn);
-      turn();
-    }
-    running = waiting.size > 0;
-    if (running) nextFrame(turns.length > 0);
+    const hasRoom = !unpainted && now - dueAt < lateMs;
+    unpainted = false;
+    [...turns].forEach((turn, place, all) => {
+      if (now - turn.since > patienceMs || place < all.length - mostWaiting) turn.take();
+      else if (hasRoom && place === 0 && !turn.begun) {
+        turn.begun = true;
+        startTransition(turn.take);
+      }
+    });
+    running = turns.size > 0;
+    if (running) nextFrame();
   });
 }
 
-/** Like `useDeferredValue`, but all who use it take turns, a frame each, so that their work never adds up. */
+/** Like `useDeferredValue`, but all who use it take turns, so that their work does not add up in one frame. */
 export function useValueInTurn<Value>(value: Value): Value {
   const [shown, setShown] = useState(value);
   useEffect(() => {
     if (value === shown) return;
-    const turn = () => setShown(value);
-    waiting.set(turn, performance.now());
-    if (!running) nextFrame(true);
+    const turn = { since: performance.now(), take: () => setShown(value) };
+    turns.add(turn);
+    unpainted = true;
+    if (!running) nextFrame();
     running = true;
-    return () => void waiting.delete(turn);
+    return () => {
+      turns.delete(turn);
+      unpainted = true;
+    };
   }, [value, shown]);
   return shown;
 }

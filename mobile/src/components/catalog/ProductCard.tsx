@@ -1,11 +1,10 @@
 import type { ProductCard as Card } from '@giftshop/contract/catalog/schemas';
 import { radius, space } from '@giftshop/contract/tokens/scale';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { rememberCard } from '../../hooks/catalog';
 import { useFormat } from '../../hooks/format';
-import { useValueInTurn } from '../../hooks/turns';
 import { openProduct } from '../../navigation/root';
 import { hairline, makeStyles } from '../../theme/theme';
 import { CardPicture } from '../personalization/CardPicture';
@@ -18,17 +17,6 @@ import { HeartButton } from '../wishlist/HeartButton';
 export function openCard(card: Card): void {
   rememberCard(card);
   openProduct({ productId: card.id, variantId: card.variantId });
-}
-
-/**
- * The picture, and above all a name drawn on it, is most of a card's work. A recycled card therefore changes
- * its words at once and its picture between frames, and is blank meanwhile.
- */
-function LatePicture({ card }: { card: Card }) {
-  const styles = useStyles();
-  const pictured = useValueInTurn(card);
-  const picture = useMemo(() => <CardPicture card={pictured} style={styles.picture} />, [pictured, styles]);
-  return <View style={pictured.id !== card.id && styles.hidden}>{picture}</View>;
 }
 
 interface Props {
@@ -62,7 +50,7 @@ export const ProductCard = memo(function ProductCard({ card, badge, note }: Prop
     <View testID="product-card" style={styles.card}>
       <Tappable label={spoken.filter(Boolean).join(', ')} onPress={() => openCard(card)} style={styles.body}>
         <View style={styles.blank}>
-          <LatePicture card={card} />
+          <CardPicture card={card} style={styles.picture} />
           {!!reduction && (
             <Text
               variant="caption"
@@ -132,7 +120,6 @@ const useStyles = makeStyles((colors) => ({
   },
   body: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 1 },
-  hidden: { opacity: 0 },
   blank: { backgroundColor: colors.inset },
   line: { marginBottom: 3 },
   tag: {

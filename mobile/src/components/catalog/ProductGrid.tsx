@@ -13,7 +13,8 @@ import { columnWidth } from '../../theme/theme';
 import { followTheTop } from '../layout/List';
 import { QueryState, RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
-import { CardSkeleton, ProductCard } from './ProductCard';
+import { CardSkeleton } from './ProductCard';
+import { RecycledCard } from './RecycledCard';
 
 const rowsBeforeInterlude = 6;
 type GridRow = Card[] | 'interlude';
@@ -75,15 +76,17 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
   );
 
   const renderRow = useCallback(
-    ({ item: row }: { item: GridRow }) => {
+    ({ item: row, index }: { item: GridRow; index: number }) => {
       if (row === 'interlude') return <View style={styles.interlude}>{interlude}</View>;
+      const expected = list.current?.getLayout(index)?.height;
+      const height = expected && expected - styles.inset.paddingBottom;
       return (
         <View style={[styles.row, styles.inset]}>
           {columns.map((column) => {
             const card = row[column];
             // Keyed by column, so that a recycled row reuses its cards.
             return card ? (
-              <ProductCard key={column} card={card} badge={badgeOf(card)} note={noteOf?.(card)} />
+              <RecycledCard key={column} card={card} height={height} badgeOf={badgeOf} noteOf={noteOf} />
             ) : (
               <View key={column} style={styles.gap} />
             );

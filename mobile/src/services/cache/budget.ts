@@ -5,7 +5,7 @@ type StoredQuery = DehydratedState['queries'][number];
 
 /** Android cannot read back a value over about 2 MB, and a character takes up to three bytes. */
 const maxCacheCharacters = 600_000;
-const maxPagesOfAList = 4;
+const maxPagesOfAList = 3;
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
