@@ -106,6 +106,7 @@ function coreOf(index: WordIndex, text: string): Meaning[] | undefined {
 }
 
 function guessAt(index: WordIndex, typed: string): Meaning[] {
+  if (index.reader.isGoods(typed)) return [];
   const correction = correctionOf(index, typed);
   const parts = correction?.slips === 1 ? undefined : splitCompound(index, typed);
   if (parts) return parts;

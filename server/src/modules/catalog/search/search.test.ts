@@ -143,6 +143,16 @@ describe('what shoppers mean', async () => {
     expect(find(query).rewrite?.query).toBe(instead);
   });
 
+  test('a first name, an age and goods that the shop lacks are taken for no slips', async () => {
+    const [olive, named, kids] = ['Olive Bear Mug', 'Mug with Name', 'Chain for Kids'];
+    const own = await searcherOf([{ title: olive }, { title: named }, { title: kids }], 'en');
+    expect(own.find('Olivia mug')).toMatchObject({ titles: [named], rewrite: { query: 'name mug' } });
+    expect(own.find('gift for 5-year-old').titles).toEqual([kids]);
+    expect(own.find('chain for 60 year old').rewrite).toMatchObject({ dropped: [] });
+    for (const query of ['beer', 'chairs']) expect(own.find(query)).toEqual({ titles: [], rewrite: null });
+    expect(own.find('olivve').titles).toEqual([olive]);
+  });
+
   test('a word or phrase that the catalogue says is not replaced', async () => {
     const titles = ['Star Sign Mug', 'Puppy Bowl', 'Zodiac Dog Tag'];
     const own = await searcherOf(

@@ -17,6 +17,7 @@ export interface Reader extends Pick<LanguageRules, 'compounds' | 'derivedEnding
   stemOf(word: string): string;
   termOf(word: string): string;
   isFiller(word: string): boolean;
+  isGoods(word: string): boolean;
   /** Words that shoppers use even if no product does. */
   commonWords: string[];
   /** By a term, or by a phrase's terms with spaces between them: the words to search for instead. */
@@ -48,6 +49,7 @@ function createReader(rules: LanguageRules): Reader {
     return meanings.get(wordStem) ?? wordStem;
   };
   const fillerTerms = new Set(wordsOf(fillers).map(termOf));
+  const goodsTerms = new Set(wordsOf(rules.goods).map(termOf));
   const standIns = new Map(
     Object.entries(rules.standIns).flatMap(([instead, phrases]) =>
       phrases.split(',').map((phrase) => [wordsOf(phrase).map(termOf).join(' '), wordsOf(instead)] as const),
@@ -58,6 +60,7 @@ function createReader(rules: LanguageRules): Reader {
     stemOf,
     termOf,
     isFiller: (word) => fillerTerms.has(termOf(word)),
+    isGoods: (word) => goodsTerms.has(termOf(word)),
     commonWords: [...synonyms, fillers].flatMap(wordsOf),
     standIns,
     longestPhrase: Math.max(...[...standIns.keys()].map((run) => run.split(' ').length)),

@@ -1,8 +1,11 @@
+import { ages, firstNames } from './people';
 import type { LanguageRules } from './rules';
 
 const months = 'january february march april may june july august september october november december'.split(
   ' ',
 );
+
+const yearsOld = ['year old', 'yr old', 'yo'];
 
 export const english: LanguageRules = {
   respell: (word) =>
@@ -63,7 +66,10 @@ export const english: LanguageRules = {
     'birth flower': months.map((month) => `${month} birth flower`).join(),
     box: 'crate',
     music: 'musician',
-    baby: 'nursery',
+    name: firstNames,
+    baby: `nursery, ${ages(1, 24, ['month old'])}`,
+    gift: ages(18, 100, yearsOld),
+    reindeer: 'deer, stag, rudolph',
     brother: 'brother in law',
     sister: 'sister in law',
     gingerbread: 'gingerbread man',
@@ -82,7 +88,7 @@ export const english: LanguageRules = {
     cat: 'kitten, kitty',
     bicycle: 'bike, cycling, cyclist',
     book: 'reader, bookworm',
-    anniversary: 'wedding anniversary',
+    anniversary: 'wedding anniversary, golden wedding, silver wedding, ruby wedding',
     wedding: 'bride, groom, bridal, bridal shower, marriage',
     bridesmaid: 'maid of honor, hen party, bachelorette',
     newlyweds: 'married, just married, mr and mrs, mr mrs',
@@ -93,7 +99,7 @@ export const english: LanguageRules = {
     friends: 'friendship, coworker, co worker, colleague, boss, neighbor, roommate',
     'best friend': 'bff, bestie',
     grandchildren: 'grandson, granddaughter',
-    kids: 'teen, teenage, teenager, toddler, tween',
+    kids: `teen, teenage, teenager, toddler, tween, ${ages(1, 17, yearsOld)}`,
     godchild: 'godson, goddaughter',
     women: 'aunt, auntie, godmother',
     men: 'uncle, godfather, groomsman, groomsmen, best man',
@@ -101,6 +107,10 @@ export const english: LanguageRules = {
     dad: 'father in law, father of the bride, father of the groom, stepdad, stepfather',
     family: 'parents, cousin',
   },
+  goods: `anklet badge banner basket beer belt bench blanket boots bowl brooch cake calendar candy card chair champagne
+    chocolate clock coat cookie cufflinks doll doormat dress earrings game gloves hamper jacket jigsaw knife lamp lantern
+    lighter magnet mirror mitten pajamas pen perfume plant plate puzzle quilt robe scarf shoes slippers soap socks spoon
+    stamp sticker stool suitcase sweets table teddy towel toy tray umbrella vase watch whiskey whisky wine`,
   derivedEnding: /(?<=....)(ing|ers?|ors?|ists?)$/,
   compounds: false,
   tagWords: {

@@ -1,9 +1,12 @@
+import { ages, firstNames } from './people';
 import type { LanguageRules } from './rules';
 
 function stemGerman(word: string): string {
   const shorter = word.replace(/(?<=...)(e[mnrs]?|(?<=[lr])n|(?<!s)s)$/, '');
   return shorter === word ? word : stemGerman(shorter);
 }
+
+const yearsOld = ['jährig', 'jahre alt'];
 
 export const german: LanguageRules = {
   respell: (word) => word.replace(/([aou])e/g, '$1').replaceAll('ph', 'f'),
@@ -67,14 +70,19 @@ export const german: LanguageRules = {
     dankeschön: 'lehrer, lehrerin, erzieher, erzieherin, hebamme, trainer, abschied, rente, ruhestand',
     freunde: 'freundschaft, kollege, kollegin, nachbar, nachbarin, chefin',
     enkelkinder: 'enkelin, enkelsohn, enkeltochter',
-    kinder:
-      'kinderzimmer, einschulung, schulanfang, teenager, kleinkind, kommunion, konfirmation, nichte, neffe',
+    namen: firstNames,
+    geschenk: ages(18, 100, yearsOld),
+    kinder: `kinderzimmer, einschulung, schulanfang, teenager, kleinkind, kommunion, konfirmation, nichte, neffe,
+      ${ages(1, 17, yearsOld)}`,
     frauen: 'tante, patentante, patin',
     männer: 'onkel, patenonkel',
     mama: 'schwiegermutter',
     papa: 'schwiegervater',
     familie: 'eltern, schwiegereltern, cousine, cousin',
   },
+  goods: `bier brosche decke gürtel handtuch jacke kalender karte kleid korb kuchen lampe laterne magnet messer ohrringe
+    pflanze puppe puzzle schal schale schirm schuhe seife sekt socken spiegel spiel stempel stift stuhl tablett teller
+    tisch torte uhr vase wein`,
   derivedEnding: /(?<=....)(erin|ist|istin)$/,
   compounds: true,
   tagWords: {

@@ -16,6 +16,8 @@ export interface LanguageRules {
    * narrower. They are replaced only where the catalogue does not say them, and the shopper is told.
    */
   standIns: Record<string, string>;
+  /** Goods that people look for in a gift shop. Where the catalogue lacks one, it is no slip for another word. */
+  goods: string;
   /** Makes a person or a pastime of a word: "golfer", "gardening". */
   derivedEnding: RegExp;
   /** A word is also found as a part of longer ones. */
