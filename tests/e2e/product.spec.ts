@@ -161,6 +161,7 @@ test('turning the phone keeps the focus, the quantity and a running upload', asy
 
   await page.setViewportSize({ width: 844, height: 390 });
   await expect.poll(async () => (await textbox(page, 'Name').boundingBox())?.x).toBeGreaterThan(300);
+  await expect(textbox(page, 'Name')).toBeInViewport();
   await page.keyboard.type('via');
   await upload.continue();
   await expect(button(page, 'Adjust')).toBeEnabled();

@@ -1,7 +1,7 @@
 import { plainDesign } from '@giftshop/contract/personalization/plain-design';
 import type { Personalization } from '@giftshop/contract/personalization/schemas';
 import { space } from '@giftshop/contract/tokens/scale';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useDesign } from '../../../hooks/personalization';
 import type { Form } from './context';
@@ -44,6 +44,12 @@ export function useFormFor({
     }
     return { ...held, ...subject, ...rulesOf(subject), show, onFocus: followFocus ? show : () => undefined };
   }, [held, fields, artwork, locale, fetched, covered, followFocus]);
+
+  // Turning the device moves everything.
+  const showFocused = useEffectEvent(() =>
+    held.inputs.forEach((input, fieldId) => input?.isFocused() && form.show(fieldId)),
+  );
+  useEffect(() => showFocused(), [covered]);
 
   return { form, scrollRef, contentRef };
 }
