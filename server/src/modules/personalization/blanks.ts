@@ -5,34 +5,23 @@ import type { BlankLayers } from '../../adapters/blank-source';
 import { notFound } from '../../shop/refusal';
 import { perShop, type Shop } from '../../shop/shop';
 import { byteCache } from '../media/byte-cache';
-import { readPublicOriginal, uploadedBlank } from '../media/public-pictures';
+import { cardSize, readPublicSquare, uploadedBlank } from '../media/public-pictures';
 
 const cacheOf = perShop(() =>
   byteCache<BlankLayers>(64, ({ base, lighting }) => base.length + (lighting?.length ?? 0)),
 );
 
-/** The size of cards, whose blanks are nearly always at hand. */
-const usualSize = 400;
-
+/** From the size of cards, at which a blank is nearly always at hand. */
 async function shrinkBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
-  const { base, lighting } = await blankOf(shop, key, usualSize);
+  const { base, lighting } = await blankOf(shop, key, cardSize);
   const shrink = (layer: Buffer) => sharp(layer).resize(size).png().toBuffer();
   return { base: await shrink(base), lighting: lighting && (await shrink(lighting)) };
 }
 
-async function fitPhotograph(shop: Shop, id: string, size: number): Promise<BlankLayers> {
-  // JPEG is the smallest to keep and the quickest to decode.
-  const base = await sharp(await readPublicOriginal(shop, id))
-    .resize(size, size, { fit: 'contain', background: 'white' })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 94, chromaSubsampling: '4:4:4' })
-    .toBuffer();
-  return { base, lighting: null };
-}
-
 async function loadBlank(shop: Shop, key: string, size: number): Promise<BlankLayers> {
-  if (size < usualSize) return shrinkBlank(shop, key, size);
-  if (key.startsWith(uploadedBlank)) return fitPhotograph(shop, key.slice(uploadedBlank.length), size);
+  if (size < cardSize) return shrinkBlank(shop, key, size);
+  if (key.startsWith(uploadedBlank))
+    return { base: await readPublicSquare(shop, key.slice(uploadedBlank.length), size), lighting: null };
   const layers = await shop.blanks(key, size);
   if (!layers) throw notFound('That blank');
   return layers;
@@ -45,7 +34,7 @@ export const blankOf = (shop: Shop, key: string, size: number) =>
 /** The blank's colour around the middle of the first print area, as `#rrggbb`. */
 export async function surfaceOf(shop: Shop, { blank, design }: DraftArtwork): Promise<string> {
   const cells = 20;
-  const { base } = await blankOf(shop, blank, usualSize);
+  const { base } = await blankOf(shop, blank, cardSize);
   const pixels = await sharp(base).resize(cells).toColourspace('srgb').raw().toBuffer();
   const cellAt = (position = 0) => Math.min(cells - 1, Math.floor((position / canvasSize) * cells));
   const [area] = design.areas;
