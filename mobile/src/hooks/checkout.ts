@@ -1,8 +1,9 @@
 import type { LineItem } from '@giftshop/contract/cart/schemas';
 import type { NewOrder, Order } from '@giftshop/contract/orders/schemas';
 import { isCalledOff } from '@giftshop/contract/orders/status';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { placeOrder } from '../services/api/checkout';
 import { api } from '../services/api/client';
 import { queryClient } from '../services/cache/queryClient';
@@ -12,9 +13,9 @@ import { toastError } from './errors';
 import { keepOrder, refreshOrders, useOrder } from './orders';
 import { expireSuggestions } from './suggestions';
 
-export function refreshCart(): void {
-  void queryClient.invalidateQueries({ queryKey: ['cart'] });
-}
+export const refreshCart = () => queryClient.invalidateQueries({ queryKey: ['cart'] });
+
+export const useRefreshCartOnFocus = () => useFocusEffect(useCallback(() => void refreshCart(), []));
 
 /** The order of the last checkout, for as long as it waits for its payment. */
 export function useUnpaidOrder(): Order | undefined {
@@ -30,7 +31,7 @@ export function useCheckoutOutcome(): void {
     // After a failure the address and the method stay, for the next try.
     if (isCalledOff(order)) useCheckoutDraft.setState({ attempt: null });
     else forgetCheckout();
-    refreshCart();
+    void refreshCart();
     refreshOrders();
     void expireSuggestions();
   }, [order]);
@@ -62,7 +63,7 @@ export function usePay(onPlaced: (order: Order) => void) {
     onError(_error, { window }) {
       window.release();
       // The total, the dates or the stock may be why.
-      refreshCart();
+      void refreshCart();
     },
   });
   const pay = (purchase: Purchase) =>

@@ -9,6 +9,7 @@ import { cardsOf, useProductList } from '../../hooks/catalog';
 import { useChristmasBadge } from '../../hooks/christmas';
 import { useDesignsAhead } from '../../hooks/personalization';
 import type { Listing } from '../../services/api/catalog';
+import { loadNextPage } from '../../services/cache/pages';
 import { columnWidth } from '../../theme/theme';
 import { followTheTop } from '../layout/List';
 import { QueryState, RetryNotice } from '../primitives/QueryState';
@@ -102,7 +103,7 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
     setPulled(true);
     void query.refetch().finally(() => setPulled(false));
   };
-  const loadMore = () => void query.fetchNextPage({ cancelRefetch: false });
+  const loadMore = () => loadNextPage(query);
 
   return (
     <FlashList

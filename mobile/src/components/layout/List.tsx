@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { loadNextPage } from '../../services/cache/pages';
 import { RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
 import { useBottomInset } from './insets';
@@ -58,7 +59,7 @@ export function PagedList<Item extends { id: string }>({
 }: { query: PagedQuery<Item> } & Pick<Props<Item>, 'renderItem'>) {
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  const loadMore = () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }));
+  const loadMore = () => loadNextPage(query);
   const stuck = query.isFetchNextPageError || query.isPaused;
   return (
     <List

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isGone, useErrorText } from '../../hooks/errors';
 import { useOnline } from '../../hooks/network';
@@ -44,11 +44,16 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
-/** The same for one part of a screen. */
-export function RetryNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+/** The same for one part of a screen. Its button is busy until what `onRetry` returns has settled. */
+export function RetryNotice({ error, onRetry }: { error: unknown; onRetry: () => Promise<unknown> }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const online = useOnline();
+  const [retrying, setRetrying] = useState(false);
+  function retry() {
+    setRetrying(true);
+    void onRetry().finally(() => setRetrying(false));
+  }
   return (
     <Notice
       icon={online ? CircleAlert : WifiOff}
@@ -58,7 +63,8 @@ export function RetryNotice({ error, onRetry }: { error: unknown; onRetry: () =>
         variant="secondary"
         size="small"
         label={t('common.retry')}
-        onPress={() => (online ? onRetry() : checkConnection())}
+        busy={online && retrying}
+        onPress={online ? retry : () => checkConnection()}
       />
     </Notice>
   );

@@ -1,5 +1,5 @@
 import { space } from '@giftshop/contract/tokens/scale';
-import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ import { QueryState, RetryNotice } from '../../components/primitives/QueryState'
 import { Text } from '../../components/primitives/Text';
 import { useCart, type ShownCart } from '../../hooks/cart';
 import { useCartTerms, type CartTerms } from '../../hooks/cartTerms';
-import { refreshCart, useUnpaidOrder } from '../../hooks/checkout';
+import { refreshCart, useRefreshCartOnFocus, useUnpaidOrder } from '../../hooks/checkout';
 import { useFormat } from '../../hooks/format';
 import { useOnline } from '../../hooks/network';
 import { openSignIn } from '../../navigation/root';
@@ -139,7 +139,7 @@ function FilledCart({ cart, live, error }: { cart: ShownCart; live: boolean; err
 export function Cart() {
   const { t } = useTranslation();
   const cart = useCart(useIsFocused());
-  useFocusEffect(refreshCart);
+  useRefreshCartOnFocus();
   if (cart.data?.lines.length) return <FilledCart cart={cart.data} live={cart.live} error={cart.error} />;
   return (
     <Screen title={t('cart.title')}>

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { EmptyState } from '../../components/primitives/EmptyState';
 import { QueryState } from '../../components/primitives/QueryState';
 import { useAddresses } from '../../hooks/addresses';
 import { useCart } from '../../hooks/cart';
-import { refreshCart } from '../../hooks/checkout';
+import { useRefreshCartOnFocus } from '../../hooks/checkout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSignedIn } from '../../store/session';
 import { useSite } from '../../store/site';
@@ -21,7 +20,7 @@ export function Checkout({ navigation }: ScreenProps<'Checkout'>) {
   const signedIn = useSignedIn();
   const cart = useCart(true);
   const addresses = useAddresses();
-  useFocusEffect(refreshCart);
+  useRefreshCartOnFocus();
 
   if (paymentsEnabled && signedIn && cart.data?.lines.length && addresses.data) {
     return (
