@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { expectAccessible, openApp, test } from './support/fixtures';
 import { button, shown } from './support/locators';
@@ -106,6 +106,21 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
   await expect(hearts.first()).toBeInViewport();
 });
 
+test('the row of ideas keeps its height when a view changes its reasons', async ({ page, t }) => {
+  await openApp(page, t, '/search');
+  await expect(cards(page).first()).toBeVisible();
+  await grid(page).evaluate((list) => (list.scrollTop = 1500));
+  const ideas = page.getByRole('group', { name: 'Ideas for you' });
+  await expect(cards(ideas).first()).toBeVisible();
+  const { height } = (await ideas.boundingBox())!;
+  const recorded = page.waitForResponse('**/events');
+  await cards(ideas).first().click();
+  await recorded;
+  await page.goBack();
+  await expect(ideas).toContainText('Because you viewed');
+  expect((await ideas.boundingBox())!.height).toBe(height);
+});
+
 test('rows of different heights keep still while the shopper scrolls back up', async ({ page, t }) => {
   // Only some cards then have a line that promises Christmas.
   t.setTime('2027-12-20T15:00:00Z');
@@ -129,6 +144,32 @@ test('rows of different heights keep still while the shopper scrolls back up', a
   });
   expect(heights).toBeGreaterThan(1);
   expect(Math.max(...slips)).toBeLessThanOrEqual(1);
+});
+
+test('a list that ends during its refresh goes on, and a retry shows that it is busy', async ({
+  page,
+  t,
+}) => {
+  const hold = (url: RegExp) => new Promise<Route>((resolve) => void page.route(url, resolve, { times: 1 }));
+  const toTheEnd = () => grid(page).evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await openApp(page, t, '/search');
+  await expect.poll(() => page.evaluate(() => localStorage['giftshop.cache'])).toContain('nextCursor');
+
+  const refresh = hold(/\/products\?/);
+  await page.route(/cursor=/, (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await expect(cards(page).first()).toBeVisible();
+  await toTheEnd();
+  await expect(page.getByRole('progressbar').last()).toBeInViewport();
+  await (await refresh).continue();
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await page.unroute(/cursor=/);
+  const nextPage = hold(/cursor=/);
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Retry')).toHaveAttribute('aria-busy', 'true');
+  await (await nextPage).continue();
+  await expect.poll(() => grid(page).evaluate((list) => list.scrollHeight)).toBeGreaterThan(8000);
 });
 
 test('a view changes Home’s suggestions, and Back from a link leads there', async ({ page, t }) => {

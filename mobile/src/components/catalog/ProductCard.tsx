@@ -25,10 +25,12 @@ interface Props {
   badge?: string;
   /** A line under the price: why it is suggested, or when its deal ends. */
   note?: string;
+  /** Keeps two lines for the note, so that a row whose notes change moves nothing under it. */
+  roomyNote?: boolean;
 }
 
 /** Lists recycle cards, so a card keeps no state: all that it shows comes from its props. */
-export const ProductCard = memo(function ProductCard({ card, badge, note }: Props) {
+export const ProductCard = memo(function ProductCard({ card, badge, note, roomyNote }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { money } = useFormat();
@@ -84,7 +86,7 @@ export const ProductCard = memo(function ProductCard({ card, badge, note }: Prop
             </Text>
           )}
           {!!note && (
-            <Text variant="caption" color="muted" numberOfLines={2}>
+            <Text variant="caption" color="muted" numberOfLines={2} style={roomyNote && styles.twoLines}>
               {note}
             </Text>
           )}
@@ -135,5 +137,6 @@ const useStyles = makeStyles((colors) => ({
   status: { bottom: space.xs, backgroundColor: colors.card },
   heart: { position: 'absolute', top: 0, right: 0 },
   words: { gap: space.xxs, padding: 10 },
+  twoLines: { minHeight: 32 },
   title: { minHeight: 36, fontSize: 13, lineHeight: 18 },
 }));

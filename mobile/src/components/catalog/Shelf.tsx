@@ -16,10 +16,11 @@ const cardWidths = { usual: 156, forLargeText: 250 };
 interface Props<Item> extends SectionTitleProps {
   query: UseQueryResult<{ items: Item[] }>;
   noteOf?: (item: Item) => string | undefined;
+  roomyNotes?: boolean;
 }
 
 /** A titled row of cards. It is left out when it has none, and offline when it was never loaded. */
-export function Shelf<Item extends Card>({ query, noteOf, ...title }: Props<Item>) {
+export function Shelf<Item extends Card>({ query, noteOf, roomyNotes, ...title }: Props<Item>) {
   const badgeOf = useChristmasBadge(query);
   // Most rows are never swiped, so the cards out of sight are drawn only once this one moves.
   const [moved, setMoved] = useState(false);
@@ -36,7 +37,7 @@ export function Shelf<Item extends Card>({ query, noteOf, ...title }: Props<Item
           {items.map((item, index) => (
             <View key={item.id} style={slot}>
               {(moved || index < inSight) && (
-                <ProductCard card={item} badge={badgeOf(item)} note={noteOf?.(item)} />
+                <ProductCard card={item} badge={badgeOf(item)} note={noteOf?.(item)} roomyNote={roomyNotes} />
               )}
             </View>
           ))}

@@ -12,7 +12,7 @@ export function SuggestionShelf({
 }: SectionTitleProps & { context?: SuggestionContext; shown?: ProductCard[] }) {
   const { t } = useTranslation();
   const reasonOf = ({ reason }: Suggestion) => t(`catalog.reasons.${reason.kind}`, { title: reason.title });
-  return <Shelf query={useSuggestions(context, shown)} noteOf={reasonOf} {...title} />;
+  return <Shelf query={useSuggestions(context, shown)} noteOf={reasonOf} roomyNotes {...title} />;
 }
 
 /** Gifts like a product; with `arrivesBy`, only those that make it by then. Place it in the standard padding. */
