@@ -27,7 +27,8 @@ function noteAnswer(response: AxiosResponse): void {
   const shopTime: unknown = response.headers[shopTimeHeader];
   if (typeof shopTime !== 'string') return;
   followShopTime(shopTime);
-  onlineManager.setOnline(true);
+  // It may have been on its way when the connection went, so it is a hint and no proof.
+  if (!onlineManager.isOnline()) checkConnection();
 }
 
 function toApiError({ status, data }: AxiosResponse): ApiError {
