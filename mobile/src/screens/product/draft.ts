@@ -28,7 +28,9 @@ export function useKeepDraft(store: EntriesStore, { productId, id: variantId }: 
   useEffect(() => {
     const save = () =>
       saveDraft({ productId, variantId, values: store.getState().values, personId: chosenPerson()?.id });
-    if (draftOf(productId)) save();
+    // Its entries stay until they are edited, also under another person's name.
+    const draft = draftOf(productId);
+    if (draft) saveDraft({ ...draft, variantId });
     const unsubscribe = store.subscribe((now, before) => now.values === before.values || save());
     return () => {
       // The last key may not have been told yet.
