@@ -1,6 +1,7 @@
 export type FieldError =
   | { code: 'required' | 'unknownField' | 'lettersOnly' | 'digitsOnly' | 'noEmoji' | 'notAnOption' }
-  | { code: 'invalidDate' | 'invalidPhoto' | 'hiddenCharacter' | 'doesNotFit' }
+  | { code: 'invalidPhoto' | 'hiddenCharacter' | 'doesNotFit' }
+  | { code: 'invalidDate'; shortYear: boolean }
   | { code: 'tooManyLetters' | 'tooManyCharacters'; max: number }
   | { code: 'unmakeable'; character: string; fontThatCan: string | null };
 
@@ -22,7 +23,7 @@ function english(error: FieldError): string {
     case 'notAnOption':
       return 'Choose one of the options';
     case 'invalidDate':
-      return 'Enter a real date';
+      return error.shortYear ? 'Use four digits for the year' : 'Enter a real date';
     case 'invalidPhoto':
       return 'This photo is no longer available. Add it again';
     case 'hiddenCharacter':
@@ -55,7 +56,7 @@ function german(error: FieldError): string {
     case 'notAnOption':
       return 'Wähle eine der Optionen';
     case 'invalidDate':
-      return 'Gib ein gültiges Datum ein';
+      return error.shortYear ? 'Gib das Jahr mit vier Ziffern an' : 'Gib ein gültiges Datum ein';
     case 'invalidPhoto':
       return 'Dieses Foto ist nicht mehr verfügbar. Füge es erneut hinzu';
     case 'hiddenCharacter':

@@ -31,7 +31,10 @@ function checkValue(field: Field, value: string): FieldError | null {
   if (field.type === 'photo') return parsePhotoValue(value) ? null : { code: 'invalidPhoto' };
   const options = optionsOf(field);
   if (options) return options.includes(value) ? null : { code: 'notAnOption' };
-  if (field.type === 'date') return isCalendarDate(value) ? null : { code: 'invalidDate' };
+  if (field.type === 'date')
+    return isCalendarDate(value)
+      ? null
+      : { code: 'invalidDate', shortYear: /^\d{1,3}-\d\d-\d\d$/.test(value) };
 
   const max = maxLengthOf(field);
   const tooLong = charactersOf(value).length > max;

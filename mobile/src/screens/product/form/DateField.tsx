@@ -37,7 +37,9 @@ export function DateField({ field }: { field: Field }) {
   const value = useValue(field);
   const [typed, setTyped] = useState(() => partsOf(value));
   const parts = valueOf(typed) === value ? typed : partsOf(value);
-  const error = useFieldError(field, parts.year.length >= digits.year && !!parts.month && !!parts.day);
+  const [inYear, setInYear] = useState(false);
+  const yearIsDone = parts.year.length >= (inYear ? digits.year : 1);
+  const error = useFieldError(field, yearIsDone && !!parts.month && !!parts.day);
   const inputs = useRef<(TextFieldHandle | null)[]>([]);
 
   function change(part: Part, index: number, text: string) {
@@ -68,7 +70,11 @@ export function DateField({ field }: { field: Field }) {
             aria-invalid={!!error}
             value={parts[part]}
             onChangeText={(text) => change(part, index, text)}
-            onFocus={() => form.onFocus(field.id)}
+            onFocus={() => {
+              setInYear(part === 'year');
+              form.onFocus(field.id);
+            }}
+            onBlur={() => setInYear(false)}
             inputMode="numeric"
             autoComplete="off"
             containerStyle={{ flex: part === 'year' ? 3 : 2 }}
