@@ -6,7 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import CropIcon from 'lucide-react-native/icons/crop';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UploadStatus } from '../../../components/media/UploadStatus';
@@ -111,7 +111,7 @@ function ChosenPhoto({
 export function PhotoField({ field }: { field: Field }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { store } = useForm();
+  const { store, show } = useForm();
   const value = parsePhotoValue(useValue(field));
   const error = useFieldError(field);
   const upload = usePhotoUpload(({ key }) => enter(store, { [field.id]: key }));
@@ -122,6 +122,11 @@ export function PhotoField({ field }: { field: Field }) {
     return () =>
       store.setState(({ uploading }) => ({ uploading: uploading.filter((id) => id !== field.id) }));
   }, [upload.busy, store, field.id]);
+
+  const showField = useEffectEvent(() => show(field.id));
+  useEffect(() => {
+    if (upload.state.step === 'failed' || upload.state.step === 'denied') showField();
+  }, [upload.state]);
 
   return (
     <FieldFrame field={field} error={error} chosen={value ? t('personalization.photo.added') : undefined}>
