@@ -47,6 +47,9 @@ test('a date can be typed with slashes, and an impossible one is never shown as 
   await page.keyboard.type('2/29/2023');
   await expect(page.getByText('Enter a real date')).toBeVisible();
   await expect(drawn(page)).toHaveAccessibleName('Partly an example, Ava');
+  await textbox(page, 'Year').fill('24');
+  await textbox(page, 'Year').blur();
+  await expect(page.getByText('Use four digits for the year')).toBeVisible();
   await textbox(page, 'Year').fill('2024');
   await expect(drawn(page)).toHaveAccessibleName(/^As it will be made, Ava, 0?2.29.2024$/);
 });
@@ -116,8 +119,9 @@ test('a photo is checked, retried, turned upright and cropped, with a verdict fo
     await button(page, 'Add photo').click();
     await (await chooser).setFiles({ name: 'photo', mimeType, buffer });
   }
+  await button(page, 'Add photo').evaluate((target) => target.scrollIntoView({ block: 'end' }));
   await choose('image/gif', Buffer.from('GIF89a'));
-  await expect(page.getByText('Choose a JPEG or PNG photo')).toBeVisible();
+  await expect(page.getByText('Choose a JPEG or PNG photo')).toBeInViewport({ ratio: 1 });
 
   await page.route('**/api/v1/media', (route) => route.fulfill({ status: 503 }), { times: 1 });
   const sideways = sharp({ create: { width: 1500, height: 900, channels: 3, background: 'teal' } });
@@ -250,8 +254,13 @@ test('a saved name shows on the cards and fills the form, and no request carries
     await textbox(page, 'Their name').fill(person);
     await button(page, 'Show it on the gifts').click();
   }
+  const held = new Promise<Route>((resolve) => void page.route('**/pictures/base/**', resolve, { times: 1 }));
   await shopFor('Shop for someone', 'Wren');
   const card = page.getByTestId('product-grid').getByTestId('product-card').first();
+  const picture = await held;
+  await page.waitForTimeout(1000);
+  await expect(card.locator('img + svg path')).toHaveCount(0);
+  await picture.continue();
   await expect(card.getByTestId('named-picture').locator('path[fill]').first()).toBeVisible();
   await shopFor('Add or remove people', '李明');
   await expect(card.getByTestId('named-picture')).toHaveCount(0);
@@ -269,6 +278,25 @@ test('a saved name shows on the cards and fills the form, and no request carries
   await expect
     .poll(async () => (await linesOf(shopper)).map((line) => line.personalization.name).sort())
     .toEqual(['Leo', 'Wren']);
+});
+
+test('looking at a gift for someone else leaves its draft as it was', async ({ page, t }) => {
+  const { id } = await addProduct(t.shop, { fields: [name] });
+  async function reopenFor(chosenId: string | null) {
+    const state = { people: [{ id: 'wren', name: 'Wren', birthMonth: null }], chosenId };
+    await page.evaluate(
+      (text) => localStorage.setItem('giftshop.people', text),
+      JSON.stringify({ state, version: 0 }),
+    );
+    await page.reload();
+  }
+  await openApp(page, t, `/product/${id}`);
+  await textbox(page, 'Name').fill('Tom');
+  await expect(page.getByText('3/14')).toBeVisible();
+  await reopenFor('wren');
+  await expect(textbox(page, 'Name')).toHaveValue('Wren');
+  await reopenFor(null);
+  await expect(textbox(page, 'Name')).toHaveValue('Tom');
 });
 
 test('Christmas is promised by the method that makes it, and never from the offline cache', async ({
@@ -290,6 +318,25 @@ test('Christmas is promised by the method that makes it, and never from the offl
   await context.setOffline(true);
   await expect(page.getByText('Connect to see when it arrives')).toBeVisible();
   await expect(page.getByText(/Dec \d/)).toHaveCount(0);
+});
+
+test('an answer that was on its way when the connection went brings no promise back', async ({
+  page,
+  context,
+  t,
+}) => {
+  const { id } = await addProduct(t.shop);
+  const held = new Promise<Route>(
+    (resolve) => void page.route(/suggestions.*productId/, resolve, { times: 1 }),
+  );
+  await openApp(page, t, `/product/${id}`);
+  const late = await held;
+  const response = await late.fetch();
+  await context.setOffline(true);
+  await expect(page.getByText('Connect to see when it arrives')).toBeVisible();
+  await late.fulfill({ response });
+  await expect(page.getByTestId('product-card').first()).toBeAttached();
+  expect(await page.getByText('Connect to see when it arrives').count()).toBe(1);
 });
 
 test('a paid order’s line is corrected, and leaving unsaved asks first', async ({ page, t }) => {

@@ -25,7 +25,7 @@ export function LineValues({ line, locale }: Props) {
           <Text key={field.id} color="mutedOnGrey">
             {`${field.label}: `}
             <Text weight="semibold">
-              {displayValue(field, value, locale ?? site.locale) || t('personalization.yourPhoto')}
+              {displayValue(field, value, locale ?? site.locale) || t('personalization.photo.added')}
             </Text>
           </Text>
         );

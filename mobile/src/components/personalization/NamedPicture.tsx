@@ -5,7 +5,7 @@ import { personPart } from '@giftshop/contract/personalization/person-places';
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
 import type { Artwork } from '@giftshop/contract/personalization/schemas';
 import { wholeCanvas } from '@giftshop/contract/personalization/views';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useDrawing } from '../../hooks/drawing';
 import { useDesign } from '../../hooks/personalization';
 import { Picture, type PictureProps } from '../primitives/Picture';
@@ -20,7 +20,7 @@ interface Props {
 
 /**
  * The server's picture without a name, which is the same for every shopper, and the name drawn over it
- * here. A name that this product cannot make leaves the ordinary picture.
+ * here once it has arrived. A name that this product cannot make leaves the ordinary picture.
  */
 export function NamedPicture({ card, artwork, person, style }: Props) {
   const [values, applies] = useMemo(() => {
@@ -33,13 +33,16 @@ export function NamedPicture({ card, artwork, person, style }: Props) {
   const design = useMemo(() => data && personPart(data), [data]);
   const { shapes, fonts, complete } = useDrawing(design, values);
   const named = applies && (design ? !complete || canLetter(design, values, fonts) : query.isFetching);
+  const url = named ? pictureUrl(artwork, 'base') : card.imageUrl;
+  const [arrivedUrl, setArrivedUrl] = useState<typeof url>();
+  const lettered = named && arrivedUrl === url;
   return (
     <>
-      <Picture url={named ? pictureUrl(artwork, 'base') : card.imageUrl} style={style} />
+      <Picture url={url} onLoad={() => setArrivedUrl(url)} style={style} />
       <Drawing
-        shapes={named ? shapes : []}
+        shapes={lettered ? shapes : []}
         view={wholeCanvas}
-        testID={named && complete ? 'named-picture' : undefined}
+        testID={lettered && complete ? 'named-picture' : undefined}
       />
     </>
   );

@@ -8,6 +8,8 @@ import { Text } from '../primitives/Text';
 import { haptics } from '../../services/device/haptics';
 import { makeStyles } from '../../theme/theme';
 
+const usualWidth = 390;
+
 export interface Tile {
   option: string;
   title: string;
@@ -18,7 +20,7 @@ export interface Tile {
 interface Props {
   label: string;
   tiles: Tile[];
-  /** At the usual text size. */
+  /** At the usual text size, on a usual phone. */
   columns: number;
   chosen: string;
   onChoose: (option: string) => void;
@@ -27,8 +29,9 @@ interface Props {
 /** A grid of pictures, of which one can be chosen. */
 export function Tiles({ label, tiles, columns, chosen, onChoose }: Props) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const width = `${100 / Math.max(2, Math.round(columns / Math.max(1, fontScale)))}%` as const;
+  const window = useWindowDimensions();
+  const room = Math.min(1, window.width / usualWidth) / Math.max(1, window.fontScale);
+  const width = `${100 / Math.max(2, Math.round(columns * room))}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {tiles.map(({ option, title, caption, art }) => (
