@@ -23,11 +23,9 @@ try {
   page.setDefaultTimeout(120_000);
   async function shoot() {
     await page.waitForLoadState('networkidle');
-    await page.waitForFunction(
-      '[...document.images].every((image) => image.complete || image.loading === "lazy")',
-    );
-    // Pictures fade in.
+    // After a tap the network counts as idle already, and the demo draws its pictures on first request.
     await page.waitForTimeout(6000);
+    await page.evaluate('Promise.all([...document.images].map((image) => image.decode()))');
     shots.push(
       await sharp(await page.screenshot())
         .resize(width)
