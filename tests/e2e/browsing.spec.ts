@@ -1,7 +1,8 @@
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
 import { expectAccessible, openApp, test } from './support/fixtures';
 import { button, shown } from './support/locators';
+import { hold } from './support/requests';
 
 const cards = (scope: Pick<Page, 'getByTestId'>) =>
   scope.getByTestId('product-card').filter({ visible: true });
@@ -150,12 +151,11 @@ test('a list that ends during its refresh goes on, and a retry shows that it is 
   page,
   t,
 }) => {
-  const hold = (url: RegExp) => new Promise<Route>((resolve) => void page.route(url, resolve, { times: 1 }));
   const toTheEnd = () => grid(page).evaluate((list) => (list.scrollTop = list.scrollHeight));
   await openApp(page, t, '/search');
   await expect.poll(() => page.evaluate(() => localStorage['giftshop.cache'])).toContain('nextCursor');
 
-  const refresh = hold(/\/products\?/);
+  const refresh = hold(page, /\/products\?/);
   await page.route(/cursor=/, (route) => route.fulfill({ status: 503 }));
   await page.reload();
   await expect(cards(page).first()).toBeVisible();
@@ -165,7 +165,7 @@ test('a list that ends during its refresh goes on, and a retry shows that it is 
   await expect(button(page, 'Retry')).toBeVisible();
 
   await page.unroute(/cursor=/);
-  const nextPage = hold(/cursor=/);
+  const nextPage = hold(page, /cursor=/);
   await button(page, 'Retry').click();
   await expect(button(page, 'Retry')).toHaveAttribute('aria-busy', 'true');
   await (await nextPage).continue();

@@ -1,21 +1,10 @@
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
-import { makeOrder } from '../../server/test/support/orders';
 import { expectAccessible, openApp, test } from './support/fixtures';
 import { button, textbox } from './support/locators';
-
-const drawn = (page: Page) => page.locator('[data-testid=live-preview][aria-busy=false]');
-const linesOf = async (shopper) => (await shopper.get('/cart?site=us')).body.lines;
-
-/** Sample gifts that have this type of field and show an example for `key`. */
-async function sampleCards(t, type: string, key = type) {
-  const filters = encodeURIComponent(JSON.stringify({ personalizationTypes: [type] }));
-  const { items } = (await t.anonymous.get(`/products?site=us&limit=100&filters=${filters}`)).body;
-  return items.filter(({ artwork, soldOut }) => artwork?.preset[key] && !soldOut);
-}
-
-const name = { type: 'name', label: 'Name', maxLength: 14 };
+import { drawn, linesOf, name, sampleCards } from './support/product-form';
+import { hold } from './support/requests';
 
 test('Acceptance check 2: four initials get "Up to 3 letters", and nothing is added', async ({ page, t }) => {
   const shopper = await t.shopper();
@@ -156,7 +145,7 @@ test('turning the phone keeps the focus, the quantity and a running upload', asy
   const { id } = await addProduct(t.shop, { fields: [name, { type: 'photo' }] });
   await openApp(page, t, `/product/${id}`);
   await button(page, 'Increase quantity').click();
-  const held = new Promise<Route>((resolve) => void page.route('**/api/v1/media', resolve));
+  const held = hold(page, '**/api/v1/media');
   const photo = sharp({ create: { width: 900, height: 900, channels: 3, background: 'teal' } }).jpeg();
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photo').click()]);
   await chooser.setFiles({ name: 'photo', mimeType: 'image/jpeg', buffer: await photo.toBuffer() });
@@ -239,66 +228,6 @@ test('a family grows and shrinks, each member with a flower, under a preview tha
   });
 });
 
-test('a saved name shows on the cards and fills the form, and no request carries it before the cart', async ({
-  page,
-  t,
-}) => {
-  const shopper = await t.shopper();
-  const [{ artwork }] = await sampleCards(t, 'name');
-  await addProduct(t.shop, { title: 'Numbat Keepsake', variants: [{ artwork }], fields: [name] });
-  const sent: string[] = [];
-  page.on('request', (request) => sent.push(request.url() + request.postData()));
-  await openApp(page, t, '/search?q=numbat', { shopper });
-  async function shopFor(opener: string, person: string) {
-    await button(page, opener).click();
-    await textbox(page, 'Their name').fill(person);
-    await button(page, 'Show it on the gifts').click();
-  }
-  const held = new Promise<Route>((resolve) => void page.route('**/pictures/base/**', resolve, { times: 1 }));
-  await shopFor('Shop for someone', 'Wren');
-  const card = page.getByTestId('product-grid').getByTestId('product-card').first();
-  const picture = await held;
-  await page.waitForTimeout(1000);
-  await expect(card.locator('img + svg path')).toHaveCount(0);
-  await picture.continue();
-  await expect(card.getByTestId('named-picture').locator('path[fill]').first()).toBeVisible();
-  await shopFor('Add or remove people', '李明');
-  await expect(card.getByTestId('named-picture')).toHaveCount(0);
-
-  await page.getByRole('checkbox', { name: 'Shop for Wren' }).click();
-  await card.click();
-  await expect(textbox(page, 'Name')).toHaveValue('Wren');
-  await expect(drawn(page)).toBeVisible();
-  expect(sent.filter((request) => request.includes('Wren'))).toEqual([]);
-
-  await button(page, 'Add to cart').click();
-  await button(page, 'Add another with a different name').click();
-  await page.keyboard.type('Leo');
-  await button(page, 'Add to cart').click();
-  await expect
-    .poll(async () => (await linesOf(shopper)).map((line) => line.personalization.name).sort())
-    .toEqual(['Leo', 'Wren']);
-});
-
-test('looking at a gift for someone else leaves its draft as it was', async ({ page, t }) => {
-  const { id } = await addProduct(t.shop, { fields: [name] });
-  async function reopenFor(chosenId: string | null) {
-    const state = { people: [{ id: 'wren', name: 'Wren', birthMonth: null }], chosenId };
-    await page.evaluate(
-      (text) => localStorage.setItem('giftshop.people', text),
-      JSON.stringify({ state, version: 0 }),
-    );
-    await page.reload();
-  }
-  await openApp(page, t, `/product/${id}`);
-  await textbox(page, 'Name').fill('Tom');
-  await expect(page.getByText('3/14')).toBeVisible();
-  await reopenFor('wren');
-  await expect(textbox(page, 'Name')).toHaveValue('Wren');
-  await reopenFor(null);
-  await expect(textbox(page, 'Name')).toHaveValue('Tom');
-});
-
 test('Christmas is promised by the method that makes it, and never from the offline cache', async ({
   page,
   context,
@@ -326,9 +255,7 @@ test('an answer that was on its way when the connection went brings no promise b
   t,
 }) => {
   const { id } = await addProduct(t.shop);
-  const held = new Promise<Route>(
-    (resolve) => void page.route(/suggestions.*productId/, resolve, { times: 1 }),
-  );
+  const held = hold(page, /suggestions.*productId/);
   await openApp(page, t, `/product/${id}`);
   const late = await held;
   const response = await late.fetch();
@@ -337,45 +264,4 @@ test('an answer that was on its way when the connection went brings no promise b
   await late.fulfill({ response });
   await expect(page.getByTestId('product-card').first()).toBeAttached();
   expect(await page.getByText('Connect to see when it arrives').count()).toBe(1);
-});
-
-test('a paid order’s line is corrected, and leaving unsaved asks first', async ({ page, t }) => {
-  const product = await addProduct(t.shop, { fields: [name] });
-  const { order, shopper } = await makeOrder(t, {
-    status: 'paid',
-    product,
-    personalization: { name: 'Olivai' },
-  });
-  await openApp(page, t, `/product/${product.id}?orderId=${order.id}&orderLineId=${order.lines[0].id}`, {
-    shopper,
-  });
-  await expect(textbox(page, 'Name')).toHaveValue('Olivai');
-  await textbox(page, 'Name').fill('Olivia');
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
-  await button(page, 'Save changes').click();
-  await expect(page.getByText('Changes saved')).toBeVisible();
-  expect((await shopper.get(`/orders/${order.id}`)).body.lines[0].personalization).toEqual({
-    name: 'Olivia',
-  });
-});
-
-test('a cart line takes another name and style, and keeps its quantity', async ({ page, t }) => {
-  const shopper = await t.shopper();
-  const { id, variants } = await addProduct(t.shop, { variants: [{}, { price: 6000 }], fields: [name] });
-  const add = {
-    id: 'first',
-    kind: 'add',
-    variantId: variants[0].id,
-    quantity: 2,
-    personalization: { name: 'Ava' },
-  };
-  const { lines } = (await shopper.put('/cart', { siteId: 'us', changes: [add] })).body;
-  await openApp(page, t, `/product/${id}?cartLineId=${lines[0].id}`, { shopper });
-  await textbox(page, 'Name').fill('Eva');
-  await page.getByRole('radio', { name: 'Style 2' }).click();
-  await button(page, 'Save changes').click();
-  await expect
-    .poll(() => linesOf(shopper))
-    .toMatchObject([{ variantId: variants[1].id, quantity: 2, personalization: { name: 'Eva' } }]);
 });

@@ -1,0 +1,66 @@
+import { expect } from '@playwright/test';
+import { addProduct } from '../../server/test/support/fixtures';
+import { openApp, test } from './support/fixtures';
+import { button, textbox } from './support/locators';
+import { drawn, linesOf, name, sampleCards } from './support/product-form';
+import { hold } from './support/requests';
+
+test('a saved name shows on the cards and fills the form, and no request carries it before the cart', async ({
+  page,
+  t,
+}) => {
+  const shopper = await t.shopper();
+  const [{ artwork }] = await sampleCards(t, 'name');
+  await addProduct(t.shop, { title: 'Numbat Keepsake', variants: [{ artwork }], fields: [name] });
+  const sent: string[] = [];
+  page.on('request', (request) => sent.push(request.url() + request.postData()));
+  await openApp(page, t, '/search?q=numbat', { shopper });
+  async function shopFor(opener: string, person: string) {
+    await button(page, opener).click();
+    await textbox(page, 'Their name').fill(person);
+    await button(page, 'Show it on the gifts').click();
+  }
+  const held = hold(page, '**/pictures/base/**');
+  await shopFor('Shop for someone', 'Wren');
+  const card = page.getByTestId('product-grid').getByTestId('product-card').first();
+  const picture = await held;
+  await page.waitForTimeout(1000);
+  await expect(card.locator('img + svg path')).toHaveCount(0);
+  await picture.continue();
+  await expect(card.getByTestId('named-picture').locator('path[fill]').first()).toBeVisible();
+  await shopFor('Add or remove people', '李明');
+  await expect(card.getByTestId('named-picture')).toHaveCount(0);
+
+  await page.getByRole('checkbox', { name: 'Shop for Wren' }).click();
+  await card.click();
+  await expect(textbox(page, 'Name')).toHaveValue('Wren');
+  await expect(drawn(page)).toBeVisible();
+  expect(sent.filter((request) => request.includes('Wren'))).toEqual([]);
+
+  await button(page, 'Add to cart').click();
+  await button(page, 'Add another with a different name').click();
+  await page.keyboard.type('Leo');
+  await button(page, 'Add to cart').click();
+  await expect
+    .poll(async () => (await linesOf(shopper)).map((line) => line.personalization.name).sort())
+    .toEqual(['Leo', 'Wren']);
+});
+
+test('looking at a gift for someone else leaves its draft as it was', async ({ page, t }) => {
+  const { id } = await addProduct(t.shop, { fields: [name] });
+  async function reopenFor(chosenId: string | null) {
+    const state = { people: [{ id: 'wren', name: 'Wren', birthMonth: null }], chosenId };
+    await page.evaluate(
+      (text) => localStorage.setItem('giftshop.people', text),
+      JSON.stringify({ state, version: 0 }),
+    );
+    await page.reload();
+  }
+  await openApp(page, t, `/product/${id}`);
+  await textbox(page, 'Name').fill('Tom');
+  await expect(page.getByText('3/14')).toBeVisible();
+  await reopenFor('wren');
+  await expect(textbox(page, 'Name')).toHaveValue('Wren');
+  await reopenFor(null);
+  await expect(textbox(page, 'Name')).toHaveValue('Tom');
+});
