@@ -24,6 +24,9 @@
       #root {
         display: flex;
       }
+      [data-dims]:active:enabled {
+        opacity: 0.6;
+      }
       /* The navigator hides a covered screen with display: none, so that its lists lose their place and Back lays it out
          anew. navigation/coverable.tsx hides it instead. */
       @supports (content-visibility: hidden) {

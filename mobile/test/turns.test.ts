@@ -16,7 +16,7 @@ function frame(lateMs: number) {
 }
 
 const useThree = (value: string) => useValueInTurn(value) + useValueInTurn(value) + useValueInTurn(value);
-const useSix = (value: string) => useThree(value) + useThree(value);
+const useNine = (value: string) => useThree(value) + useThree(value) + useThree(value);
 
 /** What the hook's users show after each frame, once their value has changed from "-" to "x". */
 function framesOf(count: number, lateMs: number, useUsers = useThree) {
@@ -33,9 +33,9 @@ test('changes that come together take turns, with a frame to paint each', () => 
 });
 
 test('on a device whose every frame is late, they all come after a short wait', () => {
-  expect(framesOf(5, 30)).toEqual(['---', '---', '---', '---', 'xxx']);
+  expect(framesOf(9, 30)).toEqual([...Array(8).fill('---'), 'xxx']);
 });
 
-test('when more than four wait, the oldest come at once', () => {
-  expect(framesOf(3, 0, useSix)).toEqual(['xx----', 'xx----', 'xxx---']);
+test('when more than six wait, the oldest come at once', () => {
+  expect(framesOf(3, 0, useNine)).toEqual(['xxx------', 'xxx------', 'xxxx-----']);
 });

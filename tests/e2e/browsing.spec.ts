@@ -75,7 +75,7 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
         .filter((card) => card.getBoundingClientRect().top > 100 && card.getBoundingClientRect().top < 600)
         .map((card) => ({
           label: card.querySelector('[aria-label]')!.ariaLabel!,
-          picture: card.nextElementSibling ? '' : card.querySelector('img')?.src,
+          picture: card.checkVisibility() ? card.querySelector('img')?.src : '',
         }))
         .sort((a, b) => a.label.localeCompare(b.label)),
     );

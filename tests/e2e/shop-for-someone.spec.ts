@@ -46,6 +46,34 @@ test('a saved name shows on the cards and fills the form, and no request carries
     .toEqual(['Leo', 'Wren']);
 });
 
+test('a recycled card shows no name until its own picture has come', async ({ page, t }) => {
+  await openApp(page, t, '/search?personalizationTypes=name');
+  await button(page, 'Shop for someone').click();
+  await textbox(page, 'Their name').fill('Wren');
+  await button(page, 'Show it on the gifts').click();
+  const grid = page.getByTestId('product-grid');
+  await expect(grid.getByTestId('named-picture').locator('path[fill]').first()).toBeVisible();
+
+  let letThrough!: () => void;
+  const open = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route('**/pictures/base/**', (route) => open.then(() => route.continue()));
+  await expect.poll(() => grid.evaluate((list) => ((list.scrollTop = 6000), list.scrollTop))).toBe(6000);
+  const states = () =>
+    grid.getByTestId('named-picture').evaluateAll((all) => [
+      ...new Set(
+        all
+          .filter((drawing) => Math.abs(drawing.getBoundingClientRect().top - 400) < 400)
+          .map((drawing) => {
+            const picture = drawing.previousElementSibling as HTMLImageElement;
+            return `${picture.naturalWidth ? 'picture' : 'grey'}, ${drawing.hasChildNodes() ? 'name' : 'bare'}`;
+          }),
+      ),
+    ]);
+  await expect.poll(states).toEqual(['grey, bare']);
+  letThrough();
+  await expect.poll(states).toEqual(['picture, name']);
+});
+
 test('looking at a gift for someone else leaves its draft as it was', async ({ page, t }) => {
   const { id } = await addProduct(t.shop, { fields: [name] });
   async function reopenFor(chosenId: string | null) {

@@ -3,9 +3,9 @@ import { startTransition, useEffect, useState } from 'react';
 /** A frame that starts this late follows one that had too much to do. */
 const lateMs = 6;
 /** On a device that is always late, nobody waits longer than this. */
-const patienceMs = 200;
-/** Two rows of cards. In a fast fling any more would come into sight while they wait. */
-const mostWaiting = 4;
+const patienceMs = 400;
+/** Rows of cards. In a fast fling any more would come into sight while they wait. */
+const mostWaiting = 6;
 
 interface Turn {
   since: number;

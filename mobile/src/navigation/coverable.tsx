@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { unseen } from '../components/primitives/Boundary';
 
 function Coverable({ children }: { children: ReactElement }) {
-  return <View style={[styles.screen, !useIsFocused() && styles.covered]}>{children}</View>;
+  return <View style={[styles.screen, !useIsFocused() && unseen]}>{children}</View>;
 }
 
 /**
@@ -13,7 +14,4 @@ function Coverable({ children }: { children: ReactElement }) {
 export const coverable = ({ children }: { children: ReactElement }) =>
   Platform.OS === 'web' ? <Coverable>{children}</Coverable> : children;
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  covered: { ...Platform.select<object>({ web: { contentVisibility: 'hidden' } }) },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

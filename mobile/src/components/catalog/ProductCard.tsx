@@ -2,12 +2,12 @@ import type { ProductCard as Card } from '@giftshop/contract/catalog/schemas';
 import { radius, space } from '@giftshop/contract/tokens/scale';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { rememberCard } from '../../hooks/catalog';
 import { useFormat } from '../../hooks/format';
 import { openProduct } from '../../navigation/root';
 import { hairline, makeStyles } from '../../theme/theme';
 import { CardPicture } from '../personalization/CardPicture';
+import { BareView } from '../primitives/Bare';
 import { Price } from '../primitives/Price';
 import { Skeleton } from '../primitives/Skeleton';
 import { Tappable } from '../primitives/Tappable';
@@ -49,9 +49,9 @@ export const ProductCard = memo(function ProductCard({ card, badge, note, roomyN
   ];
   const reduction = [percent && t('catalog.card.badge', { percent }), exclusive].filter(Boolean).join(' ');
   return (
-    <View testID="product-card" style={styles.card}>
+    <BareView testID="product-card" style={styles.card}>
       <Tappable label={spoken.filter(Boolean).join(', ')} onPress={() => openCard(card)} style={styles.body}>
-        <View style={styles.blank}>
+        <BareView style={styles.blank}>
           <CardPicture card={card} style={styles.picture} />
           {!!reduction && (
             <Text
@@ -74,8 +74,8 @@ export const ProductCard = memo(function ProductCard({ card, badge, note, roomyN
               {status}
             </Text>
           )}
-        </View>
-        <View style={styles.words}>
+        </BareView>
+        <BareView style={styles.words}>
           <Text weight="medium" numberOfLines={2} style={styles.title}>
             {card.title}
           </Text>
@@ -90,24 +90,24 @@ export const ProductCard = memo(function ProductCard({ card, badge, note, roomyN
               {note}
             </Text>
           )}
-        </View>
+        </BareView>
       </Tappable>
       <HeartButton productId={card.id} variantId={card.variantId} title={card.title} style={styles.heart} />
-    </View>
+    </BareView>
   );
 });
 
 export function CardSkeleton() {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
-      <View style={[styles.picture, styles.blank]} />
-      <View style={styles.words}>
+    <BareView style={styles.card}>
+      <BareView style={[styles.picture, styles.blank]} />
+      <BareView style={styles.words}>
         <Skeleton height={14} style={styles.line} />
         <Skeleton height={14} width="70%" style={styles.line} />
         <Skeleton height={16} width="40%" />
-      </View>
-    </View>
+      </BareView>
+    </BareView>
   );
 }
 

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardsOf, useProductList } from '../../hooks/catalog';
 import { useChristmasBadge } from '../../hooks/christmas';
 import { useDesignsAhead } from '../../hooks/personalization';
+import { useScrollTicks } from '../../hooks/scrollTicks';
 import type { Listing } from '../../services/api/catalog';
 import { loadNextPage } from '../../services/cache/pages';
 import { columnWidth } from '../../theme/theme';
@@ -15,10 +16,10 @@ import { followTheTop } from '../layout/List';
 import { QueryState, RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
 import { CardSkeleton } from './ProductCard';
-import { RecycledCard } from './RecycledCard';
+import { RecycledRows, rowsInBlock } from './RecycledRows';
 
-const rowsBeforeInterlude = 6;
-type GridRow = Card[] | 'interlude';
+const blocksBeforeInterlude = 2;
+type Block = Card[] | 'interlude';
 
 function useColumns(): number[] {
   const { width, fontScale } = useWindowDimensions();
@@ -27,15 +28,16 @@ function useColumns(): number[] {
   return useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
 }
 
-function inRows(cards: Card[], columns: number, withInterlude: boolean): GridRow[] {
-  const rows: GridRow[] = [];
-  for (let start = 0; start < cards.length; start += columns) rows.push(cards.slice(start, start + columns));
-  if (withInterlude && rows.length > 0) rows.splice(rowsBeforeInterlude, 0, 'interlude');
-  return rows;
+function inBlocks(cards: Card[], columns: number, withInterlude: boolean): Block[] {
+  const blocks: Block[] = [];
+  const size = columns * rowsInBlock;
+  for (let start = 0; start < cards.length; start += size) blocks.push(cards.slice(start, start + size));
+  if (withInterlude && blocks.length > 0) blocks.splice(blocksBeforeInterlude, 0, 'interlude');
+  return blocks;
 }
 
-const typeOf = (row: GridRow) => (row === 'interlude' ? row : 'cards');
-const keyOf = (_row: GridRow, index: number) => String(index);
+const typeOf = (block: Block) => (block === 'interlude' ? block : 'cards');
+const keyOf = (_block: Block, index: number) => String(index);
 
 const SkeletonRows = memo(function SkeletonRows({ count, columns }: { count: number; columns: number[] }) {
   return (
@@ -66,33 +68,22 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
   const columns = useColumns();
   const insets = useSafeAreaInsets();
   const badgeOf = useChristmasBadge(query);
-  const list = useRef<FlashListRef<GridRow>>(null);
+  const list = useRef<FlashListRef<Block>>(null);
   useScrollToTop(list);
   const pages = query.data?.pages;
   useDesignsAhead(pages?.at(-1)?.items);
   const withInterlude = !!interlude;
-  const rows = useMemo(
-    () => inRows(cardsOf(pages), columns.length, withInterlude),
+  const blocks = useMemo(
+    () => inBlocks(cardsOf(pages), columns.length, withInterlude),
     [pages, columns, withInterlude],
   );
 
-  const renderRow = useCallback(
-    ({ item: row, index }: { item: GridRow; index: number }) => {
-      if (row === 'interlude') return <View style={styles.interlude}>{interlude}</View>;
-      const expected = list.current?.getLayout(index)?.height;
-      const height = expected && expected - styles.inset.paddingBottom;
+  const renderBlock = useCallback(
+    ({ item, index }: { item: Block; index: number }) => {
+      if (item === 'interlude') return <View style={styles.interlude}>{interlude}</View>;
+      const height = list.current?.getLayout(index)?.height;
       return (
-        <View style={[styles.row, styles.inset]}>
-          {columns.map((column) => {
-            const card = row[column];
-            // Keyed by column, so that a recycled row reuses its cards.
-            return card ? (
-              <RecycledCard key={column} card={card} height={height} badgeOf={badgeOf} noteOf={noteOf} />
-            ) : (
-              <View key={column} style={styles.gap} />
-            );
-          })}
-        </View>
+        <RecycledRows cards={item} height={height} columns={columns} badgeOf={badgeOf} noteOf={noteOf} />
       );
     },
     [columns, interlude, badgeOf, noteOf],
@@ -109,14 +100,14 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
     <FlashList
       ref={list}
       testID="product-grid"
-      data={rows}
-      renderItem={renderRow}
+      data={blocks}
+      renderItem={renderBlock}
       getItemType={typeOf}
       keyExtractor={keyOf}
       maintainVisibleContentPosition={followTheTop}
       onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadMore : undefined}
       drawDistance={500}
-      scrollEventThrottle={48}
+      scrollEventThrottle={useScrollTicks(list)}
       onEndReachedThreshold={3}
       refreshing={pulled && !query.isPaused}
       onRefresh={refresh}
@@ -125,7 +116,7 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
         <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
           <QueryState query={query} skeleton={<SkeletonRows count={3} columns={columns} />}>
             {() => {
-              if (rows.length === 0) return empty;
+              if (blocks.length === 0) return empty;
               if (query.isFetchNextPageError || (query.hasNextPage && query.isPaused))
                 return <RetryNotice error={query.error} onRetry={loadMore} />;
               return query.hasNextPage && <SkeletonRows count={1} columns={columns} />;
@@ -140,8 +131,6 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
-  inset: { paddingHorizontal: space.md, paddingBottom: space.sm },
-  gap: { flex: 1 },
   interlude: { paddingHorizontal: space.md, paddingBottom: space.lg },
   footer: { paddingHorizontal: space.md },
 });

@@ -1,9 +1,19 @@
 import type { ProductCard } from '@giftshop/contract/catalog/schemas';
 import { lazyPart } from '../../hooks/lazyPart';
-import { useChosenPerson } from '../../store/people';
-import { Picture, type PictureProps } from '../primitives/Picture';
+import { chosenPerson, useChosenPerson } from '../../store/people';
+import { Picture, prefetchPicture, type PictureProps } from '../primitives/Picture';
 
 const useNamedPicture = lazyPart(() => import('./NamedPicture'));
+
+/** Fetches the picture that a card is about to show. If that fails, the card asks again. */
+export function prefetchCardPicture(card: ProductCard): void {
+  const person = chosenPerson();
+  if (!person) return prefetchPicture(card.imageUrl);
+  useNamedPicture.preload().then(
+    ({ pictureFor }) => prefetchPicture(pictureFor(card, person).url),
+    () => undefined,
+  );
+}
 
 interface Props {
   card: ProductCard;
@@ -15,5 +25,5 @@ export function CardPicture({ card, style }: Props) {
   const person = useChosenPerson();
   const NamedPicture = useNamedPicture(!!person).part?.NamedPicture;
   if (!person || !card.artwork || !NamedPicture) return <Picture url={card.imageUrl} style={style} />;
-  return <NamedPicture card={card} artwork={card.artwork} person={person} style={style} />;
+  return <NamedPicture card={card} person={person} style={style} />;
 }

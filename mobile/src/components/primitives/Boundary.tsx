@@ -14,6 +14,11 @@ export const { skippedOutOfSight } = StyleSheet.create({
   },
 });
 
+/** Hides what is inside and keeps it mounted. A browser then neither lays it out nor paints it. */
+export const { unseen } = StyleSheet.create({
+  unseen: Platform.select<object>({ web: { contentVisibility: 'hidden' }, default: { opacity: 0 } }),
+});
+
 /** For what changes with every keystroke. In a browser `style` must give it its size; on a phone it adds nothing. */
 export function Boundary({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }) {
   if (Platform.OS !== 'web') return children;

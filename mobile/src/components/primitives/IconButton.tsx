@@ -1,7 +1,7 @@
 import { controlHeight, radius, touchTarget } from '@giftshop/contract/tokens/scale';
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
 import { makeStyles, type Colour } from '../../theme/theme';
+import { BareView } from './Bare';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -28,7 +28,7 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Tappable style={[styles.target, style]} {...rest}>
-      <View style={[styles.disc, variant !== 'plain' && styles[variant]]}>
+      <BareView style={[styles.disc, variant !== 'plain' && styles[variant]]}>
         <Icon
           icon={icon}
           color={color}
@@ -36,7 +36,7 @@ export function IconButton({
           size={size ?? (variant === 'plain' ? undefined : 20)}
         />
         {children}
-      </View>
+      </BareView>
     </Tappable>
   );
 }

@@ -30,6 +30,8 @@ export function Picture({ url, label = '', headers, style, ...rest }: PicturePro
   );
 }
 
-export const prefetchPicture = (url: string) => void Image.prefetch(absoluteUrl(url)).catch(() => undefined);
+export function prefetchPicture(url: PictureProps['url']): void {
+  if (url) Image.prefetch(absoluteUrl(url)).catch(() => undefined);
+}
 
 const useStyles = makeStyles((colors) => ({ picture: { backgroundColor: colors.inset } }));

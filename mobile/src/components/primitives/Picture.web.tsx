@@ -15,7 +15,9 @@ export function Picture({ url, label = '', style, onLoad }: PictureProps) {
   return createElement('img', { ...source, onLoad, onError, style: place });
 }
 
-export const prefetchPicture = (url: string) => void (new Image().src = absoluteUrl(url));
+export function prefetchPicture(url: PictureProps['url']): void {
+  if (url) new Image().src = absoluteUrl(url);
+}
 
 const useStyles = makeStyles((colors) => ({
   picture: { flexShrink: 0, objectFit: 'cover', backgroundColor: colors.inset, color: 'transparent' },

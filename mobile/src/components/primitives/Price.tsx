@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/format';
+import { BareView } from './Bare';
 import { Text, type TextVariant } from './Text';
 
 interface Props {
@@ -40,7 +41,7 @@ export function PriceText({
 }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <BareView style={styles.row}>
       {!!prefix && (
         <Text variant="caption" color="mutedOnGrey">
           {prefix}
@@ -53,13 +54,13 @@ export function PriceText({
         <Text
           variant={variant === 'lead' || variant === 'body' ? 'caption' : 'body'}
           color="mutedOnGrey"
-          accessibilityLabel={t('common.wasPrice', { price: was })}
+          aria-label={t('common.wasPrice', { price: was })}
           style={styles.struck}
         >
           {was}
         </Text>
       )}
-    </View>
+    </BareView>
   );
 }
 

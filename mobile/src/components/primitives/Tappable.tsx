@@ -1,35 +1,24 @@
-import type { ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
+import { BareButton, type BareButtonProps } from './Bare';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TappableProps extends BareButtonProps {
   /** What a screen reader says. */
   label: string;
   /** For the roles checkbox, radio, switch and tab. */
   selected?: boolean;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-  ref?: Ref<View>;
 }
 
-export function Tappable({ label, role = 'button', selected, disabled, style, ...rest }: TappableProps) {
+export function Tappable({ label, role = 'button', selected, style, ...rest }: TappableProps) {
   const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
   return (
-    <Pressable
+    <BareButton
       role={role}
       aria-label={label}
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={[style, rest.disabled && styles.disabled]}
       {...state}
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.4 } });

@@ -1,7 +1,8 @@
 import { fontSize } from '@giftshop/contract/tokens/scale';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fontFamily, type Weight } from '../../theme/fonts';
 import { makeStyles, type Colour } from '../../theme/theme';
+import { BareText, type BareTextProps } from './Bare';
 
 const variants = StyleSheet.create({
   caption: { fontSize: fontSize.caption, lineHeight: 16 },
@@ -34,7 +35,7 @@ const useInks = makeStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
 
-interface Props extends TextProps {
+interface Props extends BareTextProps {
   variant?: TextVariant;
   weight?: Weight;
   color?: Colour;
@@ -45,7 +46,7 @@ export function Text({ variant = 'body', weight, color = 'ink', center, style, .
   const inks = useInks();
   const face = weights[weight ?? headingWeights[variant] ?? 'regular'];
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={mostGrowth[variant]}
       style={[variants[variant], face, inks[color], center && styles.center, style]}
       {...rest}

@@ -4,6 +4,7 @@ import type { Query } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { useSession } from '../../store/session';
+import { untilLull } from '../device/lull';
 import { serializeWithinBudget } from './budget';
 import { queryClient } from './queryClient';
 
@@ -39,7 +40,7 @@ function save(): void {
 
 function saveSoon(): void {
   clearTimeout(nextSave);
-  nextSave = setTimeout(save, pauseMs);
+  nextSave = setTimeout(() => untilLull().then(() => nextSave && save()), pauseMs);
 }
 
 const personal = { predicate: (query: Query) => !query.meta?.public };

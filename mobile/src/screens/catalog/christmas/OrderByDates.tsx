@@ -57,7 +57,7 @@ export function OrderByDates({ deadline, productionDays }: Props) {
                 key={title}
                 weight="semibold"
                 color={color}
-                accessibilityLabel={`${method.name}, ${title}: ${text}`}
+                aria-label={`${method.name}, ${title}: ${text}`}
                 style={!cramped && styles.cell}
               >
                 {cramped ? `${title}: ${text}` : text}
