@@ -1,5 +1,5 @@
 import { svgName, viewBoxOf, type Shape } from '@giftshop/contract/personalization/engine/shapes';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import createElement from 'react-native-web/dist/exports/createElement';
 import { contained } from '../primitives/Boundary';
@@ -33,7 +33,7 @@ function paint(parent: Element, shapes: readonly Shape[]): void {
 export function Drawing({ shapes, follow, view, style = contained, testID }: DrawingProps) {
   const svg = useRef<SVGSVGElement>(null);
   useLayoutEffect(() => void (svg.current && paint(svg.current, shapes)), [shapes]);
-  useEffect(() => follow?.((newer) => svg.current && paint(svg.current, newer)), [follow]);
+  useLayoutEffect(() => follow?.((newer) => svg.current && paint(svg.current, newer)), [follow]);
   return createElement('svg', {
     ref: svg,
     viewBox: viewBoxOf(view),

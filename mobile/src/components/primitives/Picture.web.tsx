@@ -1,3 +1,4 @@
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import createElement from 'react-native-web/dist/exports/createElement';
 import { absoluteUrl } from '../../config/server';
 import { usePictureSource } from '../../hooks/pictureSource';
@@ -9,10 +10,14 @@ export function Picture({ url, label = '', style, onLoad }: PictureProps) {
   const styles = useStyles();
   const place = [styles.picture, style];
   const { uri, onError } = usePictureSource(url);
+  const image = useRef<HTMLImageElement>(null);
+  // A picture from memory is there at once, a frame before its event.
+  const tellIfThere = useEffectEvent(() => image.current?.naturalWidth && onLoad?.());
+  useLayoutEffect(() => void tellIfThere(), [uri]);
   if (!uri) return createElement('div', { style: place });
   // Keyed, or a recycled card would show its last picture until the new one arrives.
   const source = { key: url, src: uri, alt: label, decoding: 'async', draggable: false };
-  return createElement('img', { ...source, onLoad, onError, style: place });
+  return createElement('img', { ...source, ref: image, onLoad, onError, style: place });
 }
 
 export function prefetchPicture(url: PictureProps['url']): void {
