@@ -4,7 +4,7 @@ import type { Query } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { useSession } from '../../store/session';
-import { untilLull } from '../device/lull';
+import { isBusy } from '../device/lull';
 import { serializeWithinBudget } from './budget';
 import { queryClient } from './queryClient';
 
@@ -40,7 +40,7 @@ function save(): void {
 
 function saveSoon(): void {
   clearTimeout(nextSave);
-  nextSave = setTimeout(() => untilLull().then(() => nextSave && save()), pauseMs);
+  nextSave = setTimeout(() => (isBusy() ? saveSoon() : save()), pauseMs);
 }
 
 const personal = { predicate: (query: Query) => !query.meta?.public };

@@ -8,7 +8,9 @@ if (Platform.OS === 'web') {
     addEventListener(type, () => (busyAt = Date.now()), { capture: true, passive: true });
 }
 
-/** In a browser, waits until the shopper neither scrolls nor types. */
+/** In a browser, whether the shopper is scrolling or typing. */
+export const isBusy = () => Date.now() - busyAt < lullMs;
+
 export async function untilLull(): Promise<void> {
-  while (Date.now() - busyAt < lullMs) await new Promise((resolve) => setTimeout(resolve, lullMs));
+  while (isBusy()) await new Promise((resolve) => setTimeout(resolve, lullMs));
 }
