@@ -126,7 +126,7 @@ test('two processes share one shop, which survives a backup and restore', async 
     });
     expect(await command(env, 'backup', folder)).toMatchObject({
       code: 0,
-      output: expect.stringContaining('and 1 picture in'),
+      output: expect.stringContaining('and 1 picture file in'),
     });
     expect(await Promise.all([one.stop(), two.stop()])).toEqual([0, 0]);
     expect((await command(env, 'restore', folder)).output).toContain('is not empty');

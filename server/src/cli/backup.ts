@@ -41,7 +41,7 @@ export async function runBackup(folder: string): Promise<void> {
   await dumpDatabase(settings.DATABASE_URL, `${dump}.unfinished`);
   const copied = await copyMedia(mediaStore, await folderMediaStore(media));
   await rename(`${dump}.unfinished`, dump);
-  console.log(`Saved the database and ${counted(copied, 'picture')} in ${folder}.`);
+  console.log(`Saved the database and ${counted(copied, 'picture file')} in ${folder}.`);
 }
 
 export async function runRestore(folder: string): Promise<void> {
@@ -59,5 +59,5 @@ export async function runRestore(folder: string): Promise<void> {
   // The database goes last and in one transaction, so that an interrupted restore can be repeated.
   const copied = await copyMedia(await folderMediaStore(media), mediaStore);
   await loadDump(settings.DATABASE_URL, dump);
-  console.log(`Restored the database and ${counted(copied, 'picture')}.`);
+  console.log(`Restored the database and ${counted(copied, 'picture file')}.`);
 }
