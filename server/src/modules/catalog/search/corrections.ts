@@ -8,6 +8,14 @@ function isAnotherWord(typed: string, spelling: string): boolean {
   return typed.length === 5 && typed.slice(1) === spelling.slice(1);
 }
 
+const sortedLetters = (spelling: string) => [...spelling].sort().join('');
+
+/** A real word is nearly always meant: "witch" is not "with". But "angle" is "angel", and "pendent" "pendant". */
+function isConfusedWith(typed: string, { spelling, term }: Word, sameSound: boolean): boolean {
+  if (!isProminent(term) || typed.length < 5 || slipsBetween(typed, spelling) > 1) return false;
+  return sortedLetters(typed) === sortedLetters(spelling) || (sameSound && typed.length > 6);
+}
+
 /** The likeliest word that was meant. One that sounds the same may be further off; one in titles is preferred. */
 export function correctionOf(index: WordIndex, text: string): { word: Word; slips: number } | undefined {
   const typed = index.reader.spellingOf(text);
@@ -16,6 +24,7 @@ export function correctionOf(index: WordIndex, text: string): { word: Word; slip
   const soundAlikes = new Set(index.bySound.get(soundOf(typed)));
   // The library counts a swap as two edits.
   const lookAlikes = [...index.bySpelling.fuzzyGet(typed, 2).values()].map(([word]) => word);
+  const isReal = index.reader.isInDictionary(text);
   let best: { word: Word; slips: number; cost: number } | undefined;
   for (const word of [...soundAlikes, ...lookAlikes]) {
     const slips = slipsBetween(typed, word.spelling);
@@ -23,6 +32,7 @@ export function correctionOf(index: WordIndex, text: string): { word: Word; slip
     const sameStart = typed[0] === word.spelling[0];
     if (slips > allowed + (sameSound && typed.length >= 6 ? 1 : 0)) continue;
     if (!sameSound && isAnotherWord(typed, word.spelling)) continue;
+    if (isReal && !isConfusedWith(typed, word, sameSound)) continue;
     const { title, labels, anywhere } = word.term;
     const commonness = Math.log1p(title.count * 10 + labels.count + anywhere.count / 10) / 100;
     const cost =

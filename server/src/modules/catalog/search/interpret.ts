@@ -92,9 +92,11 @@ function splitCompound(index: WordIndex, text: string, partsLeft = 3): Meaning[]
 
 /** The known word inside one that is unknown: "golf" in "golfer", and "Tasse" at the end of "Kaffeetasse". */
 function coreOf(index: WordIndex, text: string): Meaning[] | undefined {
-  const { compounds, derivedEnding, spellingOf, stemOf } = index.reader;
-  const bare = derivedEnding.test(text) && meaningOf(index, text.replace(derivedEnding, ''));
-  if (bare && [bare.exact, ...bare.near].some((term) => term?.title.count)) return [bare];
+  const { compounds, rootsOf, spellingOf, stemOf } = index.reader;
+  for (const root of rootsOf(text)) {
+    const meaning = meaningOf(index, root);
+    if (meaning?.exact && [meaning.exact, ...meaning.near].some((term) => term.title.count)) return [meaning];
+  }
   for (let cut = shortestPart + 1; compounds && cut < text.length - shortestPart; cut++) {
     const tail = text.slice(cut);
     // So short a stem is often there by chance, unless it is spelled out: "Glücksbringer" ends in no ring.

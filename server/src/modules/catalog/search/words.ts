@@ -12,12 +12,13 @@ export const wordsOf = (text: string): string[] =>
   text.toLowerCase().replaceAll('ʼ', '’').match(wordPattern) ?? [];
 
 /** Reads words in one language. A word's spelling ignores accents; its term also ignores endings and synonyms. */
-export interface Reader extends Pick<LanguageRules, 'compounds' | 'derivedEnding' | 'tagWords'> {
+export interface Reader extends Pick<LanguageRules, 'compounds' | 'rootsOf' | 'tagWords'> {
   spellingOf(word: string): string;
   stemOf(word: string): string;
   termOf(word: string): string;
   isFiller(word: string): boolean;
   isGoods(word: string): boolean;
+  isInDictionary(word: string): boolean;
   /** Words that shoppers use even if no product does. */
   commonWords: string[];
   /** By a term, or by a phrase's terms with spaces between them: the words to search for instead. */
@@ -36,7 +37,7 @@ const withoutMarks = (word: string) =>
         .replace(/[ßæœøł]/g, (letter) => letters[letter] ?? letter);
 
 function createReader(rules: LanguageRules): Reader {
-  const { respell, stem, synonyms, fillers, compounds, derivedEnding, tagWords } = rules;
+  const { respell, stem, synonyms, fillers, compounds, rootsOf, tagWords } = rules;
   const spellingOf = (word: string) => respell(withoutMarks(word));
   const stemOf = (word: string) => stem(spellingOf(word));
   const meanings = new Map(
@@ -50,6 +51,7 @@ function createReader(rules: LanguageRules): Reader {
   };
   const fillerTerms = new Set(wordsOf(fillers).map(termOf));
   const goodsTerms = new Set(wordsOf(rules.goods).map(termOf));
+  const dictionary = new Set(rules.dictionary?.());
   const standIns = new Map(
     Object.entries(rules.standIns).flatMap(([instead, phrases]) =>
       phrases.split(',').map((phrase) => [wordsOf(phrase).map(termOf).join(' '), wordsOf(instead)] as const),
@@ -61,11 +63,12 @@ function createReader(rules: LanguageRules): Reader {
     termOf,
     isFiller: (word) => fillerTerms.has(termOf(word)),
     isGoods: (word) => goodsTerms.has(termOf(word)),
+    isInDictionary: (word) => dictionary.has(withoutMarks(word)),
     commonWords: [...synonyms, fillers].flatMap(wordsOf),
     standIns,
     longestPhrase: Math.max(...[...standIns.keys()].map((run) => run.split(' ').length)),
     compounds,
-    derivedEnding,
+    rootsOf,
     tagWords,
   };
 }

@@ -1,11 +1,13 @@
-import { ages, firstNames } from './people';
+import { englishWords } from './english-words';
+import { firstNames, numbered } from './people';
 import type { LanguageRules } from './rules';
 
 const months = 'january february march april may june july august september october november december'.split(
   ' ',
 );
 
-const yearsOld = ['year old', 'yr old', 'yo'];
+const yearsOld = [' year old', ' yr old', ' yo', 'yo'];
+const birthday = ['', 'st', 'nd', 'rd', 'th'].map((ending) => `${ending} birthday`);
 
 export const english: LanguageRules = {
   respell: (word) =>
@@ -34,6 +36,7 @@ export const english: LanguageRules = {
     'personalized customized custom bespoke',
     'gift present',
     'first 1st',
+    'birthday bday',
     'gray grey',
     'cozy cosy',
     'leaf leaves',
@@ -45,6 +48,9 @@ export const english: LanguageRules = {
     'her woman women lady female',
     'mug cup',
     'initial letter',
+    'name named',
+    'monogram monogrammed',
+    'graduation graduate graduating grad',
     'zodiac horoscope astrology',
     'christening baptism',
     'grandchildren grandchild grandkid',
@@ -67,8 +73,12 @@ export const english: LanguageRules = {
     box: 'crate',
     music: 'musician',
     name: firstNames,
-    baby: `nursery, ${ages(1, 24, ['month old'])}`,
-    gift: ages(18, 100, yearsOld),
+    baby: `nursery, ${numbered(1, 24, [' month old'])}`,
+    adults: numbered(18, 100, yearsOld),
+    'adult birthday': numbered(18, 100, birthday),
+    'kids birthday': numbered(1, 17, birthday),
+    year: numbered(2020, 2050, ['']),
+    'family names': [2, 3, 4, 5, 6, 7, 8].map((size) => `family of ${size}`).join(),
     reindeer: 'deer, stag, rudolph',
     brother: 'brother in law',
     sister: 'sister in law',
@@ -99,7 +109,7 @@ export const english: LanguageRules = {
     friends: 'friendship, coworker, co worker, colleague, boss, neighbor, roommate',
     'best friend': 'bff, bestie',
     grandchildren: 'grandson, granddaughter',
-    kids: `teen, teenage, teenager, toddler, tween, ${ages(1, 17, yearsOld)}`,
+    kids: `teen, teenage, teenager, toddler, tween, ${numbered(1, 17, yearsOld)}`,
     godchild: 'godson, goddaughter',
     women: 'aunt, auntie, godmother',
     men: 'uncle, godfather, groomsman, groomsmen, best man',
@@ -111,7 +121,11 @@ export const english: LanguageRules = {
     chocolate clock coat cookie cufflinks doll doormat dress earrings game gloves hamper jacket jigsaw knife lamp lantern
     lighter magnet mirror mitten pajamas pen perfume plant plate puzzle quilt robe scarf shoes slippers soap socks spoon
     stamp sticker stool suitcase sweets table teddy towel toy tray umbrella vase watch whiskey whisky wine`,
-  derivedEnding: /(?<=....)(ing|ers?|ors?|ists?)$/,
+  dictionary: englishWords,
+  rootsOf: (word) =>
+    ['', 'e', 'ing']
+      .map((ending) => word.replace(/(?<=...)(ing|ers?|ors?|ists?)$/, ending))
+      .filter(({ length }) => length > 3),
   compounds: false,
   tagWords: {
     valentines: 'valentine’s day',
@@ -120,8 +134,13 @@ export const english: LanguageRules = {
     newBaby: 'new baby newborn christening',
     newHome: 'new home housewarming',
     thankYou: 'thank you',
-    couples: 'couples wife husband girlfriend boyfriend partner',
-    grandparents: 'grandparents grandma grandpa',
+    baby: 'baby boy girl',
+    her: 'her adult',
+    him: 'him adult',
+    mom: 'mom adult',
+    dad: 'dad adult',
+    couples: 'couples wife husband girlfriend boyfriend partner adult',
+    grandparents: 'grandparents grandma grandpa adult',
     kids: 'kids boy girl son daughter niece nephew',
     birthFlower: 'birth flower',
     birthMonth: 'birth month',

@@ -1,4 +1,4 @@
-import { ages, firstNames } from './people';
+import { firstNames, numbered } from './people';
 import type { LanguageRules } from './rules';
 
 function stemGerman(word: string): string {
@@ -6,7 +6,8 @@ function stemGerman(word: string): string {
   return shorter === word ? word : stemGerman(shorter);
 }
 
-const yearsOld = ['jährig', 'jahre alt'];
+const yearsOld = [' jährig', 'jährig', ' jahre alt'];
+const birthday = [' geburtstag'];
 
 export const german: LanguageRules = {
   respell: (word) => word.replace(/([aou])e/g, '$1').replaceAll('ph', 'f'),
@@ -71,9 +72,11 @@ export const german: LanguageRules = {
     freunde: 'freundschaft, kollege, kollegin, nachbar, nachbarin, chefin',
     enkelkinder: 'enkelin, enkelsohn, enkeltochter',
     namen: firstNames,
-    geschenk: ages(18, 100, yearsOld),
+    erwachsene: numbered(18, 100, yearsOld),
+    'geburtstag erwachsene': numbered(18, 100, birthday),
+    'geburtstag kinder': numbered(1, 17, birthday),
     kinder: `kinderzimmer, einschulung, schulanfang, teenager, kleinkind, kommunion, konfirmation, nichte, neffe,
-      ${ages(1, 17, yearsOld)}`,
+      ${numbered(1, 17, yearsOld)}`,
     frauen: 'tante, patentante, patin',
     männer: 'onkel, patenonkel',
     mama: 'schwiegermutter',
@@ -83,7 +86,7 @@ export const german: LanguageRules = {
   goods: `bier brosche decke gürtel handtuch jacke kalender karte kleid korb kuchen lampe laterne magnet messer ohrringe
     pflanze puppe puzzle schal schale schirm schuhe seife sekt socken spiegel spiel stempel stift stuhl tablett teller
     tisch torte uhr vase wein`,
-  derivedEnding: /(?<=....)(erin|ist|istin)$/,
+  rootsOf: (word) => [word.replace(/(?<=....)(erin|ist|istin)$/, '')],
   compounds: true,
   tagWords: {
     christmas: 'weihnachten',
@@ -97,12 +100,12 @@ export const german: LanguageRules = {
     graduation: 'abschluss',
     newHome: 'einzug',
     thankYou: 'danke dankeschön',
-    her: 'frauen',
-    him: 'männer',
-    mom: 'mama',
-    dad: 'papa',
-    grandparents: 'großeltern oma opa',
-    couples: 'paare ehefrau ehemann partner',
+    her: 'frauen erwachsene',
+    him: 'männer erwachsene',
+    mom: 'mama erwachsene',
+    dad: 'papa erwachsene',
+    grandparents: 'großeltern oma opa erwachsene',
+    couples: 'paare ehefrau ehemann partner erwachsene',
     kids: 'kinder jungen mädchen sohn tochter',
     friends: 'freunde',
     family: 'familie',

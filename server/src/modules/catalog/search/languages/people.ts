@@ -13,8 +13,8 @@ export const firstNames = `
   .split(/\s+/)
   .join();
 
-/** Each of the phrases after each number from `least` to `most`, parted by commas. */
-export const ages = (least: number, most: number, phrases: string[]) =>
+/** Each of the endings on each number from `least` to `most`, parted by commas. */
+export const numbered = (least: number, most: number, endings: string[]) =>
   Array.from({ length: most - least + 1 }, (_, index) =>
-    phrases.map((phrase) => `${least + index} ${phrase}`),
+    endings.map((ending) => `${least + index}${ending}`),
   ).join();

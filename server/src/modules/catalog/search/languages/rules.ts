@@ -18,8 +18,10 @@ export interface LanguageRules {
   standIns: Record<string, string>;
   /** Goods that people look for in a gift shop. Where the catalogue lacks one, it is no slip for another word. */
   goods: string;
-  /** Makes a person or a pastime of a word: "golfer", "gardening". */
-  derivedEnding: RegExp;
+  /** The language's ordinary words, in all their forms. */
+  dictionary?(): string[];
+  /** The words that a person or a pastime may be named after: "golf" for "golfer", "baking" for "baker". */
+  rootsOf(word: string): string[];
   /** A word is also found as a part of longer ones. */
   compounds: boolean;
   /** The words for tags whose ids do not already say them. */
