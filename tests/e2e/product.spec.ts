@@ -23,6 +23,26 @@ test('Acceptance check 2: four initials get "Up to 3 letters", and nothing is ad
   await expect(drawn(page).locator('svg path[fill]')).toHaveCount(1);
 });
 
+test('a double tap on Add to cart adds one gift, says so and keeps the name', async ({ page, t }) => {
+  const shopper = await t.shopper();
+  const { id } = await addProduct(t.shop, { fields: [name] });
+  await openApp(page, t, `/product/${id}`, { shopper });
+  await textbox(page, 'Name').fill('Tom');
+  // The second tap comes at the worst moment, as the next buttons appear.
+  await button(page, 'Add to cart').evaluate(async (add: HTMLElement) => {
+    const { x, y, width, height } = add.getBoundingClientRect();
+    add.click();
+    while (add.isConnected) await new Promise(requestAnimationFrame);
+    document
+      .elementFromPoint(x + width / 2, y + height / 2)!
+      .closest('button')
+      ?.click();
+  });
+  await expect(page.getByText('Added to cart')).toBeVisible();
+  await expect(textbox(page, 'Name')).toHaveValue('Tom');
+  expect(await linesOf(shopper)).toMatchObject([{ quantity: 1 }]);
+});
+
 test('a date can be typed with slashes, and an impossible one is never shown as made', async ({
   page,
   t,

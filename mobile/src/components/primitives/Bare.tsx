@@ -40,11 +40,13 @@ export interface BareButtonProps
     > {
   role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
   disabled?: boolean;
+  /** In a browser, takes the keyboard's focus as it appears. */
+  autoFocus?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }
 
-export function BareButton({ style, ...rest }: BareButtonProps) {
+export function BareButton({ style, autoFocus: _webOnly, ...rest }: BareButtonProps) {
   return <Pressable style={({ pressed }) => [style, pressed && styles.pressed]} {...rest} />;
 }
 

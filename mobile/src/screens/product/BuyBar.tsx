@@ -28,11 +28,19 @@ const ofOnePerson = new Set<FieldType>([...names, 'birthMonth', 'birthFlower', '
 /** With large text, what does not fit takes a row of its own. */
 const useGrow = () => (useCramped() ? styles.growOrWrap : styles.grow);
 
+const doubleTapMs = 500;
+
 function Added({ onAnother }: { onAnother: () => void }) {
   const { t } = useTranslation();
   const { store, fields, inputs, show } = useForm();
   const grow = useGrow();
   const name = fields.find(({ type }) => names.has(type));
+  // These buttons appear under the finger, where the second half of a double tap would clear the name.
+  const [tappable, setTappable] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setTappable(true), doubleTapMs);
+    return () => clearTimeout(timer);
+  }, []);
 
   function addAnother() {
     onAnother();
@@ -44,13 +52,13 @@ function Added({ onAnother }: { onAnother: () => void }) {
   }
 
   return (
-    <>
+    <View style={[styles.added, !tappable && styles.deaf]}>
       <View style={styles.row}>
         <Icon icon={CircleCheck} color="success" active />
         <Text role="alert" variant="lead" weight="semibold" style={grow}>
           {t('product.added')}
         </Text>
-        <Button label={t('product.viewCart')} onPress={() => openTab('Cart')} />
+        <Button autoFocus label={t('product.viewCart')} onPress={() => openTab('Cart')} />
       </View>
       <Button
         variant="secondary"
@@ -58,7 +66,7 @@ function Added({ onAnother }: { onAnother: () => void }) {
         label={t(name ? 'product.anotherName' : 'product.another')}
         onPress={addAnother}
       />
-    </>
+    </View>
   );
 }
 
@@ -127,6 +135,8 @@ export function BuyBar({ product, variant, wanted, onWant, onAdded }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  added: { gap: space.xs },
+  deaf: { pointerEvents: 'none' },
   grow: { flex: 1 },
   growOrWrap: { flexGrow: 1 },
 });
