@@ -74,6 +74,24 @@ test('a recycled card shows no name until its own picture has come', async ({ pa
   await expect.poll(states).toEqual(['picture, name']);
 });
 
+test('the newest person’s chip is in sight, a long name gets a hint, and a failed picture leaves the usual one', async ({
+  page,
+  t,
+}) => {
+  await page.route('**/pictures/base/**', (route) => route.abort());
+  await openApp(page, t, '/search?personalizationTypes=name');
+  for (const person of ['Alexandria-Josephine', 'Christopher', 'Wren']) {
+    await button(page, /^(Shop for someone|Add or remove people)$/).click();
+    await textbox(page, 'Their name').fill(person);
+    await expect(page.getByText('fits on few gifts')).toHaveCount(person.length > 14 ? 1 : 0);
+    await button(page, 'Show it on the gifts').click();
+  }
+  await expect(page.getByRole('checkbox', { name: 'Shop for Wren' })).toBeInViewport({ ratio: 0.95 });
+  const card = page.getByTestId('product-card').first();
+  await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 400);
+  await expect(card.locator('img + svg path')).toHaveCount(0);
+});
+
 test('looking at a gift for someone else leaves its draft as it was', async ({ page, t }) => {
   const { id } = await addProduct(t.shop, { fields: [name] });
   async function reopenFor(chosenId: string | null) {

@@ -9,6 +9,7 @@ import { useMemo, useState } from 'react';
 import { createStore } from 'zustand';
 import { useDrawing } from '../../hooks/drawing';
 import { useDesign } from '../../hooks/personalization';
+import { usePictureSource } from '../../hooks/pictureSource';
 import { Picture, type PictureProps } from '../primitives/Picture';
 import { Drawing, type Follow } from './Drawing';
 
@@ -30,7 +31,8 @@ interface Props {
 
 /**
  * The server's picture without a name, which is the same for every shopper, and the name drawn over it
- * here once it has arrived. A name that this product cannot make leaves the ordinary picture.
+ * here once it has arrived. A name that this product cannot make leaves the ordinary picture, and so
+ * does a failure to load the other.
  */
 export function NamedPicture({ card, person, style }: Props) {
   const { values, designId, ...picture } = useMemo(() => pictureFor(card, person), [card, person]);
@@ -38,7 +40,11 @@ export function NamedPicture({ card, person, style }: Props) {
   const { data } = query;
   const design = useMemo(() => data && personPart(data), [data]);
   const { shapes, fonts, complete } = useDrawing(design, values);
-  const named = !!designId && (design ? !complete || canLetter(design, values, fonts) : query.isFetching);
+  const unnamed = usePictureSource(picture.url);
+  const named =
+    !!designId &&
+    !!unnamed.uri &&
+    (design ? !complete || canLetter(design, values, fonts) : query.isFetching);
   const url = named ? picture.url : card.imageUrl;
   // Not state: a render for each picture that arrives would cost a scrolling grid its frames.
   const [arrived] = useState(() => createStore<typeof url>(() => null));
@@ -50,7 +56,7 @@ export function NamedPicture({ card, person, style }: Props) {
   };
   return (
     <>
-      <Picture url={url} onLoad={() => arrived.setState(url)} style={style} />
+      <Picture url={url} onLoad={() => arrived.setState(url)} onFailure={unnamed.onError} style={style} />
       <Drawing
         shapes={over(arrivedByNow)}
         follow={follow}

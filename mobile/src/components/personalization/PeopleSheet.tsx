@@ -20,6 +20,7 @@ import { OptionArt } from './OptionArt';
 import { Tiles } from './Tiles';
 
 const nameField = fieldOf('name', { maxLength: 24 });
+const longestUsualName = 14;
 
 function SavedPeople({ onChosen }: { onChosen: () => void }) {
   const { t, i18n } = useTranslation();
@@ -95,6 +96,7 @@ export function PeopleSheet({ onClose }: { onClose: () => void }) {
             onChangeText={setName}
             onSubmitEditing={save}
             error={error ? errorMessage(error, i18n.language) : undefined}
+            hint={name.trim().length > longestUsualName ? t('people.longName') : undefined}
             autoFocus={saved === 0}
             autoCapitalize="words"
             autoCorrect={false}

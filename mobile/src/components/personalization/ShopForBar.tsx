@@ -1,9 +1,9 @@
 import { radius, space, touchTarget } from '@giftshop/contract/tokens/scale';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { lazyPart } from '../../hooks/lazyPart';
 import { choosePerson, usePeople } from '../../store/people';
@@ -16,11 +16,50 @@ import { Text } from '../primitives/Text';
 
 const usePeopleSheet = lazyPart(() => import('./PeopleSheet'));
 
+function PeopleChips({ onManage }: { onManage: () => void }) {
+  const { t } = useTranslation();
+  const { people, chosenId } = usePeople();
+  const strip = useRef<ScrollView>(null);
+  const room = useWindowDimensions().width - space.md;
+  const [ends, setEnds] = useState<Record<string, number>>({});
+  const chosenEnd = ends[chosenId ?? ''];
+  useEffect(() => {
+    if (chosenEnd) strip.current?.scrollTo({ x: Math.max(0, chosenEnd - room) });
+  }, [chosenEnd, room]);
+  return (
+    <Strip ref={strip}>
+      <Chip
+        outlined
+        icon={UsersRound}
+        label={t('people.shoppingFor')}
+        aria-label={t('people.manage')}
+        onPress={onManage}
+      />
+      {people.map(({ id, name }, place) => (
+        // Keyed by place too, since a browser reports no layout that only moves.
+        <View
+          key={`${place} ${id}`}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setEnds((known) => ({ ...known, [id]: layout.x + layout.width }))
+          }
+        >
+          <Chip
+            label={name}
+            aria-label={t('people.show', { name })}
+            selected={id === chosenId}
+            onPress={() => choosePerson(id === chosenId ? null : id)}
+          />
+        </View>
+      ))}
+    </Strip>
+  );
+}
+
 /** Invites a name, then switches between the saved people. Place it in the standard padding. */
 export function ShopForBar() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { people, chosenId } = usePeople();
+  const { people } = usePeople();
   const [open, setOpen] = useState(false);
   const PeopleSheet = usePeopleSheet(open).part?.PeopleSheet;
   return (
@@ -42,24 +81,7 @@ export function ShopForBar() {
           <Icon icon={ChevronRight} size={18} color="muted" />
         </Tappable>
       ) : (
-        <Strip>
-          <Chip
-            outlined
-            icon={UsersRound}
-            label={t('people.shoppingFor')}
-            aria-label={t('people.manage')}
-            onPress={() => setOpen(true)}
-          />
-          {people.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              aria-label={t('people.show', { name })}
-              selected={id === chosenId}
-              onPress={() => choosePerson(id === chosenId ? null : id)}
-            />
-          ))}
-        </Strip>
+        <PeopleChips onManage={() => setOpen(true)} />
       )}
       {open && PeopleSheet && <PeopleSheet onClose={() => setOpen(false)} />}
     </View>

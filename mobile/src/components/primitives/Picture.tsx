@@ -10,10 +10,11 @@ export interface PictureProps extends Pick<ImageProps, 'style'> {
   /** For a private picture, which is then kept off the disk. */
   headers?: Record<string, string>;
   onLoad?: () => void;
+  onFailure?: () => void;
 }
 
-export function Picture({ url, label = '', headers, style, ...rest }: PictureProps) {
-  const { uri, onError } = usePictureSource(url);
+export function Picture({ url, label = '', headers, style, onFailure, ...rest }: PictureProps) {
+  const { uri, onError } = usePictureSource(url, onFailure);
   return (
     <Image
       source={uri ? { uri, headers } : null}

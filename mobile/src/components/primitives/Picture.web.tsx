@@ -6,10 +6,10 @@ import { makeStyles } from '../../theme/theme';
 import type { PictureProps } from './Picture';
 
 /** The browser's own element: expo-image measures and animates each picture, which a scrolling grid cannot afford. */
-export function Picture({ url, label = '', style, onLoad }: PictureProps) {
+export function Picture({ url, label = '', style, onLoad, onFailure }: PictureProps) {
   const styles = useStyles();
   const place = [styles.picture, style];
-  const { uri, onError } = usePictureSource(url);
+  const { uri, onError } = usePictureSource(url, onFailure);
   const image = useRef<HTMLImageElement>(null);
   // A picture from memory is there at once, a frame before its event.
   const tellIfThere = useEffectEvent(() => image.current?.naturalWidth && onLoad?.());
