@@ -68,6 +68,7 @@ export function FilterSheet({ section, q, filters, onApply, onClose }: Props) {
                 label={t(`catalog.filters.${flag}`)}
                 detail={draft.facets && format.number(draft.facets[flag])}
                 selected={!!draft.filters[flag]}
+                disabled={draft.facets?.[flag] === 0 && !draft.filters[flag]}
                 onPress={() => draft.change({ ...draft.filters, [flag]: !draft.filters[flag] })}
               />
             ))}
