@@ -27,6 +27,18 @@
       [data-dims]:active:enabled {
         opacity: 0.6;
       }
+      /* Inside the button and over its content, since cards and strips clip what lies around it. */
+      [data-dims]:focus-visible {
+        outline: 0;
+      }
+      [data-dims]:focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border: 2px solid CanvasText;
+        border-radius: inherit;
+        box-shadow: inset 0 0 0 2px Canvas;
+      }
       /* The navigator hides a covered screen with display: none, so that its lists lose their place and Back lays it out
          anew. navigation/coverable.tsx hides it instead. */
       @supports (content-visibility: hidden) {

@@ -1,14 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { addProduct, addPromotion } from '../../server/test/support/fixtures';
+import { cards, grid, list } from './support/catalog';
 import { expectAccessible, openApp, test } from './support/fixtures';
 import { button, shown } from './support/locators';
 import { hold } from './support/requests';
-
-const cards = (scope: Pick<Page, 'getByTestId'>) =>
-  scope.getByTestId('product-card').filter({ visible: true });
-const grid = (page: Page) => page.getByTestId('product-grid').filter({ visible: true });
-const list = async (t, params) =>
-  (await t.anonymous.get(`/products?${new URLSearchParams({ site: 'us', ...params })}`)).body;
 
 test('Acceptance check 1: after picking a site, Home shows six categories and a trending row, and the cart is empty', async ({
   page,
@@ -57,94 +52,6 @@ test('a misspelt search is corrected, filters count as they are chosen, and clea
   await expect(page).toHaveURL('/search?q=neckless');
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/');
-});
-
-test('past 60 cards there is one heart, no card has another’s picture, and Back keeps the place', async ({
-  page,
-  t,
-}) => {
-  const { items } = await list(t, { limit: '100' });
-  await openApp(page, t, '/search', { shopper: await t.shopper() });
-  await cards(page).first().getByRole('button').last().click();
-  const hearts = page.getByRole('button', { name: /^Remove from wishlist/ });
-  await expect(hearts).toHaveCount(1);
-
-  const onScreen = () =>
-    cards(page).evaluateAll((all) =>
-      all
-        .filter((card) => card.getBoundingClientRect().top > 100 && card.getBoundingClientRect().top < 600)
-        .map((card) => ({
-          label: card.querySelector('[aria-label]')!.ariaLabel!,
-          picture: card.checkVisibility() ? card.querySelector('img')?.src : '',
-        }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
-    );
-  await expect
-    .poll(() => grid(page).evaluate((list) => ((list.scrollTop = 9500), list.scrollTop)), {
-      intervals: [100],
-    })
-    .toBe(9500);
-  let before = await onScreen();
-  // A recycled card is covered for a moment, and the rows settle as they are measured.
-  await expect(async () => {
-    const earlier = before;
-    before = await onScreen();
-    expect(before).toEqual(earlier);
-    expect(before.length > 1 && before.every(({ picture }) => picture)).toBe(true);
-  }).toPass();
-  for (const { label, picture } of before) {
-    const position = items.findIndex((item) => picture.endsWith(item.imageUrl));
-    expect(position).toBeGreaterThan(59);
-    expect(label).toContain(items[position].title);
-  }
-  await expect(hearts).toHaveCount(0);
-
-  await button(page, before[0].label).click();
-  await expect(page).toHaveURL(/\/product\//);
-  await page.goBack();
-  await expect.poll(onScreen).toEqual(before);
-  await grid(page).evaluate((list) => (list.scrollTop = 0));
-  await expect(hearts.first()).toBeInViewport();
-});
-
-test('the row of ideas keeps its height when a view changes its reasons', async ({ page, t }) => {
-  await openApp(page, t, '/search');
-  await expect(cards(page).first()).toBeVisible();
-  await grid(page).evaluate((list) => (list.scrollTop = 1500));
-  const ideas = page.getByRole('group', { name: 'Ideas for you' });
-  await expect(cards(ideas).first()).toBeVisible();
-  const { height } = (await ideas.boundingBox())!;
-  const recorded = page.waitForResponse('**/events');
-  await cards(ideas).first().click();
-  await recorded;
-  await page.goBack();
-  await expect(ideas).toContainText('Because you viewed');
-  expect((await ideas.boundingBox())!.height).toBe(height);
-});
-
-test('rows of different heights keep still while the shopper scrolls back up', async ({ page, t }) => {
-  // Only some cards then have a line that promises Christmas.
-  t.setTime('2027-12-20T15:00:00Z');
-  await openApp(page, t, '/search');
-  await expect(cards(page).first()).toBeVisible();
-  const { heights, slips } = await grid(page).evaluate(async (list) => {
-    const all = () => [...list.querySelectorAll<HTMLElement>('[data-testid=product-card]')];
-    const topOf = (card) => card.getBoundingClientRect().top;
-    const heights = new Set<number>();
-    const slips: number[] = [];
-    for (const step of [...Array(300).fill(20), ...Array(150).fill(-20)]) {
-      const card = all().find((card) => topOf(card) > 200 && topOf(card) < 600)!;
-      const place = topOf(card) + list.scrollTop;
-      list.scrollTop += step;
-      await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
-      if (step > 0) continue;
-      heights.add(card.offsetHeight);
-      slips.push(Math.abs(topOf(card) + list.scrollTop - place));
-    }
-    return { heights: heights.size, slips };
-  });
-  expect(heights).toBeGreaterThan(1);
-  expect(Math.max(...slips)).toBeLessThanOrEqual(1);
 });
 
 test('a list that ends during its refresh goes on, and a retry shows that it is busy', async ({

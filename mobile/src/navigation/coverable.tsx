@@ -1,10 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { unseen } from '../components/primitives/Boundary';
 
 function Coverable({ children }: { children: ReactElement }) {
-  return <View style={[styles.screen, !useIsFocused() && unseen]}>{children}</View>;
+  const covered = !useIsFocused();
+  const screen = useRef<View>(null);
+  const leftFrom = useRef<HTMLElement | null>(null);
+  useLayoutEffect(() => {
+    if (covered)
+      leftFrom.current = (screen.current as unknown as Element).querySelector('button:focus-visible');
+  }, [covered]);
+  // The keyboard goes on from where it left the screen.
+  useEffect(() => void (covered || leftFrom.current?.focus({ preventScroll: true })), [covered]);
+  return (
+    <View ref={screen} style={[styles.screen, covered && unseen]}>
+      {children}
+    </View>
+  );
 }
 
 /**

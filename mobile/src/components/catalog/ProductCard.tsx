@@ -120,7 +120,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  body: { flexGrow: 1 },
+  body: { flexGrow: 1, borderRadius: radius.md },
   picture: { width: '100%', aspectRatio: 1 },
   blank: { backgroundColor: colors.inset },
   line: { marginBottom: 3 },

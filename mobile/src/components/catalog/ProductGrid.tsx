@@ -12,28 +12,19 @@ import { useScrollTicks } from '../../hooks/scrollTicks';
 import type { Listing } from '../../services/api/catalog';
 import { loadNextPage } from '../../services/cache/pages';
 import { columnWidth } from '../../theme/theme';
-import { followTheTop } from '../layout/List';
+import { useListKeys } from '../layout/useListKeys';
 import { QueryState, RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
+import { inBlocks, withInterlude, type Block } from './blocks';
 import { CardSkeleton } from './ProductCard';
-import { RecycledRows, rowsInBlock } from './RecycledRows';
-
-const blocksBeforeInterlude = 2;
-type Block = Card[] | 'interlude';
+import { RecycledRows } from './RecycledRows';
+import { useKeptPlace } from './useKeptPlace';
 
 function useColumns(): number[] {
   const { width, fontScale } = useWindowDimensions();
   const fitting = Math.floor(Math.min(width, columnWidth.wide) / 210);
   const count = Math.max(fontScale > 1.6 ? 1 : 2, fitting);
   return useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
-}
-
-function inBlocks(cards: Card[], columns: number, withInterlude: boolean): Block[] {
-  const blocks: Block[] = [];
-  const size = columns * rowsInBlock;
-  for (let start = 0; start < cards.length; start += size) blocks.push(cards.slice(start, start + size));
-  if (withInterlude && blocks.length > 0) blocks.splice(blocksBeforeInterlude, 0, 'interlude');
-  return blocks;
 }
 
 const typeOf = (block: Block) => (block === 'interlude' ? block : 'cards');
@@ -72,11 +63,12 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
   useScrollToTop(list);
   const pages = query.data?.pages;
   useDesignsAhead(pages?.at(-1)?.items);
-  const withInterlude = !!interlude;
-  const blocks = useMemo(
-    () => inBlocks(cardsOf(pages), columns.length, withInterlude),
-    [pages, columns, withInterlude],
-  );
+  const hasInterlude = !!interlude;
+  const { hasNextPage } = query;
+  const blocks = useMemo(() => {
+    const ofCards = inBlocks(cardsOf(pages), columns.length);
+    return hasInterlude ? withInterlude(ofCards, hasNextPage) : ofCards;
+  }, [pages, columns, hasInterlude, hasNextPage]);
 
   const renderBlock = useCallback(
     ({ item, index }: { item: Block; index: number }) => {
@@ -104,8 +96,9 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
       renderItem={renderBlock}
       getItemType={typeOf}
       keyExtractor={keyOf}
-      maintainVisibleContentPosition={followTheTop}
-      onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadMore : undefined}
+      {...useKeptPlace(list, blocks, columns.length)}
+      {...useListKeys(list)}
+      onEndReached={hasNextPage && !query.isFetchNextPageError ? loadMore : undefined}
       drawDistance={500}
       scrollEventThrottle={useScrollTicks(list)}
       onEndReachedThreshold={3}
@@ -117,9 +110,9 @@ export function ProductGrid({ listing, header, empty, interlude, noteOf }: Props
           <QueryState query={query} skeleton={<SkeletonRows count={3} columns={columns} />}>
             {() => {
               if (blocks.length === 0) return empty;
-              if (query.isFetchNextPageError || (query.hasNextPage && query.isPaused))
+              if (query.isFetchNextPageError || (hasNextPage && query.isPaused))
                 return <RetryNotice error={query.error} onRetry={loadMore} />;
-              return query.hasNextPage && <SkeletonRows count={1} columns={columns} />;
+              return hasNextPage && <SkeletonRows count={1} columns={columns} />;
             }}
           </QueryState>
         </View>

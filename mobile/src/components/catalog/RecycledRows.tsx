@@ -1,7 +1,7 @@
 import type { ProductCard as Card } from '@giftshop/contract/catalog/schemas';
 import { radius, space } from '@giftshop/contract/tokens/scale';
 import { memo, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useValueInTurn } from '../../hooks/turns';
 import { makeStyles } from '../../theme/theme';
@@ -9,9 +9,6 @@ import { prefetchCardPicture } from '../personalization/CardPicture';
 import { BareView } from '../primitives/Bare';
 import { unseen } from '../primitives/Boundary';
 import { ProductCard } from './ProductCard';
-
-/** The list renders and measures itself for each item that it recycles, so an item holds several rows. */
-export const rowsInBlock = 3;
 
 interface Shared {
   columns: number[];
@@ -69,10 +66,11 @@ interface Props extends Shared {
 
 /** One item of the grid. It is too much for one frame, so a row that gets other products is covered until its turn. */
 export function RecycledRows({ cards, height, ...shared }: Props) {
+  const styles = useStyles();
   const { columns } = shared;
   const rows = [useRow(cards, 0, columns), useRow(cards, 1, columns), useRow(cards, 2, columns)];
   return (
-    <BareView style={rows.some(({ waiting }) => waiting) && { height }}>
+    <BareView style={[styles.block, rows.some(({ waiting }) => waiting) && { height }]}>
       {rows.map((row, place) => (
         <Row key={place} {...row} {...shared} />
       ))}
@@ -81,6 +79,8 @@ export function RecycledRows({ cards, height, ...shared }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
+  // `useKeptPlace` makes up for rows that change their height, so a browser must not do so too.
+  block: Platform.select<object>({ web: { overflowAnchor: 'none' }, default: {} }),
   row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
   share: { flex: 1 },
   cover: { flex: 1, borderRadius: radius.md, backgroundColor: colors.inset },

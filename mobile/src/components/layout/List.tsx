@@ -1,15 +1,16 @@
 import { space } from '@giftshop/contract/tokens/scale';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { loadNextPage } from '../../services/cache/pages';
 import { RetryNotice } from '../primitives/QueryState';
 import { Loading } from '../primitives/Skeleton';
 import { useBottomInset } from './insets';
+import { useListKeys } from './useListKeys';
 
 /** FlashList would hold its place, and so hide what was just added at the top. */
-export const followTheTop = { disabled: true };
+const followTheTop = { disabled: true };
 
 interface Props<Item> {
   items: readonly Item[];
@@ -23,12 +24,15 @@ interface Props<Item> {
 
 /** A column of cards of which only those in sight are drawn. It fills a `Screen` that does not scroll. */
 export function List<Item>({ items, keyOf, renderItem, header, footer, onEndReached }: Props<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
   const renderRow = useCallback(
     ({ item }: { item: Item }) => <View style={styles.row}>{renderItem(item)}</View>,
     [renderItem],
   );
   return (
     <FlashList
+      ref={list}
+      {...useListKeys(list)}
       data={items}
       renderItem={renderRow}
       keyExtractor={keyOf}

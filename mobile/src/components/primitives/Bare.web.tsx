@@ -1,4 +1,4 @@
-import type { CSSProperties, MouseEvent } from 'react';
+import type { CSSProperties, KeyboardEvent, MouseEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BareButtonProps, BareTextProps, BareViewProps } from './Bare';
 
@@ -39,7 +39,19 @@ export function BareText({ style, numberOfLines, role, children, ...rest }: Bare
   );
 }
 
-/** index.html dims it while it is pressed. */
+const arrowSteps: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
+
+/** It does not choose, since choosing may close the sheet. */
+function moveAmongRadios(event: KeyboardEvent<HTMLElement>) {
+  const step = arrowSteps[event.key];
+  const group = event.currentTarget.closest('[role=radiogroup]');
+  if (!step || !group || event.altKey || event.metaKey) return;
+  event.preventDefault();
+  const radios = [...group.querySelectorAll<HTMLElement>('[role=radio]:enabled')];
+  radios.at((radios.indexOf(event.currentTarget) + step) % radios.length)?.focus();
+}
+
+/** index.html dims it while it is pressed, and draws its focus ring. */
 export function BareButton({ onPress, style, accessibilityHint: _phonesOnly, ...rest }: BareButtonProps) {
   function press(event: MouseEvent) {
     event.stopPropagation();
@@ -47,7 +59,14 @@ export function BareButton({ onPress, style, accessibilityHint: _phonesOnly, ...
   }
   const cursor = !rest.disabled && styles.pointer;
   return (
-    <button type="button" data-dims onClick={press} {...rest} {...dress(styles.box$raw, cursor, style)} />
+    <button
+      type="button"
+      data-dims
+      onClick={press}
+      onKeyDown={rest.role === 'radio' ? moveAmongRadios : undefined}
+      {...rest}
+      {...dress(styles.box$raw, cursor, style)}
+    />
   );
 }
 

@@ -100,6 +100,7 @@ export function ProductLayout({
         <View style={[styles.fill, wide && styles.details]}>
           <Animated.ScrollView
             ref={scrollRef}
+            style={Platform.select<object>({ web: { scrollPaddingTop: covered } })}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={16}
             onScroll={onScroll}
