@@ -152,3 +152,16 @@ test('a short list ends before its row of ideas', async ({ page, t }) => {
   const tops = await results.evaluateAll((all) => all.map((card) => card.getBoundingClientRect().top));
   expect(Math.max(...tops)).toBeLessThan(ideas.y);
 });
+
+test('a swipe that starts on a card scrolls the grid and opens nothing', async ({ page, context, t }) => {
+  await openApp(page, t, '/search');
+  await expect(cards(page).first()).toBeVisible();
+  const devTools = await context.newCDPSession(page);
+  const touch = (type, ...ys: number[]) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints: ys.map((y) => ({ x: 100, y })) });
+  await touch('touchStart', 700);
+  for (let y = 650; y >= 250; y -= 50) await touch('touchMove', y);
+  await touch('touchEnd');
+  await expect.poll(() => grid(page).evaluate((list) => list.scrollTop)).toBeGreaterThan(300);
+  await expect(page).toHaveURL(/\/search/);
+});
