@@ -248,6 +248,27 @@ test('a family grows and shrinks, each member with a flower, under a preview tha
   });
 });
 
+test('a member’s flower is named in full on any phone', async ({ page, t }) => {
+  const fields = [1, 2, 3].flatMap((n) => [
+    { ...name, id: `name${n}`, label: `Name ${n}`, required: n <= 2 },
+    { type: 'birthFlower', id: `flower${n}`, label: `Flower ${n}`, required: n <= 2 },
+  ]);
+  const { id } = await addProduct(t.shop, { fields });
+  await openApp(page, t, `/product/${id}`);
+  await button(page, 'Add a name').click();
+  const choice = page.getByRole('button', { name: 'Flower 1' });
+  await choice.click();
+  await page.getByRole('radio', { name: 'Chrysanthemum' }).click();
+  const wholeOnOneLine = () =>
+    choice
+      .getByText('Chrysanthemum')
+      .evaluate((text) => text.scrollWidth <= text.clientWidth && text.clientHeight < 30);
+  for (const width of [320, 360, 390]) {
+    await page.setViewportSize({ width, height: 844 });
+    await expect.poll(wholeOnOneLine).toBe(true);
+  }
+});
+
 test('Christmas is promised by the method that makes it, and never from the offline cache', async ({
   page,
   context,

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type ViewStyle } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/primitives/Button';
 import { Icon } from '../../../components/primitives/Icon';
@@ -15,7 +15,7 @@ import { Sheet } from '../../../components/primitives/Sheet';
 import { Tappable } from '../../../components/primitives/Tappable';
 import { Text } from '../../../components/primitives/Text';
 import { FieldError } from '../../../components/primitives/TextField';
-import { useCramped } from '../../../theme/textRoom';
+import { useTextRoom } from '../../../theme/textRoom';
 import { makeStyles } from '../../../theme/theme';
 import { Options } from './ChoiceField';
 import { useFieldError, useForm, useValue } from './context';
@@ -23,8 +23,11 @@ import { OptionArt } from '../../../components/personalization/OptionArt';
 import { enter } from './state';
 import { TypedField } from './TypedField';
 
+/** Holds a word as long as "Chrysanthemum". */
+const choiceWidth = 164;
+
 /** Eight grids of twelve would bury the names, so a member's flower or stone is chosen in a sheet. */
-function MemberChoice({ field, style }: { field: Field; style: ViewStyle }) {
+function MemberChoice({ field, style }: { field: Field; style: StyleProp<ViewStyle> }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { store } = useForm();
@@ -46,10 +49,10 @@ function MemberChoice({ field, style }: { field: Field; style: ViewStyle }) {
         style={[styles.select, !!error && styles.invalid]}
       >
         {!!value && <OptionArt type={field.type} option={value} size={28} />}
-        <Text color={value ? 'ink' : 'muted'} numberOfLines={1} style={styles.grow}>
+        <Text color={value ? 'ink' : 'muted'} style={styles.grow}>
           {shown}
         </Text>
-        <Icon icon={ChevronDown} size={14} color="muted" />
+        {!value && <Icon icon={ChevronDown} size={14} color="muted" />}
       </Tappable>
       {!!error && <FieldError message={error} />}
       <Sheet visible={open} title={field.label} onClose={() => setOpen(false)}>
@@ -71,8 +74,9 @@ export function FamilyFields({ members }: { members: Field[][] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { store, places, inputs } = useForm();
-  const cramped = useCramped();
+  const cramped = useTextRoom() < (members[0]?.length ?? 0) * (choiceWidth + space.md);
   const part = cramped ? styles.ownRow : styles.grow;
+  const minWidth = choiceWidth * useWindowDimensions().fontScale;
   const upToLast = (has: (field: Field) => unknown) =>
     members.map((fields) => fields.some(has)).lastIndexOf(true) + 1;
   const least = Math.max(
@@ -118,7 +122,7 @@ export function FamilyFields({ members }: { members: Field[][] }) {
         >
           {fields.map((field) =>
             optionsOf(field) ? (
-              <MemberChoice key={field.id} field={field} style={part} />
+              <MemberChoice key={field.id} field={field} style={[part, !cramped && { minWidth }]} />
             ) : (
               <TypedField key={field.id} field={field} member style={part} />
             ),
