@@ -8,6 +8,7 @@ import { makeStyles } from '../../theme/theme';
 import { prefetchCardPicture } from '../personalization/CardPicture';
 import { BareView } from '../primitives/Bare';
 import { unseen } from '../primitives/Boundary';
+import type { rowsInBlock } from './blocks';
 import { ProductCard } from './ProductCard';
 
 interface Shared {
@@ -68,7 +69,9 @@ interface Props extends Shared {
 export function RecycledRows({ cards, height, ...shared }: Props) {
   const styles = useStyles();
   const { columns } = shared;
-  const rows = [useRow(cards, 0, columns), useRow(cards, 1, columns), useRow(cards, 2, columns)];
+  const rows = [useRow(cards, 0, columns), useRow(cards, 1, columns), useRow(cards, 2, columns)] as const;
+  // Hooks cannot be called in a loop, so the compiler checks their number.
+  rows.length satisfies typeof rowsInBlock;
   return (
     <BareView style={[styles.block, rows.some(({ waiting }) => waiting) && { height }]}>
       {rows.map((row, place) => (
