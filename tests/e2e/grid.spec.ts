@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { addProduct } from '../../server/test/support/fixtures';
-import { cards, grid, list } from './support/catalog';
+import { cards, grid, list, scrollGridTo } from './support/catalog';
 import { openApp, test } from './support/fixtures';
 import { button } from './support/locators';
 
@@ -24,11 +24,7 @@ test('past 60 cards there is one heart, no card has another’s picture, and Bac
         }))
         .sort((a, b) => a.label.localeCompare(b.label)),
     );
-  await expect
-    .poll(() => grid(page).evaluate((list) => ((list.scrollTop = 9500), list.scrollTop)), {
-      intervals: [100],
-    })
-    .toBe(9500);
+  await scrollGridTo(page, 9500);
   let before = await onScreen();
   // A recycled card is covered for a moment, and the rows settle as they are measured.
   await expect(async () => {
@@ -94,11 +90,7 @@ test('rows of different heights keep still while the shopper scrolls back up', a
 
 /** Scrolls far down, and gives the card at the top of the screen once the rows have settled. */
 async function scrollToACard(page: Page) {
-  await expect
-    .poll(() => grid(page).evaluate((list) => ((list.scrollTop = 9000), list.scrollTop)), {
-      intervals: [100],
-    })
-    .toBe(9000);
+  await scrollGridTo(page, 9000);
   await page.waitForTimeout(500);
   await expect(page.getByTestId('row-cover')).toHaveCount(0);
   const source = await grid(page).evaluate((list) => {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { addProduct } from '../../server/test/support/fixtures';
+import { scrollGridTo } from './support/catalog';
 import { openApp, test } from './support/fixtures';
 import { button, textbox } from './support/locators';
 import { drawn, linesOf, name, sampleCards } from './support/product-form';
@@ -57,7 +58,7 @@ test('a recycled card shows no name until its own picture has come', async ({ pa
   let letThrough!: () => void;
   const open = new Promise<void>((resolve) => (letThrough = resolve));
   await page.route('**/pictures/base/**', (route) => open.then(() => route.continue()));
-  await expect.poll(() => grid.evaluate((list) => ((list.scrollTop = 6000), list.scrollTop))).toBe(6000);
+  await scrollGridTo(page, 6000);
   const states = () =>
     grid.getByTestId('named-picture').evaluateAll((all) => [
       ...new Set(
