@@ -3,7 +3,7 @@ import { addProduct } from '../../server/test/support/fixtures';
 import { cards, grid, list } from './support/catalog';
 import { openApp, test } from './support/fixtures';
 import { button, tab, textbox } from './support/locators';
-import { name, sampleCards } from './support/product-form';
+import { drawn, name, sampleCards } from './support/product-form';
 
 test('the keyboard’s focus stays out of the tabs behind the open one', async ({ page, t }) => {
   await openApp(page, t);
@@ -73,4 +73,27 @@ test('arrows and Space choose a font, clear of the pinned preview, and adding mo
 
   await button(page, 'Add to cart').press('Enter');
   await expect(button(page, 'View cart')).toBeFocused();
+});
+
+test('the preview follows composed, deleted and restored letters, and Enter ends a name but not a message', async ({
+  page,
+  t,
+}) => {
+  const { id } = await addProduct(t.shop, { fields: [name, { type: 'message', label: 'Message' }] });
+  await openApp(page, t, `/product/${id}`);
+  await textbox(page, 'Name').pressSequentially('Zo');
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Input.imeSetComposition', { text: '¨', selectionStart: 1, selectionEnd: 1 });
+  await page.keyboard.insertText('ë');
+  await expect(drawn(page)).toHaveAccessibleName(/, Zoë$/);
+  await page.keyboard.press('Backspace');
+  await expect(drawn(page)).toHaveAccessibleName(/, Zo$/);
+  await page.keyboard.press('ControlOrMeta+z');
+  await expect(drawn(page)).toHaveAccessibleName(/, Zoë$/);
+  await page.keyboard.press('Enter');
+  await expect(textbox(page, 'Name')).not.toBeFocused();
+
+  await textbox(page, 'Message').pressSequentially('With\nlove');
+  await expect(textbox(page, 'Message')).toHaveValue('With\nlove');
+  await expect(drawn(page)).toHaveAccessibleName(/, Zoë, With\slove$/);
 });

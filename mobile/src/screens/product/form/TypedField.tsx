@@ -70,7 +70,6 @@ export function TypedField({ field, member, style }: Props) {
       hint={optional && !value ? t('personalization.leftOff') : undefined}
       error={error}
       {...useInputText(field)}
-      onChangeText={(text) => form.store.type(field.id, text)}
       onFocus={() => form.onFocus(field.id)}
       autoCorrect={false}
       autoComplete="off"
