@@ -55,10 +55,21 @@ export async function openApp(page: Page, t: Served, path = '/', { siteId = 'us'
   await page.goto(t.url + path);
 }
 
+/**
+ * A dialog stands still and unseen before it zooms in, so Playwright would press a button that then moves away.
+ * It does wait for one that takes no clicks yet.
+ */
+function holdClicksWhileZooming() {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync('[class*=ant-zoom-] * { pointer-events: none !important }');
+  document.adoptedStyleSheets.push(sheet);
+}
+
 export async function openConsole(page: Page, t: Served, path = '/', siteId = 'us') {
   const { token, username } = await t.staff();
   await page.setViewportSize({ width: 1360, height: 900 });
   await storeOnce(page, 'giftshop-console', { session: { token, username }, siteId });
+  await page.addInitScript(holdClicksWhileZooming);
   await page.goto(`${t.url}/admin${path}`);
 }
 
