@@ -82,6 +82,11 @@ const targets: Record<string, Target> = {
     output: 'server/dist/cluster',
     build: async () => (await import('../server/src/db/empty-cluster')).emptyCluster(),
   },
+  blanks: {
+    sources: ['server/src/sample/blanks'],
+    output: 'server/dist/blanks',
+    build: () => runStep('Drawing the sample products', 'tsx scripts/stock-blanks.ts'),
+  },
   console: {
     sources: ['admin', 'contract'],
     output: 'admin/dist',
@@ -103,7 +108,7 @@ const targets: Record<string, Target> = {
   android: nativeBundle('android'),
 };
 
-export const shopTargets = ['server', 'cluster', 'console', 'web'];
+export const shopTargets = ['server', 'cluster', 'console', 'web', 'blanks'];
 
 /** Builds a target unless its sources are those of the last finished build. */
 export async function ensureBuilt(name: string): Promise<void> {

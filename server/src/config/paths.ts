@@ -6,6 +6,7 @@ const fromRoot = (path: string) => fileURLToPath(new URL(`../../../${path}`, imp
 export const paths = {
   migrations: fromRoot('server/migrations'),
   emptyCluster: fromRoot('server/dist/cluster/empty.tar'),
+  sampleBlanks: fromRoot('server/dist/blanks'),
   webApp: fromRoot('mobile/dist/web'),
   console: fromRoot('admin/dist'),
 };
