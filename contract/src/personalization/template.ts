@@ -7,29 +7,35 @@ import type { DesignValues } from './values';
 const hole = /\{([\w|#-]+)\}/g;
 
 export const defaultInk = '{material|color|ink}';
+export const chosenFont = '{font}';
 export const defaultFont: FontName = 'Dancing Script';
 
 const valueOf = (values: DesignValues, key: string) => (Object.hasOwn(values, key) ? values[key] : undefined);
 
-/** The template with its holes filled, or null if one has no value. */
-export function fill(template: string | undefined, values: DesignValues): string | null {
-  if (!template?.includes('{')) return template || null;
-  let complete = true;
-  const text = template.replace(hole, (_, keys: string) => {
-    const value = keys
-      .split('|')
-      .map((key) => valueOf(values, key))
-      .find(Boolean);
-    if (!value) complete = false;
-    return value ?? '';
+const parsed = recent<{ parts: (string | string[])[]; keys: readonly string[] }>(500);
+
+/** Fixed text, and between it the keys of each hole. */
+const parse = (template: string) =>
+  parsed(template, () => {
+    const parts = template.split(hole).map((part, index) => (index % 2 ? part.split('|') : part));
+    return { parts, keys: parts.filter((part) => typeof part !== 'string').flat() };
   });
-  return complete && text ? text : null;
+
+export const keysOf = (template = '') => parse(template).keys;
+
+/** The template with its holes filled, or null if one has no value. */
+export function fill(template = '', values: DesignValues): string | null {
+  let text = '';
+  for (const part of parse(template).parts) {
+    if (typeof part === 'string') text += part;
+    else {
+      const key = part.find((key) => valueOf(values, key));
+      if (key === undefined) return null;
+      text += values[key];
+    }
+  }
+  return text || null;
 }
-
-const keysByTemplate = recent<readonly string[]>(500);
-
-export const keysOf = (template = '') =>
-  keysByTemplate(template, () => [...template.matchAll(hole)].flatMap(([, keys = '']) => keys.split('|')));
 
 export function motifIdOf(template: string | undefined, values: DesignValues): string | null {
   return (
@@ -40,16 +46,32 @@ export function motifIdOf(template: string | undefined, values: DesignValues): s
 }
 
 export function fontOf(slot: { font?: string }, values: DesignValues): FontName {
-  const name = fill(slot.font ?? '{font}', values);
+  const name = fill(slot.font ?? chosenFont, values);
   return fontNames.find((font) => font === name) ?? defaultFont;
 }
 
+const numberings = recent<readonly string[]>(100);
+
+/** A family's template for each of its members. */
+const numbered = (template = '') =>
+  numberings(template, () =>
+    Array.from({ length: maxFamily }, (_, index) => template.replaceAll('#}', `${index + 1}}`)),
+  );
+
 /** The templates of each member that has a name or a motif of their own. */
 export function membersOf(slot: SlotOf<'family'>, values: DesignValues) {
-  return Array.from({ length: maxFamily }, (_, index) => {
-    const numbered = (template: string) => template.replaceAll('#}', `${index + 1}}`);
-    return { text: numbered(slot.text), motif: slot.motif && numbered(slot.motif) };
-  }).filter(({ text, motif }) => fill(text, values) ?? (slot.motif?.includes('#}') && fill(motif, values)));
+  const motifs = numbered(slot.motif);
+  const ownMotifs = motifs[0] !== motifs[1];
+  return numbered(slot.text)
+    .map((text, index) => ({ text, motif: motifs[index] }))
+    .filter(({ text, motif }) => fill(text, values) ?? (ownMotifs && fill(motif, values)));
+}
+
+/** Every key whose value can change how a slot looks. */
+export function keysReadBy(slot: Slot): string[] {
+  const own = Object.values(slot).filter((property) => typeof property === 'string');
+  const members = slot.kind === 'family' ? own.flatMap(numbered) : [];
+  return [...new Set([...own, ...members, defaultInk, chosenFont].flatMap(keysOf))];
 }
 
 /** The template that says what a slot shows. */

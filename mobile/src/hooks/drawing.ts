@@ -1,8 +1,8 @@
 import type { Design } from '@giftshop/contract/personalization/design';
-import { drawDesign, type Supplies } from '@giftshop/contract/personalization/engine/draw';
+import { prepareDesign, type Supplies } from '@giftshop/contract/personalization/engine/draw';
 import { needsOf } from '@giftshop/contract/personalization/needs';
 import type { DesignValues } from '@giftshop/contract/personalization/values';
-import { useCallback, useId, useMemo } from 'react';
+import { useId, useMemo } from 'react';
 import { useMotifs, useTypefaces } from './personalization';
 
 /** A prefix for the ids inside one drawing, since a web page shares them among all of its drawings. */
@@ -14,8 +14,8 @@ export function useDrawing(design: Design | undefined, values: DesignValues, pho
   const needs = useMemo(() => design && needsOf(design, values), [design, values]);
   const fonts = useTypefaces(needs?.fonts ?? []);
   const { motifs, loaded } = useMotifs(needs?.motifIds ?? []);
-  const draw = useCallback(
-    (drawn: DesignValues) => (design ? drawDesign(design, drawn, { fonts, motifs, photos, idPrefix }) : []),
+  const draw = useMemo(
+    () => prepareDesign(design ?? { areas: [] }, { fonts, motifs, photos, idPrefix }),
     [design, fonts, motifs, photos, idPrefix],
   );
   const shapes = useMemo(() => draw(values), [draw, values]);

@@ -1,10 +1,10 @@
 import type { Design, Motif, PrintArea, Slot } from '../design';
 import { type Ink, inkOf, plainInk } from '../inks';
 import { parsePhotoValue } from '../photo';
-import { defaultInk, exampleOf, fill, keysOf, membersOf, motifIdOf } from '../template';
+import { defaultInk, exampleOf, fill, keysOf, keysReadBy, membersOf, motifIdOf } from '../template';
 import type { DesignValues } from '../values';
 import { placeMembers } from './family';
-import { drawPhoto, masked, type Photo } from './masks';
+import { drawPhoto, maskOf, type Photo } from './masks';
 import { drawMotif, withInk } from './paint';
 import type { Fonts } from './run';
 import { type Box, group, type Shape } from './shapes';
@@ -22,8 +22,10 @@ export interface Supplies {
 
 /** An option that only the shop knows, such as the material "Oak", falls back to the style's ink. */
 function inkFor(template = defaultInk, values: DesignValues): Ink {
-  const candidates = [template, ...keysOf(template).map((key) => `{${key}}`), '{ink}'];
-  return candidates.map((candidate) => inkOf(fill(candidate, values) ?? '')).find(Boolean) ?? plainInk;
+  const inkIn = (candidate: string) => inkOf(fill(candidate, values) ?? '');
+  return (
+    inkIn(template) ?? [...keysOf(template), 'ink'].map((key) => inkIn(`{${key}}`)).find(Boolean) ?? plainInk
+  );
 }
 
 function drawSlot(
@@ -46,16 +48,14 @@ function drawSlot(
     const [content] = photo
       ? [drawPhoto(photo, value.crop, slot)]
       : motifAt(exampleOf(slot, values), slot, `${id}e`, Math.max);
-    return content ? masked(slot.mask, slot, id, content) : [];
+    return content ? maskOf(slot.mask, slot, id)([content]) : [];
   }
 
-  const d = inscribe(slot, area, values, supplies.fonts)
-    .map(({ lettering }) => lettering.d)
-    .join('');
+  const outlines = inscribe(slot, area, values, supplies.fonts).flatMap(({ lettering }) => lettering.d || []);
   const extent = slot.kind === 'arc' ? { ...area, x: 0, y: 0 } : slot;
-  const text = d
-    ? withInk(ink, extent, id, (paint) => ({ tag: 'path', attributes: { d, fill: paint } }))
-    : [];
+  const write = (paint: string) =>
+    outlines.map((d): Shape => ({ tag: 'path', attributes: { d, fill: paint } }));
+  const text = outlines.length > 0 ? withInk(ink, extent, id, write) : [];
   if (slot.kind !== 'family') return text;
   const members = membersOf(slot, values);
   const motifs = placeMembers(slot, members.length).flatMap((place, index) =>
@@ -66,23 +66,39 @@ function drawSlot(
 
 const isLettering = (slot: Slot) => slot.kind === 'text' || slot.kind === 'arc' || slot.kind === 'monogram';
 
-/** One print area, upright and centred on 0,0, as the workshop makes it. */
-export function drawArea(area: PrintArea, values: DesignValues, supplies: Supplies): Shape[] {
-  const prefix = supplies.idPrefix ?? 'art';
-  const slots = area.slots.map((slot, index) =>
-    group({}, drawSlot(slot, area, values, supplies, `${prefix}s${index}`)),
-  );
+/** Gives the very same shape until a value that the slot reads has changed, so that renderers can skip it too. */
+function prepareSlot(slot: Slot, area: PrintArea, supplies: Supplies, id: string) {
+  let keys: string[] | undefined;
+  let last: { values: DesignValues; shape: Shape } | undefined;
+  return (values: DesignValues): Shape => {
+    if (!last || (keys ??= keysReadBy(slot)).some((key) => values[key] !== last?.values[key]))
+      last = { values, shape: group({}, drawSlot(slot, area, values, supplies, id)) };
+    return last.shape;
+  };
+}
+
+function prepareArea(area: PrintArea, supplies: Supplies, id: string) {
+  const slots = area.slots.map((slot, index) => prepareSlot(slot, area, supplies, `${id}s${index}`));
+  const drawSlots = (values: DesignValues) => slots.map((draw) => draw(values));
   // Lettering never leaves its area, and a mask costs more to draw than the lettering does.
-  if (area.slots.every(isLettering)) return slots;
-  return masked(area.shape, { ...area, x: 0, y: 0 }, `${prefix}area`, group({}, slots));
+  if (area.slots.every(isLettering)) return drawSlots;
+  const masked = maskOf(area.shape, { ...area, x: 0, y: 0 }, `${id}area`);
+  return (values: DesignValues) => masked(drawSlots(values));
+}
+
+/** One print area, upright and centred on 0,0, as the workshop makes it. */
+export const drawArea = (area: PrintArea, values: DesignValues, supplies: Supplies): Shape[] =>
+  prepareArea(area, supplies, supplies.idPrefix ?? 'art')(values);
+
+/** For drawing one design again and again: each call redraws only the slots whose values differ. */
+export function prepareDesign(design: Design, supplies: Supplies): (values: DesignValues) => Shape[] {
+  const areas = design.areas.map((area, index) => ({
+    place: { transform: `translate(${area.x} ${area.y}) rotate(${area.rotation})` },
+    draw: prepareArea(area, supplies, `${supplies.idPrefix ?? 'art'}a${index}`),
+  }));
+  return (values) => areas.map(({ place, draw }) => group(place, draw(values)));
 }
 
 /** The vector layer of a product picture, on the canvas. */
-export function drawDesign(design: Design, values: DesignValues, supplies: Supplies): Shape[] {
-  return design.areas.map((area, index) =>
-    group(
-      { transform: `translate(${area.x} ${area.y}) rotate(${area.rotation})` },
-      drawArea(area, values, { ...supplies, idPrefix: `${supplies.idPrefix ?? 'art'}a${index}` }),
-    ),
-  );
-}
+export const drawDesign = (design: Design, values: DesignValues, supplies: Supplies): Shape[] =>
+  prepareDesign(design, supplies)(values);

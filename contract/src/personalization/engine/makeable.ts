@@ -2,7 +2,7 @@ import type { Design } from '../design';
 import type { FieldError } from '../errors';
 import { isTyped, optionsOf } from '../fields';
 import { fontNames } from '../options';
-import { keysOf } from '../template';
+import { chosenFont, keysOf } from '../template';
 import { validateFields, type Validation } from '../validate';
 import { madeValues, type Personalized } from '../values';
 import { firstUnmakeable, type Fonts } from './run';
@@ -20,7 +20,7 @@ export function validateForMaking(personalized: Personalized, design: Design, fo
   const made = madeValues({ ...personalized, values: accepted });
 
   function fontThatCan(slot: TextSlot, text: string): string | null {
-    const keys = keysOf(slot.font ?? '{font}');
+    const keys = keysOf(slot.font ?? chosenFont);
     const offered = fields.flatMap((field) => (keys.includes(field.id) && optionsOf(field)) || []);
     const able = fontNames.find((name) => {
       const typeface = fonts[name];

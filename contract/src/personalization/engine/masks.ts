@@ -39,13 +39,16 @@ export function maskPath(mask: Mask, { x, y, width, height }: Box): string {
   }
 }
 
-export function masked(mask: Mask, box: Box, id: string, content: Shape): Shape[] {
+/** Gives a function that cuts shapes to the mask. */
+export function maskOf(mask: Mask, box: Box, id: string): (content: readonly Shape[]) => Shape[] {
   const clip: Shape = {
     tag: 'clipPath',
     attributes: { id },
     children: [{ tag: 'path', attributes: { d: maskPath(mask, box) } }],
   };
-  return [{ tag: 'defs', attributes: {}, children: [clip] }, group({ clipPath: `url(#${id})` }, [content])];
+  const definition: Shape = { tag: 'defs', attributes: {}, children: [clip] };
+  const clipped = { clipPath: `url(#${id})` };
+  return (content) => [definition, group(clipped, content)];
 }
 
 export function drawPhoto(photo: Photo, wanted: Crop, box: Box): Shape {

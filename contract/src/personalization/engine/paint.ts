@@ -5,8 +5,8 @@ import { type Box, group, round, type Shape } from './shapes';
 const stops = new WeakMap<readonly string[], Shape[]>();
 
 /** Draws with an ink: a banded one gets a gradient that slants across `box`. */
-export function withInk(ink: Ink, box: Box, id: string, draw: (paint: string) => Shape): Shape[] {
-  if (typeof ink === 'string') return [draw(ink)];
+export function withInk(ink: Ink, box: Box, id: string, draw: (paint: string) => Shape[]): Shape[] {
+  if (typeof ink === 'string') return draw(ink);
   const children =
     stops.get(ink) ??
     ink.map((stopColor, index): Shape => ({
@@ -25,7 +25,7 @@ export function withInk(ink: Ink, box: Box, id: string, draw: (paint: string) =>
   };
   return [
     { tag: 'defs', attributes: {}, children: [{ tag: 'linearGradient', attributes, children }] },
-    draw(`url(#${id})`),
+    ...draw(`url(#${id})`),
   ];
 }
 
@@ -69,8 +69,8 @@ export function drawMotif(motif: Motif, box: Box, ink: Ink, id: string, fit = Ma
   const usesInk = motif.paths.some(({ fill, stroke }) => fill === 'ink' || stroke === 'ink');
   return group(
     { transform: `translate(${corner}) scale(${scale.toFixed(5)})` },
-    withInk(usesInk ? ink : 'none', { x: width / 2, y: height / 2, width, height }, id, (paint) =>
+    withInk(usesInk ? ink : 'none', { x: width / 2, y: height / 2, width, height }, id, (paint) => [
       paintMotif(motif, paint),
-    ),
+    ]),
   );
 }

@@ -30,10 +30,12 @@ export const OptionArt = memo(function OptionArt({ type, option, size }: Props) 
   const shapes = motif
     ? [drawMotif(motif, square, colors.ink, id)]
     : ink
-      ? withInk(ink, square, id, (fill) => ({
-          tag: 'path',
-          attributes: { d: disc, fill, stroke: colors.border, strokeWidth: 3 },
-        }))
+      ? withInk(ink, square, id, (fill) => [
+          {
+            tag: 'path',
+            attributes: { d: disc, fill, stroke: colors.border, strokeWidth: 3 },
+          },
+        ])
       : [];
   return <Drawing shapes={shapes} view={square} style={{ width: size, height: size }} />;
 });

@@ -1,6 +1,6 @@
 // The engine lives in contract. Its tests are here, beside the fonts and the rasterizer.
 import { motifSchema } from '@giftshop/contract/personalization/design';
-import { drawArea } from '@giftshop/contract/personalization/engine/draw';
+import { drawArea, drawDesign, prepareDesign } from '@giftshop/contract/personalization/engine/draw';
 import { validateForMaking } from '@giftshop/contract/personalization/engine/makeable';
 import { toSvg } from '@giftshop/contract/personalization/engine/shapes';
 import { inscribe } from '@giftshop/contract/personalization/engine/text-slots';
@@ -182,6 +182,71 @@ describe('lettering', () => {
     const run = openTypeface('Cinzel', fontFile('Cinzel')).shape('AVA', 0);
     vi.unstubAllGlobals();
     expect(run).toEqual(fonts.Cinzel.shape('AVA', 0));
+  });
+});
+
+describe('drawing again', () => {
+  const photoKey = 'snapshot';
+  const box = { x: 0, y: 0, width: 90, height: 90 };
+  const design = {
+    areas: [
+      areaOf([
+        line,
+        {
+          ...line,
+          kind: 'arc',
+          radius: 80,
+          sweep: 120,
+          side: 'top',
+          text: 'Est. {year|since}',
+          font: '{plain}',
+        },
+        { ...box, kind: 'motif', motif: 'charm-{charm}', ink: '{accent}' },
+        { ...box, kind: 'photo', mask: 'heart', photo: '{photo}', example: 'charm-{scene}' },
+      ]),
+      areaOf([{ ...line, kind: 'family', arrangement: 'grid', text: '{name#}', motif: 'charm-{charm#}' }]),
+    ],
+  };
+  const supplies = {
+    fonts,
+    motifs: { 'charm-star': optionMotif('charm-star'), 'charm-paw': optionMotif('charm-paw') },
+    photos: { [photoKey]: { href: 'photo.jpg', width: 900, height: 600 } },
+  };
+
+  it('gives what a first drawing gives, after any edits', () => {
+    const edit = (keys, values) =>
+      fc.tuple(fc.constantFrom(...keys), fc.constantFrom(undefined, '', ...values));
+    const edits = fc.oneof(
+      edit(['name', 'year', 'since', 'name1', 'name2', 'name8'], ['Al', 'Maximiliana']),
+      edit(['font', 'plain'], fontNames),
+      edit(['material', 'color', 'ink', 'accent'], ['Gold foil', 'Navy', 'Oak', '#123456']),
+      edit(['charm', 'scene', 'charm1', 'charm8'], ['Star', 'Paw']),
+      edit(['photo'], [photoKey, `${photoKey}#0.4,0.5,2,90`]),
+    );
+    const seen = new Set();
+    fc.assert(
+      fc.property(fc.array(edits, { minLength: 20, maxLength: 40 }), (steps) => {
+        const draw = prepareDesign(design, supplies);
+        const entered = new Map();
+        for (const [key, value] of steps) {
+          if (value === undefined) entered.delete(key);
+          else entered.set(key, value);
+          const values = Object.fromEntries(entered);
+          const drawn = JSON.stringify(draw(values));
+          expect(drawn).toBe(JSON.stringify(drawDesign(design, values, supplies)));
+          seen.add(drawn.includes('photo.jpg'));
+        }
+      }),
+      { seed: 7, numRuns: 40 },
+    );
+    expect(seen).toEqual(new Set([true, false]));
+  });
+
+  it('keeps the shapes of the slots that a key does not touch', () => {
+    const draw = prepareDesign(design, supplies);
+    const slotsFor = (name) => draw({ name, year: '2027', charm: 'Star' })[0].children[1].children;
+    const [before, after] = [slotsFor('Av'), slotsFor('Ava')];
+    expect(after.map((shape, index) => shape === before[index])).toEqual([false, true, true, true]);
   });
 });
 

@@ -1,5 +1,5 @@
 import type { SlotOf } from '@giftshop/contract/personalization/design';
-import { drawPhoto, masked, type Photo } from '@giftshop/contract/personalization/engine/masks';
+import { drawPhoto, maskOf, type Photo } from '@giftshop/contract/personalization/engine/masks';
 import { group } from '@giftshop/contract/personalization/engine/shapes';
 import { isLowPrintQuality, wholePhoto, type Crop } from '@giftshop/contract/personalization/photo';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function CroppedPhoto({
   const id = useDrawingId();
   const box = { x: 0, y: 0, width: frame.width, height: frame.height };
   const picture = drawPhoto(photo, crop, box);
-  const kept = masked(frame.mask, box, id, picture);
+  const kept = maskOf(frame.mask, box, id)([picture]);
   if (!surround) return <Drawing shapes={kept} view={box} style={style} />;
   const side = surroundOf(frame);
   return (
