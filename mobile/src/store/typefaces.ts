@@ -5,7 +5,7 @@ import greatVibes from '@expo-google-fonts/great-vibes/400Regular/GreatVibes_400
 import montserrat from '@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf';
 import notoEmoji from '@expo-google-fonts/noto-emoji/500Medium/NotoEmoji_500Medium.ttf';
 import playfairDisplay from '@expo-google-fonts/playfair-display/500Medium/PlayfairDisplay_500Medium.ttf';
-import type { Fonts, Typeface } from '@giftshop/contract/personalization/engine/run';
+import type { Fonts } from '@giftshop/contract/personalization/engine/run';
 import type { TypefaceName } from '@giftshop/contract/personalization/options';
 import { create } from 'zustand';
 import { readAsset } from '../services/device/assets';
@@ -23,19 +23,12 @@ const files: Record<TypefaceName, number> = {
 /** The workshop's fonts that have been opened so far. */
 export const useOpenTypefaces = create<Fonts>(() => ({}));
 
-/** A font reads a letter's outline and kerning when it first meets it, which should not be at a keystroke. */
-const alphabet = [
-  'abcdefghijklm',
-  'nopqrstuvwxyz',
-  'AaBeCiDoEnFrGuHlIsJaKeLiMa',
-  'NoOlPeQuRySaThUmViWiXaYvZo',
-];
-
 const requested = new Set<TypefaceName>();
 let lastTurn = Promise.resolve();
 
 /** Opening a font holds the thread for several frames, so fonts take turns and touches get in between. */
-const nextTurn = () => (lastTurn = lastTurn.then(() => new Promise((resolve) => setTimeout(resolve, 20))));
+export const nextTurn = () =>
+  (lastTurn = lastTurn.then(() => new Promise((resolve) => setTimeout(resolve, 20))));
 
 /** A font that fails to arrive is fetched again by the next call. */
 export async function loadTypeface(name: TypefaceName): Promise<void> {
@@ -51,22 +44,4 @@ export async function loadTypeface(name: TypefaceName): Promise<void> {
   } catch {
     requested.delete(name);
   }
-}
-
-const rehearsed = new Set<Typeface>();
-
-async function rehearse(typeface: Typeface): Promise<void> {
-  if (rehearsed.has(typeface)) return;
-  rehearsed.add(typeface);
-  for (const letters of alphabet) {
-    await nextTurn();
-    typeface.shape(letters, 0);
-  }
-}
-
-/** Readies every font for typing as it opens, until the function that this returns is called. */
-export function rehearseTypefaces(): () => void {
-  const rehearseAll = (fonts: Fonts) => Object.values(fonts).forEach((typeface) => void rehearse(typeface));
-  rehearseAll(useOpenTypefaces.getState());
-  return useOpenTypefaces.subscribe(rehearseAll);
 }

@@ -91,6 +91,7 @@ function breakAt(width: number, paragraphs: readonly Run[][], space: number): Ru
 
 /** The narrowest way to break into at most `count` lines, which also makes them even. */
 function balance(paragraphs: readonly Run[][], count: number, space: number): Run[] {
+  if (count === paragraphs.length) return paragraphs.map((words) => joinRuns(words, space));
   let [narrow, wide] = [0, paragraphs.flat().reduce((sum, word) => sum + word.advance + space, 0)];
   while (wide - narrow > 0.05) {
     const width = (narrow + wide) / 2;

@@ -15,6 +15,7 @@ import { DeliveryPromise } from './Delivery';
 import { openingStyleId, openingValues, useKeepDraft } from './draft';
 import { FormContext } from './form/context';
 import { Fields } from './form/Fields';
+import { RestsWhileTyping } from './form/RestsWhileTyping';
 import { useFormFor } from './form/useFormFor';
 import { CloseUp } from './preview/CloseUp';
 import { Gallery } from './preview/Gallery';
@@ -64,7 +65,11 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
       <ProductLayout
         {...refs}
         shown={{ productId, variantId: variant.id, title }}
-        gallery={<Gallery title={title} variant={variant} size={gallerySize} />}
+        gallery={
+          <RestsWhileTyping>
+            <Gallery title={title} variant={variant} size={gallerySize} />
+          </RestsWhileTyping>
+        }
         closeUp={hasForm && <CloseUp />}
         below={topIsDrawn && <About product={product} variant={variant} live={live} />}
         footer={

@@ -45,7 +45,7 @@ export function DateField({ field }: { field: Field }) {
   function change(part: Part, index: number, text: string) {
     const next = { ...parts, [part]: text.replace(/\D/g, '') };
     setTyped(next);
-    enter(form.store, { [field.id]: valueOf(next) });
+    enter(form.store, { [field.id]: valueOf(next) }, field.id);
     const grew = next[part].length > parts[part].length;
     const ended = !!next[part] && /[./-]$/.test(text);
     if (ended || (grew && next[part].length === digits[part])) inputs.current[index + 1]?.focus();
@@ -74,7 +74,10 @@ export function DateField({ field }: { field: Field }) {
               setInYear(part === 'year');
               form.onFocus(field.id);
             }}
-            onBlur={() => setInYear(false)}
+            onBlur={() => {
+              setInYear(false);
+              form.onBlur(field.id);
+            }}
             inputMode="numeric"
             autoComplete="off"
             containerStyle={{ flex: part === 'year' ? 3 : 2 }}

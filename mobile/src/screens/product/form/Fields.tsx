@@ -2,12 +2,12 @@ import { memberNumberOf, optionsOf, type Field } from '@giftshop/contract/person
 import { space } from '@giftshop/contract/tokens/scale';
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { rehearseTypefaces } from '../../../store/typefaces';
 import { ChoiceField } from './ChoiceField';
 import { useForm } from './context';
 import { DateField } from './DateField';
 import { FamilyFields } from './FamilyFields';
 import { PhotoField } from './PhotoField';
+import { rehearseTypefaces } from './rehearse';
 import { TypedField } from './TypedField';
 
 function controlFor(field: Field) {

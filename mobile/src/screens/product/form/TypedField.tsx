@@ -66,11 +66,13 @@ export function TypedField({ field, member, style }: Props) {
       aria-required={field.required}
       aside={optional ? t('common.optional') : undefined}
       counter={limited ? count : undefined}
-      placeholder={example && t('personalization.forExample', { example })}
+      // A browser restyles even a hidden placeholder at every key.
+      placeholder={example && !value ? t('personalization.forExample', { example }) : undefined}
       hint={optional && !value ? t('personalization.leftOff') : undefined}
       error={error}
       {...useInputText(field)}
       onFocus={() => form.onFocus(field.id)}
+      onBlur={() => form.onBlur(field.id)}
       autoCorrect={false}
       autoComplete="off"
       spellCheck={false}

@@ -18,6 +18,7 @@ export interface Form extends Subject, ReturnType<typeof rulesOf> {
   show: (fieldId: string) => void;
   /** For a field that takes the focus, which the keyboard might cover. */
   onFocus: (fieldId: string) => void;
+  onBlur: (fieldId: string) => void;
 }
 
 export const FormContext = createContext<Form | null>(null);

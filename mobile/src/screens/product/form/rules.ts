@@ -4,7 +4,11 @@ import type { Fonts } from '@giftshop/contract/personalization/engine/run';
 import { isStyling, optionsOf, type Field } from '@giftshop/contract/personalization/fields';
 import type { Artwork, Personalization } from '@giftshop/contract/personalization/schemas';
 import { validateFields, type Validation } from '@giftshop/contract/personalization/validate';
-import type { Personalized } from '@giftshop/contract/personalization/values';
+import {
+  previewValues,
+  type DesignValues,
+  type Personalized,
+} from '@giftshop/contract/personalization/values';
 
 export interface Subject {
   fields: readonly Field[];
@@ -13,6 +17,9 @@ export interface Subject {
   design: Design | undefined;
   locale: string;
 }
+
+/** No field takes more, and a pasted page would only slow the drawing. */
+const longestDrawn = 600;
 
 /** The rules of one style of a product. */
 export function rulesOf({ fields, artwork, design, locale }: Subject) {
@@ -32,6 +39,11 @@ export function rulesOf({ fields, artwork, design, locale }: Subject) {
     values: Object.fromEntries(fields.map((field) => [field.id, valueOf(field, values)])),
   });
 
+  function drawnOf(entered: Personalization): DesignValues {
+    const bounded = fields.map((field) => [field.id, valueOf(field, entered).slice(0, longestDrawn)]);
+    return previewValues({ fields, preset, locale, values: Object.fromEntries(bounded) });
+  }
+
   // Every field asks after every keystroke.
   let last: { values: Personalization; fonts: Fonts; result: Validation } | undefined;
   function check(values: Personalization, fonts: Fonts): Validation {
@@ -44,5 +56,5 @@ export function rulesOf({ fields, artwork, design, locale }: Subject) {
     return result;
   }
 
-  return { preset, valueOf, personalize, check };
+  return { preset, valueOf, personalize, drawnOf, check };
 }

@@ -11,16 +11,20 @@ export interface Entries {
   uploading: readonly string[];
   /** What only the server could find, until the field is changed. */
   refused: FieldErrors;
+  /** The field that is being typed in, until it is left or another is changed. */
+  typingIn?: string;
 }
 
-const frameMs = 17;
+/** Long enough for a key's own frame on a slow phone, and too short to notice. */
+const afterKeyMs = 60;
 
 export const forgive = (refused: FieldErrors, fieldIds: string[]): FieldErrors =>
   Object.fromEntries(Object.entries(refused).filter(([id]) => !fieldIds.includes(id)));
 
-const withChanges = (changes: Personalization) => (entries: Entries) => ({
+const withChanges = (changes: Personalization, typingIn?: string) => (entries: Entries) => ({
   values: { ...entries.values, ...changes },
   refused: forgive(entries.refused, Object.keys(changes)),
+  typingIn,
 });
 
 /**
@@ -42,12 +46,13 @@ export function createEntries(values: Personalization) {
       tell();
     },
     type(fieldId: string, text: string) {
-      current.setState(withChanges({ [fieldId]: text }));
-      requestAnimationFrame(() => setTimeout(tell, frameMs));
+      current.setState(withChanges({ [fieldId]: text }, fieldId));
+      setTimeout(tell, afterKeyMs);
     },
   };
 }
 
 export type EntriesStore = ReturnType<typeof createEntries>;
 
-export const enter = (store: EntriesStore, changes: Personalization) => store.setState(withChanges(changes));
+export const enter = (store: EntriesStore, changes: Personalization, typingIn?: string) =>
+  store.setState(withChanges(changes, typingIn));

@@ -42,7 +42,15 @@ export function useFormFor({
         scrollRef.current?.scrollTo({ y: Math.max(0, top - covered - space.sm) });
       });
     }
-    return { ...held, ...subject, ...rulesOf(subject), show, onFocus: followFocus ? show : () => undefined };
+    function onFocus(fieldId: string) {
+      held.store.setState({ typingIn: fieldId });
+      if (followFocus) show(fieldId);
+    }
+    // A phone may report the next field's focus first.
+    function onBlur(fieldId: string) {
+      if (held.store.getState().typingIn === fieldId) held.store.setState({ typingIn: undefined });
+    }
+    return { ...held, ...subject, ...rulesOf(subject), show, onFocus, onBlur };
   }, [held, fields, artwork, locale, fetched, covered, followFocus]);
 
   // Turning the device moves everything.

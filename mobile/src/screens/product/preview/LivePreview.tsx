@@ -1,11 +1,5 @@
 import { pictureUrl } from '@giftshop/contract/personalization/picture-urls';
-import type { Personalization } from '@giftshop/contract/personalization/schemas';
-import {
-  displayValue,
-  photoKeysOf,
-  previewValues,
-  type DesignValues,
-} from '@giftshop/contract/personalization/values';
+import { displayValue, photoKeysOf, type DesignValues } from '@giftshop/contract/personalization/values';
 import { createContext, memo, useCallback, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,17 +7,9 @@ import type { Follow } from '../../../components/personalization/Drawing';
 import { Preview, type PreviewProps } from '../../../components/personalization/Preview';
 import { Picture } from '../../../components/primitives/Picture';
 import { useOpenTypefaces } from '../../../store/typefaces';
-import { useForm, type Form } from '../form/context';
+import { useForm } from '../form/context';
 import { useSettledValues } from '../form/useSettledValues';
 import { StandingLabel, standingOf } from './Standing';
-
-/** No field takes more, and a pasted page would only slow the drawing. */
-const longestDrawn = 600;
-
-function drawnOf(entered: Personalization, personalize: Form['personalize']): DesignValues {
-  const bounded = Object.entries(entered).map(([id, value]) => [id, value.slice(0, longestDrawn)]);
-  return previewValues(personalize(Object.fromEntries(bounded)));
-}
 
 /** True around a preview that has been scrolled away, which can then wait for a pause in the typing. */
 export const OutOfSight = createContext(false);
@@ -37,14 +23,14 @@ interface Props extends Pick<PreviewProps, 'view' | 'style' | 'testID'> {
 export const LivePreview = memo(function LivePreview({ captioned, ...props }: Props) {
   const { t } = useTranslation();
   const form = useForm();
-  const { store, fields, artwork, design, locale, personalize, check } = form;
+  const { store, fields, artwork, design, locale, drawnOf, check } = form;
   const outOfSight = useContext(OutOfSight);
   const entered = useSettledValues(outOfSight);
   const validation = check(entered, useOpenTypefaces());
-  const drawn = useMemo(() => drawnOf(entered, personalize), [entered, personalize]);
+  const drawn = useMemo(() => drawnOf(entered), [entered, drawnOf]);
   const follow = useCallback<Follow<DesignValues>>(
-    (show) => store.onKey(({ values }) => show(drawnOf(values, personalize))),
-    [store, personalize],
+    (show) => store.onKey(({ values }) => show(drawnOf(values))),
+    [store, drawnOf],
   );
 
   const { given, examples, standing } = standingOf(form, validation);
