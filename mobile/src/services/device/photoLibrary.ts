@@ -13,6 +13,7 @@ export async function pickPhoto(): Promise<PickResult> {
     mimeType: mimeType ?? new File(uri).type,
     bytes: fileSize ?? new File(uri).size,
     measure: async () => ({ width, height }),
+    read: () => new File(uri).bytes(),
   };
 }
 

@@ -7,7 +7,8 @@ function describe(file: File): PickedPhoto {
     await image.decode();
     return { width: image.naturalWidth, height: image.naturalHeight };
   }
-  return { uri, mimeType: file.type, bytes: file.size, measure };
+  const read = async () => new Uint8Array(await file.arrayBuffer());
+  return { uri, mimeType: file.type, bytes: file.size, measure, read };
 }
 
 /** A browser has no photo permission to ask for. It refuses by not letting the page open its file picker. */

@@ -9,6 +9,7 @@ export interface PickedPhoto extends PhotoFile {
   bytes: number;
   /** Opens the photo if its size is not known yet, and fails if it cannot be opened. */
   measure: () => Promise<Size>;
+  read: () => Promise<Uint8Array>;
 }
 
 export type PickResult = PickedPhoto | 'cancelled' | 'denied';

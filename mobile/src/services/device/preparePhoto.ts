@@ -1,3 +1,4 @@
+import { isCutShort } from '@giftshop/contract/media/cut-short';
 import { maxPhotoBytes } from '@giftshop/contract/media/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { ApiError } from '../api/errors';
@@ -30,5 +31,6 @@ export async function preparePhoto(photo: PickedPhoto): Promise<PhotoFile> {
   const isHeic = heic.test(photo.mimeType);
   if (!isHeic && !/^image\/(jpe?g|png)$/.test(photo.mimeType)) throw refusal('notAPhoto');
   if (photo.bytes > maxPhotoBytes) throw refusal('photoTooLarge');
+  if (!isHeic && isCutShort(await photo.read())) throw refusal('damagedPhoto');
   return compress(photo).catch(() => Promise.reject(refusal(isHeic ? 'heicPhoto' : 'damagedPhoto')));
 }
