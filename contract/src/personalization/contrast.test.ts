@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { contrastOf, isHardToSee } from './contrast';
 
-const [navy, ivory] = ['#26385f', '#f3ead8'];
+const [navy, ivory, red] = ['#26385f', '#f3ead8', '#9c1f2a'];
 
 test('contrast is that of WCAG, either way round', () => {
   expect(contrastOf('#000000', 'White')).toBeCloseTo(21);
@@ -15,6 +15,9 @@ test.each([
   ['Gold foil', navy, false],
   ['White', ivory, true],
   ['Silver thread', ivory, true],
+  ['Red glitter', red, true],
+  ['Gold glitter', red, false],
+  ['Red glitter', ivory, false],
   ['Pink', ivory, false],
   ['Oak', ivory, false],
   ['White', undefined, false],

@@ -14,13 +14,11 @@ function luminanceOf(colour: string): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-/** From 1 to 21, between two inks or `#rrggbb` colours. Foil and thread count as the mean of their bands. */
+/** From 1 to 21, between two inks or `#rrggbb` colours. A banded ink counts as its median band: a few glints make no letter legible. */
 export function contrastOf(one: string, other: string): number | null {
   const levels = [one, other].flatMap((name) => {
-    const bands = [inkOf(name) ?? []].flat();
-    return bands.length > 0
-      ? bands.reduce((sum, band) => sum + luminanceOf(band), 0) / bands.length + 0.05
-      : [];
+    const bands = [inkOf(name) ?? []].flat().map((band) => luminanceOf(band) + 0.05);
+    return bands.sort((a, b) => a - b)[Math.floor(bands.length / 2)] ?? [];
   });
   return levels.length === 2 ? Math.max(...levels) / Math.min(...levels) : null;
 }
