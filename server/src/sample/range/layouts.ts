@@ -115,7 +115,7 @@ export const layouts: Layout[] = [
     arrange: (compose, name) => compose.keepsake(motif, headline(name), '{year}'),
   },
   {
-    id: 'birth-flower', showcase: true, title: phrase('THEME GOOD', 'GOOD mit Geburtsblume THEME'),
+    id: 'birth-flower', showcase: true, title: phrase('Birth Flower GOOD', 'GOOD mit Geburtsblume'),
     themeKind: 'birthFlower', questions: ['name', 'birthFlower', 'font'], weight: 2, surcharge: 2,
     fits: (shape) => holdsName(shape) && (isTiny(shape) || formatOf(shape) !== 'strip'),
     arrange: (compose, name, shape) => compose.emblem(picture(`${flowerOn(shape)}-{birthFlower}`), headline(name)),
@@ -144,7 +144,7 @@ export const layouts: Layout[] = [
     arrange: (compose, name) => compose.emblem(wreathAround([monogram, [0, 0, 0.52, 0.38]]), headline(name)),
   },
   {
-    id: 'birthstone', title: phrase('THEME GOOD', 'GOOD mit Geburtsstein in THEME-Farbe'),
+    id: 'birthstone', title: phrase('Birthstone GOOD', 'GOOD mit Geburtsstein'),
     themeKind: 'birthMonth', questions: ['name', 'birthMonth', 'font'], weight: 2, surcharge: 6, fits: isJewel,
     arrange: (compose, name) => compose.emblem(picture('stone-{birthMonth}', 0.7), headline(name)),
   },
@@ -187,12 +187,12 @@ export const layouts: Layout[] = [
     arrange: (compose) => compose.emblem(motif, (box) => monogram({ ...box, height: Math.round(box.height * 0.8) })),
   },
   {
-    id: 'zodiac', title: phrase('THEME GOOD', 'GOOD mit Sternzeichen THEME'),
+    id: 'zodiac', title: phrase('{Star Sign|Zodiac} GOOD', 'GOOD mit Sternzeichen'),
     themeKind: 'zodiac', questions: ['name', 'zodiac', 'font'], weight: 1.2, surcharge: 0, fits: holdsName,
     arrange: (compose, name, shape) => compose.emblem(hasSmallPrint(shape) ? signAmongStars : picture('zodiac-{zodiac}', 0.92), headline(name)),
   },
   {
-    id: 'charm', title: phrase('THEME GOOD', 'GOOD mit Symbol „THEME“'),
+    id: 'charm', title: phrase('Charm GOOD', 'GOOD mit Symbol'),
     themeKind: 'charm', questions: ['name', 'charm', 'font'], weight: 1.4, surcharge: 2,
     fits: (shape) => isTiny(shape) && holdsName(shape),
     arrange: (compose, name) => compose.emblem(picture('charm-{charm}', 0.82), headline(name)),

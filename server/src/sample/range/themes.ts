@@ -22,6 +22,8 @@ export interface Theme {
   /** A motif's id, or the option that the catalogue picture shows. */
   value: string;
   name: Phrase;
+  /** For a title, where the picture shows only one of the shopper's options. */
+  choice?: Phrase;
   wearers: Wearer[];
   /** The best-looking themes come first in a range, and so lead the trending lists. */
   showcase?: boolean;
@@ -188,7 +190,10 @@ const chosen: Theme[] = [
     wearers: ['woman', 'child', 'pet'],
     name: phrase(`${titleCase(value)} Charm`, german(value)),
   })),
-];
+].map((theme) => ({
+  ...theme,
+  choice: phrase(`(${titleCase(theme.value)} or Your Choice)`, `(${german(theme.value)} oder nach Wahl)`),
+}));
 
 /** For layouts whose only picture is the shopper's own. */
 const own: Theme = { kind: 'own', value: 'own', name: phrase('', ''), wearers: everyone };

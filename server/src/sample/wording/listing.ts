@@ -11,7 +11,7 @@ export function titleOf({ layout, theme, shapeId, season, dedication }: Idea, di
   const { names } = goodWording[shapeId];
   const good = names[ending.includes('Christmas') ? 'everyday' : season];
   const name = layout.title[dialect].replace('THEME', theme.name[dialect]).replace('GOOD', good[dialect]);
-  return `${name} ${ending}`.trimEnd();
+  return [name, ending, theme.choice?.[dialect]].filter(Boolean).join(' ');
 }
 
 const methods: Record<Shape['decoration'], Phrase> = {
