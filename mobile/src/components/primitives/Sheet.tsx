@@ -59,7 +59,7 @@ function Panel({ title, onClose, footer, scroll = true, children }: Omit<Props, 
         {scroll ? (
           <FittedScroll contentContainerStyle={styles.content}>{children}</FittedScroll>
         ) : (
-          <View style={styles.content}>{children}</View>
+          <View style={[styles.content, styles.shrinking]}>{children}</View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
@@ -88,6 +88,7 @@ const useStyles = makeStyles((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.sm },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
+  shrinking: { flexShrink: 1 },
   footer: {
     flexDirection: 'row',
     gap: space.sm,

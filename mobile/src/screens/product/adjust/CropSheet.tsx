@@ -41,7 +41,6 @@ export function CropSheet({ photo, frame, initialCrop, onDone }: Props) {
       footer={footer}
     >
       <Stage
-        reserved={430}
         onMove={(across, down) => change((from) => moveCrop(from, across * side, down * side, photo, frame))}
         onZoom={(factor) => change(({ zoom }) => ({ zoom: zoom * factor }))}
         onTurn={(degrees) => change(({ rotation }) => ({ rotation: rotation + degrees }))}

@@ -8,7 +8,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/primitives/IconButton';
@@ -21,24 +21,23 @@ const useGestures = lazyPart(() => import('./Gestures'));
 
 const step = { move: 0.06, zoom: 1.25, turn: 5 };
 
-interface Props extends Adjustments {
-  /** The height that the rest of the sheet needs. */
-  reserved: number;
-  children: ReactNode;
-}
-
 /** A square picture to move, zoom and turn, by gesture or by button. */
-export function Stage({ reserved, children, ...adjustments }: Props) {
+export function Stage({ children, ...adjustments }: Adjustments & { children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const window = useWindowDimensions();
   const Gestures = useGestures().part?.Gestures;
   const widest = Math.min(window.width, columnWidth.narrow) - 2 * space.md;
-  const size = Math.min(widest, Math.max(140, window.height - reserved));
+  // It takes the height that the rest of the sheet leaves.
+  const [size, setSize] = useState(widest);
   const { onMove, onZoom, onTurn } = adjustments;
   return (
     <View style={styles.stage}>
-      <View testID="stage" style={[styles.picture, { width: size, height: size }]}>
+      <View
+        testID="stage"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.height)}
+        style={[styles.picture, { width: size, height: widest }]}
+      >
         {children}
         {Gestures && <Gestures size={size} {...adjustments} />}
       </View>
@@ -102,8 +101,14 @@ export function Stage({ reserved, children, ...adjustments }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  stage: { alignItems: 'center', gap: space.sm },
-  picture: { overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.night },
+  stage: { flexShrink: 1, alignItems: 'center', gap: space.sm },
+  picture: {
+    flexShrink: 1,
+    minHeight: 96,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    backgroundColor: colors.night,
+  },
   tools: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
   group: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.inset },
 }));

@@ -25,7 +25,6 @@ export function ZoomSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet visible scroll={false} title={t('personalization.preview.closeUp')} onClose={onClose}>
       <Stage
-        reserved={280}
         onMove={(across, down) =>
           change(({ x, y, width }) => ({ x: x - across * width, y: y - down * width }))
         }
