@@ -43,5 +43,13 @@ export function memberNumberOf(field: Field): number | null {
   return digit ? Number(digit) : null;
 }
 
+/** Each member's fields, in order; none unless there are several members. */
+export function familyOf(fields: readonly Field[]): Field[][] {
+  const numbers = [...new Set(fields.flatMap((field) => memberNumberOf(field) ?? []))].sort();
+  return numbers.length < 2
+    ? []
+    : numbers.map((number) => fields.filter((field) => memberNumberOf(field) === number));
+}
+
 export const isFamilySet = (fields: readonly Field[]) =>
   fields.some((field) => (memberNumberOf(field) ?? 0) > 1);

@@ -1,5 +1,6 @@
 import type { LineItem } from '@giftshop/contract/cart/schemas';
 import { madeValues, photoKeysOf } from '@giftshop/contract/personalization/values';
+import { closeUpOf } from '@giftshop/contract/personalization/views';
 import { radius } from '@giftshop/contract/tokens/scale';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +10,17 @@ import { useColors } from '../../theme/theme';
 import { Picture } from '../primitives/Picture';
 import { Preview } from './Preview';
 
-interface Props {
+export interface LinePictureProps {
   line: Pick<LineItem, 'artwork' | 'fields' | 'personalization' | 'imageUrl'>;
   size: number;
   /** Where it may differ from the current site's, as on an order. */
   locale?: string;
+  /** Shows the print area instead of the whole product. */
+  closeUp?: boolean;
 }
 
 /** A line of a cart or an order with the shopper's own values, and never the shop's example. */
-export function LinePicture({ line, size, locale }: Props) {
+export function LinePicture({ line, size, locale, closeUp }: LinePictureProps) {
   const { artwork, fields, personalization: values, imageUrl } = line;
   const { t } = useTranslation();
   const site = useSite();
@@ -35,6 +38,7 @@ export function LinePicture({ line, size, locale }: Props) {
       blank={artwork.blank}
       values={made}
       photoKeys={photoKeysOf(fields, values)}
+      view={closeUp && design ? closeUpOf(design, 1) : undefined}
       pictureWidth={size > 140 ? 1000 : 400}
       label={t('personalization.picture')}
       style={frame}

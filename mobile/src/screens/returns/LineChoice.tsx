@@ -29,7 +29,7 @@ export function LineChoice({ line, locale, selected, onToggle }: Props) {
       style={styles.line}
     >
       <Icon icon={selected ? CircleCheck : Circle} color={selected ? 'ink' : 'muted'} active={selected} />
-      <GiftLine line={line} size={64} quantity={line.quantity} locale={locale} />
+      <GiftLine line={line} size={64} quantity={line.quantity} locale={locale} inButton />
     </Tappable>
   );
 }

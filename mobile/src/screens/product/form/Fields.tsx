@@ -1,4 +1,4 @@
-import { memberNumberOf, optionsOf, type Field } from '@giftshop/contract/personalization/fields';
+import { familyOf, optionsOf, type Field } from '@giftshop/contract/personalization/fields';
 import { space } from '@giftshop/contract/tokens/scale';
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,19 +16,11 @@ function controlFor(field: Field) {
   return field.type === 'date' ? DateField : TypedField;
 }
 
-/** Each member's fields, in order; none unless there are several members. */
-function membersOf(fields: readonly Field[]): Field[][] {
-  const numbers = [...new Set(fields.flatMap((field) => memberNumberOf(field) ?? []))].sort();
-  return numbers.length < 2
-    ? []
-    : numbers.map((number) => fields.filter((field) => memberNumberOf(field) === number));
-}
-
 /** A control for each of the product's fields. */
 export const Fields = memo(function Fields() {
   const { fields, places } = useForm();
   useEffect(rehearseTypefaces, []);
-  const members = membersOf(fields);
+  const members = familyOf(fields);
   const family = members.flat();
   return (
     <View style={styles.fields}>
