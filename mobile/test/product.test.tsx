@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Linking } from 'react-native';
 import { Product } from '../src/screens/product/Product';
 import { draftOf, dropDraft } from '../src/store/productDrafts';
 import { endSession, startSession } from '../src/store/session';
@@ -139,6 +139,18 @@ test('a draft survives signing in and goes at sign-out', async () => {
   expect(draftOf('p')?.values).toEqual({ name: 'Ava' });
   endSession();
   expect(draftOf('p')).toBeUndefined();
+});
+
+test('Add to cart gives way only to a keyboard that leaves no room for the field', async () => {
+  await openProduct([field('name', 'Name')]);
+  function barShowsAfter(event, freeHeight) {
+    const endCoordinates = { height: Dimensions.get('window').height - freeHeight, screenY: freeHeight };
+    act(() => DeviceEventEmitter.emit(event, { endCoordinates }));
+    return !!screen.queryByRole('button', { name: 'Add to cart' });
+  }
+  expect(barShowsAfter('keyboardDidShow', 900)).toBe(true);
+  expect(barShowsAfter('keyboardDidShow', 315)).toBe(false);
+  expect(barShowsAfter('keyboardDidHide', 315)).toBe(true);
 });
 
 test('Acceptance check 10: with photo permission denied, Add photo shows the Settings prompt', async () => {

@@ -93,7 +93,7 @@ test('the newest person’s chip is in sight, a long name gets a hint, and a fai
   await expect(card.locator('img + svg path')).toHaveCount(0);
 });
 
-test('looking at a gift for someone else leaves its draft as it was', async ({ page, t }) => {
+test('a gift keeps a draft for each person', async ({ page, t }) => {
   const { id } = await addProduct(t.shop, { fields: [name] });
   async function reopenFor(chosenId: string | null) {
     const state = { people: [{ id: 'wren', name: 'Wren', birthMonth: null }], chosenId };
@@ -106,6 +106,16 @@ test('looking at a gift for someone else leaves its draft as it was', async ({ p
   await openApp(page, t, `/product/${id}`);
   await textbox(page, 'Name').fill('Tom');
   await expect(page.getByText('3/14')).toBeVisible();
+  await reopenFor('wren');
+  await expect(textbox(page, 'Name')).toHaveValue('Wren');
+  await textbox(page, 'Name').fill('Wrenny');
+  await expect(page.getByText('6/14')).toBeVisible();
+  await reopenFor(null);
+  await expect(textbox(page, 'Name')).toHaveValue('Tom');
+  await reopenFor('wren');
+  await expect(textbox(page, 'Name')).toHaveValue('Wrenny');
+  await button(page, 'Add to cart').click();
+  await expect(page.getByText('Added to cart')).toBeVisible();
   await reopenFor('wren');
   await expect(textbox(page, 'Name')).toHaveValue('Wren');
   await reopenFor(null);

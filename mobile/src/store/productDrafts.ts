@@ -14,21 +14,27 @@ export interface Draft {
   personId: string | undefined;
 }
 
-/** Forms that were begun and not added to the cart, newest first. */
+/** Forms that were begun and not added to the cart, newest first: one for each product and person. */
 const useDrafts = createPersistedStore('productDrafts', { drafts: [] as Draft[] });
 
 onShopperLeft(() => useDrafts.setState({ drafts: [] }));
 
-const draftsBut = (productId: string) =>
-  useDrafts.getState().drafts.filter((draft) => draft.productId !== productId);
+const draftsBut = (productId: string, personId: string | undefined) =>
+  useDrafts.getState().drafts.filter((draft) => draft.productId !== productId || draft.personId !== personId);
 
-export const draftOf = (productId: string) =>
-  useDrafts.getState().drafts.find((draft) => draft.productId === productId);
+/** The draft that was begun for this person, else the product's newest. */
+export function draftOf(productId: string, personId?: string): Draft | undefined {
+  const drafts = useDrafts.getState().drafts.filter((draft) => draft.productId === productId);
+  return drafts.find((draft) => draft.personId === personId) ?? drafts[0];
+}
 
 export function saveDraft(draft: Draft): void {
   const entries = Object.entries(draft.values).map(([id, value]) => [id, value.slice(0, maxValueLength)]);
   const bounded = { ...draft, values: Object.fromEntries(entries) };
-  useDrafts.setState({ drafts: [bounded, ...draftsBut(draft.productId)].slice(0, maxDrafts) });
+  useDrafts.setState({
+    drafts: [bounded, ...draftsBut(draft.productId, draft.personId)].slice(0, maxDrafts),
+  });
 }
 
-export const dropDraft = (productId: string) => useDrafts.setState({ drafts: draftsBut(productId) });
+export const dropDraft = (productId: string, personId?: string) =>
+  useDrafts.setState({ drafts: draftsBut(productId, personId) });

@@ -15,6 +15,8 @@ interface Props extends Omit<HeaderProps, 'tab'> {
   toolbar?: ReactNode;
   /** The main action, pinned above the safe area and the keyboard. */
   footer?: ReactNode;
+  /** Hides the footer for a while, and keeps its state. */
+  footerAway?: boolean;
   /** False when the content is its own list; it then gets no padding either. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -31,6 +33,7 @@ export function Screen({
   header,
   toolbar,
   footer,
+  footerAway,
   scroll = true,
   scrollRef,
   scrollProps,
@@ -72,7 +75,7 @@ export function Screen({
         <View style={[column, styles.fill]}>{children}</View>
       )}
       {!!footer && (
-        <View style={[styles.bottom, { paddingBottom: bottom }]}>
+        <View style={[styles.bottom, { paddingBottom: bottom }, footerAway && styles.away]}>
           <FittedScroll contentContainerStyle={[column, styles.footer]}>{footer}</FittedScroll>
         </View>
       )}
@@ -94,5 +97,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  away: { display: 'none' },
   footer: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
 }));

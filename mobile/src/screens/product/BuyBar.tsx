@@ -23,7 +23,7 @@ import { styleOfLine } from './lines';
 
 const names = new Set<FieldType>(['name', 'petName', 'initials']);
 /** These belong to the person, so the next gift must not inherit them. */
-const ofOnePerson = new Set<FieldType>([...names, 'birthMonth', 'birthFlower', 'zodiac']);
+const ofOnePerson = new Set<FieldType>([...names, 'date', 'birthMonth', 'birthFlower', 'zodiac']);
 
 /** With large text, what does not fit takes a row of its own. */
 const useGrow = () => (useCramped() ? styles.growOrWrap : styles.grow);
@@ -47,6 +47,7 @@ function Added({ onAnother }: { onAnother: () => void }) {
     if (!name) return;
     const theirs = fields.filter(({ type }) => ofOnePerson.has(type));
     enter(store, Object.fromEntries(theirs.map(({ id }) => [id, ''])));
+    store.setState(({ restarts }) => ({ restarts: restarts + 1 }));
     inputs.get(name.id)?.focus();
     show(name.id);
   }

@@ -1,6 +1,5 @@
 import type { LineItem } from '@giftshop/contract/cart/schemas';
 import type { Personalization } from '@giftshop/contract/personalization/schemas';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,12 +10,14 @@ import { Button } from '../../components/primitives/Button';
 import { Card } from '../../components/primitives/Card';
 import { goBack } from '../../navigation/root';
 import { haptics } from '../../services/device/haptics';
-import { confirm, toast } from '../../store/overlays';
+import { toast } from '../../store/overlays';
 import { FormContext, useForm } from './form/context';
 import { Fields } from './form/Fields';
 import { SubmitError, useSubmit } from './form/submit';
 import { useFormFor } from './form/useFormFor';
 import { CloseUp } from './preview/CloseUp';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
+import { useKeyboardCrowds } from './useKeyboardCrowds';
 
 interface Props {
   line: LineItem;
@@ -32,22 +33,16 @@ interface Props {
 
 function SaveButton({ line, changed, closed, onSave }: Omit<Props, 'locale' | 'children'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { store, fields } = useForm();
-  const edited = useStore(store, ({ values }) =>
-    fields.some(({ id }) => (values[id] ?? '') !== (line.personalization[id] ?? '')),
+  const edited = useStore(
+    store,
+    ({ values, uploading }) =>
+      uploading.length > 0 ||
+      fields.some(({ id }) => (values[id] ?? '') !== (line.personalization[id] ?? '')),
   );
   const saved = useRef(false);
 
-  usePreventRemove(!closed && (edited || !!changed), async ({ data }) => {
-    const question = {
-      title: t('product.edit.discardTitle'),
-      confirmLabel: t('product.edit.discard'),
-      cancelLabel: t('product.edit.keepEditing'),
-      destructive: true,
-    };
-    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
-  });
+  useAskBeforeLeaving(!closed && (edited || !!changed), t('product.edit.discardTitle'), () => saved.current);
 
   const submission = useSubmit(async (values) => {
     await onSave(values);
@@ -86,6 +81,7 @@ export function LineEditor({ locale, children, ...saving }: Props) {
         title={t('product.edit.title')}
         toolbar={<CloseUp testID="live-preview" />}
         footer={<SaveButton {...saving} />}
+        footerAway={useKeyboardCrowds()}
         scrollRef={scrollRef}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -14,6 +14,7 @@ import { columnWidth, hairline, makeStyles } from '../../theme/theme';
 import { closeUpHeight } from './preview/CloseUp';
 import { OutOfSight } from './preview/LivePreview';
 import { ProductActions, TopBar, topBarHeight, type Shown } from './TopBar';
+import { useKeyboardCrowds } from './useKeyboardCrowds';
 
 const twoColumnsFrom = 820;
 
@@ -87,6 +88,7 @@ export function ProductLayout({
       actions={<ProductActions {...shown} />}
       scroll={false}
       footer={!wide && footer}
+      footerAway={useKeyboardCrowds()}
     >
       {/* First in the reading order, though it lies on top. */}
       {!wide && (

@@ -3,16 +3,16 @@ import { radius, space } from '@giftshop/contract/tokens/scale';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Notice } from '../../components/primitives/Notice';
 import { Text } from '../../components/primitives/Text';
 import { useRecordView } from '../../hooks/suggestions';
 import { removeFromWishlist } from '../../hooks/wishlist';
-import { dropDraft } from '../../store/productDrafts';
 import { useSite } from '../../store/site';
 import { About } from './About';
 import { BuyBar } from './BuyBar';
 import { DeliveryPromise } from './Delivery';
-import { openingStyleId, openingValues, useKeepDraft } from './draft';
+import { finishDraft, openingStyleId, openingValues, useKeepDraft } from './draft';
 import { FormContext } from './form/context';
 import { Fields } from './form/Fields';
 import { RestsWhileTyping } from './form/RestsWhileTyping';
@@ -23,6 +23,7 @@ import { PriceBlock } from './PriceBlock';
 import { ProductLayout, useMeasures } from './ProductLayout';
 import { Section } from './Section';
 import { Styles } from './Styles';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 
 interface Props {
   product: Product;
@@ -50,11 +51,13 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
   });
   useKeepDraft(form.store, variant);
   useRecordView(productId);
+  const uploading = useStore(form.store, ({ uploading }) => uploading.length > 0);
+  useAskBeforeLeaving(uploading, t('personalization.photo.leaveUploading'));
   // The picture, the price and the button do not wait for what lies under them.
   const topIsDrawn = useDeferredValue(true, false);
 
   function onAdded(outcome: 'saved' | 'queued') {
-    dropDraft(productId);
+    finishDraft(productId);
     if (fromWishlist && outcome === 'saved') void removeFromWishlist(productId);
   }
 

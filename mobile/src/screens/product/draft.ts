@@ -2,20 +2,25 @@ import type { Product, Variant } from '@giftshop/contract/catalog/schemas';
 import { formValuesFor, unknownBirth } from '@giftshop/contract/personalization/person';
 import type { Personalization } from '@giftshop/contract/personalization/schemas';
 import { useEffect } from 'react';
-import { draftOf, saveDraft } from '../../store/productDrafts';
+import { draftOf, dropDraft, saveDraft } from '../../store/productDrafts';
 import { chosenPerson } from '../../store/people';
 import type { EntriesStore } from './form/state';
+
+const openDraft = (productId: string) => draftOf(productId, chosenPerson()?.id);
+
+/** With nobody chosen, the shopper goes on with the draft that is open, whomever it was begun for. */
+const ownerOf = (productId: string) => chosenPerson()?.id ?? openDraft(productId)?.personId;
 
 /** The style of the draft, else the one that was linked to, else the first that can be had. */
 export function openingStyleId({ id, variants }: Product, linkedId: string | undefined): string | undefined {
   const available = (variantId: string | undefined) =>
     variants.find((variant) => variant.id === variantId && variant.stock !== 0)?.id;
-  return available(draftOf(id)?.variantId) ?? linkedId ?? variants.find(({ stock }) => stock !== 0)?.id;
+  return available(openDraft(id)?.variantId) ?? linkedId ?? variants.find(({ stock }) => stock !== 0)?.id;
 }
 
 /** The draft. If the shopper has turned to another person since, that person's name replaces its own. */
 export function openingValues({ id, fields }: Product, { artwork }: Variant): Personalization {
-  const draft = draftOf(id);
+  const draft = openDraft(id);
   const person = chosenPerson();
   if (!person || draft?.personId === person.id) return draft?.values ?? {};
   const theirs = formValuesFor(person, fields, artwork?.preset);
@@ -27,10 +32,9 @@ export function openingValues({ id, fields }: Product, { artwork }: Variant): Pe
 export function useKeepDraft(store: EntriesStore, { productId, id: variantId }: Variant): void {
   useEffect(() => {
     const save = () =>
-      saveDraft({ productId, variantId, values: store.getState().values, personId: chosenPerson()?.id });
-    // Its entries stay until they are edited, also under another person's name.
-    const draft = draftOf(productId);
-    if (draft) saveDraft({ ...draft, variantId });
+      saveDraft({ productId, variantId, values: store.getState().values, personId: ownerOf(productId) });
+    const draft = openDraft(productId);
+    if (draft && draft.personId === ownerOf(productId)) saveDraft({ ...draft, variantId });
     const unsubscribe = store.subscribe((now, before) => now.values === before.values || save());
     return () => {
       // The last key may not have been told yet.
@@ -39,3 +43,6 @@ export function useKeepDraft(store: EntriesStore, { productId, id: variantId }: 
     };
   }, [store, productId, variantId]);
 }
+
+/** Other people's drafts of the product stay. */
+export const finishDraft = (productId: string) => dropDraft(productId, ownerOf(productId));

@@ -30,6 +30,14 @@ function orderIn(locale: string): Part[] {
   return (Object.keys(marks) as Part[]).sort((a, b) => written.indexOf(marks[a]) - written.indexOf(marks[b]));
 }
 
+/** A whole date, as it is pasted: in the site's order, or with the year first. */
+function wholeDateIn(text: string, locale: string): Partial<Parts> | undefined {
+  const [, ...numbers] = /^\D*(\d+)\D+(\d+)\D+(\d+)\D*$/.exec(text) ?? [];
+  if (!numbers[0]) return undefined;
+  const order = numbers[0].length === digits.year ? Object.keys(digits) : orderIn(locale);
+  return Object.fromEntries(order.map((part, index) => [part, numbers[index]]));
+}
+
 /** Day, month and year in the site's order. For a date years back, typing beats paging through a calendar. */
 export function DateField({ field }: { field: Field }) {
   const { t } = useTranslation();
@@ -43,9 +51,11 @@ export function DateField({ field }: { field: Field }) {
   const inputs = useRef<(TextFieldHandle | null)[]>([]);
 
   function change(part: Part, index: number, text: string) {
-    const next = { ...parts, [part]: text.replace(/\D/g, '') };
+    const whole = wholeDateIn(text, form.locale);
+    const next = { ...parts, [part]: text.replace(/\D/g, ''), ...whole };
     setTyped(next);
     enter(form.store, { [field.id]: valueOf(next) }, field.id);
+    if (whole) return;
     const grew = next[part].length > parts[part].length;
     const ended = !!next[part] && /[./-]$/.test(text);
     if (ended || (grew && next[part].length === digits[part])) inputs.current[index + 1]?.focus();

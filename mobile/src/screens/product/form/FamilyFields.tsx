@@ -88,6 +88,10 @@ export function FamilyFields({ members }: { members: Field[][] }) {
   const count = Math.max(least, filled, opened);
   // A row stays while its name is being retyped.
   if (opened < count) setOpened(count);
+  useEffect(
+    () => store.subscribe((now, before) => now.restarts === before.restarts || setOpened(0)),
+    [store],
+  );
 
   const [newest, setNewest] = useState<{ id: string | undefined }>();
   useEffect(() => inputs.get(newest?.id ?? '')?.focus(), [newest, inputs]);

@@ -11,6 +11,8 @@ export interface Entries {
   uploading: readonly string[];
   /** What only the server could find, until the field is changed. */
   refused: FieldErrors;
+  /** How often the form has been cleared for another gift. */
+  restarts: number;
   /** The field that is being typed in, until it is left or another is changed. */
   typingIn?: string;
 }
@@ -32,7 +34,13 @@ const withChanges = (changes: Personalization, typingIn?: string) => (entries: E
  * the preview's lettering and little else. Checks, counters and the draft follow when it has been painted.
  */
 export function createEntries(values: Personalization) {
-  const current = createStore<Entries>(() => ({ values, submitted: false, uploading: [], refused: {} }));
+  const current = createStore<Entries>(() => ({
+    values,
+    submitted: false,
+    uploading: [],
+    refused: {},
+    restarts: 0,
+  }));
   const told = createStore(current.getState);
   const tell = () => told.setState(current.getState(), true);
   return {

@@ -16,6 +16,8 @@ interface Options extends Omit<Subject, 'design'> {
   followFocus?: boolean;
 }
 
+const scrollMs = 700;
+
 /** Put `scrollRef` on the page's ScrollView and `contentRef` on a view around all of its content. */
 export function useFormFor({
   fields,
@@ -36,15 +38,21 @@ export function useFormFor({
 
   const form = useMemo((): Form => {
     const subject = { fields, artwork, locale, design: artwork ? fetched : plainDesign(fields) };
-    function show(fieldId: string) {
+    function show(fieldId: string, animated = true) {
       if (!contentRef.current) return;
       held.places.get(fieldId)?.measureLayout(contentRef.current, (_left, top) => {
-        scrollRef.current?.scrollTo({ y: Math.max(0, top - covered - space.sm) });
+        scrollRef.current?.scrollTo({ y: Math.max(0, top - covered - space.sm), animated });
       });
     }
     function onFocus(fieldId: string) {
       held.store.setState({ typingIn: fieldId });
-      if (followFocus) show(fieldId);
+      if (!followFocus) return;
+      show(fieldId);
+      // A key ends a smooth scroll wherever it has got to.
+      const stop = held.store.subscribe((now, before) => {
+        if (now.values !== before.values && now.typingIn === fieldId) show(fieldId, false);
+      });
+      setTimeout(stop, scrollMs);
     }
     // A phone may report the next field's focus first.
     function onBlur(fieldId: string) {

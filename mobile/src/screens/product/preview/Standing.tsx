@@ -17,6 +17,7 @@ import { isUnfinished, useForm, type Form } from '../form/context';
 const looks = {
   example: { icon: PenLine, color: 'ink' },
   partly: { icon: PenLine, color: 'ink' },
+  unfinished: { icon: PenLine, color: 'ink' },
   text: { icon: PenLine, color: 'ink' },
   problem: { icon: TriangleAlert, color: 'danger' },
   yours: { icon: Check, color: 'success' },
@@ -37,7 +38,8 @@ export function standingOf({ fields, artwork }: Form, { values, errors }: Valida
   function standing(): Standing {
     if (!Object.values(errors).every(isUnfinished)) return 'problem';
     if (!artwork) return 'text';
-    if (examples.length === 0) return 'yours';
+    // An added member has no example to stand in for a missing flower.
+    if (examples.length === 0) return visible.some(({ id }) => errors[id]) ? 'unfinished' : 'yours';
     return given.length > 0 ? 'partly' : 'example';
   }
   return { given, examples, standing: standing() };
