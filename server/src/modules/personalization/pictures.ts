@@ -20,7 +20,9 @@ import { designOf, suppliesFor } from './library';
 
 const cacheOf = perShop(() => byteCache<Buffer>(48, (bytes) => bytes.length));
 
-const webp = { quality: 84, effort: 2 };
+// Most pictures are drawn while a shopper waits. The least effort saves a sixth of that time for a sixth more bytes.
+const pictureWebp = { quality: 82, effort: 0 };
+const layerWebp = { quality: 84, effort: 2 };
 
 /** In whole pixels of the full-size blank, and not so close that it blurs. */
 function closeUp(design: Design): Box {
@@ -73,7 +75,7 @@ async function renderPicture(
       input: view === 'detail' ? await framed(lighting).png({ compressionLevel: 0 }).toBuffer() : lighting,
     });
   }
-  return framed(base).composite(overlays).removeAlpha().webp(webp).toBuffer();
+  return framed(base).composite(overlays).removeAlpha().webp(pictureWebp).toBuffer();
 }
 
 export const pictureOf = (shop: Shop, artwork: Artwork, view: PictureView, width: PictureWidth) =>
@@ -85,7 +87,7 @@ async function renderLayer(shop: Shop, blank: string, layer: BlankLayer, width: 
   const { base, lighting } = await blankOf(shop, blank, width);
   const clear = { create: { width: 1, height: 1, channels: 4, background: 'transparent' } } as const;
   const bytes = layer === 'blank' ? base : lighting;
-  return (bytes ? sharp(bytes) : sharp(clear)).webp(webp).toBuffer();
+  return (bytes ? sharp(bytes) : sharp(clear)).webp(layerWebp).toBuffer();
 }
 
 export const layerOf = (shop: Shop, blank: string, layer: BlankLayer, width: PictureWidth) =>
