@@ -34,6 +34,7 @@ export function useFormFor({
   }));
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const scrollsUntil = useRef(0);
   const fetched = useDesign(artwork?.designId).data;
 
   const form = useMemo((): Form => {
@@ -48,11 +49,7 @@ export function useFormFor({
       held.store.setState({ typingIn: fieldId });
       if (!followFocus) return;
       show(fieldId);
-      // A key ends a smooth scroll wherever it has got to.
-      const stop = held.store.subscribe((now, before) => {
-        if (now.values !== before.values && now.typingIn === fieldId) show(fieldId, false);
-      });
-      setTimeout(stop, scrollMs);
+      scrollsUntil.current = performance.now() + scrollMs;
     }
     // A phone may report the next field's focus first.
     function onBlur(fieldId: string) {
@@ -60,6 +57,16 @@ export function useFormFor({
     }
     return { ...held, ...subject, ...rulesOf(subject), show, onFocus, onBlur };
   }, [held, fields, artwork, locale, fetched, covered, followFocus]);
+
+  // A key ends a smooth scroll wherever it has got to.
+  useEffect(
+    () =>
+      form.store.subscribe(({ values, typingIn }, before) => {
+        if (typingIn && values !== before.values && performance.now() < scrollsUntil.current)
+          form.show(typingIn, false);
+      }),
+    [form],
+  );
 
   // Turning the device moves everything.
   const showFocused = useEffectEvent(() =>
