@@ -15,14 +15,15 @@ import sharp, { type OverlayOptions } from 'sharp';
 import { perShop, type Shop } from '../../shop/shop';
 import { byteCache } from '../media/byte-cache';
 import { pictureLane } from '../media/image-work';
+import { cardSize } from '../media/public-pictures';
 import { blankOf } from './blanks';
 import { designOf, suppliesFor } from './library';
 
 const cacheOf = perShop(() => byteCache<Buffer>(48, (bytes) => bytes.length));
 
-// Most pictures are drawn while a shopper waits. The least effort saves a sixth of that time for a sixth more bytes.
-const pictureWebp = { quality: 82, effort: 0 };
-const layerWebp = { quality: 84, effort: 2 };
+const fineWebp = { quality: 84, effort: 2 };
+/** Cards are drawn by the dozen. This saves a sixth of their time for a sixth more bytes, but would show when large. */
+const quickWebp = { quality: 82, effort: 0 };
 
 /** In whole pixels of the full-size blank, and not so close that it blurs. */
 function closeUp(design: Design): Box {
@@ -75,7 +76,8 @@ async function renderPicture(
       input: view === 'detail' ? await framed(lighting).png({ compressionLevel: 0 }).toBuffer() : lighting,
     });
   }
-  return framed(base).composite(overlays).removeAlpha().webp(pictureWebp).toBuffer();
+  const webp = width > cardSize ? fineWebp : quickWebp;
+  return framed(base).composite(overlays).removeAlpha().webp(webp).toBuffer();
 }
 
 export const pictureOf = (shop: Shop, artwork: Artwork, view: PictureView, width: PictureWidth) =>
@@ -87,7 +89,7 @@ async function renderLayer(shop: Shop, blank: string, layer: BlankLayer, width: 
   const { base, lighting } = await blankOf(shop, blank, width);
   const clear = { create: { width: 1, height: 1, channels: 4, background: 'transparent' } } as const;
   const bytes = layer === 'blank' ? base : lighting;
-  return (bytes ? sharp(bytes) : sharp(clear)).webp(layerWebp).toBuffer();
+  return (bytes ? sharp(bytes) : sharp(clear)).webp(fineWebp).toBuffer();
 }
 
 export const layerOf = (shop: Shop, blank: string, layer: BlankLayer, width: PictureWidth) =>
