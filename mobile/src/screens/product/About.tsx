@@ -14,7 +14,6 @@ import { attachDesignDraft } from '../../store/support';
 import { useOpenTypefaces } from '../../store/typefaces';
 import { ShippingRows } from './Delivery';
 import { useForm } from './form/context';
-import { RestsWhileTyping } from './form/RestsWhileTyping';
 import { Section } from './Section';
 
 interface Props {
@@ -53,9 +52,7 @@ export const About = memo(function About({ product, variant, live }: Props) {
             onPress={askForDesign}
           />
         </RowGroup>
-        <RestsWhileTyping>
-          <SimilarGifts productId={product.id} />
-        </RestsWhileTyping>
+        <SimilarGifts productId={product.id} />
       </View>
     </>
   );

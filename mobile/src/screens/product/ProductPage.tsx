@@ -15,7 +15,6 @@ import { DeliveryPromise } from './Delivery';
 import { finishDraft, openingStyleId, openingValues, useKeepDraft } from './draft';
 import { FormContext } from './form/context';
 import { Fields } from './form/Fields';
-import { RestsWhileTyping } from './form/RestsWhileTyping';
 import { useFormFor } from './form/useFormFor';
 import { CloseUp } from './preview/CloseUp';
 import { Gallery } from './preview/Gallery';
@@ -68,11 +67,7 @@ export function ProductPage({ product, firstStyle, linkedStyleId, fromWishlist, 
       <ProductLayout
         {...refs}
         shown={{ productId, variantId: variant.id, title }}
-        gallery={
-          <RestsWhileTyping>
-            <Gallery title={title} variant={variant} size={gallerySize} />
-          </RestsWhileTyping>
-        }
+        gallery={<Gallery title={title} variant={variant} size={gallerySize} />}
         closeUp={hasForm && <CloseUp />}
         below={topIsDrawn && <About product={product} variant={variant} live={live} />}
         footer={
