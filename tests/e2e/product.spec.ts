@@ -64,6 +64,12 @@ test('a date is typed with slashes or pasted, is never made if impossible, and g
 
   await textbox(page, 'Month').fill('12/24/2020');
   await expect(drawn(page)).toHaveAccessibleName(/Ava, 12.24.2020$/);
+  await textbox(page, 'Month').fill('5 June 2027');
+  await expect(page.getByText('Enter it like 12/24/2019')).toBeVisible();
+  await expect(textbox(page, 'Month')).toHaveValue('');
+  await textbox(page, 'Year').press('End');
+  await page.keyboard.insertText('06/15/2021');
+  await expect(drawn(page)).toHaveAccessibleName(/Ava, 06.15.2021$/);
   await textbox(page, 'Day').fill(' 2019-03-05 ');
   await expect(drawn(page)).toHaveAccessibleName(/Ava, 03.05.2019$/);
   await button(page, 'Add to cart').click();

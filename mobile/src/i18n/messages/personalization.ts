@@ -23,6 +23,7 @@ export const personalization = defineMessages({
       dayPattern: 'DD',
       monthPattern: 'MM',
       yearPattern: 'YYYY',
+      unreadable: 'We couldn’t read that date. Enter it like {{example}}.',
     },
     family: { add: 'Add a name', remove: 'Remove number {{number}}', tally: '{{shown}} of up to {{most}}' },
     preview: {
@@ -84,6 +85,7 @@ export const personalization = defineMessages({
       dayPattern: 'TT',
       monthPattern: 'MM',
       yearPattern: 'JJJJ',
+      unreadable: 'Wir konnten das Datum nicht lesen. Gib es so ein: {{example}}',
     },
     family: {
       add: 'Namen hinzufügen',

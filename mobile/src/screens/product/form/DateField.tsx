@@ -7,36 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextField, type TextFieldHandle } from '../../../components/primitives/TextField';
 import { useFieldError, useForm, useValue } from './context';
+import { digits, isPaste, orderIn, partsOf, pastedDate, valueOf, type Part, type Parts } from './dateParts';
 import { FieldFrame } from './FieldFrame';
 import { enter } from './state';
 
-const digits = { year: 4, month: 2, day: 2 };
-type Part = keyof typeof digits;
-type Parts = Record<Part, string>;
-
-function partsOf(value: string): Parts {
-  const [year = '', month = '', day = ''] = value.split('-');
-  return { year, month, day };
-}
-
-function valueOf({ year, month, day }: Parts): string {
-  const padded = (part: string) => part && part.padStart(2, '0');
-  return year || month || day ? `${year}-${padded(month)}-${padded(day)}` : '';
-}
-
-function orderIn(locale: string): Part[] {
-  const written = formatMadeDate('2033-11-22', locale);
-  const marks = { year: '33', month: '11', day: '22' };
-  return (Object.keys(marks) as Part[]).sort((a, b) => written.indexOf(marks[a]) - written.indexOf(marks[b]));
-}
-
-/** A whole date, as it is pasted: in the site's order, or with the year first. */
-function wholeDateIn(text: string, locale: string): Partial<Parts> | undefined {
-  const [, ...numbers] = /^\D*(\d+)\D+(\d+)\D+(\d+)\D*$/.exec(text) ?? [];
-  if (!numbers[0]) return undefined;
-  const order = numbers[0].length === digits.year ? Object.keys(digits) : orderIn(locale);
-  return Object.fromEntries(order.map((part, index) => [part, numbers[index]]));
-}
+const exampleDate = '2019-12-24';
 
 /** Day, month and year in the site's order. For a date years back, typing beats paging through a calendar. */
 export function DateField({ field }: { field: Field }) {
@@ -47,15 +22,30 @@ export function DateField({ field }: { field: Field }) {
   const parts = valueOf(typed) === value ? typed : partsOf(value);
   const [inYear, setInYear] = useState(false);
   const yearIsDone = parts.year.length >= (inYear ? digits.year : 1);
-  const error = useFieldError(field, yearIsDone && !!parts.month && !!parts.day);
+  const [unreadable, setUnreadable] = useState(false);
+  const invalid = useFieldError(field, yearIsDone && !!parts.month && !!parts.day);
+  const error = unreadable
+    ? t('personalization.date.unreadable', { example: formatMadeDate(exampleDate, form.locale) })
+    : invalid;
   const inputs = useRef<(TextFieldHandle | null)[]>([]);
 
-  function change(part: Part, index: number, text: string) {
-    const whole = wholeDateIn(text, form.locale);
-    const next = { ...parts, [part]: text.replace(/\D/g, ''), ...whole };
+  function put(next: Parts) {
     setTyped(next);
     enter(form.store, { [field.id]: valueOf(next) }, field.id);
-    if (whole) return;
+  }
+
+  function paste(part: Part, text: string) {
+    const date = pastedDate(parts[part], text, form.locale);
+    setUnreadable(!date);
+    // Once the box is empty, a second paste has only one reading.
+    put(date ? partsOf(date) : { ...parts, [part]: '' });
+  }
+
+  function change(part: Part, index: number, text: string) {
+    if (isPaste(parts[part], text)) return paste(part, text);
+    const next = { ...parts, [part]: text.replace(/\D/g, '') };
+    setUnreadable(false);
+    put(next);
     const grew = next[part].length > parts[part].length;
     const ended = !!next[part] && /[./-]$/.test(text);
     if (ended || (grew && next[part].length === digits[part])) inputs.current[index + 1]?.focus();
