@@ -22,10 +22,10 @@ onShopperLeft(() => useDrafts.setState({ drafts: [] }));
 const draftsBut = (productId: string, personId: string | undefined) =>
   useDrafts.getState().drafts.filter((draft) => draft.productId !== productId || draft.personId !== personId);
 
-/** The draft that was begun for this person, else the product's newest. */
+/** The draft that was begun for this person, else the one that was begun for nobody. */
 export function draftOf(productId: string, personId?: string): Draft | undefined {
   const drafts = useDrafts.getState().drafts.filter((draft) => draft.productId === productId);
-  return drafts.find((draft) => draft.personId === personId) ?? drafts[0];
+  return drafts.find((draft) => draft.personId === personId) ?? drafts.find((draft) => !draft.personId);
 }
 
 export function saveDraft(draft: Draft): void {

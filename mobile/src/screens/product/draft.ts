@@ -8,9 +8,6 @@ import type { EntriesStore } from './form/state';
 
 const openDraft = (productId: string) => draftOf(productId, chosenPerson()?.id);
 
-/** With nobody chosen, the shopper goes on with the draft that is open, whomever it was begun for. */
-const ownerOf = (productId: string) => chosenPerson()?.id ?? openDraft(productId)?.personId;
-
 /** The style of the draft, else the one that was linked to, else the first that can be had. */
 export function openingStyleId({ id, variants }: Product, linkedId: string | undefined): string | undefined {
   const available = (variantId: string | undefined) =>
@@ -18,7 +15,7 @@ export function openingStyleId({ id, variants }: Product, linkedId: string | und
   return available(openDraft(id)?.variantId) ?? linkedId ?? variants.find(({ stock }) => stock !== 0)?.id;
 }
 
-/** The draft. If the shopper has turned to another person since, that person's name replaces its own. */
+/** The draft. If it was begun with nobody chosen, the chosen person's name replaces its own. */
 export function openingValues({ id, fields }: Product, { artwork }: Variant): Personalization {
   const draft = openDraft(id);
   const person = chosenPerson();
@@ -32,9 +29,9 @@ export function openingValues({ id, fields }: Product, { artwork }: Variant): Pe
 export function useKeepDraft(store: EntriesStore, { productId, id: variantId }: Variant): void {
   useEffect(() => {
     const save = () =>
-      saveDraft({ productId, variantId, values: store.getState().values, personId: ownerOf(productId) });
+      saveDraft({ productId, variantId, values: store.getState().values, personId: chosenPerson()?.id });
     const draft = openDraft(productId);
-    if (draft && draft.personId === ownerOf(productId)) saveDraft({ ...draft, variantId });
+    if (draft && draft.personId === chosenPerson()?.id) saveDraft({ ...draft, variantId });
     const unsubscribe = store.subscribe((now, before) => now.values === before.values || save());
     return () => {
       // The last key may not have been told yet.
@@ -45,4 +42,4 @@ export function useKeepDraft(store: EntriesStore, { productId, id: variantId }: 
 }
 
 /** Other people's drafts of the product stay. */
-export const finishDraft = (productId: string) => dropDraft(productId, ownerOf(productId));
+export const finishDraft = (productId: string) => dropDraft(productId, chosenPerson()?.id);
