@@ -35,6 +35,12 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+/** Closes the question with this title, if it is open, as though it had been declined. */
+export function withdrawQuestion(title: string): void {
+  const { question } = useOverlays.getState();
+  if (question?.title === title) question.answer(false);
+}
+
 let toastCount = 0;
 
 export function toast(message: string, options: Pick<ToastMessage, 'tone' | 'action'> = {}): void {
