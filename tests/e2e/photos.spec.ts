@@ -105,3 +105,29 @@ test('Back asks before it ends an upload, and turning the phone keeps it, the fo
     { quantity: 2, personalization: { name: 'Olivia' } },
   ]);
 });
+
+test('the question about an upload closes when the upload ends', async ({ page, t }) => {
+  const { id } = await addProduct(t.shop, { fields: [{ type: 'photo' }] });
+  await openApp(page, t, `/product/${id}`);
+  const held = hold(page, '**/api/v1/media');
+  await choose(page, 'image/jpeg', await squareJpeg());
+  const upload = await held;
+  await button(page, 'Back').click();
+  await expect(button(page, 'Discard')).toBeVisible();
+  await upload.continue();
+  await expect(button(page, 'Discard')).toBeHidden();
+  await expect(button(page, 'Adjust')).toBeEnabled();
+});
+
+test('on a phone on its side, the crop buttons stand beside the photo', async ({ page, t }) => {
+  const { id } = await addProduct(t.shop, { fields: [{ type: 'photo' }] });
+  await openApp(page, t, `/product/${id}`);
+  await choose(page, 'image/jpeg', await squareJpeg());
+  await button(page, 'Adjust').click();
+  await page.setViewportSize({ width: 568, height: 320 });
+  const stage = page.getByTestId('stage');
+  await expect(stage).toBeInViewport({ ratio: 1 });
+  expect((await stage.boundingBox())?.height).toBeGreaterThan(130);
+  await expect(button(page, 'Zoom out')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Zoom out').click();
+});

@@ -10,12 +10,16 @@ import { Tappable } from '../primitives/Tappable';
 import { LinePicture, type LinePictureProps } from './LinePicture';
 import { LineValues } from './LineValues';
 
+/** The height that the sheet needs for its title and margins. */
+const aroundPicture = 120;
+
 /** A line's picture, which a tap makes large enough to proofread. */
 export function LineProof({ size, ...shown }: LinePictureProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const widest = Math.min(useWindowDimensions().width, columnWidth.narrow) - 2 * space.md;
+  const { width, height } = useWindowDimensions();
+  const largest = Math.min(Math.min(width, columnWidth.narrow) - 2 * space.md, height - aroundPicture);
   return (
     <>
       <Tappable
@@ -29,7 +33,9 @@ export function LineProof({ size, ...shown }: LinePictureProps) {
         </View>
       </Tappable>
       <Sheet visible={open} title={t('personalization.preview.closeUp')} onClose={() => setOpen(false)}>
-        <LinePicture {...shown} size={widest} closeUp />
+        <View style={styles.enlarged}>
+          <LinePicture {...shown} size={largest} closeUp />
+        </View>
         <LineValues {...shown} />
       </Sheet>
     </>
@@ -37,6 +43,7 @@ export function LineProof({ size, ...shown }: LinePictureProps) {
 }
 
 const useStyles = makeStyles((colors) => ({
+  enlarged: { alignItems: 'center' },
   badge: {
     position: 'absolute',
     right: 3,

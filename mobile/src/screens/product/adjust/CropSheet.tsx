@@ -44,12 +44,14 @@ export function CropSheet({ photo, frame, initialCrop, onDone }: Props) {
         onMove={(across, down) => change((from) => moveCrop(from, across * side, down * side, photo, frame))}
         onZoom={(factor) => change(({ zoom }) => ({ zoom: zoom * factor }))}
         onTurn={(degrees) => change(({ rotation }) => ({ rotation: rotation + degrees }))}
+        note={
+          <View style={styles.verdict}>
+            <PrintVerdict photo={photo} crop={crop} frame={frame} />
+          </View>
+        }
       >
         <CroppedPhoto photo={photo} crop={crop} frame={frame} surround />
       </Stage>
-      <View style={styles.verdict}>
-        <PrintVerdict photo={photo} crop={crop} frame={frame} />
-      </View>
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ export interface Form extends Subject, ReturnType<typeof rulesOf> {
   places: Map<string, View | null>;
   inputs: Map<string, TextFieldHandle | null>;
   /** Scrolls the field to just under the preview. */
-  show: (fieldId: string) => void;
+  show: (fieldId: string, animated?: boolean) => void;
   /** For a field that takes the focus, which the keyboard might cover. */
   onFocus: (fieldId: string) => void;
   onBlur: (fieldId: string) => void;

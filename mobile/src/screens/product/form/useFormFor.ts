@@ -70,7 +70,7 @@ export function useFormFor({
 
   // Turning the device moves everything.
   const showFocused = useEffectEvent(() =>
-    held.inputs.forEach((input, fieldId) => input?.isFocused() && form.show(fieldId)),
+    held.inputs.forEach((input, fieldId) => input?.isFocused() && form.show(fieldId, false)),
   );
   useEffect(() => showFocused(), [covered]);
 
