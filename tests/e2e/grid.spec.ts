@@ -135,9 +135,9 @@ test('the gift in sight stays there when the connection goes and when the phone 
 });
 
 test('a short list ends before its row of ideas', async ({ page, t }) => {
-  for (let count = 0; count < 13; count++) await addProduct(t.shop, { title: 'Quokka Keepsake' });
+  for (let count = 0; count < 13; count++) await addProduct(t.shop, { title: 'Pangolin Keepsake' });
   await page.setViewportSize({ width: 390, height: 3000 });
-  await openApp(page, t, '/search?q=quokka');
+  await openApp(page, t, '/search?q=pangolin');
   const results = page.getByTestId('card-row').getByTestId('product-card');
   await expect(results).toHaveCount(13);
   const ideas = (await page.getByRole('group', { name: 'Ideas for you' }).boundingBox())!;
