@@ -1,11 +1,11 @@
-import { radius, space } from '@giftshop/contract/tokens/scale';
+import { radius } from '@giftshop/contract/tokens/scale';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { columnWidth, makeStyles } from '../../theme/theme';
+import { makeStyles } from '../../theme/theme';
 import { Icon } from '../primitives/Icon';
-import { Sheet } from '../primitives/Sheet';
+import { Sheet, widthInSheet } from '../primitives/Sheet';
 import { Tappable } from '../primitives/Tappable';
 import { LinePicture, type LinePictureProps } from './LinePicture';
 import { LineValues } from './LineValues';
@@ -19,7 +19,7 @@ export function LineProof({ size, ...shown }: LinePictureProps) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const { width, height } = useWindowDimensions();
-  const largest = Math.min(Math.min(width, columnWidth.narrow) - 2 * space.md, height - aroundPicture);
+  const largest = Math.min(widthInSheet(width), height - aroundPicture);
   return (
     <>
       <Tappable

@@ -21,6 +21,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** The width that a sheet leaves for its content. */
+export const widthInSheet = (windowWidth: number) => Math.min(windowWidth, columnWidth.narrow) - 2 * space.md;
+
 /** A bottom sheet. Its content is mounted only while it is open. */
 export function Sheet({ visible, ...panel }: Props) {
   if (!visible) return null;

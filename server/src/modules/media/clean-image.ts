@@ -1,7 +1,7 @@
 import { maxPhotoMegapixels } from '@giftshop/contract/media/limits';
 import sharp from 'sharp';
 import { invalid, Refusal } from '../../shop/refusal';
-import { photoLane } from './image-work';
+import { fineWebp, photoLane } from './image-work';
 
 export interface CleanImage {
   bytes: Buffer;
@@ -53,5 +53,5 @@ export async function cleanImage(upload: Buffer): Promise<CleanImage> {
 export const shrinkToWebp = (bytes: Buffer, width: number) =>
   sharp(bytes)
     .resize(width, width * 2, { fit: 'inside', withoutEnlargement: true })
-    .webp({ quality: 84, effort: 2 })
+    .webp(fineWebp)
     .toBuffer();

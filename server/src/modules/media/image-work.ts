@@ -6,6 +6,8 @@ import { Refusal } from '../../shop/refusal';
 sharp.concurrency(1);
 sharp.cache(false);
 
+export const fineWebp = { quality: 84, effort: 2 };
+
 /** Runs at most `limit` jobs at once and turns callers away once `mostWaiting` are in line. */
 function lane(limit: number, mostWaiting: number) {
   const waiting: (() => void)[] = [];

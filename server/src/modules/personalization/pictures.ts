@@ -14,14 +14,13 @@ import { closeUpOf, onCanvas, wholeCanvas } from '@giftshop/contract/personaliza
 import sharp, { type OverlayOptions } from 'sharp';
 import { perShop, type Shop } from '../../shop/shop';
 import { byteCache } from '../media/byte-cache';
-import { pictureLane } from '../media/image-work';
+import { fineWebp, pictureLane } from '../media/image-work';
 import { cardSize } from '../media/public-pictures';
 import { blankOf } from './blanks';
 import { designOf, suppliesFor } from './library';
 
 const cacheOf = perShop(() => byteCache<Buffer>(48, (bytes) => bytes.length));
 
-const fineWebp = { quality: 84, effort: 2 };
 /** Cards are drawn by the dozen. This saves a sixth of their time for a sixth more bytes, but would show when large. */
 const quickWebp = { quality: 82, effort: 0 };
 

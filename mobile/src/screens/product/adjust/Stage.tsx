@@ -1,8 +1,10 @@
 import { radius, space } from '@giftshop/contract/tokens/scale';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { FittedScroll } from '../../../components/primitives/FittedScroll';
+import { widthInSheet } from '../../../components/primitives/Sheet';
 import { lazyPart } from '../../../hooks/lazyPart';
-import { columnWidth, makeStyles } from '../../../theme/theme';
+import { makeStyles } from '../../../theme/theme';
 import type { Adjustments } from './Gestures';
 import { StageButtons } from './StageButtons';
 
@@ -22,7 +24,7 @@ export function Stage({ children, note, ...adjustments }: Props) {
   const styles = useStyles();
   const window = useWindowDimensions();
   const Gestures = useGestures().part?.Gestures;
-  const widest = Math.min(window.width, columnWidth.narrow) - 2 * space.md;
+  const widest = widthInSheet(window.width);
   // It takes the height that the rest of the sheet leaves.
   const [size, setSize] = useState(widest);
   const lying = window.height < Math.min(window.width, leastHeightToStack);
@@ -38,10 +40,10 @@ export function Stage({ children, note, ...adjustments }: Props) {
           {Gestures && <Gestures size={size} {...adjustments} />}
         </View>
       </View>
-      <ScrollView style={lying ? styles.beside : styles.below} contentContainerStyle={styles.controls}>
+      <FittedScroll style={lying ? styles.beside : styles.below} contentContainerStyle={styles.controls}>
         <StageButtons {...adjustments} />
         {note}
-      </ScrollView>
+      </FittedScroll>
     </View>
   );
 }
